@@ -1,0 +1,77 @@
+import { dayOf, daysBetween, type Day, type Instant } from './day';
+import { sideOf, type Holding } from './kind';
+import { cleanName, cleanNote } from './text';
+
+/** What the Account Editor edits. */
+export interface AccountFields extends Holding {
+  name: string;
+  note: string;
+}
+
+export interface Account extends AccountFields {
+  id: string;
+  archived: boolean;
+  sortOrder: number;
+  /** The day the balance is true for. Renaming does not move it. */
+  balanceAsOf: Day;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+const STALE_AFTER_DAYS = 90;
+
+export const isStale = (balanceAsOf: Day, today: Day): boolean => daysBetween(balanceAsOf, today) > STALE_AFTER_DAYS;
+
+export const activeAccounts = (accounts: readonly Account[]): Account[] =>
+  accounts.filter((account) => !account.archived);
+
+export const byPosition = (a: Account, b: Account): number => a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1);
+
+export const nextSortOrder = (accounts: readonly Account[]): number =>
+  accounts.reduce((next, account) => Math.max(next, account.sortOrder + 1), 0);
+
+const cleaned = ({ name, kind, balance, note }: AccountFields): AccountFields => ({
+  name: cleanName(name),
+  kind,
+  balance,
+  note: cleanNote(note),
+});
+
+export const newAccount = (id: string, fields: AccountFields, sortOrder: number, now: Date): Account => ({
+  ...cleaned(fields),
+  id,
+  archived: false,
+  sortOrder,
+  balanceAsOf: dayOf(now),
+  createdAt: now.toISOString(),
+  updatedAt: now.toISOString(),
+});
+
+export const editedAccount = (account: Account, fields: AccountFields, now: Date): Account => ({
+  ...account,
+  ...cleaned(fields),
+  balanceAsOf: fields.balance === account.balance ? account.balanceAsOf : dayOf(now),
+  updatedAt: now.toISOString(),
+});
+
+/**
+ * The newest information wins: a balance for `date` replaces the live one unless that is newer.
+ * Nothing is newer than today, even after flying west over midnight.
+ */
+export const takesBalanceFor = (account: Account, date: Day, today: Day): boolean =>
+  account.balanceAsOf <= date || date >= today;
+
+export const onSameSide = (a: Holding, b: Holding): boolean => sideOf(a.kind) === sideOf(b.kind);
+
+/** The two accounts that trade places when one moves a step within its kind; none at the end of the list. */
+export function moveWithinKind(accounts: readonly Account[], id: string, step: -1 | 1): Account[] {
+  const moved = accounts.find((account) => account.id === id);
+  if (!moved) return [];
+  const siblings = activeAccounts(accounts).filter((account) => account.kind === moved.kind);
+  const neighbour = siblings[siblings.indexOf(moved) + step];
+  if (!neighbour) return [];
+  return [
+    { ...moved, sortOrder: neighbour.sortOrder },
+    { ...neighbour, sortOrder: moved.sortOrder },
+  ];
+}

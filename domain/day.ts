@@ -1,0 +1,38 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isExists } from 'date-fns/isExists';
+import { lightFormat } from 'date-fns/lightFormat';
+
+/** A local calendar day, `YYYY-MM-DD`, never an instant. Days compare as strings. */
+export type Day = string;
+
+/** An instant in ISO 8601, in UTC. Instants compare as strings. */
+export type Instant = string;
+
+export const EARLIEST_DAY: Day = '1900-01-01';
+
+export const dayOf = (moment: Date): Day => lightFormat(moment, 'yyyy-MM-dd');
+
+/** Local noon, which no daylight-saving change moves to another day. */
+export const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`);
+
+export function isDay(text: string): boolean {
+  const [, year, month, date] = /^(\d{4})-(\d{2})-(\d{2})$/.exec(text) ?? [];
+  return year !== undefined && text >= EARLIEST_DAY && isExists(Number(year), Number(month) - 1, Number(date));
+}
+
+export const shiftDays = (day: Day, days: number): Day => dayOf(addDays(noonOf(day), days));
+
+export const shiftMonths = (day: Day, months: number): Day => dayOf(addMonths(noonOf(day), months));
+
+export const daysBetween = (from: Day, to: Day): number => differenceInCalendarDays(noonOf(to), noonOf(from));
+
+export const yearOf = (day: Day): string => day.slice(0, 4);
+
+export type DateError = 'invalid' | 'future';
+
+export function snapshotDateError(day: string, today: Day): DateError | null {
+  if (!isDay(day)) return 'invalid';
+  return day > today ? 'future' : null;
+}

@@ -1,0 +1,38 @@
+import type { Instant } from './day';
+
+export const PRODUCT_IDS = ['weekly', 'yearly', 'lifetime'] as const;
+export type ProductId = (typeof PRODUCT_IDS)[number];
+
+/** What a store says that its account owns now. */
+export interface Ownership {
+  fullAccess: boolean;
+  productId: ProductId | null;
+  expiresAt: Instant | null;
+  willRenew: boolean;
+  /** Google Play reports no expiry, so the next period boundary stands in. */
+  expiryIsEstimate: boolean;
+}
+
+/** A store's last answer. */
+export interface Entitlement extends Ownership {
+  lastVerifiedAt: Instant | null;
+}
+
+export const OWNS_NOTHING: Ownership = {
+  fullAccess: false,
+  productId: null,
+  expiresAt: null,
+  willRenew: false,
+  expiryIsEstimate: false,
+};
+
+export const NEVER_VERIFIED: Entitlement = { ...OWNS_NOTHING, lastVerifiedAt: null };
+
+/** Whether the last answer still holds. Only a known end, passed since that answer, revokes without a store. */
+export function hasFullAccess(entitlement: Entitlement, now: Date): boolean {
+  const { fullAccess, expiresAt, willRenew, expiryIsEstimate, lastVerifiedAt } = entitlement;
+  if (!fullAccess) return false;
+  if (expiresAt === null || willRenew || expiryIsEstimate) return true;
+  const grantedPastExpiry = lastVerifiedAt !== null && lastVerifiedAt >= expiresAt;
+  return grantedPastExpiry || now.toISOString() < expiresAt;
+}

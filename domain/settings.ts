@@ -1,0 +1,52 @@
+import type { Instant } from './day';
+import type { Frequency, ReminderRule } from './reminder';
+
+/** Each frequency keeps its own choices, so switching back and forth loses none. */
+export interface ReminderSchedule {
+  reminderFrequency: Frequency;
+  reminderWeekday: number;
+  reminderDay: number;
+  /** The first month of the quarterly cycle, 1 to 3. */
+  reminderFirstMonth: number;
+  reminderTime: string;
+}
+
+export interface Settings extends ReminderSchedule {
+  baseCurrency: string;
+  onboarded: boolean;
+  /** The user's wish, which outlasts a lapse or a revoked permission. */
+  reminderEnabled: boolean;
+  reminderEnabledAt: Instant | null;
+  reminderSnoozedUntil: Instant | null;
+  reminderOffered: boolean;
+  scheduledNotificationId: string | null;
+  lastBackupAt: Instant | null;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  baseCurrency: 'USD',
+  onboarded: false,
+  reminderEnabled: false,
+  reminderFrequency: 'monthly',
+  reminderWeekday: 7,
+  reminderDay: 1,
+  reminderFirstMonth: 1,
+  reminderTime: '09:00',
+  reminderEnabledAt: null,
+  reminderSnoozedUntil: null,
+  reminderOffered: false,
+  scheduledNotificationId: null,
+  lastBackupAt: null,
+};
+
+export function ruleOf(schedule: ReminderSchedule): ReminderRule {
+  const { reminderFrequency: frequency, reminderDay: day, reminderTime: time } = schedule;
+  if (frequency === 'weekly') return { frequency, weekday: schedule.reminderWeekday, time };
+  if (frequency === 'monthly') return { frequency, day, time };
+  return { frequency, firstMonth: schedule.reminderFirstMonth, day, time };
+}
+
+export function snoozedUntil({ reminderSnoozedUntil }: Settings, now: Date): Date | null {
+  const until = reminderSnoozedUntil === null ? null : new Date(reminderSnoozedUntil);
+  return until && until > now ? until : null;
+}

@@ -1,0 +1,59 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+/** What each folder may import. `app/` may import everything. */
+const LAYERS = {
+  domain: [],
+  constants: ['domain'],
+  utils: ['domain', 'constants'],
+  services: ['domain', 'constants', 'utils'],
+  store: ['domain', 'constants', 'utils', 'services'],
+  hooks: ['domain', 'constants', 'utils', 'services', 'store'],
+  components: ['domain', 'constants', 'utils'],
+};
+const folders = [...Object.keys(LAYERS), 'app'];
+const zones = Object.entries(LAYERS).map(([layer, allowed]) => ({
+  target: `./${layer}`,
+  from: folders.filter((folder) => folder !== layer && !allowed.includes(folder)).map((name) => `./${name}`),
+}));
+
+const barrels = ['date-fns', 'zod', 'lucide-react-native', '@expo-google-fonts/dm-sans'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import the single module: the index puts the whole package in the bundle.',
+}));
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', 'ios', 'android', 'test-results'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: { 'import/no-restricted-paths': ['error', { zones }] },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-restricted-imports': ['error', { paths: barrels }],
+    },
+  },
+  {
+    files: ['domain/**'],
+    rules: {
+      'no-restricted-imports': ['error', { paths: barrels, patterns: ['react*', 'expo*'] }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'The domain is told the time.',
+        },
+      ],
+    },
+  },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['tests/**'], languageOptions: { globals: globals.jest } },
+]);

@@ -1,0 +1,38 @@
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@?expo',
+  'd3-',
+  'internmap',
+  'nativewind',
+  'standard-navigation',
+  'uuid',
+];
+
+const phone = (platform, folders) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.js`),
+  testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
+  globalSetup: '<rootDir>/tests/support/compileStyles.js',
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`, '/react-native-reanimated/plugin/'],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/tests/support/styles.js',
+    '^@/(.*)$': '<rootDir>/$1',
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    // Pure logic has no platform, so one preset runs it.
+    phone('ios', ['domain', 'services', 'screens']),
+    phone('android', ['services', 'screens']),
+    { displayName: 'native projects', testMatch: ['<rootDir>/tests/native/**/*.test.js'], transform: {} },
+  ],
+};

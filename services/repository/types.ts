@@ -1,0 +1,66 @@
+import type { Account } from '@/domain/account';
+import type { Day } from '@/domain/day';
+import type { Entitlement } from '@/domain/entitlement';
+import type { Holding } from '@/domain/kind';
+import type { Settings } from '@/domain/settings';
+import type { Drafts, FullSnapshot, Snapshot, SnapshotLine } from '@/domain/snapshot';
+import type { KindTotals } from '@/domain/totals';
+import type { OnProgress } from '@/utils/chunks';
+
+/** What launch reads, and what the store keeps in memory. */
+export interface Stored {
+  /** In the user's order, archived ones included. */
+  accounts: readonly Account[];
+  /** Newest first. */
+  snapshots: readonly Snapshot[];
+  /** The lines of the newest snapshot. */
+  latestLines: readonly SnapshotLine[];
+  settings: Settings;
+  entitlement: Entitlement;
+  drafts: Drafts;
+}
+
+/** One all-or-nothing write. Its parts apply in the order listed. */
+export interface Change {
+  /** Removes everything but the entitlement. */
+  clear?: boolean;
+  deleteAccountId?: string;
+  deleteSnapshotId?: string;
+  /** Each is added, or replaces the account with its id. */
+  accounts?: readonly Account[];
+  /** Each is added, or replaces the snapshot with its id. A second snapshot for a date is refused. */
+  snapshots?: readonly FullSnapshot[];
+  relabelSnapshot?: Pick<Snapshot, 'id' | 'date' | 'note'>;
+  settings?: Settings;
+  entitlement?: Entitlement;
+  drafts?: Drafts;
+}
+
+export interface Repository {
+  /** Opens the database if need be. Rejects with an `OpenError`, and may be tried again. */
+  load(): Promise<Stored>;
+  /** Resolves to the newest snapshot's lines if the change touched snapshots, else null. */
+  commit(change: Change, onProgress?: OnProgress): Promise<SnapshotLine[] | null>;
+  lines(snapshotId: string): Promise<SnapshotLine[]>;
+  /** Newest first, from the given day on. */
+  kindHistory(since: Day): Promise<{ date: Day; byKind: KindTotals }[]>;
+  /** Newest first, from the given day on. */
+  accountHistory(accountId: string, since: Day): Promise<(Holding & { date: Day })[]>;
+  /** Newest first, from the given day on. */
+  fullSnapshots(since: Day, onProgress?: OnProgress): Promise<FullSnapshot[]>;
+  /** Moves a database that will not open out of the way, keeping it, so that the next `load` starts afresh. */
+  setAside(): Promise<void>;
+  /** Deletes the databases that were set aside. */
+  discardSetAside(): Promise<void>;
+}
+
+export type OpenFailure = 'damaged' | 'newer' | 'busy' | 'unavailable';
+
+export class OpenError extends Error {
+  readonly reason: OpenFailure;
+
+  constructor(reason: OpenFailure, cause?: unknown) {
+    super(`The database could not be opened: ${reason}`, { cause });
+    this.reason = reason;
+  }
+}

@@ -1,0 +1,5 @@
+// Stands in for the app's stylesheet import with what compileStyles.js wrote.
+import { readFileSync } from 'node:fs';
+import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
+
+injectData(JSON.parse(readFileSync('.expo/test-styles.json', 'utf8')));
