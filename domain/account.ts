@@ -20,12 +20,14 @@ export interface Account extends AccountFields {
 
 const STALE_AFTER_DAYS = 90;
 
-export const isStale = (balanceAsOf: Day, today: Day): boolean => daysBetween(balanceAsOf, today) > STALE_AFTER_DAYS;
+export const isStale = (balanceAsOf: Day, today: Day): boolean =>
+  daysBetween(balanceAsOf, today) > STALE_AFTER_DAYS;
 
 export const activeAccounts = (accounts: readonly Account[]): Account[] =>
   accounts.filter((account) => !account.archived);
 
-export const byPosition = (a: Account, b: Account): number => a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1);
+export const byPosition = (a: Account, b: Account): number =>
+  a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1);
 
 export const nextSortOrder = (accounts: readonly Account[]): number =>
   accounts.reduce((next, account) => Math.max(next, account.sortOrder + 1), 0);

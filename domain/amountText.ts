@@ -22,7 +22,8 @@ export interface BareNumber {
 /** The zero of each script whose digits a phone's number pad types: Arabic, Persian, Devanagari, Bengali. */
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6];
 const SCRIPT_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef]/g;
-const CURRENCY_SYMBOL = /^(?:[a-z]{0,3}[$£¥฿\u20a0-\u20c0]|(?:kr|zł|kč|ft|lei|rs|rp|rm|fr|r|円|元|원|руб)\.?)$/i;
+const CURRENCY_SYMBOL =
+  /^(?:[a-z]{0,3}[$£¥฿\u20a0-\u20c0]|(?:kr|zł|kč|ft|lei|rs|rp|rm|fr|r|円|元|원|руб)\.?)$/i;
 const AROUND_DIGITS = /^(\D*?)((?:[.,٫]?\d)[\d.,٫'’‘`٬\s]*)(\D*)$/;
 const SIGNS = /[-−–+()]/g;
 
@@ -55,7 +56,10 @@ export function bareNumber(text: string): BareNumber | null {
 const WELL_GROUPED = /^(?:\d*|[1-9]\d{0,2}([.,'])(?:\d{3}\1)*\d{3}|[1-9]\d?([.,'])(?:\d{2}\2)+\d{3})$/;
 
 /** Splits a bare number at the given decimal mark; null if what is left is not grouped as numbers are. */
-export function splitDigits(body: string, decimalMark: string | null): { whole: string; fraction: string } | null {
+export function splitDigits(
+  body: string,
+  decimalMark: string | null,
+): { whole: string; fraction: string } | null {
   const [whole = '', fraction = '', ...extra] = decimalMark === null ? [body] : body.split(decimalMark);
   if (extra.length > 0 || !WELL_GROUPED.test(whole) || /\D/.test(fraction)) return null;
   return { whole: whole.replace(/\D/g, ''), fraction };

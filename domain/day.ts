@@ -19,7 +19,9 @@ export const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`);
 
 export function isDay(text: string): boolean {
   const [, year, month, date] = /^(\d{4})-(\d{2})-(\d{2})$/.exec(text) ?? [];
-  return year !== undefined && text >= EARLIEST_DAY && isExists(Number(year), Number(month) - 1, Number(date));
+  return (
+    year !== undefined && text >= EARLIEST_DAY && isExists(Number(year), Number(month) - 1, Number(date))
+  );
 }
 
 export const shiftDays = (day: Day, days: number): Day => dayOf(addDays(noonOf(day), days));

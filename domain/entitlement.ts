@@ -1,7 +1,14 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+
 import type { Instant } from './day';
 
 export const PRODUCT_IDS = ['weekly', 'yearly', 'lifetime'] as const;
 export type ProductId = (typeof PRODUCT_IDS)[number];
+export type Subscription = Exclude<ProductId, 'lifetime'>;
+
+export const periodEnd = (productId: Subscription, start: Date, periods: number): Date =>
+  productId === 'weekly' ? addDays(start, 7 * periods) : addMonths(start, 12 * periods);
 
 /** What a store says that its account owns now. */
 export interface Ownership {

@@ -11,7 +11,10 @@ const DEBT_KINDS = ['mortgage', 'loan', 'credit_card', 'other_debt'] as const;
 export const KINDS = [...ASSET_KINDS, ...DEBT_KINDS] as const;
 export type Kind = (typeof KINDS)[number];
 
-export const KINDS_OF: Record<Side, readonly [Kind, ...Kind[]]> = { asset: ASSET_KINDS, liability: DEBT_KINDS };
+export const KINDS_OF: Record<Side, readonly [Kind, ...Kind[]]> = {
+  asset: ASSET_KINDS,
+  liability: DEBT_KINDS,
+};
 
 /** The side follows from the kind, so the two can never disagree. */
 export const sideOf = (kind: Kind): Side => (KINDS_OF.asset.includes(kind) ? 'asset' : 'liability');
@@ -28,7 +31,9 @@ export const effectOf = (side: Side, amount: Money): Money => (side === 'asset' 
 export const worthOf = ({ kind, balance }: Holding): Money => effectOf(sideOf(kind), balance);
 
 /** The kinds that have items, in display order, each with its items in the order given. */
-export const groupByKind = <Item extends { kind: Kind }>(items: readonly Item[]): { kind: Kind; items: Item[] }[] =>
+export const groupByKind = <Item extends { kind: Kind }>(
+  items: readonly Item[],
+): { kind: Kind; items: Item[] }[] =>
   KINDS.map((kind) => ({ kind, items: items.filter((item) => item.kind === kind) })).filter(
     (group) => group.items.length > 0,
   );

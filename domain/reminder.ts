@@ -56,7 +56,12 @@ export function nextTimes(rule: ReminderRule, now: Date, count: number): Date[] 
  * The day of the latest reminder, if it came after reminders were switched on and no snapshot answers it.
  * A snapshot of the day before counts: 31 January satisfies the reminder of 1 February.
  */
-export function dueSince(rule: ReminderRule, enabledAt: Instant, lastSnapshot: Day | undefined, now: Date): Day | null {
+export function dueSince(
+  rule: ReminderRule,
+  enabledAt: Instant,
+  lastSnapshot: Day | undefined,
+  now: Date,
+): Day | null {
   const latest = nearestTime(rule, now, -1);
   if (latest.toISOString() <= enabledAt) return null;
   const day = dayOf(latest);

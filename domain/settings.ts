@@ -19,6 +19,8 @@ export interface Settings extends ReminderSchedule {
   reminderEnabledAt: Instant | null;
   reminderSnoozedUntil: Instant | null;
   reminderOffered: boolean;
+  /** Android hands over the launching tap again when the app is reopened from the recent apps. */
+  lastReminderTap: string | null;
   scheduledNotificationId: string | null;
   lastBackupAt: Instant | null;
 }
@@ -35,6 +37,7 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderEnabledAt: null,
   reminderSnoozedUntil: null,
   reminderOffered: false,
+  lastReminderTap: null,
   scheduledNotificationId: null,
   lastBackupAt: null,
 };

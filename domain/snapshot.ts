@@ -68,7 +68,9 @@ export function liveUpdates(
     const line = byAccount.get(account.id);
     if (!line || !onSameSide(line, account) || !takesBalanceFor(account, date, today)) return [];
     const isNews = line.balance === account.balance ? account.balanceAsOf < date : line.edited;
-    return isNews ? [{ ...account, balance: line.balance, balanceAsOf: date, updatedAt: now.toISOString() }] : [];
+    return isNews
+      ? [{ ...account, balance: line.balance, balanceAsOf: date, updatedAt: now.toISOString() }]
+      : [];
   });
 }
 

@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 export const NAME_LIMIT = 40;
 export const NOTE_LIMIT = 200;
@@ -16,5 +16,13 @@ export function nameError(text: string): 'empty' | 'tooLong' | null {
   if (name === '') return 'empty';
   return exceeds(name, NAME_LIMIT) ? 'tooLong' : null;
 }
+
+export const shortened = (text: string, limit: number): string =>
+  exceeds(text, limit)
+    ? `${[...splitGraphemes(text)]
+        .slice(0, limit - 1)
+        .join('')
+        .trimEnd()}…`
+    : text;
 
 export const noteTooLong = (text: string): boolean => exceeds(cleanNote(text), NOTE_LIMIT);

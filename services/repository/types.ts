@@ -22,7 +22,7 @@ export interface Stored {
 
 /** One all-or-nothing write. Its parts apply in the order listed. */
 export interface Change {
-  /** Removes everything but the entitlement. */
+  /** Removes everything but the entitlement. A damaged database is set aside, and a new one started. */
   clear?: boolean;
   deleteAccountId?: string;
   deleteSnapshotId?: string;
@@ -40,7 +40,7 @@ export interface Repository {
   /** Opens the database if need be. Rejects with an `OpenError`, and may be tried again. */
   load(): Promise<Stored>;
   /** Resolves to the newest snapshot's lines if the change touched snapshots, else null. */
-  commit(change: Change, onProgress?: OnProgress): Promise<SnapshotLine[] | null>;
+  commit(change: Change, onProgress?: OnProgress): Promise<readonly SnapshotLine[] | null>;
   lines(snapshotId: string): Promise<SnapshotLine[]>;
   /** Newest first, from the given day on. */
   kindHistory(since: Day): Promise<{ date: Day; byKind: KindTotals }[]>;
@@ -48,9 +48,18 @@ export interface Repository {
   accountHistory(accountId: string, since: Day): Promise<(Holding & { date: Day })[]>;
   /** Newest first, from the given day on. */
   fullSnapshots(since: Day, onProgress?: OnProgress): Promise<FullSnapshot[]>;
-  /** Moves a database that will not open out of the way, keeping it, so that the next `load` starts afresh. */
+  /** Deletes the damaged databases that were set aside. */
+  discardSetAside(): Promise<void>;
+}
+
+export const DATABASE_NAME = 'net-worth.db';
+
+/** What each platform does around the database's file. */
+export interface DatabaseFile {
+  /** Runs before the file is opened. */
+  claim(): Promise<void>;
+  /** Keeps the closed file elsewhere, so that the next open starts afresh. */
   setAside(): Promise<void>;
-  /** Deletes the databases that were set aside. */
   discardSetAside(): Promise<void>;
 }
 

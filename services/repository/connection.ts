@@ -1,0 +1,57 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import { databaseFile } from './databaseFile';
+import { MIGRATIONS } from './migrations';
+import { DATABASE_NAME, OpenError } from './types';
+
+/** `secure_delete` zeroes removed rows. There is no write-ahead log, which would keep them readable. */
+const PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;';
+
+/** Only one may run at a time on a connection; the repository's queue sees to that. */
+export async function inTransaction<Result>(
+  db: SQLiteDatabase,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  await db.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await db.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has already rolled back, and a second ROLLBACK would hide the cause.
+    await db.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+export async function migrate(db: SQLiteDatabase, migrations: readonly string[]): Promise<void> {
+  const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > migrations.length) throw new OpenError('newer');
+  for (const [index, sql] of migrations.entries()) {
+    if (index < version) continue;
+    await inTransaction(db, () => db.execAsync(`${sql}; PRAGMA user_version = ${index + 1}`));
+  }
+}
+
+/** Goes by SQLite's messages, because its error codes arrive garbled on Android. */
+export function asOpenError(error: unknown): OpenError {
+  if (error instanceof OpenError) return error;
+  const isDamage = /malformed|not a database|corrupt|no such (table|column)|already exists/i.test(
+    String(error),
+  );
+  return new OpenError(isDamage ? 'damaged' : 'unavailable', error);
+}
+
+export async function openConnection(): Promise<SQLiteDatabase> {
+  await databaseFile.claim();
+  const db = await openDatabaseAsync(DATABASE_NAME);
+  try {
+    await db.execAsync(PRAGMAS);
+    await migrate(db, MIGRATIONS);
+    return db;
+  } catch (error) {
+    await db.closeAsync();
+    throw error;
+  }
+}

@@ -1,0 +1,61 @@
+import type { Day } from '@/domain/day';
+import type { FullSnapshot, SnapshotLine } from '@/domain/snapshot';
+import { kindTotalsOf } from '@/domain/totals';
+
+import { applyChange, NOTHING_STORED, touchesSnapshots } from './applyChange';
+import type { Repository } from './types';
+
+export interface MemoryRepository extends Repository {
+  failNextWrite(): void;
+}
+
+/** The stand-in for tests. One contract test holds it and SQLite to the same behaviour. */
+export function createMemoryRepository(): MemoryRepository {
+  let stored = NOTHING_STORED;
+  let linesById = new Map<string, SnapshotLine[]>();
+  let failing = false;
+
+  const snapshotsSince = (since: Day): FullSnapshot[] =>
+    stored.snapshots
+      .filter((snapshot) => snapshot.date >= since)
+      .map((snapshot) => ({ ...snapshot, lines: linesById.get(snapshot.id) ?? [] }));
+
+  return {
+    failNextWrite() {
+      failing = true;
+    },
+
+    load: async () => stored,
+
+    async commit(change) {
+      if (failing) {
+        failing = false;
+        throw new Error('The write failed');
+      }
+      const next = applyChange(stored, change, null);
+      if (new Set(next.snapshots.map(({ date }) => date)).size < next.snapshots.length) {
+        throw new Error('Two snapshots share a date');
+      }
+      const written = new Map(change.snapshots?.map(({ id, lines }) => [id, lines]));
+      linesById = new Map(next.snapshots.map(({ id }) => [id, written.get(id) ?? linesById.get(id) ?? []]));
+      const [latestLines = []] = linesById.values();
+      stored = { ...next, latestLines };
+      return touchesSnapshots(change) ? latestLines : null;
+    },
+
+    lines: async (snapshotId) => linesById.get(snapshotId) ?? [],
+
+    kindHistory: async (since) =>
+      snapshotsSince(since).map(({ date, lines }) => ({ date, byKind: kindTotalsOf(lines) })),
+
+    accountHistory: async (accountId, since) =>
+      snapshotsSince(since).flatMap(({ date, lines }) =>
+        lines
+          .filter((line) => line.accountId === accountId)
+          .map(({ kind, balance }) => ({ date, kind, balance })),
+      ),
+
+    fullSnapshots: async (since) => snapshotsSince(since),
+    discardSetAside: async () => undefined,
+  };
+}

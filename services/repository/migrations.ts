@@ -1,0 +1,58 @@
+/**
+ * Migration n takes the database from version n - 1 to n. A released migration never changes: add another.
+ * That is also why the SQL spells out its limits and kinds instead of reading them from the domain.
+ */
+export const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE kinds (
+    kind TEXT PRIMARY KEY,
+    side TEXT NOT NULL CHECK (side IN ('asset', 'liability'))
+  ) STRICT, WITHOUT ROWID;
+
+  INSERT INTO kinds VALUES
+    ('cash', 'asset'), ('investment', 'asset'), ('real_estate', 'asset'), ('vehicle', 'asset'),
+    ('crypto', 'asset'), ('other_asset', 'asset'), ('mortgage', 'liability'), ('loan', 'liability'),
+    ('credit_card', 'liability'), ('other_debt', 'liability');
+
+  CREATE TABLE accounts (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL CHECK (name <> ''),
+    kind TEXT NOT NULL REFERENCES kinds,
+    balance INTEGER NOT NULL CHECK (balance BETWEEN 0 AND 99999999999999),
+    note TEXT NOT NULL,
+    archived INTEGER NOT NULL CHECK (archived IN (0, 1)),
+    sort_order INTEGER NOT NULL,
+    balance_as_of TEXT NOT NULL CHECK (balance_as_of IS date(balance_as_of)),
+    created_at TEXT NOT NULL,
+    updated_at TEXT NOT NULL
+  ) STRICT;
+
+  -- Totals are text because a phone reads integers as doubles, and a total may not fit in one.
+  CREATE TABLE snapshots (
+    id TEXT PRIMARY KEY,
+    date TEXT NOT NULL UNIQUE CHECK (date IS date(date)),
+    currency TEXT NOT NULL CHECK (length(currency) = 3),
+    note TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    total_assets TEXT NOT NULL CHECK (total_assets NOT GLOB '*[^0-9]*'),
+    total_liabilities TEXT NOT NULL CHECK (total_liabilities NOT GLOB '*[^0-9]*'),
+    kind_totals TEXT NOT NULL CHECK (json_valid(kind_totals) AND kind_totals <> '{}')
+  ) STRICT;
+
+  -- account_id is no foreign key: a line outlives its account.
+  CREATE TABLE snapshot_lines (
+    snapshot_id TEXT NOT NULL REFERENCES snapshots ON DELETE CASCADE,
+    account_id TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    account_name TEXT NOT NULL CHECK (account_name <> ''),
+    kind TEXT NOT NULL REFERENCES kinds,
+    balance INTEGER NOT NULL CHECK (balance BETWEEN 0 AND 99999999999999),
+    PRIMARY KEY (snapshot_id, account_id)
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TABLE documents (
+    name TEXT PRIMARY KEY CHECK (name IN ('settings', 'entitlement', 'drafts')),
+    value TEXT NOT NULL CHECK (json_valid(value))
+  ) STRICT;
+  `,
+];

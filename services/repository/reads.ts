@@ -1,0 +1,139 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+import type { Account } from '@/domain/account';
+import type { Day } from '@/domain/day';
+import type { Holding, Kind } from '@/domain/kind';
+import type { FullSnapshot, Snapshot, SnapshotLine } from '@/domain/snapshot';
+import { makeTotals, type KindTotals } from '@/domain/totals';
+import { inChunks, type OnProgress } from '@/utils/chunks';
+
+import { NOTHING_STORED } from './applyChange';
+import type { Stored } from './types';
+
+// Each read returns one JSON value: a single string crosses from SQLite to JavaScript far faster than rows do.
+async function selectJson<Value>(
+  db: SQLiteDatabase,
+  expression: string,
+  ...params: string[]
+): Promise<Value> {
+  const row = await db.getFirstAsync<{ json: string }>(`SELECT (${expression}) AS json`, params);
+  return JSON.parse(row?.json ?? '') as Value;
+}
+
+type AccountRow = Omit<Account, 'balance' | 'archived'> & { balance: number; archived: number };
+type SnapshotRow = [id: string, date: Day, currency: string, note: string, createdAt: string, string, string];
+type LineRow = [accountId: string, accountName: string, kind: Kind, balance: number];
+
+const ACCOUNTS = `
+  SELECT json_group_array(json_object(
+    'id', id, 'name', name, 'kind', kind, 'balance', balance, 'note', note, 'archived', archived,
+    'sortOrder', sort_order, 'balanceAsOf', balance_as_of, 'createdAt', created_at, 'updatedAt', updated_at
+  ) ORDER BY sort_order, id) FROM accounts`;
+
+const SNAPSHOTS = `
+  SELECT json_group_array(
+    json_array(id, date, currency, note, created_at, total_assets, total_liabilities) ORDER BY date DESC
+  ) FROM snapshots`;
+
+const linesOf = (snapshotId: string): string => `
+  SELECT json_group_array(json_array(account_id, account_name, kind, balance) ORDER BY position)
+  FROM snapshot_lines WHERE snapshot_id = ${snapshotId}`;
+
+const LATEST_LINES = linesOf('(SELECT id FROM snapshots ORDER BY date DESC LIMIT 1)');
+const DOCUMENTS = 'SELECT json_group_object(name, json(value)) FROM documents';
+
+const toAccount = (row: AccountRow): Account => ({
+  ...row,
+  balance: BigInt(row.balance),
+  archived: row.archived === 1,
+});
+
+const toSnapshot = ([id, date, currency, note, createdAt, assets, liabilities]: SnapshotRow): Snapshot => ({
+  id,
+  date,
+  currency,
+  note,
+  createdAt,
+  ...makeTotals(BigInt(assets), BigInt(liabilities)),
+});
+
+const toLine = ([accountId, accountName, kind, balance]: LineRow): SnapshotLine => ({
+  accountId,
+  accountName,
+  kind,
+  balance: BigInt(balance),
+});
+
+export async function readStored(db: SQLiteDatabase): Promise<Stored> {
+  const parts = [ACCOUNTS, SNAPSHOTS, LATEST_LINES, DOCUMENTS].map((query) => `json((${query}))`);
+  const [accounts, snapshots, lines, documents] = await selectJson<
+    [AccountRow[], SnapshotRow[], LineRow[], Partial<Stored>]
+  >(db, `json_array(${parts.join()})`);
+  return {
+    ...NOTHING_STORED,
+    ...documents,
+    accounts: accounts.map(toAccount),
+    snapshots: snapshots.map(toSnapshot),
+    latestLines: lines.map(toLine),
+  };
+}
+
+export const readLatestLines = async (db: SQLiteDatabase): Promise<SnapshotLine[]> =>
+  (await selectJson<LineRow[]>(db, LATEST_LINES)).map(toLine);
+
+export const readLines = async (db: SQLiteDatabase, snapshotId: string): Promise<SnapshotLine[]> =>
+  (await selectJson<LineRow[]>(db, linesOf('?'), snapshotId)).map(toLine);
+
+export async function readKindHistory(
+  db: SQLiteDatabase,
+  since: Day,
+): Promise<{ date: Day; byKind: KindTotals }[]> {
+  const rows = await selectJson<[Day, Record<string, string>][]>(
+    db,
+    `SELECT json_group_array(json_array(date, json(kind_totals)) ORDER BY date DESC) FROM snapshots WHERE date >= ?`,
+    since,
+  );
+  return rows.map(([date, texts]) => {
+    const byKind: KindTotals = {};
+    for (const [kind, text] of Object.entries(texts)) byKind[kind as Kind] = BigInt(text);
+    return { date, byKind };
+  });
+}
+
+export async function readAccountHistory(
+  db: SQLiteDatabase,
+  accountId: string,
+  since: Day,
+): Promise<(Holding & { date: Day })[]> {
+  // CROSS JOIN fixes the order: one look-up per snapshot, and no second index on the lines.
+  const rows = await selectJson<[Day, Kind, number][]>(
+    db,
+    `SELECT json_group_array(json_array(date, kind, balance) ORDER BY date DESC)
+     FROM snapshots CROSS JOIN snapshot_lines ON snapshot_id = id AND account_id = ? WHERE date >= ?`,
+    accountId,
+    since,
+  );
+  return rows.map(([date, kind, balance]) => ({ date, kind, balance: BigInt(balance) }));
+}
+
+export async function readFullSnapshots(
+  db: SQLiteDatabase,
+  since: Day,
+  onProgress?: OnProgress,
+): Promise<FullSnapshot[]> {
+  const heads = (await selectJson<SnapshotRow[]>(db, `${SNAPSHOTS} WHERE date >= ?`, since)).map(toSnapshot);
+  const usualLineCount = (await readLatestLines(db)).length;
+  const snapshots: FullSnapshot[] = [];
+  const readChunk = async (chunk: Snapshot[]): Promise<void> => {
+    const lines = await selectJson<LineRow[][]>(
+      db,
+      `SELECT json_group_array(json((${linesOf('wanted.value')})) ORDER BY wanted.key) FROM json_each(?) AS wanted`,
+      JSON.stringify(chunk.map((snapshot) => snapshot.id)),
+    );
+    chunk.forEach((snapshot, index) =>
+      snapshots.push({ ...snapshot, lines: lines[index]?.map(toLine) ?? [] }),
+    );
+  };
+  await inChunks(heads, () => usualLineCount, readChunk, onProgress);
+  return snapshots;
+}

@@ -1,0 +1,66 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+import { createQueue } from '@/utils/queue';
+
+import { touchesSnapshots } from './applyChange';
+import { asOpenError, inTransaction, openConnection } from './connection';
+import { databaseFile } from './databaseFile';
+import {
+  readAccountHistory,
+  readFullSnapshots,
+  readKindHistory,
+  readLatestLines,
+  readLines,
+  readStored,
+} from './reads';
+import type { Repository } from './types';
+import { writeChange } from './writes';
+
+/** One connection behind one queue, so transactions never overlap and a read never sees half a write. */
+export function createSqliteRepository(): Repository {
+  const queue = createQueue();
+  let open: SQLiteDatabase | null = null;
+
+  const connection = async (): Promise<SQLiteDatabase> => (open ??= await openConnection());
+
+  const read = <Result>(job: (db: SQLiteDatabase) => Promise<Result>): Promise<Result> =>
+    queue(async () => job(await connection()));
+
+  async function startAfresh(): Promise<void> {
+    await open?.closeAsync();
+    open = null;
+    await databaseFile.setAside();
+  }
+
+  const write: Repository['commit'] = async (change, onProgress) => {
+    const db = await connection();
+    return inTransaction(db, async () => {
+      await writeChange(db, change, onProgress);
+      return touchesSnapshots(change) ? readLatestLines(db) : null;
+    });
+  };
+
+  return {
+    load: () =>
+      read(readStored).catch((error: unknown) => {
+        throw asOpenError(error);
+      }),
+
+    commit: (change, onProgress) =>
+      queue(async () => {
+        try {
+          return await write(change, onProgress);
+        } catch (error) {
+          if (!change.clear || asOpenError(error).reason !== 'damaged') throw error;
+          await startAfresh();
+          return write(change, onProgress);
+        }
+      }),
+
+    lines: (snapshotId) => read((db) => readLines(db, snapshotId)),
+    kindHistory: (since) => read((db) => readKindHistory(db, since)),
+    accountHistory: (accountId, since) => read((db) => readAccountHistory(db, accountId, since)),
+    fullSnapshots: (since, onProgress) => read((db) => readFullSnapshots(db, since, onProgress)),
+    discardSetAside: () => databaseFile.discardSetAside(),
+  };
+}
