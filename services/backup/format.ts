@@ -1,0 +1,23 @@
+import type { Account } from '@/domain/account';
+import type { Instant } from '@/domain/day';
+import type { Settings } from '@/domain/settings';
+import type { FullSnapshot } from '@/domain/snapshot';
+
+export const BACKUP_FORMAT = 'net-worth-backup';
+export const BACKUP_VERSION = 1;
+export const BACKUP_LIMIT_MB = 100;
+
+/** The settings less those that describe this device's state. */
+export type BackupSettings = Omit<
+  Settings,
+  'onboarded' | 'lastBackupAt' | 'lastReminderTap' | 'reminderSnoozedUntil' | 'scheduledNotificationId'
+>;
+
+/** Everything but the entitlement. docs/file-formats.md describes the file. */
+export interface Backup {
+  createdAt: Instant;
+  settings: BackupSettings;
+  accounts: readonly Account[];
+  /** Newest first. */
+  snapshots: readonly FullSnapshot[];
+}

@@ -1,0 +1,136 @@
+import { z } from 'zod/v3';
+
+import { isDay } from '@/domain/day';
+import { KINDS, type Kind } from '@/domain/kind';
+import { fromDecimal, toDecimal } from '@/domain/money';
+import { FREQUENCIES, LAST_REMINDER_DAY } from '@/domain/reminder';
+import { makeSnapshot, newestFirst, type FullSnapshot } from '@/domain/snapshot';
+import { nameError, noteTooLong } from '@/domain/text';
+import { inChunks, type OnProgress } from '@/utils/chunks';
+
+import { FileError } from '../files/fileError';
+import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from './format';
+
+const BALANCE = /^\d{1,12}\.\d\d$/;
+
+const id = z.string().min(1);
+const day = z.string().refine(isDay);
+const instant = z.string().datetime();
+const currency = z.string().regex(/^[A-Z]{3}$/);
+const note = z.string().refine((text) => !noteTooLong(text));
+const between = (min: number, max: number): z.ZodNumber => z.number().int().min(min).max(max);
+const allDiffer = (values: unknown[]): boolean => new Set(values).size === values.length;
+
+// Checked by hand: there may be half a million lines, and a tuple schema takes ten times as long.
+const isLine = (line: unknown): boolean =>
+  Array.isArray(line) &&
+  line.length === 4 &&
+  line.every((part) => typeof part === 'string' && part !== '') &&
+  nameError(line[1]) === null &&
+  KINDS.includes(line[2]) &&
+  BALANCE.test(line[3]);
+
+const snapshotSchema = z.object({
+  id,
+  date: day,
+  currency,
+  note,
+  createdAt: instant,
+  netWorth: z.string(),
+  lines: z.custom<[accountId: string, accountName: string, kind: Kind, balance: string][]>(
+    (lines) =>
+      Array.isArray(lines) &&
+      lines.length > 0 &&
+      lines.every(isLine) &&
+      allDiffer(lines.map((line) => line[0])),
+  ),
+});
+
+const accountSchema = z.object({
+  id,
+  name: z.string().refine((name) => nameError(name) === null),
+  kind: z.enum(KINDS),
+  balance: z.string().regex(BALANCE).transform(fromDecimal),
+  note,
+  archived: z.boolean(),
+  sortOrder: z.number().int().safe(),
+  balanceAsOf: day,
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+const fileSchema = z.object({
+  createdAt: instant,
+  settings: z.object({
+    baseCurrency: currency,
+    reminderEnabled: z.boolean(),
+    reminderEnabledAt: instant.nullable(),
+    reminderOffered: z.boolean(),
+    reminderFrequency: z.enum(FREQUENCIES),
+    reminderWeekday: between(1, 7),
+    reminderDay: between(1, LAST_REMINDER_DAY),
+    reminderFirstMonth: between(1, 3),
+    reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
+  }),
+  accounts: z.array(accountSchema).refine((accounts) => allDiffer(accounts.map((account) => account.id))),
+  snapshots: z.array(z.object({ lines: z.custom<unknown[]>(Array.isArray) }).passthrough()),
+});
+
+const stampSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().int().positive() });
+
+const damagedAt = (...path: (string | number)[]): FileError =>
+  new FileError('backupDamaged', { place: path.join('.') });
+
+function checked<Output>(
+  schema: z.ZodType<Output, z.ZodTypeDef, unknown>,
+  value: unknown,
+  ...path: (string | number)[]
+): Output {
+  const result = schema.safeParse(value);
+  if (!result.success) throw damagedAt(...path, ...(result.error.issues[0]?.path ?? []));
+  return result.data;
+}
+
+function toSnapshot(json: unknown, index: number): FullSnapshot {
+  const { netWorth, lines, ...head } = checked(snapshotSchema, json, 'snapshots', index);
+  const snapshot = makeSnapshot(
+    head,
+    lines.map(([accountId, accountName, kind, balance]) => ({
+      accountId,
+      accountName,
+      kind,
+      balance: fromDecimal(balance),
+    })),
+  );
+  if (toDecimal(snapshot.netWorth) !== netWorth) throw damagedAt('snapshots', index, 'netWorth');
+  return snapshot;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new FileError(text.slice(0, 200).includes(BACKUP_FORMAT) ? 'backupCutOff' : 'notBackup');
+  }
+}
+
+/** Checks the whole file before anything is written. Rejects with a `FileError`. */
+export async function readBackup(text: string, onProgress?: OnProgress): Promise<Backup> {
+  const json = parseJson(text);
+  const stamp = stampSchema.safeParse(json);
+  if (!stamp.success) throw new FileError('notBackup');
+  if (stamp.data.version > BACKUP_VERSION) throw new FileError('backupNewer');
+
+  const file = checked(fileSchema, json);
+  const snapshots: FullSnapshot[] = [];
+  await inChunks(
+    file.snapshots,
+    (snapshot) => snapshot.lines.length,
+    (chunk) => chunk.forEach((snapshot) => snapshots.push(toSnapshot(snapshot, snapshots.length))),
+    onProgress,
+  );
+  if (!allDiffer(snapshots.map((each) => each.id)) || !allDiffer(snapshots.map((each) => each.date))) {
+    throw damagedAt('snapshots');
+  }
+  return { ...file, snapshots: snapshots.sort(newestFirst) };
+}

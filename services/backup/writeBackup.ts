@@ -1,0 +1,48 @@
+import { toDecimal } from '@/domain/money';
+import type { FullSnapshot } from '@/domain/snapshot';
+import { inChunks, type OnProgress } from '@/utils/chunks';
+
+import { BACKUP_FORMAT, BACKUP_VERSION, type Backup, type BackupSettings } from './format';
+
+/** Named one by one, so that a new setting enters the file format only by choice. */
+const settingsJson = (settings: BackupSettings): BackupSettings => ({
+  baseCurrency: settings.baseCurrency,
+  reminderEnabled: settings.reminderEnabled,
+  reminderEnabledAt: settings.reminderEnabledAt,
+  reminderOffered: settings.reminderOffered,
+  reminderFrequency: settings.reminderFrequency,
+  reminderWeekday: settings.reminderWeekday,
+  reminderDay: settings.reminderDay,
+  reminderFirstMonth: settings.reminderFirstMonth,
+  reminderTime: settings.reminderTime,
+});
+
+const snapshotJson = ({ id, date, currency, note, createdAt, netWorth, lines }: FullSnapshot): string =>
+  JSON.stringify({
+    id,
+    date,
+    currency,
+    note,
+    createdAt,
+    netWorth: toDecimal(netWorth),
+    lines: lines.map((line) => [line.accountId, line.accountName, line.kind, toDecimal(line.balance)]),
+  });
+
+export async function writeBackup(backup: Backup, onProgress?: OnProgress): Promise<string> {
+  const head = JSON.stringify({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    createdAt: backup.createdAt,
+    settings: settingsJson(backup.settings),
+    accounts: backup.accounts.map((account) => ({ ...account, balance: toDecimal(account.balance) })),
+  });
+  // Snapshots are written in pieces, one to a line, so the screen can respond during a long history.
+  const snapshots: string[] = [];
+  await inChunks(
+    backup.snapshots,
+    (snapshot) => snapshot.lines.length,
+    (chunk) => void snapshots.push(...chunk.map(snapshotJson)),
+    onProgress,
+  );
+  return `${head.slice(0, -1)},"snapshots":[\n${snapshots.join(',\n')}\n]}\n`;
+}

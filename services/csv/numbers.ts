@@ -1,0 +1,68 @@
+import { bareNumber, splitDigits, type BareNumber } from '@/domain/amountText';
+import { CURRENCIES, findCurrency } from '@/domain/currency';
+import { divideRounded, type Money } from '@/domain/money';
+
+export type DecimalMark = '.' | ',';
+
+const PLAIN = /^(-?)(\d[\d.,]*)$/;
+/** Accounting formats print zero as a dash. */
+const DASH_FOR_ZERO = /^([^\d–—-]{0,4})[-–—]([^\d–—-]{0,4})$/;
+
+export const isGap = (cell: string): boolean => cell === '' || /^(?:n\/?a|null)$/i.test(cell);
+
+export function writtenNumber(cell: string): BareNumber | null {
+  // Nearly every cell is plain, and there may be half a million of them.
+  const [, sign, body] = PLAIN.exec(cell) ?? [];
+  if (body !== undefined) return { negative: sign === '-', currency: '', body };
+  return bareNumber(cell.replace(/^'/, '').replace(DASH_FOR_ZERO, '$1 0 $2'));
+}
+
+export const isNumber = (cell: string): boolean => writtenNumber(cell) !== null;
+
+/** The mark that this number proves, 'either' if it reads differently under each (1,234), else null. */
+export function markProvenBy(body: string): DecimalMark | 'either' | null {
+  if (!/[.,]/.test(body)) return null;
+  const [dot, comma] = [splitDigits(body, '.'), splitDigits(body, ',')];
+  if (dot && comma) return 'either';
+  if (dot) return '.';
+  return comma ? ',' : null;
+}
+
+/** Rounds to hundredths, as a spreadsheet shows its long fractions. Null if the mark does not fit. */
+export function toMoney(
+  { negative, body }: BareNumber,
+  mark: DecimalMark,
+): { amount: Money; rounded: boolean } | null {
+  const digits = splitDigits(body, mark);
+  if (!digits) return null;
+  const extra = digits.fraction.slice(2);
+  const scaled = BigInt(digits.whole + digits.fraction.padEnd(2, '0'));
+  const amount = extra === '' ? scaled : divideRounded(scaled, BigInt(`1${'0'.repeat(extra.length)}`));
+  return { amount: negative ? -amount : amount, rounded: /[1-9]/.test(extra) };
+}
+
+/** The currency in a heading such as `Savings (EUR)` or `Balance €`. Codes count in capitals only. */
+export function currencyInHeading(heading: string): { rest: string; currency: string } {
+  const [, rest, code, symbol] = /^(.+?)(?: ?\(([A-Z]{3})\)| ?\(?([$€£¥₹])\)?)$/.exec(heading) ?? [];
+  const currency = symbol ?? findCurrency(code ?? '')?.code;
+  return rest && currency ? { rest, currency } : { rest: heading, currency: '' };
+}
+
+const ALIASES: Record<string, string> = {
+  US$: 'USD',
+  円: 'JPY',
+  元: 'CNY',
+  원: 'KRW',
+  РУБ: 'RUB',
+  RS: 'INR',
+};
+const comparable = (label: string): string => label.normalize('NFKC').toUpperCase().replace(/\.$/, '');
+
+/** The codes that every one of these labels could mean: `$` and `CAD` agree, `$` and `€` do not. */
+export function currenciesMeantBy(labels: readonly string[]): string[] {
+  return CURRENCIES.filter(({ code, symbols }) =>
+    labels
+      .map(comparable)
+      .every((label) => [code, ...symbols.map(comparable)].includes(label) || ALIASES[label] === code),
+  ).map(({ code }) => code);
+}

@@ -1,0 +1,82 @@
+import { KINDS, type Kind } from '@/domain/kind';
+
+/** Lower case, without accents or punctuation, so that `Student_Loan` and `PRÊT` match plain patterns. */
+const plain = (text: string): string =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[\s_\-:.,*()[\]$€£¥]+/g, ' ')
+    .trim();
+
+function firstMatch<Key extends string>(
+  patterns: Partial<Record<Key, RegExp>>,
+  text: string,
+): Key | undefined {
+  const wanted = plain(text);
+  return (Object.keys(patterns) as Key[]).find((key) => patterns[key]?.test(wanted));
+}
+
+const whole = (pattern: string): RegExp => new RegExp(`^(?:${pattern})$`);
+
+const TOTAL = '(?:grand |sub ?)?totals?|sum|summe|gesamt|totaal|totale|合計';
+const ASSETS = 'assets?|aktiva|actifs?|activos|資産';
+const DEBTS = 'liabilit(?:y|ies)|debts?|passiva|schulden|verbindlichkeiten|passifs?|dettes|pasivos|負債';
+const NET =
+  'net|net ?worth|net assets|netto|(?:netto|gesamt|rein)?vermogen|patrimoine(?: net)?|patrimonio(?: neto)?|純資産';
+const GROUPS =
+  'cash|savings|investments?|retirement|property|real estate|vehicles?|crypto|loans?|(?:credit )?cards?';
+const summed = (what: string): string => `(?:(?:${TOTAL}) )?(?:${what})(?: (?:${TOTAL}))?`;
+
+const ROLES = {
+  net: whole(`${summed(NET)}|(?:grand )?totals?|sum|summe|gesamt|totaal|totale|合計`),
+  assets: whole(summed(ASSETS)),
+  debts: whole(summed(DEBTS)),
+  // "Total cash" is a subtotal, but "Total Stock Market" is a fund.
+  derived: whole(
+    `sub ?totals?.*|(?:${TOTAL}) (?:${GROUPS})|.+ (?:${TOTAL})|.*%.*change.*|.*%|%.*|` +
+      '(?:(?:monthly|yearly|annual|net worth|net|total) )?(?:change|difference|diff|delta|growth|gain)|' +
+      'veranderung|differenz|average|year|jahr|quarter|age|#|no|id|index',
+  ),
+  date: whole('dates?|day|month|as of|datum|monat|fecha|data|日付'),
+  note: whole('notes?|comments?|memo|remarks?|notiz(?:en)?|kommentar|bemerkung|メモ'),
+  currency: whole('currency(?: code)?|ccy|wahrung|devise|moneda|通貨'),
+  name: whole('account(?: ?name)?s?|name|item|konto(?:name)?|compte|cuenta|conto|口座'),
+  amount: whole(
+    '(?:(?:account|closing|ending|current|market) )?(?:balance|amount|value)|saldo|betrag|wert|kontostand|solde|montant|残高',
+  ),
+  kind: whole('(?:account )?(?:type|kind|category|class|side|group)|typ|art|kategorie'),
+};
+
+/** What a heading stands for, when it is not an account. */
+export type Role = keyof typeof ROLES;
+export const roleOf = (heading: string): Role | undefined => firstMatch(ROLES, heading);
+
+/** In order of precedence: a "car loan" is a loan. */
+const KIND_WORDS: Record<Kind, RegExp> = {
+  mortgage: /mortgage|home loan|heloc|hypothe|hipoteca|baufinanz|住宅ローン/,
+  credit_card:
+    /(?:credit|rewards?|store) ?card|\b(?:visa|amex|mastercard|cc)\b(?! debit)|kreditkarte|^cards?$|カード/,
+  loan: /\bloans?\b|line of credit|kredit|darlehen|\bpret\b|prestamo|ローン/,
+  other_debt: new RegExp(`\\b(?:${DEBTS}|overdraft|owed?)\\b`),
+  crypto: /crypto|krypto|bitcoin|ethereum|coinbase|\b(?:btc|eth)\b/,
+  investment:
+    /invest|pension|broker|retire|\b40[13] ?[kb]\b|\b(?:ira|roth|isa|sipp|etfs?|super|hsa|529)\b|stock|shares|(?:index|mutual|bond) fund|\bbonds?\b|depot|aktien|fonds|rente|証券|投資/,
+  cash: /cash|checking|chequing|current|saving|bank|wallet|emergency|deposit|debit|konto|tagesgeld|festgeld|spar|livret|預金|現金/,
+  real_estate:
+    /\b(?:house|home|flat|apartment|condo|property|land|real estate|haus|maison)\b|wohnung|immobil|不動産/,
+  vehicle: /\b(?:cars?|vehicles?|auto|truck|van|motorbike|motorcycle|boat|voiture)\b|fahrzeug|車/,
+  other_asset: new RegExp(`\\b(?:${ASSETS})\\b`),
+};
+
+export const kindIn = (text: string): Kind | undefined => firstMatch(KIND_WORDS, text);
+
+/** Our own export heads a column `Savings [cash]`, so that no name is mistaken for a total or a note. */
+export const taggedName = (name: string, kind: Kind): string => `${name} [${kind}]`;
+
+export function untagged(heading: string): { name: string; kind?: Kind } {
+  const [, name, tag] = /^(.+) \[(\w+)\]$/.exec(heading) ?? [];
+  const kind = KINDS.find((each) => each === tag?.toLowerCase());
+  return name && kind ? { name, kind } : { name: heading };
+}

@@ -1,0 +1,42 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { Files } from './types';
+
+const OUTGOING = 'outgoing';
+/** Where expo-document-picker puts its copies. */
+const PICKED = 'DocumentPicker';
+
+const APPLE_TYPES = { 'application/json': 'public.json', 'text/csv': 'public.comma-separated-values-text' };
+
+function removeFromCache(name: string): void {
+  const folder = new Directory(Paths.cache, name);
+  if (folder.exists) folder.delete();
+}
+
+export const deviceFiles: Files = {
+  async pick(use) {
+    // Any type: cloud drives and mail apps label CSV and JSON in many ways.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    if (!assets?.[0]) return null;
+    try {
+      const file = new File(assets[0].uri);
+      return await use({ bytes: file.size, text: () => file.text() });
+    } finally {
+      removeFromCache(PICKED);
+    }
+  },
+
+  async share({ name, mimeType, text }) {
+    // The receiving app may read after the sheet closes, so a file stays until the next one replaces it.
+    removeFromCache(OUTGOING);
+    const file = new File(Paths.cache, OUTGOING, name);
+    file.create({ intermediates: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType] });
+  },
+
+  clearCache: async () => [OUTGOING, PICKED].forEach(removeFromCache),
+  keepStorage: async () => undefined,
+};

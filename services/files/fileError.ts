@@ -1,0 +1,44 @@
+import type { PickedFile } from './types';
+
+/** Each has a message under `fileErrors` in the strings. */
+export type FileProblem =
+  | 'tooBig'
+  | 'unreadable'
+  | 'notBackup'
+  | 'backupCutOff'
+  | 'backupNewer'
+  | 'backupDamaged'
+  | 'notUtf8'
+  | 'badQuotes'
+  | 'noDates'
+  | 'noHeader'
+  | 'noBalances'
+  | 'noAmountColumn'
+  | 'extraCells'
+  | 'unnamed'
+  | 'badDate'
+  | 'futureDate'
+  | 'badAmount'
+  | 'amountTooLarge'
+  | 'noteTooLong'
+  | 'twoBalances'
+  | 'mixedCurrencies'
+  | 'tooManyAccounts'
+  | 'tooManyBalances';
+
+/** Why a file was refused, with what its message needs in order to point at the place. */
+export class FileError extends Error {
+  readonly problem: FileProblem;
+  readonly details: Record<string, string | number>;
+
+  constructor(problem: FileProblem, details: Record<string, string | number> = {}) {
+    super(`${problem} ${JSON.stringify(details)}`);
+    this.problem = problem;
+    this.details = details;
+  }
+}
+
+export async function textWithin(file: PickedFile, megabytes: number): Promise<string> {
+  if (file.bytes > megabytes * 2 ** 20) throw new FileError('tooBig', { megabytes });
+  return (await file.text()).replace(/^\ufeff/, '');
+}

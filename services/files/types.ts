@@ -1,0 +1,22 @@
+export interface PickedFile {
+  /** Known before the file is read, so one past a limit is refused at once. */
+  bytes: number;
+  text(): Promise<string>;
+}
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: 'application/json' | 'text/csv';
+  text: string;
+}
+
+export interface Files {
+  /** Lets the user choose a file and hands it to `use`. Null if they chose none. */
+  pick<Result>(use: (file: PickedFile) => Promise<Result>): Promise<Result | null>;
+  /** Opens the share sheet; a browser downloads. */
+  share(file: OutgoingFile): Promise<void>;
+  /** Deletes the copies that sharing and picking left in the cache. */
+  clearCache(): Promise<void>;
+  /** Asks the platform not to evict the app's data. Only a browser would. */
+  keepStorage(): Promise<void>;
+}
