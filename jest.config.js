@@ -19,7 +19,10 @@ const phone = (platform, folders) => ({
   globalSetup: '<rootDir>/tests/support/compileStyles.js',
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`, '/react-native-reanimated/plugin/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED.join('|')})`,
+    '/react-native-reanimated/plugin/',
+  ],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/tests/support/styles.js',
     '^@/(.*)$': '<rootDir>/$1',

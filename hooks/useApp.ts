@@ -1,0 +1,31 @@
+import { createContext, use, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { visibleSnapshots } from '@/domain/access';
+import type { Snapshot } from '@/domain/snapshot';
+import type { AppState } from '@/store/core';
+import type { Actions, App } from '@/store/createApp';
+
+export const AppContext = createContext<App | null>(null);
+
+export function useApp(): App {
+  const app = use(AppContext);
+  if (!app) throw new Error('AppContext is missing');
+  return app;
+}
+
+export const useActions = (): Actions => useApp().actions;
+
+export const useAppState = <Value>(selector: (state: AppState) => Value): Value =>
+  useStore(useApp().store, selector);
+
+/** Newest first, and only those that the tier may see. Screens read history through this. */
+export function useVisibleSnapshots(): readonly Snapshot[] {
+  const access = useAppState((state) => state.access);
+  const snapshots = useAppState((state) => state.snapshots);
+  return useMemo(() => visibleSnapshots(access, snapshots), [access, snapshots]);
+}
+
+export function useLockedCount(): number {
+  return useAppState((state) => state.snapshots.length) - useVisibleSnapshots().length;
+}

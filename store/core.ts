@@ -1,0 +1,91 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { accessFor, type Access } from '@/domain/access';
+import { dayOf, type Day } from '@/domain/day';
+import { hasFullAccess, type Entitlement } from '@/domain/entitlement';
+import type { Billing } from '@/services/billing/types';
+import type { Files } from '@/services/files/types';
+import { applyChange, NOTHING_STORED } from '@/services/repository/applyChange';
+import type { Change, OpenFailure, Repository, Stored } from '@/services/repository/types';
+import type { Scheduler } from '@/services/scheduler/types';
+import type { OnProgress } from '@/utils/chunks';
+import { createQueue } from '@/utils/queue';
+
+export interface Services {
+  repository: Repository;
+  billing: Billing;
+  scheduler: Scheduler;
+  files: Files;
+  isOnline(): Promise<boolean>;
+  clock(): Date;
+  newId(): string;
+}
+
+/** What the system is doing about reminders, as opposed to what the settings ask for. */
+export type ReminderStatus = 'off' | 'active' | 'blocked' | 'failed';
+
+export interface AppState extends Stored {
+  status: 'opening' | 'ready' | OpenFailure;
+  now: Date;
+  today: Day;
+  access: Access;
+  /** Null until the first sync. */
+  reminderStatus: ReminderStatus | null;
+  /** A tap on a reminder that navigation has not answered yet. */
+  reminderTapped: boolean;
+}
+
+/** `locked` needs Full Access; `dateTaken` would give a date two snapshots. */
+export type Refusal = 'locked' | 'dateTaken';
+export type Outcome = 'saved' | 'failed' | Refusal;
+
+export interface Core {
+  store: StoreApi<AppState>;
+  services: Services;
+  /** Sets state together with everything that follows from the time. */
+  update(patch?: Partial<AppState>): void;
+  /**
+   * The one way to change what is stored. Writes run in turn, each built from the state that the last one
+   * left, and memory changes only after the commit.
+   */
+  write(
+    build: (state: AppState) => Change | Refusal | Promise<Change | Refusal>,
+    onProgress?: OnProgress,
+  ): Promise<Outcome>;
+}
+
+const atTime = (now: Date, entitlement: Entitlement): Pick<AppState, 'now' | 'today' | 'access'> => ({
+  now,
+  today: dayOf(now),
+  access: accessFor(hasFullAccess(entitlement, now)),
+});
+
+export function createCore(services: Services): Core {
+  const queue = createQueue();
+  const store = createStore<AppState>(() => ({
+    ...NOTHING_STORED,
+    ...atTime(services.clock(), NOTHING_STORED.entitlement),
+    status: 'opening',
+    reminderStatus: null,
+    reminderTapped: false,
+  }));
+
+  const update: Core['update'] = (patch = {}) =>
+    store.setState((state) => ({
+      ...patch,
+      ...atTime(services.clock(), patch.entitlement ?? state.entitlement),
+    }));
+
+  const write: Core['write'] = (build, onProgress) =>
+    queue(async () => {
+      update();
+      const change = await build(store.getState());
+      if (typeof change === 'string') return change;
+      if (Object.keys(change).length === 0) return 'saved';
+      const latestLines = await services.repository.commit(change, onProgress);
+      update(applyChange(store.getState(), change, latestLines));
+      return 'saved';
+    }).catch(() => 'failed');
+
+  return { store, services, update, write };
+}

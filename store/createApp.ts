@@ -1,0 +1,94 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Billing } from '@/services/billing/types';
+import { OpenError, type Repository } from '@/services/repository/types';
+import type { Scheduler } from '@/services/scheduler/types';
+
+import { accountActions, type AccountActions } from './accountActions';
+import { billingActions, type BillingActions } from './billingActions';
+import { createCore, type AppState, type Services } from './core';
+import { dataActions, type DataActions } from './dataActions';
+import { reminderActions, type ReminderActions } from './reminderActions';
+import { visibleSince } from './selectors';
+import { snapshotActions, type SnapshotActions } from './snapshotActions';
+
+export interface Actions
+  extends AccountActions, SnapshotActions, ReminderActions, BillingActions, DataActions {
+  /** Reads what launch needs. May be tried again after a failure. */
+  open(): Promise<void>;
+  /** Catches up with the clock, the system and the store: after launch and on each return to the foreground. */
+  resume(): Promise<void>;
+  /** Moves the time on. */
+  tick(): void;
+  /** Follows reminder taps and the store's news until the returned function is called. */
+  listen(): () => void;
+
+  // History is read on demand, and only as far back as the tier may see.
+  loadLines: Repository['lines'];
+  loadKindHistory(): ReturnType<Repository['kindHistory']>;
+  loadAccountHistory(accountId: string): ReturnType<Repository['accountHistory']>;
+}
+
+export interface App {
+  store: StoreApi<AppState>;
+  actions: Actions;
+  /** What screens may know about the platform's services. */
+  platform: { billing: Pick<Billing, 'isSandbox' | 'manageUrl'>; scheduler: Pick<Scheduler, 'limit'> };
+}
+
+const ignore = (): void => undefined;
+
+export function createApp(services: Services): App {
+  const core = createCore(services);
+  const { store, update } = core;
+  const { repository } = services;
+  const reminders = reminderActions(core);
+  const billing = billingActions(core);
+
+  function settleReminders(): void {
+    void reminders.syncReminders();
+    services.scheduler.dismissDelivered().catch(ignore);
+  }
+
+  const actions: Actions = {
+    ...accountActions(core),
+    ...snapshotActions(core, settleReminders),
+    ...dataActions(core, settleReminders),
+    ...reminders,
+    ...billing,
+
+    async open() {
+      try {
+        update({ ...(await repository.load()), status: 'ready' });
+      } catch (error) {
+        update({ status: error instanceof OpenError ? error.reason : 'unavailable' });
+      }
+    },
+
+    async resume() {
+      update();
+      await Promise.all([reminders.syncReminders(), billing.checkEntitlement()]);
+    },
+
+    tick: () => update(),
+
+    listen() {
+      services.files.keepStorage().catch(ignore);
+      const stops = [
+        reminders.listenForTaps(),
+        services.billing.onChange(() => void billing.checkEntitlement()),
+        // A lapse or a renewal, whether the store or the clock brought it.
+        store.subscribe(
+          (state, before) => void (state.access !== before.access && reminders.syncReminders()),
+        ),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+
+    loadLines: (snapshotId) => repository.lines(snapshotId),
+    loadKindHistory: () => repository.kindHistory(visibleSince(store.getState())),
+    loadAccountHistory: (accountId) => repository.accountHistory(accountId, visibleSince(store.getState())),
+  };
+
+  return { store, actions, platform: services };
+}

@@ -1,0 +1,32 @@
+import { visibleSnapshots } from '@/domain/access';
+import { EARLIEST_DAY, type Day } from '@/domain/day';
+import { dueSince } from '@/domain/reminder';
+import { ruleOf, snoozedUntil } from '@/domain/settings';
+
+import type { AppState } from './core';
+
+/** The first day of the history that this tier may see. */
+export const visibleSince = ({ access, snapshots }: AppState): Day =>
+  visibleSnapshots(access, snapshots).at(-1)?.date ?? EARLIEST_DAY;
+
+export const remindersWanted = ({ settings, access }: AppState): boolean =>
+  settings.reminderEnabled && access.reminders;
+
+/** The day of the reminder that still awaits its snapshot. */
+export function dueDay(state: AppState): Day | null {
+  const { settings, snapshots, now } = state;
+  if (!remindersWanted(state) || settings.reminderEnabledAt === null || snoozedUntil(settings, now))
+    return null;
+  return dueSince(ruleOf(settings), settings.reminderEnabledAt, snapshots[0]?.date, now);
+}
+
+export const offersReminders = ({ settings, snapshots }: AppState): boolean =>
+  snapshots.length > 0 && !settings.reminderOffered && !settings.reminderEnabled;
+
+const SNAPSHOTS_WORTH_A_BACKUP = 3;
+
+/** How many snapshots no backup holds, once there are enough to mention. */
+export function unbackedCount({ settings, snapshots }: AppState): number {
+  const count = snapshots.filter(({ createdAt }) => createdAt > (settings.lastBackupAt ?? '')).length;
+  return count >= SNAPSHOTS_WORTH_A_BACKUP ? count : 0;
+}

@@ -1,0 +1,36 @@
+import type { Calendar, Locale } from 'expo-localization';
+
+import type { Marks } from '@/domain/amountText';
+
+/** How this device writes numbers, dates and times. */
+export interface DeviceLocale {
+  /** Printing and parsing both use these. On iOS they follow the Region, and may disagree with the language. */
+  marks: Marks;
+  /** 12,34,567 rather than 1,234,567. */
+  groupsInLakhs: boolean;
+  /** The app's language with the device's region: English month names, in the local order. */
+  dateTag: string;
+  uses24Hours: boolean;
+  /** ISO: 1 is Monday. */
+  firstWeekday: number;
+}
+
+function marksOf({ decimalSeparator, digitGroupingSeparator }: Locale): Marks {
+  const decimal = decimalSeparator === ',' ? ',' : '.';
+  // DM Sans has no narrow no-break space. Amounts print in Latin digits, so Arabic marks give way too.
+  const group = digitGroupingSeparator?.replace(/\s/, '\u00a0') ?? '';
+  const isUsable = /^[.,'’\u00a0]$/.test(group) && group !== decimal;
+  return { decimal, group: isUsable ? group : decimal === ',' ? '.' : ',' };
+}
+
+export function describeLocale(locale: Locale, calendar: Calendar): DeviceLocale {
+  const region = locale.regionCode ?? '';
+  return {
+    marks: marksOf(locale),
+    groupsInLakhs: region === 'IN',
+    dateTag: /^[A-Z]{2}$/.test(region) ? `en-${region}` : 'en',
+    uses24Hours: calendar.uses24hourClock ?? true,
+    // To expo-localization, 1 is Sunday.
+    firstWeekday: (((calendar.firstWeekday ?? 2) + 5) % 7) + 1,
+  };
+}
