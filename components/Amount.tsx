@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+
+import { TYPE_SCALE } from '@/constants/theme';
+import { effectOf, type Side } from '@/domain/kind';
+import type { Money } from '@/domain/money';
+import { cn } from '@/utils/cn';
+import { withPlus } from '@/utils/formatAmount';
+
+import { useFormat } from './Format';
+import { useTextScale } from './ui/platform';
+import { Text, type TextProps } from './ui/Text';
+import { usePageWidth } from './ui/usePageWidth';
+
+/** Green means better off, so a falling debt is green. */
+export function toneOf(change: Money, side: Side = 'asset'): string {
+  if (change === 0n) return 'text-muted';
+  return effectOf(side, change) > 0n ? 'text-gain' : 'text-loss';
+}
+
+/** DM Sans Bold at its widest, in ems. */
+export const widthInEms = (text: string): number =>
+  text.length * 0.7 - (text.match(/[.,'’\s]/g)?.length ?? 0) * 0.43;
+
+/** What a card's padding and a row's icon leave of the page. */
+const ROW_INSET = 84;
+
+interface AmountProps extends Omit<TextProps, 'children'> {
+  value: Money;
+  /** Shows it as a change on this side: with its sign, and coloured by whether it is good news. */
+  changeOf?: Side;
+  compact?: boolean;
+  withCode?: boolean;
+  /** The size in points, for a figure larger than a row's. */
+  size?: number;
+  /** The width that it shrinks to fit. */
+  room?: number;
+}
+
+/** Prints an amount. It never wraps or clips: a figure too long for its room shrinks. */
+export function Amount({
+  value,
+  changeOf,
+  compact,
+  withCode,
+  size,
+  room,
+  variant = 'strong',
+  className,
+  ...props
+}: AmountProps): ReactElement {
+  const format = useFormat();
+  const scale = Math.min(useTextScale(), 2);
+  const pageWidth = usePageWidth();
+  const digits = compact ? format.compact(value) : format.amount(value);
+  const text = changeOf ? withPlus(value, digits) : digits;
+
+  const usual = (size ?? TYPE_SCALE[variant === 'caption' ? 'xs' : 'base'][0]) * scale;
+  const fitted = Math.min(usual, (room ?? pageWidth - ROW_INSET) / (widthInEms(text) + (withCode ? 1.6 : 0)));
+  const isSized = size !== undefined || fitted < usual;
+  const color = cn(value < 0n && 'text-loss', changeOf && toneOf(value, changeOf), className);
+  return (
+    <Text
+      variant={variant}
+      allowFontScaling={!isSized}
+      style={isSized ? { fontSize: fitted, lineHeight: fitted * 1.25 } : undefined}
+      className={color}
+      {...props}
+    >
+      {text}
+      {withCode && (
+        <Text
+          variant="item"
+          allowFontScaling={false}
+          className={color}
+          style={{ fontSize: Math.max(12, fitted * 0.45) }}
+        >
+          {` ${format.currency}`}
+        </Text>
+      )}
+    </Text>
+  );
+}
+
+interface ChangeProps extends Omit<TextProps, 'children'> {
+  from: Money;
+  to: Money;
+}
+
+/** A change in net worth, with its percentage. */
+export function Change({ from, to, className, ...props }: ChangeProps): ReactElement {
+  return (
+    <Text variant="caption" className={cn(toneOf(to - from), className)} {...props}>
+      {useFormat().change(from, to)}
+    </Text>
+  );
+}

@@ -1,0 +1,65 @@
+import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
+
+import type { AmountError } from '@/domain/amountText';
+import { findCurrency } from '@/domain/currency';
+import { MAX_BALANCE, permilleChange, type Money } from '@/domain/money';
+import type { DeviceLocale } from '@/utils/deviceLocale';
+import { amountFormat, withPlus, type AmountFormat } from '@/utils/formatAmount';
+import { dateFormat, type DateFormat } from '@/utils/formatDate';
+import { i18n } from '@/utils/i18n';
+
+export interface Format extends AmountFormat, DateFormat {
+  locale: DeviceLocale;
+  currency: string;
+  /** `1,234.50 EUR` */
+  money(value: Money): string;
+  /** `+350.00` */
+  signed(value: Money): string;
+  /** `+350.00 (+9.1%)`, without the percentage when the base is 0. */
+  change(from: Money, to: Money): string;
+  amountError(error: AmountError): string;
+  /** `1,200 snapshots` */
+  counted(what: 'accounts' | 'snapshots', count: number): string;
+}
+
+export function createFormat(locale: DeviceLocale, currency: string): Format {
+  const amounts = amountFormat(locale, findCurrency(currency)?.hasMinorUnits ?? true);
+  const signed = (value: Money): string => withPlus(value, amounts.amount(value));
+  return {
+    ...amounts,
+    ...dateFormat(locale),
+    locale,
+    currency,
+    signed,
+    money: (value) => `${amounts.amount(value)} ${currency}`,
+    change(from, to) {
+      const permille = permilleChange(from, to);
+      return permille === null ? signed(to - from) : `${signed(to - from)} (${amounts.percent(permille)})`;
+    },
+    amountError: (error) =>
+      i18n.t(`amountErrors.${error}`, {
+        example: amounts.amount(123_456n),
+        maximum: amounts.amount(MAX_BALANCE),
+      }),
+    counted: (what, count) => i18n.t(`counts.${what}`, { count, total: amounts.count(count) }),
+  };
+}
+
+const FormatContext = createContext<Format | null>(null);
+
+export function useFormat(): Format {
+  const format = use(FormatContext);
+  if (!format) throw new Error('FormatProvider is missing');
+  return format;
+}
+
+interface FormatProviderProps {
+  locale: DeviceLocale;
+  currency: string;
+  children: ReactNode;
+}
+
+export function FormatProvider({ locale, currency, children }: FormatProviderProps): ReactElement {
+  const format = useMemo(() => createFormat(locale, currency), [locale, currency]);
+  return <FormatContext value={format}>{children}</FormatContext>;
+}

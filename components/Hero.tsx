@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Money } from '@/domain/money';
+import type { Totals } from '@/domain/totals';
+import { cn } from '@/utils/cn';
+
+import { Amount } from './Amount';
+import { Card, GradientCard } from './ui/Card';
+import { Icon, type IconColor } from './ui/Icon';
+import { TrendingDown, TrendingUp } from './ui/icons';
+import { Text } from './ui/Text';
+import { usePageWidth } from './ui/usePageWidth';
+
+export interface HeroNote {
+  text: string;
+  change: Money;
+  testID?: string;
+}
+
+function Pill({ text, change, testID, onGradient }: HeroNote & { onGradient: boolean }): ReactElement {
+  let [fill, ink, icon]: [string, string, IconColor] = ['bg-field', 'text-body', 'body'];
+  // On coral, a green or red label would not be legible, so the pill itself takes the colour.
+  if (change > 0n) [fill, ink, icon] = ['bg-gain-wash', 'text-gain', 'gain'];
+  else if (change < 0n) [fill, ink, icon] = ['bg-loss-wash', 'text-loss', 'loss'];
+  else if (onGradient) [fill, ink, icon] = ['bg-black/20', 'text-white', 'white'];
+  return (
+    <View
+      className={cn(
+        'mt-1.5 max-w-full flex-row items-center gap-1.5 self-start rounded-xl px-2.5 py-0.5',
+        fill,
+      )}
+    >
+      {change !== 0n && <Icon glyph={change > 0n ? TrendingUp : TrendingDown} color={icon} size={14} />}
+      <Text testID={testID} className={cn('shrink font-dm-medium', ink)}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const PADDING = 20;
+
+interface HeroProps {
+  totals: Totals;
+  notes: readonly HeroNote[];
+  testIDPrefix?: string;
+}
+
+/** The net worth. A negative one is red, which coral would swallow, so it gets a plain card. */
+export function Hero({ totals, notes, testIDPrefix = '' }: HeroProps): ReactElement {
+  const { t } = useTranslation();
+  const room = usePageWidth() - 2 * PADDING;
+  const onGradient = totals.netWorth >= 0n;
+  const ink = onGradient ? 'text-white' : 'text-ink';
+
+  const column = (name: 'assets' | 'liabilities', value: Money): ReactElement => (
+    <View className="min-w-[45%] grow">
+      <Text variant="caption" className={ink}>
+        {t(name)}
+      </Text>
+      <Amount value={value} room={room} className={ink} testID={`${testIDPrefix}total-${name}`} />
+    </View>
+  );
+
+  const content = (
+    <>
+      <Text variant="label" className={cn('font-dm-medium', ink)}>
+        {t('netWorth')}
+      </Text>
+      <Amount
+        value={totals.netWorth}
+        withCode
+        size={38}
+        room={room}
+        className={cn(onGradient && ink)}
+        testID={`${testIDPrefix}net-worth`}
+      />
+      {notes.map((note) => (
+        <Pill key={note.text} {...note} onGradient={onGradient} />
+      ))}
+      <View className={cn('my-3 h-px', onGradient ? 'bg-white/20' : 'bg-line')} />
+      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+        {column('assets', totals.totalAssets)}
+        {column('liabilities', totals.totalLiabilities)}
+      </View>
+    </>
+  );
+  return onGradient ? (
+    <GradientCard>{content}</GradientCard>
+  ) : (
+    <Card className="rounded-3xl border border-line p-5">{content}</Card>
+  );
+}

@@ -1,0 +1,99 @@
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { cn } from '@/utils/cn';
+
+import { useReveal } from './FormScroll';
+import { Icon } from './Icon';
+import { CircleAlert } from './icons';
+import { selectOnFocus } from './platform';
+import { Text } from './Text';
+import { usePalette } from './usePalette';
+
+export const FIELD_BOX = 'min-h-12 rounded-xl border border-line bg-field px-3.5';
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  invalid?: boolean;
+  selectsOnFocus?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({
+  label,
+  invalid,
+  selectsOnFocus,
+  ref,
+  className,
+  onBlur,
+  ...props
+}: InputProps): ReactElement {
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+  const [focused, setFocused] = useState(false);
+  const reveal = useReveal();
+  const palette = usePalette();
+  const onFocus = (): void => {
+    setFocused(true);
+    reveal(input.current);
+  };
+  return (
+    <TextInput
+      ref={input}
+      aria-label={label}
+      aria-invalid={invalid}
+      autoComplete="off"
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={palette.muted}
+      cursorColor={palette.accent}
+      {...(selectsOnFocus ? selectOnFocus(onFocus) : { onFocus })}
+      onBlur={(event) => {
+        setFocused(false);
+        onBlur?.(event);
+      }}
+      // No line height: iOS would push the text off centre.
+      className={cn(
+        FIELD_BOX,
+        'py-2.5 font-dm-medium text-[1rem] text-ink web:outline-none',
+        focused && 'border-accent bg-card',
+        invalid && 'border-loss',
+        className,
+      )}
+      {...props}
+    />
+  );
+}
+
+/** The decimal pad, which pastes and works with screen readers. With a return key, iOS adds a bar above it. */
+export function AmountInput(props: InputProps): ReactElement {
+  return <Input keyboardType="decimal-pad" autoCorrect={false} selectsOnFocus {...props} />;
+}
+
+export function ErrorLine({ message, testID }: { message?: string | null; testID?: string }): ReactNode {
+  if (!message) return null;
+  return (
+    <View className="flex-row gap-1.5">
+      <Icon glyph={CircleAlert} color="loss" size={16} />
+      <Text variant="caption" role="alert" aria-live="polite" testID={testID} className="flex-1 text-loss">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+interface FieldProps {
+  label: string;
+  error?: string | null;
+  errorTestID?: string;
+  children: ReactNode;
+}
+
+export function Field({ label, error, errorTestID, children }: FieldProps): ReactElement {
+  return (
+    <View className="gap-1.5">
+      <Text variant="label">{label}</Text>
+      {children}
+      <ErrorLine message={error} testID={errorTestID} />
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { createContext, use, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View, type TextInput } from 'react-native';
+
+/** Room kept around the focused field, for its label above and its error or the next row below. */
+const MARGIN = 72;
+
+type Reveal = (field: TextInput | null) => void;
+const RevealContext = createContext<Reveal>(() => undefined);
+
+export const useReveal = (): Reveal => use(RevealContext);
+
+/** Scrolls a form, and keeps its focused field in view as focus moves and as the keyboard opens. */
+export function FormScroll({ children }: { children: ReactNode }): ReactElement {
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const focused = useRef<TextInput | null>(null);
+  const window = useRef({ top: 0, height: 0 });
+
+  const reveal = useCallback<Reveal>((field) => {
+    focused.current = field;
+    if (!content.current || window.current.height === 0) return;
+    field?.measureLayout(content.current, (_x, top, _width, fieldHeight) => {
+      const { top: shownTop, height } = window.current;
+      const margin = Math.min(MARGIN, (height - fieldHeight) / 2);
+      const y = Math.min(Math.max(shownTop, top + fieldHeight + margin - height), top - margin);
+      if (y !== shownTop) scroll.current?.scrollTo({ y: Math.max(0, y), animated: false });
+    });
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scroll}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={(event) => (window.current.top = event.nativeEvent.contentOffset.y)}
+      onLayout={(event) => {
+        window.current.height = event.nativeEvent.layout.height;
+        if (focused.current?.isFocused()) reveal(focused.current);
+      }}
+    >
+      <View ref={content} collapsable={false} className="w-full max-w-page gap-4 self-center px-4 pb-6 pt-1">
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
+    </ScrollView>
+  );
+}

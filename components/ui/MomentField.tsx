@@ -1,0 +1,53 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, Platform } from 'react-native';
+
+import { cn } from '@/utils/cn';
+
+import { FIELD_BOX } from './Field';
+import { Icon } from './Icon';
+import { Calendar, Clock } from './icons';
+import { pickerProps, type MomentFieldProps } from './moment';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { usePalette } from './usePalette';
+
+/** A date or a time. Android opens its dialog; iOS unfolds its wheels beneath the field. */
+export function MomentField(props: MomentFieldProps): ReactElement {
+  const { mode, display, label, uses24Hours, disabled, testID } = props;
+  const [unfolded, setUnfolded] = useState(false);
+  const { ink } = usePalette();
+
+  function open(): void {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android')
+      DateTimePickerAndroid.open({ ...pickerProps(props), is24Hour: uses24Hours });
+    else setUnfolded(!unfolded);
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${label}: ${display}`}
+        disabled={disabled}
+        testID={testID}
+        onPress={open}
+        className={cn(FIELD_BOX, 'flex-row items-center gap-2.5', unfolded && 'border-accent')}
+      >
+        <Icon glyph={mode === 'date' ? Calendar : Clock} color="muted" size={18} />
+        <Text variant="item" className="flex-1">
+          {display}
+        </Text>
+      </Touchable>
+      {unfolded && (
+        <DateTimePicker
+          {...pickerProps(props)}
+          display="spinner"
+          textColor={ink}
+          style={{ alignSelf: 'center' }}
+          testID="moment-picker"
+        />
+      )}
+    </>
+  );
+}

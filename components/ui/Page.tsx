@@ -1,0 +1,116 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SHADOWS } from '@/constants/theme';
+
+import { IconButton } from './Button';
+import { ArrowLeft } from './icons';
+import { Text } from './Text';
+import { usePageWidth } from './usePageWidth';
+
+/** Room under the content for the floating tab bar. */
+const TAB_BAR_CLEARANCE = 112;
+const ClearanceContext = createContext(24);
+
+/** A tab's screen. Its content scrolls under the tab bar. */
+export function TabPage({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
+      <ClearanceContext value={TAB_BAR_CLEARANCE}>{children}</ClearanceContext>
+    </View>
+  );
+}
+
+export function TabTitle({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="display" level={1} className="pb-1 pt-4">
+      {children}
+    </Text>
+  );
+}
+
+/** Android draws edge to edge and no longer resizes for the keyboard, so both systems pad. */
+export function AboveKeyboard({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Holds a screen's main action above the keyboard and the home bar. */
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, 12);
+  return (
+    <View className="rounded-t-3xl bg-card" style={{ ...SHADOWS.docked, paddingBottom }}>
+      <View className="w-full max-w-page gap-2 self-center px-4 pt-3">{children}</View>
+    </View>
+  );
+}
+
+interface PageProps {
+  title: string;
+  onBack(): void;
+  children: ReactNode;
+}
+
+/** A pushed screen. */
+export function Page({ title, onBack, children }: PageProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AboveKeyboard>
+      <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
+        <View className="w-full max-w-page flex-row items-center self-center py-2 pl-1.5 pr-13">
+          <IconButton label={t('back')} glyph={ArrowLeft} onPress={onBack} testID="back" />
+          <Text variant="title" level={1} className="flex-1 text-center">
+            {title}
+          </Text>
+        </View>
+        {children}
+      </View>
+    </AboveKeyboard>
+  );
+}
+
+function useContentPadding(): ViewStyle {
+  return {
+    paddingHorizontal: (useWindowDimensions().width - usePageWidth()) / 2,
+    paddingBottom: use(ClearanceContext) + useSafeAreaInsets().bottom,
+  };
+}
+
+/** `readOnly` is for a page without controls, which a keyboard could not otherwise scroll. */
+export function PageScroll({
+  children,
+  readOnly,
+}: {
+  children: ReactNode;
+  readOnly?: boolean;
+}): ReactElement {
+  return (
+    <ScrollView
+      tabIndex={readOnly ? 0 : undefined}
+      contentContainerStyle={{ ...useContentPadding(), gap: 12, paddingTop: 4 }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Draws only the rows in view, so its cost does not grow with the data. */
+export function PageList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactElement {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      // Holding the position would hide a new top row.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={useContentPadding()}
+      {...props}
+    />
+  );
+}

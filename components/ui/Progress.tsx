@@ -1,0 +1,60 @@
+import { createContext, use, useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { OnProgress } from '@/utils/chunks';
+
+import { Card } from './Card';
+import { Text } from './Text';
+
+type WithProgress = <Result>(
+  label: string,
+  job: (onProgress: OnProgress) => Promise<Result>,
+) => Promise<Result>;
+const ProgressContext = createContext<WithProgress>((_label, job) => job(() => undefined));
+
+export const useProgress = (): WithProgress => use(ProgressContext);
+
+/** A job that ends sooner than this shows nothing. */
+const QUIET_MS = 150;
+
+/** Covers the app with a progress bar while a long job runs, so that nothing is edited under it. */
+export function ProgressProvider({ children }: { children: ReactNode }): ReactElement {
+  const [shown, setShown] = useState<{ label: string; percent: number } | null>(null);
+  const withProgress = useCallback<WithProgress>(async (label, job) => {
+    const started = Date.now();
+    try {
+      return await job(
+        (fraction) =>
+          Date.now() - started > QUIET_MS && setShown({ label, percent: Math.round(fraction * 100) }),
+      );
+    } finally {
+      setShown(null);
+    }
+  }, []);
+  return (
+    <ProgressContext value={withProgress}>
+      {children}
+      {shown && (
+        <View
+          accessibilityViewIsModal
+          className="absolute inset-0 items-center justify-center bg-black/45 px-8"
+        >
+          <Card
+            accessible
+            role="progressbar"
+            aria-label={shown.label}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={shown.percent}
+            className="w-full max-w-[360px] gap-3 p-6"
+          >
+            <Text variant="strong">{shown.label}</Text>
+            <View className="h-1.5 overflow-hidden rounded-full bg-line">
+              <View className="h-1.5 bg-accent" style={{ width: `${shown.percent}%` }} />
+            </View>
+          </Card>
+        </View>
+      )}
+    </ProgressContext>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_PAGE_WIDTH } from '@/constants/theme';
+import { cn } from '@/utils/cn';
+
+import { IconButton } from './Button';
+import { X } from './icons';
+import { Rise } from './Rise';
+import { Text } from './Text';
+
+export function SheetHandle(): ReactElement {
+  return <View className="mt-2 h-1 w-9 self-center rounded-full bg-line" />;
+}
+
+export function SheetHeader({ title, onClose }: { title: string; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="w-full max-w-page flex-row items-center gap-3 self-center px-4 py-2">
+      <Text variant="title" level={1} className="flex-1">
+        {title}
+      </Text>
+      <IconButton label={t('close')} glyph={X} onPress={onClose} className="bg-field" testID="sheet-close" />
+    </View>
+  );
+}
+
+interface SheetProps {
+  label: string;
+  /** Takes most of the screen, for a list. */
+  tall?: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** The app's only modal. The scrim, Android's back button and Escape close it. */
+export function Sheet({ label, tall, onClose, children }: SheetProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View className="flex-1 items-center justify-end bg-black/45" style={{ paddingTop: top + 24 }}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+        <Rise
+          style={{ width: '100%', maxWidth: MAX_PAGE_WIDTH, flexShrink: 1, height: tall ? '75%' : undefined }}
+        >
+          <View
+            className={cn('shrink rounded-t-3xl bg-card', tall && 'flex-1')}
+            style={{ paddingBottom: tall ? 0 : bottom + 16 }}
+          >
+            <SheetHandle />
+            {children}
+          </View>
+        </Rise>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,71 @@
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_PAGE_WIDTH } from '@/constants/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Message {
+  text: string;
+  action?: { label: string; onPress(): void };
+}
+
+const SHOWN_MS = 4000;
+const SHOWN_WITH_ACTION_MS = 8000;
+const ABOVE_TAB_BAR = 100;
+
+/** Null takes the current message away. */
+type Notify = (message: Message | null) => void;
+const NotifyContext = createContext<Notify>(() => undefined);
+
+export const useNotify = (): Notify => use(NotifyContext);
+
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
+  const [message, setMessage] = useState<Message | null>(null);
+  const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
+
+  useEffect(() => {
+    if (!message) return;
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(() => setMessage(null), message.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  return (
+    <NotifyContext value={setMessage}>
+      {children}
+      <View
+        role="status"
+        pointerEvents="box-none"
+        className="absolute inset-x-4 items-center"
+        style={{ bottom }}
+      >
+        {message && (
+          <View
+            pointerEvents={message.action ? 'auto' : 'none'}
+            className="min-h-12 w-full flex-row items-center gap-2 rounded-xl bg-navy-light pl-4 pr-2"
+            style={{ maxWidth: MAX_PAGE_WIDTH }}
+            testID="snackbar"
+          >
+            <Text className="flex-1 py-3 font-dm-medium text-white">{message.text}</Text>
+            {message.action && (
+              <Touchable
+                onPress={() => {
+                  setMessage(null);
+                  message.action?.onPress();
+                }}
+                className="justify-center px-2"
+              >
+                <Text variant="control" className="text-coral">
+                  {message.action.label}
+                </Text>
+              </Touchable>
+            )}
+          </View>
+        )}
+      </View>
+    </NotifyContext>
+  );
+}

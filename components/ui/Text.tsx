@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { cn } from '@/utils/cn';
+
+const VARIANTS = {
+  display: 'font-dm-bold text-3xl text-ink',
+  headline: 'font-dm-bold text-2xl text-ink',
+  title: 'font-dm-bold text-xl text-ink',
+  heading: 'font-dm-bold text-lg text-ink',
+  strong: 'font-dm-bold text-base text-ink',
+  item: 'font-dm-medium text-base text-ink',
+  body: 'font-dm-regular text-sm text-body',
+  control: 'font-dm-bold text-sm text-ink',
+  caption: 'font-dm-medium text-xs text-muted',
+  label: 'font-dm-bold text-xs uppercase tracking-[0.8px] text-muted',
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  /** Makes it a heading of this level. */
+  level?: 1 | 2;
+}
+
+/** The only text component, so the typeface is never the system's. */
+export function Text({ variant = 'body', level, className, ...props }: TextProps): ReactElement {
+  const heading = level && ({ role: 'heading', 'aria-level': level } as const);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...heading}
+      className={cn(VARIANTS[variant], className)}
+      {...props}
+    />
+  );
+}
