@@ -20,11 +20,15 @@ export interface Format extends AmountFormat, DateFormat {
   amountError(error: AmountError): string;
   /** `1,200 snapshots` */
   counted(what: 'accounts' | 'snapshots', count: number): string;
+  /** `25 accounts and 96 snapshots` */
+  contents(data: { accounts: readonly unknown[]; snapshots: readonly unknown[] }): string;
 }
 
 export function createFormat(locale: DeviceLocale, currency: string): Format {
   const amounts = amountFormat(locale, findCurrency(currency)?.hasMinorUnits ?? true);
   const signed = (value: Money): string => withPlus(value, amounts.amount(value));
+  const counted: Format['counted'] = (what, count) =>
+    i18n.t(`counts.${what}`, { count, total: amounts.count(count) });
   return {
     ...amounts,
     ...dateFormat(locale),
@@ -41,7 +45,12 @@ export function createFormat(locale: DeviceLocale, currency: string): Format {
         example: amounts.amount(123_456n),
         maximum: amounts.amount(MAX_BALANCE),
       }),
-    counted: (what, count) => i18n.t(`counts.${what}`, { count, total: amounts.count(count) }),
+    counted,
+    contents: ({ accounts, snapshots }) =>
+      i18n.t('counts.both', {
+        accounts: counted('accounts', accounts.length),
+        snapshots: counted('snapshots', snapshots.length),
+      }),
   };
 }
 

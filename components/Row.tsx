@@ -27,18 +27,18 @@ export function RowBody({ title, subtitle, children }: RowBodyProps): ReactEleme
   );
 }
 
-/** A label and its figure inside a card. */
-export function FigureLine({
-  label,
-  strong,
-  children,
-}: {
+interface FigureLineProps {
   label: string;
+  /** Rules it off, as the sum of the lines above. */
   strong?: boolean;
+  testID?: string;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** A label and its figure inside a card. */
+export function FigureLine({ label, strong, testID, children }: FigureLineProps): ReactElement {
   return (
-    <Spread className={cn('py-1', strong && 'mt-1 border-t border-line pt-2')}>
+    <Spread accessible testID={testID} className={cn('py-1', strong && 'mt-1 border-t border-line pt-2')}>
       <Text variant={strong ? 'control' : 'body'} className="shrink">
         {label}
       </Text>

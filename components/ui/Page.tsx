@@ -82,18 +82,22 @@ function useContentPadding(): ViewStyle {
   };
 }
 
-/** `readOnly` is for a page without controls, which a keyboard could not otherwise scroll. */
-export function PageScroll({
-  children,
-  readOnly,
-}: {
+interface PageScrollProps {
   children: ReactNode;
+  centered?: boolean;
+  /** For a page without controls, which a keyboard could not otherwise scroll. */
   readOnly?: boolean;
-}): ReactElement {
+}
+
+export function PageScroll({ children, centered, readOnly }: PageScrollProps): ReactElement {
   return (
     <ScrollView
       tabIndex={readOnly ? 0 : undefined}
-      contentContainerStyle={{ ...useContentPadding(), gap: 12, paddingTop: 4 }}
+      contentContainerStyle={[
+        useContentPadding(),
+        { gap: 12, paddingTop: 4 },
+        centered && { flexGrow: 1, justifyContent: 'center' },
+      ]}
     >
       {children}
     </ScrollView>

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -20,14 +20,20 @@ const ACTION_WIDTH = 76;
 
 interface SwipeRowProps {
   actions: readonly RowAction[];
+  /** A list reuses rows, so an open one closes when this changes. */
+  resetKey: string;
   /** Told whether the row is open, since a mouse drag also ends in a click on it. */
   children(isOpen: boolean): ReactElement;
 }
 
 /** Swiping left uncovers actions. They must also be reachable some other way. */
-export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
+export function SwipeRow({ actions, resetKey, children }: SwipeRowProps): ReactElement {
   const row = useRef<SwipeableMethods>(null);
-  const [isOpen, setOpen] = useState(false);
+  const [openFor, setOpenFor] = useState<string | null>(null);
+  const isOpen = openFor === resetKey;
+  useEffect(() => {
+    if (openFor !== null && !isOpen) row.current?.close();
+  }, [openFor, isOpen]);
 
   const button = ({ label, glyph, destructive, onPress }: RowAction): ReactElement => (
     <Touchable
@@ -52,8 +58,8 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
       rightThreshold={36}
       overshootRight={false}
       containerStyle={{ borderRadius: 16 }}
-      onSwipeableOpenStartDrag={() => setOpen(true)}
-      onSwipeableClose={() => setOpen(false)}
+      onSwipeableOpenStartDrag={() => setOpenFor(resetKey)}
+      onSwipeableClose={() => setOpenFor(null)}
       renderRightActions={() => (
         <View className="flex-row" style={{ width: actions.length * ACTION_WIDTH }}>
           {isOpen && actions.map(button)}

@@ -30,6 +30,7 @@ export const reminders = {
     openSettings: 'Open system settings',
     checkAgain: 'Check again',
     failedTitle: 'Reminders could not be scheduled',
+    failedBody: 'The system refused them, so none may come.',
     notScheduled: 'Could not schedule the reminder, try again',
     hibernationTitle: 'Keep Android from pausing this app',
     hibernationBody:
@@ -41,7 +42,8 @@ export const reminders = {
     snooze: 'Remind me tomorrow',
     snoozed: 'You will be reminded tomorrow at {{time}}',
     offerTitle: 'Want a reminder for the next one?',
-    offerBody: 'Weekly, monthly or quarterly, with Full Access.',
+    offerBody: 'Weekly, monthly or quarterly.',
+    offerLockedBody: 'Weekly, monthly or quarterly, with Full Access.',
     offerYes: 'Set a reminder',
     offerNo: 'No thanks',
   },

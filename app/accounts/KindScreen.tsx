@@ -1,0 +1,127 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { Amount } from '@/components/Amount';
+import { KindTile } from '@/components/kinds';
+import { ROW_CARD, RowBody, SectionLabel } from '@/components/Row';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card, Spread } from '@/components/ui/Card';
+import { ChevronDown, ChevronUp } from '@/components/ui/icons';
+import { Page, PageScroll } from '@/components/ui/Page';
+import { useNotify } from '@/components/ui/Snackbar';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { activeAccounts, type Account } from '@/domain/account';
+import { KINDS_OF, sideOf } from '@/domain/kind';
+import { shares } from '@/domain/money';
+import { kindTotalsOf } from '@/domain/totals';
+import { useActions, useAppState } from '@/hooks/useApp';
+
+import type { ScreenProps } from '../navigation/routes';
+import { KindHistory } from './BalanceHistory';
+
+/** Buttons rather than dragging, so that a screen reader or a keyboard can reorder too. */
+function ReorderRow({
+  account,
+  index,
+  total,
+}: {
+  account: Account;
+  index: number;
+  total: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [actions, notify] = [useActions(), useNotify()];
+  const { id, name } = account;
+  async function move(step: -1 | 1): Promise<void> {
+    if ((await actions.moveAccount(id, step)) !== 'saved') return notify({ text: t('saveFailed') });
+    AccessibilityInfo.announceForAccessibility(
+      t('kindScreen.moved', { name, position: index + step + 1, total }),
+    );
+  }
+  return (
+    <View className={ROW_CARD} testID="kind-account">
+      <Text variant="strong" className="flex-1">
+        {name}
+      </Text>
+      <IconButton
+        label={t('kindScreen.moveUp', { name })}
+        glyph={ChevronUp}
+        disabled={index === 0}
+        onPress={() => move(-1)}
+        className="bg-field"
+      />
+      <IconButton
+        label={t('kindScreen.moveDown', { name })}
+        glyph={ChevronDown}
+        disabled={index === total - 1}
+        onPress={() => move(1)}
+        className="bg-field"
+      />
+    </View>
+  );
+}
+
+export function KindScreen({ navigation, route }: ScreenProps<'Kind'>): ReactElement {
+  const { t } = useTranslation();
+  const { kind } = route.params;
+  const [isReordering, setReordering] = useState(false);
+  const active = activeAccounts(useAppState((state) => state.accounts));
+  const accounts = active.filter((account) => account.kind === kind);
+  const accountShares = shares(accounts.map((account) => account.balance));
+  const [byKind, side] = [kindTotalsOf(active), sideOf(kind)];
+  const percent = shares(KINDS_OF[side].map((each) => byKind[each] ?? 0n))[KINDS_OF[side].indexOf(kind)] ?? 0;
+
+  return (
+    <Page title={t(`kinds.${kind}`)} onBack={navigation.goBack}>
+      <PageScroll>
+        <Card className="items-center gap-1 rounded-3xl py-5">
+          <KindTile kind={kind} size={56} />
+          <Amount value={byKind[kind] ?? 0n} withCode size={32} testID="kind-total" />
+          <Text>{t(`breakdown.shareOf.${side}`, { percent })}</Text>
+        </Card>
+        <View className="gap-2">
+          <Spread>
+            <SectionLabel>{t('kindScreen.accounts')}</SectionLabel>
+            {accounts.length > 1 && (
+              <Button
+                small
+                look="link"
+                label={t(isReordering ? 'kindScreen.done' : 'kindScreen.reorder')}
+                onPress={() => setReordering(!isReordering)}
+              />
+            )}
+          </Spread>
+          {accounts.map((account, index) =>
+            isReordering ? (
+              <ReorderRow key={account.id} account={account} index={index} total={accounts.length} />
+            ) : (
+              <Touchable
+                key={account.id}
+                onPress={() => navigation.navigate('AccountEditor', { accountId: account.id })}
+                className={ROW_CARD}
+                testID="kind-account"
+              >
+                <RowBody title={account.name}>
+                  <Amount value={account.balance} />
+                  <Text variant="caption">
+                    {t('breakdown.share', { percent: accountShares[index] ?? 0 })}
+                  </Text>
+                </RowBody>
+              </Touchable>
+            ),
+          )}
+          <Button
+            small
+            look="soft"
+            label={t('dashboard.addAccount')}
+            onPress={() => navigation.navigate('AccountEditor', { kind })}
+            className="self-center"
+          />
+        </View>
+        <KindHistory kind={kind} />
+      </PageScroll>
+    </Page>
+  );
+}

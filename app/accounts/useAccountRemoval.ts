@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/components/Format';
+import { useConfirm } from '@/components/ui/Confirm';
+import { Archive, Trash } from '@/components/ui/icons';
+import { useNotify } from '@/components/ui/Snackbar';
+import { activeAccounts, type Account } from '@/domain/account';
+import { worthOf } from '@/domain/kind';
+import { abs } from '@/domain/money';
+import { useApp } from '@/hooks/useApp';
+import type { Outcome } from '@/store/core';
+
+import { useNavigator } from '../navigation/routes';
+
+/** Each asks where it must, says how it ended, and resolves to whether it happened. */
+interface AccountRemoval {
+  archive(account: Account): Promise<boolean>;
+  bringBack(account: Account): Promise<boolean>;
+  remove(account: Account): Promise<boolean>;
+}
+
+export function useAccountRemoval(): AccountRemoval {
+  const { t } = useTranslation();
+  const { actions, store } = useApp();
+  const [format, confirm, notify, navigator] = [useFormat(), useConfirm(), useNotify(), useNavigator()];
+
+  function withEffect(account: Account, body: string): string {
+    const worth = account.archived ? 0n : worthOf(account);
+    if (worth === 0n) return body;
+    return `${t(worth > 0n ? 'account.effectDown' : 'account.effectUp', { amount: format.money(abs(worth)) })} ${body}`;
+  }
+
+  function report(outcome: Outcome, text: string, undo?: () => void): boolean {
+    if (outcome === 'saved') notify({ text, action: undo && { label: t('undo'), onPress: undo } });
+    else if (outcome === 'locked') navigator.navigate('Paywall', { accountLimit: true });
+    else notify({ text: t('saveFailed') });
+    return outcome === 'saved';
+  }
+
+  const bringBack = async ({ id, name }: Account, activeBefore?: number): Promise<boolean> =>
+    report(await actions.unarchiveAccount(id, activeBefore), t('archive.broughtBack', { name }));
+
+  return {
+    bringBack,
+
+    async archive(account) {
+      const { id, name, balance } = account;
+      const question = {
+        title: t('account.archiveTitle', { name }),
+        body: withEffect(account, t('account.archiveBody')),
+        yes: t('account.archive'),
+        glyph: Archive,
+      };
+      if (balance > 0n && !(await confirm(question))) return false;
+      const activeBefore = activeAccounts(store.getState().accounts).length;
+      return report(
+        await actions.archiveAccount(id),
+        t('account.archived', { name }),
+        () => void bringBack(account, activeBefore),
+      );
+    },
+
+    async remove(account) {
+      const { id, name } = account;
+      const question = {
+        title: t('account.deleteTitle', { name }),
+        body: withEffect(account, t('account.deleteBody')),
+        yes: t('delete'),
+        glyph: Trash,
+        permanent: true,
+      };
+      return (
+        (await confirm(question)) && report(await actions.deleteAccount(id), t('account.deleted', { name }))
+      );
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { LockedFeature } from '@/components/Locked';
+import { Button } from '@/components/ui/Button';
+import { Segmented } from '@/components/ui/Choice';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ArrowLeftRight, Camera, ChartLine } from '@/components/ui/icons';
+import { PageScroll, TabPage, TabTitle } from '@/components/ui/Page';
+import { usePalette } from '@/components/ui/usePalette';
+import { EARLIEST_DAY, shiftMonths } from '@/domain/day';
+import { useAppState, useVisibleSnapshots } from '@/hooks/useApp';
+
+import { useNavigator } from '../navigation/routes';
+import { useStartSnapshot } from '../snapshot/useStartSnapshot';
+import { ChartCards } from './ChartCards';
+
+const RANGES = ['3M', '1Y', 'All'] as const;
+type Range = (typeof RANGES)[number];
+const MONTHS: Record<Range, number | null> = { '3M': 3, '1Y': 12, All: null };
+
+/** A drawing, not the user's data. */
+function LockedPreview(): ReactElement {
+  const navigator = useNavigator();
+  const palette = usePalette();
+  const curve = 'M0 96 L50 82 L100 88 L150 60 L200 52 L250 28 L300 10';
+  return (
+    <>
+      <View aria-hidden className="overflow-hidden rounded-3xl bg-card pt-6">
+        <Svg width="100%" height={150} viewBox="0 0 300 110" preserveAspectRatio="none">
+          <Path d={`${curve} V110 H0 Z`} fill={palette['accent-wash']} />
+          <Path d={curve} fill="none" stroke={palette['accent-soft']} strokeWidth={3} />
+        </Svg>
+      </View>
+      <LockedFeature feature="charts" onUnlock={() => navigator.navigate('Paywall')} />
+    </>
+  );
+}
+
+function Charts({ range, onRange }: { range: Range; onRange(range: Range): void }): ReactElement {
+  const { t } = useTranslation();
+  const [navigator, startSnapshot] = [useNavigator(), useStartSnapshot()];
+  const all = useVisibleSnapshots();
+  const today = useAppState((state) => state.today);
+  const months = MONTHS[range];
+  const since = months === null ? EARLIEST_DAY : shiftMonths(today, -months);
+  const snapshots = useMemo(() => all.filter(({ date }) => date >= since).reverse(), [all, since]);
+
+  if (all.length < 2) {
+    return (
+      <EmptyState glyph={ChartLine} title={t('charts.needTwo')} body={t('charts.needTwoBody')}>
+        <Button label={t('dashboard.saveSnapshot')} glyph={Camera} onPress={startSnapshot} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <Segmented
+        label={t('charts.range')}
+        options={RANGES.map((each) => ({
+          value: each,
+          label: t(`charts.ranges.${each}`),
+          testID: `range-${each}`,
+        }))}
+        value={range}
+        onChange={onRange}
+      />
+      {snapshots.length < 2 ? (
+        <EmptyState glyph={ChartLine} title={t('charts.rangeTooShort')} body={t('charts.rangeTooShortBody')}>
+          <Button label={t('charts.showAll')} onPress={() => onRange('All')} />
+        </EmptyState>
+      ) : (
+        <ChartCards snapshots={snapshots} />
+      )}
+      <Button
+        look="secondary"
+        glyph={ArrowLeftRight}
+        label={t('charts.compare')}
+        onPress={() => navigator.navigate('Compare')}
+        testID="open-compare"
+      />
+    </>
+  );
+}
+
+export function ChartsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isUnlocked = useAppState((state) => state.access.charts);
+  const [range, setRange] = useState<Range>('All');
+  // Out of sight, the charts would only slow down each save.
+  const isFocused = useIsFocused();
+  return (
+    <TabPage>
+      <PageScroll>
+        <TabTitle>{t('tabs.Charts')}</TabTitle>
+        {isUnlocked ? isFocused && <Charts range={range} onRange={setRange} /> : <LockedPreview />}
+      </PageScroll>
+    </TabPage>
+  );
+}

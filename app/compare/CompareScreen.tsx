@@ -1,0 +1,99 @@
+import type { TFunction } from 'i18next';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '@/components/Format';
+import { LockedFeature } from '@/components/Locked';
+import { SectionLabel } from '@/components/Row';
+import { IconButton } from '@/components/ui/Button';
+import { EmptyState, Pending } from '@/components/ui/EmptyState';
+import { ArrowLeftRight } from '@/components/ui/icons';
+import { Page, PageList, PageScroll } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
+import { compareAccounts, compareKinds, type Pair } from '@/domain/comparison';
+import type { FullSnapshot, Snapshot } from '@/domain/snapshot';
+import { useAppState, useVisibleSnapshots } from '@/hooks/useApp';
+import { useSnapshotPair } from '@/hooks/useSnapshotPair';
+
+import type { ScreenProps } from '../navigation/routes';
+import { CompareRow } from './CompareRow';
+import { SnapshotPicker } from './SnapshotPicker';
+
+/** A heading, or a row. */
+type Item = string | (Pair & { name: string });
+
+const itemsOf = (a: FullSnapshot, b: FullSnapshot, t: TFunction): Item[] => [
+  t('compare.accounts'),
+  ...compareAccounts(a.lines, b.lines, b.date >= a.date ? 'b' : 'a'),
+  t('compare.kinds'),
+  ...compareKinds(a.lines, b.lines).map((pair) => ({ ...pair, name: t(`kinds.${pair.kind}`) })),
+  t('compare.totals'),
+  { name: t('assets'), side: 'asset', a: a.totalAssets, b: b.totalAssets },
+  { name: t('liabilities'), side: 'liability', a: a.totalLiabilities, b: b.totalLiabilities },
+  { name: t('netWorth'), side: 'asset', a: a.netWorth, b: b.netWorth },
+];
+
+function Table({ start }: { start: [Snapshot, Snapshot] }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [[a, b], setPair] = useState(start);
+  const loaded = useSnapshotPair(a, b);
+  const [fullA, fullB] = loaded.value ?? [];
+  const items = useMemo(() => (fullA && fullB ? itemsOf(fullA, fullB, t) : []), [fullA, fullB, t]);
+  const header = (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-center gap-1">
+        <SnapshotPicker letter="a" value={a} onChange={(chosen) => setPair([chosen, chosen === b ? a : b])} />
+        <IconButton
+          label={t('compare.swap')}
+          glyph={ArrowLeftRight}
+          color="accent"
+          onPress={() => setPair([b, a])}
+        />
+        <SnapshotPicker letter="b" value={b} onChange={(chosen) => setPair([chosen === a ? b : a, chosen])} />
+      </View>
+      <Text>
+        {t('compare.legend', { change: format.change(a.netWorth, b.netWorth), code: format.currency })}
+      </Text>
+      {!loaded.value && <Pending {...loaded} />}
+    </View>
+  );
+  return (
+    <PageList
+      data={items}
+      getItemType={(item) => typeof item}
+      ListHeaderComponent={header}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? <SectionLabel>{item}</SectionLabel> : <CompareRow {...item} />
+      }
+    />
+  );
+}
+
+export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): ReactElement {
+  const { t } = useTranslation();
+  const isUnlocked = useAppState((state) => state.access.compare);
+  const snapshots = useVisibleSnapshots();
+  // The given snapshot and the one before it or, for the oldest, the one after. A is the earlier.
+  const given = Math.max(
+    0,
+    snapshots.findIndex(({ id }) => id === route.params?.snapshotId),
+  );
+  const [later, earlier] = snapshots.slice(Math.min(given, snapshots.length - 2));
+  return (
+    <Page title={t('compare.title')} onBack={navigation.goBack}>
+      {isUnlocked && earlier && later ? (
+        <Table start={[earlier, later]} />
+      ) : (
+        <PageScroll>
+          {isUnlocked ? (
+            <EmptyState glyph={ArrowLeftRight} title={t('compare.needTwo')} body={t('charts.needTwoBody')} />
+          ) : (
+            <LockedFeature feature="compare" onUnlock={() => navigation.navigate('Paywall')} />
+          )}
+        </PageScroll>
+      )}
+    </Page>
+  );
+}

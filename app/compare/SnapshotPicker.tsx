@@ -1,0 +1,74 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Amount } from '@/components/Amount';
+import { useFormat } from '@/components/Format';
+import { ROW_CARD, RowBody } from '@/components/Row';
+import { Sheet, SheetHeader } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Snapshot } from '@/domain/snapshot';
+import { useVisibleSnapshots } from '@/hooks/useApp';
+import { cn } from '@/utils/cn';
+
+interface SnapshotPickerProps {
+  letter: 'a' | 'b';
+  value: Snapshot;
+  onChange(snapshot: Snapshot): void;
+}
+
+export function SnapshotPicker({ letter, value, onChange }: SnapshotPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const snapshots = useVisibleSnapshots();
+  const { bottom } = useSafeAreaInsets();
+  const [isOpen, setOpen] = useState(false);
+  const label = t('compare.choose', { letter: t(`compare.${letter}`) });
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <Touchable
+        onPress={() => setOpen(true)}
+        className="grow basis-[6.5rem] rounded-xl border border-line bg-field px-3 py-2"
+        testID={`compare-${letter}`}
+      >
+        <Text variant="caption">{label}</Text>
+        <Text variant="control">{format.day(value.date)}</Text>
+      </Touchable>
+      {isOpen && (
+        <Sheet tall label={label} onClose={close}>
+          <SheetHeader title={label} onClose={close} />
+          <View role="radiogroup" aria-label={label} className="flex-1">
+            <FlashList
+              data={snapshots}
+              keyExtractor={({ id }) => id}
+              contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottom + 16 }}
+              renderItem={({ item }) => (
+                <Touchable
+                  role="radio"
+                  aria-checked={item === value}
+                  onPress={() => {
+                    close();
+                    onChange(item);
+                  }}
+                  className={cn(
+                    ROW_CARD,
+                    'mb-2 min-h-13 border',
+                    item === value ? 'border-accent bg-accent-wash' : 'border-line',
+                  )}
+                >
+                  <RowBody title={format.day(item.date)}>
+                    <Amount value={item.netWorth} variant="control" />
+                  </RowBody>
+                </Touchable>
+              )}
+            />
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,170 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Amount } from '@/components/Amount';
+import { Breakdown } from '@/components/Breakdown';
+import { useFormat } from '@/components/Format';
+import { Hero } from '@/components/Hero';
+import { KindHeading, KindTile } from '@/components/kinds';
+import { LockedHistory } from '@/components/Locked';
+import { ROW_CARD, RowBody } from '@/components/Row';
+import { Button } from '@/components/ui/Button';
+import { useConfirm } from '@/components/ui/Confirm';
+import { Pending } from '@/components/ui/EmptyState';
+import { FileText, Info, Trash } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
+import { Page, PageList, PageScroll } from '@/components/ui/Page';
+import { useNotify } from '@/components/ui/Snackbar';
+import { groupByKind } from '@/domain/kind';
+import { snapshotBefore, type FullSnapshot, type Snapshot } from '@/domain/snapshot';
+import { kindTotalsOf } from '@/domain/totals';
+import { useActions, useAppState, useLockedCount, useVisibleSnapshots } from '@/hooks/useApp';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useSnapshotPair } from '@/hooks/useSnapshotPair';
+
+import { useNavigator, type ScreenProps } from '../navigation/routes';
+import { WhatMoved } from './WhatMoved';
+
+function Actions({ snapshot }: { snapshot: Snapshot }): ReactElement {
+  const { t } = useTranslation();
+  const [actions, navigator, confirm, notify, format] = [
+    useActions(),
+    useNavigator(),
+    useConfirm(),
+    useNotify(),
+    useFormat(),
+  ];
+  const canCompare = useAppState((state) => state.access.compare);
+  const params = { snapshotId: snapshot.id };
+  const [remove] = useSingleFlight(async () => {
+    const body = t('detail.deleteBody', { date: format.day(snapshot.date) });
+    if (
+      !(await confirm({
+        title: t('detail.deleteTitle'),
+        body,
+        yes: t('delete'),
+        glyph: Trash,
+        permanent: true,
+      }))
+    )
+      return;
+    const isDeleted = (await actions.deleteSnapshot(snapshot.id)) === 'saved';
+    notify({ text: t(isDeleted ? 'detail.deleted' : 'saveFailed') });
+    if (isDeleted) navigator.goBack();
+  });
+  const look = { small: true, look: 'secondary', className: 'grow basis-[8rem] px-2' } as const;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        {...look}
+        label={t('detail.compare')}
+        onPress={() => (canCompare ? navigator.navigate('Compare', params) : navigator.navigate('Paywall'))}
+        testID="snapshot-compare"
+      />
+      <Button
+        {...look}
+        label={t('detail.correct')}
+        onPress={() => navigator.navigate('CorrectSnapshot', params)}
+        testID="snapshot-correct"
+      />
+      <Button
+        {...look}
+        label={t('detail.edit')}
+        onPress={() => navigator.navigate('SnapshotEditor', params)}
+        testID="snapshot-edit"
+      />
+      <Button
+        {...look}
+        look="dangerLink"
+        label={t('detail.deleteLabel')}
+        onPress={remove}
+        testID="snapshot-delete"
+      />
+    </View>
+  );
+}
+
+function Analysis({ snapshot, before }: { snapshot: FullSnapshot; before?: FullSnapshot }): ReactElement {
+  const kinds = {
+    now: kindTotalsOf(snapshot.lines),
+    before: before && kindTotalsOf(before.lines),
+    testIDPrefix: 'detail-kind',
+  };
+  return (
+    <>
+      {before && <WhatMoved before={before} after={snapshot} />}
+      <Breakdown side="asset" {...kinds} />
+      {snapshot.totalLiabilities > 0n && <Breakdown side="liability" {...kinds} />}
+    </>
+  );
+}
+
+function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const loaded = useSnapshotPair(snapshot, before);
+  const [full, fullBefore] = loaded.value ?? [];
+  const lines = useMemo(() => groupByKind(full?.lines ?? []).flatMap((group) => group.items), [full]);
+  const byKind = kindTotalsOf(lines);
+  const since = (earlier: Snapshot): string =>
+    t('dashboard.since', {
+      change: format.change(earlier.netWorth, snapshot.netWorth),
+      date: format.recentDay(earlier.date, snapshot.date),
+    });
+
+  const header = (
+    <View className="gap-3">
+      <Hero
+        totals={snapshot}
+        notes={before ? [{ text: since(before), change: snapshot.netWorth - before.netWorth }] : []}
+        testIDPrefix="detail-"
+      />
+      {snapshot.note !== '' && <Notice glyph={FileText} tone="muted" body={snapshot.note} />}
+      {snapshot.currency !== format.currency && (
+        <Notice glyph={Info} tone="caution" body={t('detail.savedUnder', { code: snapshot.currency })} />
+      )}
+      <Actions snapshot={snapshot} />
+      {full ? <Analysis snapshot={full} before={fullBefore} /> : <Pending {...loaded} />}
+    </View>
+  );
+  return (
+    <PageList
+      data={lines}
+      keyExtractor={(line) => line.accountId}
+      ListHeaderComponent={header}
+      renderItem={({ item: { kind, accountName, balance }, index }) => (
+        <View className="pb-2">
+          {kind !== lines[index - 1]?.kind && <KindHeading kind={kind} total={byKind[kind] ?? 0n} />}
+          <View accessible className={ROW_CARD} testID="snapshot-line">
+            <KindTile kind={kind} />
+            <RowBody title={accountName}>
+              <Amount value={balance} />
+            </RowBody>
+          </View>
+        </View>
+      )}
+    />
+  );
+}
+
+export function SnapshotDetailScreen({ navigation, route }: ScreenProps<'SnapshotDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [snapshots, lockedCount] = [useVisibleSnapshots(), useLockedCount()];
+  const snapshot = snapshots.find(({ id }) => id === route.params.snapshotId);
+  return (
+    <Page title={snapshot ? format.day(snapshot.date) : t('tabs.History')} onBack={navigation.goBack}>
+      {snapshot ? (
+        <Detail snapshot={snapshot} before={snapshotBefore(snapshots, snapshot.date)} />
+      ) : (
+        // It has just been deleted, or a new date or a lapse has moved it into the locked range.
+        <PageScroll>
+          {lockedCount > 0 && (
+            <LockedHistory count={lockedCount} onUnlock={() => navigation.navigate('Paywall')} />
+          )}
+        </PageScroll>
+      )}
+    </Page>
+  );
+}

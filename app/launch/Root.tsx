@@ -1,0 +1,79 @@
+import '../global.css';
+
+import { useCalendars, useLocales } from 'expo-localization';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { CrashBoundary } from '@/components/Crash';
+import { FormatProvider } from '@/components/Format';
+import { ConfirmProvider } from '@/components/ui/Confirm';
+import { GestureRoot } from '@/components/ui/GestureRoot';
+import { ProgressProvider } from '@/components/ui/Progress';
+import { SnackbarProvider } from '@/components/ui/Snackbar';
+import { AppContext, useAppState } from '@/hooks/useApp';
+import { useLifecycle } from '@/hooks/useLifecycle';
+import type { App } from '@/store/createApp';
+import { describeLocale } from '@/utils/deviceLocale';
+import { i18n } from '@/utils/i18n';
+
+import { Navigator } from '../navigation/Navigator';
+import { OnboardingScreen } from '../onboarding/OnboardingScreen';
+import { OpenFailureScreen } from './OpenFailureScreen';
+
+function Opened(): ReactElement {
+  useLifecycle();
+  return useAppState((state) => state.settings.onboarded) ? <Navigator /> : <OnboardingScreen />;
+}
+
+/** Nothing shows until the database has answered, so a net worth of zero is never a guess. */
+function Gate({ fonts }: { fonts: Promise<unknown> }): ReactNode {
+  const status = useAppState((state) => state.status);
+  const [hasFonts, setHasFonts] = useState(false);
+  useEffect(() => void fonts.then(() => setHasFonts(true)), [fonts]);
+  const isWaiting = status === 'opening' || !hasFonts;
+  useEffect(() => {
+    if (!isWaiting) hideSplash();
+  }, [isWaiting]);
+  if (isWaiting) return null;
+  return status === 'ready' ? <Opened /> : <OpenFailureScreen reason={status} />;
+}
+
+function Surfaces({ children }: { children: ReactNode }): ReactElement {
+  const [[locale], [calendar]] = [useLocales(), useCalendars()];
+  const deviceLocale = useMemo(() => describeLocale(locale, calendar), [locale, calendar]);
+  const currency = useAppState((state) => state.settings.baseCurrency);
+  return (
+    <FormatProvider locale={deviceLocale} currency={currency}>
+      <View role="main" className="flex-1 bg-page">
+        <ProgressProvider>
+          <SnackbarProvider>
+            <ConfirmProvider>
+              <CrashBoundary>{children}</CrashBoundary>
+            </ConfirmProvider>
+          </SnackbarProvider>
+        </ProgressProvider>
+      </View>
+    </FormatProvider>
+  );
+}
+
+export function Root({ app, fonts }: { app: App; fonts: Promise<unknown> }): ReactElement {
+  return (
+    <AppContext value={app}>
+      <I18nextProvider i18n={i18n}>
+        <GestureRoot>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <StatusBar style="auto" />
+            <Surfaces>
+              <Gate fonts={fonts} />
+            </Surfaces>
+          </SafeAreaProvider>
+        </GestureRoot>
+      </I18nextProvider>
+    </AppContext>
+  );
+}

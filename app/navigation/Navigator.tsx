@@ -1,0 +1,102 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+
+import { CrashBoundary } from '@/components/Crash';
+import { usePalette } from '@/components/ui/usePalette';
+import { activeAccounts } from '@/domain/account';
+import { useApp, useAppState } from '@/hooks/useApp';
+
+import { AccountEditorScreen } from '../accounts/AccountEditorScreen';
+import { ArchiveScreen } from '../accounts/ArchiveScreen';
+import { KindScreen } from '../accounts/KindScreen';
+import { ChartsScreen } from '../charts/ChartsScreen';
+import { CompareScreen } from '../compare/CompareScreen';
+import { DashboardScreen } from '../dashboard/DashboardScreen';
+import { HistoryScreen } from '../history/HistoryScreen';
+import { SnapshotDetailScreen } from '../history/SnapshotDetailScreen';
+import { SnapshotEditorScreen } from '../history/SnapshotEditorScreen';
+import { ImportScreen } from '../import/ImportScreen';
+import { LegalScreen } from '../paywall/LegalScreen';
+import { PaywallScreen } from '../paywall/PaywallScreen';
+import { RemindersScreen } from '../reminders/RemindersScreen';
+import { CurrencyScreen } from '../settings/CurrencyScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { CorrectSnapshotScreen, SnapshotConfirmScreen } from '../snapshot/SnapshotConfirmScreen';
+import type { Routes, TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator<Routes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+// Sheets are ordinary screens that rise. A native modal would hide the snackbar and block the confirmation.
+const SHEET = { animation: 'slide_from_bottom' } as const;
+
+// With `getComponent`, a screen's code runs when it is first opened.
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+    >
+      <Tab.Screen name="Dashboard" component={DashboardScreen} />
+      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tab.Screen name="Charts" getComponent={() => ChartsScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator(): ReactElement {
+  const { store, actions } = useApp();
+  const navigation = useNavigationContainerRef<Routes>();
+  const [isReady, setReady] = useState(false);
+  const reminderTapped = useAppState((state) => state.reminderTapped);
+  const { page } = usePalette();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+
+  // A tap opens its screen on top of whatever is open, so a form in progress stays as it is beneath.
+  useEffect(() => {
+    if (!isReady || !reminderTapped) return;
+    actions.acknowledgeTap();
+    const screen = activeAccounts(store.getState().accounts).length > 0 ? 'SnapshotConfirm' : 'AccountEditor';
+    if (!navigation.getRootState()?.routes.some((route) => route.name === screen))
+      navigation.navigate(screen);
+  }, [isReady, reminderTapped, navigation, actions, store]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children, navigation: screen }) => (
+          <CrashBoundary onBack={() => screen.goBack()}>{children}</CrashBoundary>
+        )}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="AccountEditor" getComponent={() => AccountEditorScreen} />
+        <Stack.Screen name="Kind" getComponent={() => KindScreen} />
+        <Stack.Screen name="Archive" getComponent={() => ArchiveScreen} />
+        <Stack.Screen name="SnapshotConfirm" getComponent={() => SnapshotConfirmScreen} options={SHEET} />
+        <Stack.Screen name="CorrectSnapshot" getComponent={() => CorrectSnapshotScreen} options={SHEET} />
+        <Stack.Screen name="SnapshotDetail" getComponent={() => SnapshotDetailScreen} />
+        <Stack.Screen name="SnapshotEditor" getComponent={() => SnapshotEditorScreen} />
+        <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
+        <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
+        <Stack.Screen name="Currency" getComponent={() => CurrencyScreen} />
+        <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+        <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} options={SHEET} />
+        <Stack.Screen name="Legal" getComponent={() => LegalScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

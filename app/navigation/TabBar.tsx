@@ -1,0 +1,128 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/Button';
+import { Icon, IconTile } from '@/components/ui/Icon';
+import {
+  Camera,
+  ChartPie,
+  History,
+  LayoutDashboard,
+  Plus,
+  Settings,
+  Wallet,
+  type Glyph,
+} from '@/components/ui/icons';
+import { Sheet, SheetHeader } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SHADOWS, type Hue } from '@/constants/theme';
+import { cn } from '@/utils/cn';
+
+import { useStartSnapshot } from '../snapshot/useStartSnapshot';
+import { useNavigator, type TabRoutes } from './routes';
+
+const GLYPHS: Record<keyof TabRoutes, Glyph> = {
+  Dashboard: LayoutDashboard,
+  History,
+  Charts: ChartPie,
+  Settings,
+};
+
+function AddSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const startSnapshot = useStartSnapshot();
+  const choice = (label: string, glyph: Glyph, hue: Hue, go: () => void): ReactElement => (
+    <Touchable
+      onPress={() => {
+        onClose();
+        go();
+      }}
+      className="flex-1 items-center gap-2 py-3"
+    >
+      <IconTile glyph={glyph} hue={hue} size={64} />
+      <Text variant="item" className="text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+  return (
+    <Sheet label={t('tabs.add')} onClose={onClose}>
+      <SheetHeader title={t('tabs.add')} onClose={onClose} />
+      <View className="flex-row px-4">
+        {choice(t('dashboard.addAccount'), Wallet, 'green', () => navigator.navigate('AccountEditor'))}
+        {choice(t('dashboard.saveSnapshot'), Camera, 'brick', startSnapshot)}
+      </View>
+    </Sheet>
+  );
+}
+
+/** Floats over the content. The centre button is no tab, so it lies over a gap in the list. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const [isAdding, setAdding] = useState(false);
+
+  const tabs = state.routes.map((route, index) => {
+    const name = route.name as keyof TabRoutes;
+    const selected = index === state.index;
+    function press(): void {
+      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+      navigation.navigate(name);
+    }
+    return (
+      <Touchable
+        key={name}
+        role="tab"
+        aria-selected={selected}
+        testID={`tab-${name.toLowerCase()}`}
+        onPress={press}
+        className="grow items-center justify-center gap-0.5"
+      >
+        <Icon
+          glyph={GLYPHS[name]}
+          color={selected ? 'accent' : 'muted'}
+          size={22}
+          strokeWidth={selected ? 2.6 : 2}
+        />
+        {/* As in the systems' own tab bars, the labels keep their size. */}
+        <Text
+          variant="caption"
+          allowFontScaling={false}
+          className={cn('text-[12px] leading-[16px]', selected && 'text-accent')}
+        >
+          {t(`tabs.${name}`)}
+        </Text>
+      </Touchable>
+    );
+  });
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-3 items-center pt-2"
+      style={{ bottom: Math.max(insets.bottom, 16) }}
+    >
+      <View
+        role="tablist"
+        className="h-16 w-full max-w-[480px] flex-row gap-16 rounded-full bg-card px-2"
+        style={SHADOWS.floating}
+      >
+        <View className="flex-1 flex-row">{tabs.slice(0, 2)}</View>
+        <View className="flex-1 flex-row">{tabs.slice(2)}</View>
+      </View>
+      <IconButton
+        label={t('tabs.add')}
+        glyph={Plus}
+        color="navy"
+        onPress={() => setAdding(true)}
+        className="absolute top-0 h-14 w-14 bg-coral"
+        style={SHADOWS.glow}
+        testID="tab-add"
+      />
+      {isAdding && <AddSheet onClose={() => setAdding(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Day } from '@/domain/day';
+import type { Kind } from '@/domain/kind';
+
+export type TabRoutes = {
+  Dashboard: undefined;
+  /** Given the date of a snapshot just saved, scrolls to it. */
+  History: { saved: { date: Day } } | undefined;
+  Charts: undefined;
+  Settings: undefined;
+};
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  AccountEditor: { accountId?: string; kind?: Kind } | undefined;
+  Kind: { kind: Kind };
+  Archive: undefined;
+  SnapshotConfirm: undefined;
+  CorrectSnapshot: { snapshotId: string };
+  SnapshotDetail: { snapshotId: string };
+  SnapshotEditor: { snapshotId: string };
+  Compare: { snapshotId: string } | undefined;
+  Reminders: undefined;
+  Currency: undefined;
+  Import: { text: string };
+  Paywall: { accountLimit: true } | undefined;
+  Legal: { page: 'privacy' | 'terms' };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useNavigator = (): NativeStackNavigationProp<Routes> => useNavigation();

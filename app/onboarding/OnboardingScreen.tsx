@@ -1,0 +1,101 @@
+import { countries, type TCountryCode } from 'countries-list';
+import { getLocales } from 'expo-localization';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CurrencyList } from '@/components/CurrencyList';
+import { Button } from '@/components/ui/Button';
+import { ErrorLine } from '@/components/ui/Field';
+import { IconTile } from '@/components/ui/Icon';
+import { Camera, Pencil, ShieldCheck, TrendingUp } from '@/components/ui/icons';
+import { AboveKeyboard, Footer, PageScroll, TabPage } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
+import { findCurrency } from '@/domain/currency';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { useActions } from '@/hooks/useApp';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+
+import { useRestoreBackup } from '../settings/useBackup';
+
+/** A browser names no currency, and a phone may not, so the region stands in. */
+function deviceCurrency(): string {
+  const [{ currencyCode, regionCode }] = getLocales();
+  const ofRegion: string[] = countries[regionCode as TCountryCode]?.currency ?? [];
+  return [currencyCode ?? '', ...ofRegion].find(findCurrency) ?? DEFAULT_SETTINGS.baseCurrency;
+}
+
+const POINTS = [
+  ['manual', Pencil, 'violet'],
+  ['snapshots', Camera, 'blue'],
+  ['privacy', ShieldCheck, 'green'],
+] as const;
+
+function Welcome({ onNext }: { onNext(): void }): ReactElement {
+  const { t } = useTranslation();
+  const restore = useRestoreBackup();
+  return (
+    <>
+      <PageScroll centered>
+        <View className="items-center gap-3 pb-4 pt-16">
+          <IconTile glyph={TrendingUp} hue="brick" size={112} />
+          <Text variant="label" className="pt-3 text-accent">
+            {t('onboarding.eyebrow')}
+          </Text>
+          <Text variant="display" level={1} className="text-center">
+            {t('onboarding.title')}
+          </Text>
+        </View>
+        {POINTS.map(([point, glyph, hue]) => (
+          <View key={point} className="flex-row items-center gap-4 px-2 py-1">
+            <IconTile glyph={glyph} hue={hue} />
+            <Text className="flex-1 text-base">{t(`onboarding.${point}`)}</Text>
+          </View>
+        ))}
+      </PageScroll>
+      <Footer>
+        <Button label={t('onboarding.next')} onPress={onNext} testID="onboarding-next" />
+        <Button small look="link" label={t('backup.restore')} onPress={restore} testID="restore-backup" />
+      </Footer>
+    </>
+  );
+}
+
+function ChooseCurrency(): ReactElement {
+  const { t } = useTranslation();
+  const actions = useActions();
+  const [code, setCode] = useState(deviceCurrency);
+  const [failed, setFailed] = useState(false);
+  const [finish, busy] = useSingleFlight(async () =>
+    setFailed((await actions.setCurrency(code)) !== 'saved'),
+  );
+  return (
+    <>
+      <View className="w-full max-w-page gap-1 self-center px-4 pb-3 pt-6">
+        <Text variant="headline" level={1}>
+          {t('onboarding.currencyTitle')}
+        </Text>
+        <Text>{t('onboarding.currencyBody')}</Text>
+      </View>
+      <CurrencyList value={code} onChange={setCode} />
+      <Footer>
+        <ErrorLine message={failed ? t('saveFailed') : null} />
+        <Button
+          label={t('onboarding.done', { code })}
+          busy={busy}
+          onPress={finish}
+          testID="onboarding-done"
+        />
+      </Footer>
+    </>
+  );
+}
+
+export function OnboardingScreen(): ReactElement {
+  const [isWelcomed, setWelcomed] = useState(false);
+  return (
+    <AboveKeyboard>
+      <TabPage>{isWelcomed ? <ChooseCurrency /> : <Welcome onNext={() => setWelcomed(true)} />}</TabPage>
+    </AboveKeyboard>
+  );
+}

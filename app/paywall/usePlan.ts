@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { useFormat } from '@/components/Format';
+import { FREE } from '@/domain/access';
+import { dayOf } from '@/domain/day';
+import { useApp, useAppState } from '@/hooks/useApp';
+
+interface Plan {
+  isFull: boolean;
+  isSubscription: boolean;
+  /** One sentence on what the plan gives, or when it ends. */
+  status: string;
+  /** Opens the store's page for the subscription, where there is one. */
+  manage?(): void;
+}
+
+export function usePlan(): Plan {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { manageUrl } = useApp().platform.billing;
+  const isFull = useAppState((state) => state.access.full);
+  const today = useAppState((state) => state.today);
+  const { productId, expiresAt, willRenew, expiryIsEstimate } = useAppState((state) => state.entitlement);
+  if (!isFull) {
+    return {
+      isFull,
+      isSubscription: false,
+      status: t('plan.freeBody', { accounts: FREE.activeAccounts, snapshots: FREE.visibleSnapshots }),
+    };
+  }
+  if (productId === null || expiresAt === null)
+    return { isFull, isSubscription: false, status: t('plan.lifetime') };
+  const end = dayOf(new Date(expiresAt));
+  const wording = `plan.${willRenew ? 'renews' : 'expires'}${expiryIsEstimate ? 'About' : ''}` as const;
+  return {
+    isFull,
+    isSubscription: true,
+    status: t(end < today ? 'plan.awaitingRenewal' : wording, {
+      plan: t(`paywall.products.${productId}`),
+      date: format.day(end),
+    }),
+    manage: manageUrl === null ? undefined : () => void Linking.openURL(manageUrl),
+  };
+}

@@ -1,0 +1,40 @@
+import { getRandomValues } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { v4 as uuid } from 'uuid';
+
+import { nativeStore } from '@/modules/store-billing';
+import { createSandboxBilling } from '@/services/billing/sandboxBilling';
+import { sandboxStorage } from '@/services/billing/sandboxStorage';
+import { createStoreBilling } from '@/services/billing/storeBilling';
+import type { Billing } from '@/services/billing/types';
+import { deviceFiles } from '@/services/files/deviceFiles';
+import { isOnline } from '@/services/network';
+import { createSqliteRepository } from '@/services/repository/sqliteRepository';
+import { createSystemScheduler } from '@/services/scheduler/systemScheduler';
+import type { Services } from '@/store/core';
+import { i18n } from '@/utils/i18n';
+
+const clock = (): Date => new Date();
+
+/** The condition is settled when bundling, so a phone's release build has no path to the sandbox. */
+function chooseBilling(): Billing {
+  if (Platform.OS === 'web' || (__DEV__ && process.env.EXPO_PUBLIC_REAL_STORE !== '1')) {
+    return createSandboxBilling(sandboxStorage, clock);
+  }
+  return createStoreBilling(nativeStore, clock);
+}
+
+/** The only place that picks an implementation. */
+export const createServices = (): Services => ({
+  repository: createSqliteRepository(),
+  billing: chooseBilling(),
+  scheduler: createSystemScheduler({
+    title: i18n.t('reminders.notification'),
+    channelName: i18n.t('reminders.switch'),
+  }),
+  files: deviceFiles,
+  isOnline: () => isOnline(),
+  clock,
+  // Hermes has no global `crypto` for uuid to use.
+  newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
+});

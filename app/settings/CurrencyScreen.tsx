@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CurrencyList } from '@/components/CurrencyList';
+import { createFormat, useFormat } from '@/components/Format';
+import { useConfirm } from '@/components/ui/Confirm';
+import { Coins, Info } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { useNotify } from '@/components/ui/Snackbar';
+import { useActions } from '@/hooks/useApp';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+
+import type { ScreenProps } from '../navigation/routes';
+
+const EXAMPLE = 100_000n;
+
+export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactElement {
+  const { t } = useTranslation();
+  const [actions, format, confirm, notify] = [useActions(), useFormat(), useConfirm(), useNotify()];
+  const [choose] = useSingleFlight(async (code: string) => {
+    if (code === format.currency) return;
+    const body = t('currency.confirmBody', {
+      before: format.money(EXAMPLE),
+      after: createFormat(format.locale, code).money(EXAMPLE),
+    });
+    if (
+      !(await confirm({
+        title: t('currency.confirmTitle', { code }),
+        body,
+        yes: t('currency.confirmYes'),
+        glyph: Coins,
+      }))
+    )
+      return;
+    if ((await actions.setCurrency(code)) === 'saved') navigation.goBack();
+    else notify({ text: t('saveFailed') });
+  });
+  return (
+    <Page title={t('currency.title')} onBack={navigation.goBack}>
+      <View className="w-full max-w-page self-center px-4 pb-3">
+        <Notice glyph={Info} tone="caution" body={t('currency.warning')} />
+      </View>
+      <CurrencyList value={format.currency} onChange={choose} />
+    </Page>
+  );
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+
+import { createFormat, useFormat } from '@/components/Format';
+import { useConfirm } from '@/components/ui/Confirm';
+import { Upload } from '@/components/ui/icons';
+import { useProgress } from '@/components/ui/Progress';
+import { useNotify } from '@/components/ui/Snackbar';
+import { activeAccounts } from '@/domain/account';
+import { dayOf } from '@/domain/day';
+import { totalsOf } from '@/domain/totals';
+import { useActions, useApp } from '@/hooks/useApp';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import type { Backup } from '@/services/backup/format';
+
+import { fileMessage } from './fileMessage';
+
+/** Makes a backup or a CSV file and hands it to the share sheet. */
+export function useShareFile(action: 'shareBackup' | 'shareCsv'): () => Promise<void> {
+  const { t } = useTranslation();
+  const [actions, withProgress, notify] = [useActions(), useProgress(), useNotify()];
+  const [share] = useSingleFlight(() =>
+    withProgress(t('backup.making'), actions[action]).catch(() => notify({ text: t('backup.shareFailed') })),
+  );
+  return share;
+}
+
+/** Picks a file, checks it, shows what it holds and what it replaces, then restores all of it or none. */
+export function useRestoreBackup(): () => Promise<void> {
+  const { t } = useTranslation();
+  const { store, actions } = useApp();
+  const [format, confirm, notify, withProgress] = [useFormat(), useConfirm(), useNotify(), useProgress()];
+
+  function preview(backup: Backup): string {
+    const state = store.getState();
+    const netWorth = createFormat(format.locale, backup.settings.baseCurrency).money(
+      totalsOf(activeAccounts(backup.accounts)).netWorth,
+    );
+    return [
+      t('backup.holds', {
+        date: format.day(dayOf(new Date(backup.createdAt))),
+        contents: format.contents(backup),
+        netWorth,
+      }),
+      state.settings.onboarded && t('backup.replaces', { contents: format.contents(state) }),
+      state.status === 'damaged' && t('backup.setsAside'),
+    ]
+      .filter(Boolean)
+      .join(' ');
+  }
+
+  // Not single-flight: a file picker that is dismissed does not always say so.
+  return async () => {
+    const backup = await withProgress(t('backup.reading'), actions.pickBackup).catch((error: unknown) => {
+      void confirm({
+        title: t('backup.refused'),
+        body: fileMessage(error, format),
+      });
+    });
+    if (!backup) return;
+    const permanent = store.getState().settings.onboarded;
+    if (
+      !(await confirm({
+        title: t('backup.confirmTitle'),
+        body: preview(backup),
+        yes: t('backup.confirmYes'),
+        glyph: Upload,
+        permanent,
+      }))
+    )
+      return;
+    const outcome = await withProgress(t('backup.restoring'), (onProgress) =>
+      actions.restoreBackup(backup, onProgress),
+    );
+    notify({ text: t(outcome === 'saved' ? 'backup.restored' : 'saveFailed') });
+  };
+}

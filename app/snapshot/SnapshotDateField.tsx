@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/components/Format';
+import { MomentField } from '@/components/ui/MomentField';
+import { isDay } from '@/domain/day';
+import { useAppState } from '@/hooks/useApp';
+
+interface SnapshotDateFieldProps {
+  value: string;
+  disabled?: boolean;
+  onChange(date: string): void;
+}
+
+export function SnapshotDateField(props: SnapshotDateFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useAppState((state) => state.today);
+  const date = isDay(props.value) ? format.day(props.value) : '';
+  const display = props.value === today ? t('confirm.today', { date }) : date;
+  return (
+    <MomentField
+      mode="date"
+      label={t('fields.date')}
+      display={display}
+      latest={today}
+      testID="snapshot-date"
+      {...props}
+    />
+  );
+}
