@@ -18,6 +18,7 @@ const phone = (platform, folders) => ({
   testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
   globalSetup: '<rootDir>/tests/support/compileStyles.js',
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
   resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,
@@ -26,6 +27,8 @@ const phone = (platform, folders) => ({
   moduleNameMapper: {
     '\\.css$': '<rootDir>/tests/support/styles.js',
     '^@/(.*)$': '<rootDir>/$1',
+    // The stand-ins for native code lie behind these packages' export maps.
+    '^(expo-file-system/mocks|expo-sqlite/build)/(.*)$': '<rootDir>/node_modules/$1/$2',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
 });

@@ -3,8 +3,6 @@ import { Platform } from 'react-native';
 import { v4 as uuid } from 'uuid';
 
 import { nativeStore } from '@/modules/store-billing';
-import { createSandboxBilling } from '@/services/billing/sandboxBilling';
-import { sandboxStorage } from '@/services/billing/sandboxStorage';
 import { createStoreBilling } from '@/services/billing/storeBilling';
 import type { Billing } from '@/services/billing/types';
 import { deviceFiles } from '@/services/files/deviceFiles';
@@ -16,9 +14,15 @@ import { i18n } from '@/utils/i18n';
 
 const clock = (): Date => new Date();
 
-/** The condition is settled when bundling, so a phone's release build has no path to the sandbox. */
+/** The condition is settled when bundling, so a phone's release build does not contain the sandbox. */
 function chooseBilling(): Billing {
   if (Platform.OS === 'web' || (__DEV__ && process.env.EXPO_PUBLIC_REAL_STORE !== '1')) {
+    /* eslint-disable @typescript-eslint/no-require-imports -- an import would stay in the bundle */
+    const { createSandboxBilling } =
+      require('@/services/billing/sandboxBilling') as typeof import('@/services/billing/sandboxBilling');
+    const { sandboxStorage } =
+      require('@/services/billing/sandboxStorage') as typeof import('@/services/billing/sandboxStorage');
+    /* eslint-enable @typescript-eslint/no-require-imports */
     return createSandboxBilling(sandboxStorage, clock);
   }
   return createStoreBilling(nativeStore, clock);

@@ -54,10 +54,13 @@ function Column({ slice, largestShare }: { slice: Slice; largestShare: number })
   const { t } = useTranslation();
   const palette = usePalette();
   const isNarrow = usePageWidth() < ROOMY_WIDTH;
-  const height = Math.max(FLATTEST_BAR, (slice.share / largestShare) * TALLEST_BAR);
+  const height = Math.max(FLATTEST_BAR, (slice.share / (largestShare || 1)) * TALLEST_BAR);
   return (
     <View className="items-center gap-0.5 px-0.5">
-      <View className="items-center justify-end gap-1" style={{ height: TALLEST_BAR + 24 }}>
+      <View
+        className="items-center justify-end gap-1"
+        style={{ minHeight: largestShare > 0 ? TALLEST_BAR + 24 : 12 }}
+      >
         {slice.total !== undefined && (
           <Text variant="caption" className="font-dm-bold text-ink">
             {t('breakdown.share', { percent: slice.share })}
@@ -124,7 +127,7 @@ export function Breakdown({ side, now, before, onPress, testIDPrefix }: Breakdow
   }));
   const main = slices.slice(0, -1);
   const other = slices.slice(-1).filter(({ total, change }) => total !== undefined || change);
-  const largestShare = Math.max(1, ...main.map((slice) => slice.share));
+  const largestShare = Math.max(...main.map((slice) => slice.share));
 
   function labelOf({ kind, total, share, change, offersAdd }: Slice): string {
     if (offersAdd) return t('breakdown.addKind', { kind: t(`kinds.${kind}`) });

@@ -18,7 +18,7 @@ import { useSingleFlight } from '@/hooks/useSingleFlight';
 import type { ScreenProps } from '../navigation/routes';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
 import { AccountHistory } from './BalanceHistory';
-import { useAccountForm } from './useAccountForm';
+import { useAccountForm, type FieldName } from './useAccountForm';
 import { useAccountRemoval } from './useAccountRemoval';
 
 function Removal({ account, onDone }: { account: Account; onDone(): void }): ReactElement {
@@ -59,47 +59,42 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
   const find = (): Account | undefined => store.getState().accounts.find(({ id }) => id === accountId);
   const [account] = useState(find);
   const [failed, setFailed] = useState(false);
-  const fields = {
-    name: useRef<TextInput>(null),
-    balance: useRef<TextInput>(null),
-    note: useRef<TextInput>(null),
-  };
+  const nameInput = useRef<TextInput>(null);
+  const balanceInput = useRef<TextInput>(null);
+  const noteInput = useRef<TextInput>(null);
 
-  const form = useAccountForm(account, kind, async (values) => {
-    // A reminder may have opened a snapshot over this form, so an untouched balance is read afresh.
-    const balance =
-      values.balance === account?.balance ? (find()?.balance ?? values.balance) : values.balance;
-    const outcome = await (account
-      ? actions.editAccount(account.id, { ...values, balance })
-      : actions.addAccount(values));
-    setFailed(outcome === 'failed');
-    if (outcome === 'locked') navigation.navigate('Paywall', { accountLimit: true });
-    if (outcome === 'saved') leave();
-  });
+  const form = useAccountForm(account, kind);
   const { leave, hasLeft } = useLeaveGuard(form.dirty);
 
   const [save, busy] = useSingleFlight(async () => {
     if (hasLeft()) return;
-    const errors = await form.validateForm();
-    const invalid = (['name', 'balance', 'note'] as const).find((name) => errors[name]);
-    if (invalid) fields[invalid].current?.focus();
-    await form.submitForm();
+    const fields = await form.read();
+    if ('invalid' in fields) {
+      return { name: nameInput, balance: balanceInput, note: noteInput }[fields.invalid].current?.focus();
+    }
+    // A reminder may have opened a snapshot over this form, so an untouched balance is read afresh.
+    const { balance } = (fields.balance === account?.balance && find()) || fields;
+    const outcome = await (account
+      ? actions.editAccount(account.id, { ...fields, balance })
+      : actions.addAccount(fields));
+    setFailed(outcome === 'failed');
+    if (outcome === 'locked') navigation.navigate('Paywall', { accountLimit: true });
+    if (outcome === 'saved') leave();
   });
 
-  const errorOf = (name: keyof typeof fields): string | undefined =>
+  const errorOf = (name: FieldName): string | undefined =>
     form.touched[name] ? form.errors[name] : undefined;
   const labels = {
     name: t('account.name'),
     balance: t(`account.balance.${sideOf(form.values.kind)}`, { code: currency }),
     note: t('fields.note'),
   };
-  const field = (name: keyof typeof fields) => ({
+  const field = (name: FieldName) => ({
     label: labels[name],
     error: errorOf(name),
     errorTestID: `account-${name}-error`,
   });
-  const input = (name: keyof typeof fields) => ({
-    ref: fields[name],
+  const input = (name: FieldName) => ({
     label: labels[name],
     value: form.values[name],
     invalid: errorOf(name) !== undefined,
@@ -114,15 +109,17 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
         <KindPicker value={form.values.kind} onChange={(chosen) => void form.setFieldValue('kind', chosen)} />
         <Field {...field('name')}>
           <Input
+            ref={nameInput}
             {...input('name')}
             autoFocus={!account}
             returnKeyType="next"
             submitBehavior="submit"
-            onSubmitEditing={() => fields.balance.current?.focus()}
+            onSubmitEditing={() => balanceInput.current?.focus()}
           />
         </Field>
         <Field {...field('balance')}>
           <AmountInput
+            ref={balanceInput}
             {...input('balance')}
             returnKeyType="done"
             submitBehavior="submit"
@@ -131,7 +128,7 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
           />
         </Field>
         <Field {...field('note')}>
-          <Input {...input('note')} multiline />
+          <Input ref={noteInput} {...input('note')} multiline />
         </Field>
         {account && <Removal account={account} onDone={leave} />}
         {account && <AccountHistory accountId={account.id} />}

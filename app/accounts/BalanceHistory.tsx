@@ -36,7 +36,8 @@ function Line({ point, before }: { point: Point; before?: Point }): ReactElement
 function BalanceHistory({ title, load }: { title: string; load(): Promise<Point[]> }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const [snapshots, lockedCount] = [useVisibleSnapshots(), useLockedCount()];
+  const snapshots = useVisibleSnapshots();
+  const lockedCount = useLockedCount();
   const loaded = useLoaded(useCallback(async () => (snapshots.length > 0 ? load() : []), [load, snapshots]));
   const [shown, setShown] = useState(FIRST_PAGE);
   const points = loaded.value;

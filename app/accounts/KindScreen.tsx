@@ -32,7 +32,8 @@ function ReorderRow({
   total: number;
 }): ReactElement {
   const { t } = useTranslation();
-  const [actions, notify] = [useActions(), useNotify()];
+  const actions = useActions();
+  const notify = useNotify();
   const { id, name } = account;
   async function move(step: -1 | 1): Promise<void> {
     if ((await actions.moveAccount(id, step)) !== 'saved') return notify({ text: t('saveFailed') });

@@ -1,4 +1,4 @@
-import { useFormik, type FormikErrors } from 'formik';
+import { useFormik, type FormikErrors, type FormikProps } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/components/Format';
@@ -7,18 +7,23 @@ import { parseAmount } from '@/domain/amountText';
 import type { Kind } from '@/domain/kind';
 import { NAME_LIMIT, nameError, NOTE_LIMIT, noteTooLong } from '@/domain/text';
 
+const FIELDS = ['name', 'balance', 'note'] as const;
+export type FieldName = (typeof FIELDS)[number];
+
 type Values = Omit<AccountFields, 'balance'> & { balance: string };
 
-export function useAccountForm(
-  account: Account | undefined,
-  kind: Kind,
-  onSubmit: (fields: AccountFields) => Promise<void>,
-): ReturnType<typeof useFormik<Values>> {
+interface AccountForm extends FormikProps<Values> {
+  /** Shows every error, and gives the account's fields if there is none. */
+  read(): Promise<AccountFields | { invalid: FieldName }>;
+}
+
+export function useAccountForm(account: Account | undefined, kind: Kind): AccountForm {
   const { t } = useTranslation();
   const format = useFormat();
 
   function validate({ name, balance, note }: Values): FormikErrors<Values> {
-    const [nameFault, { error }] = [nameError(name), parseAmount(balance, format.locale.marks)];
+    const nameFault = nameError(name);
+    const { error } = parseAmount(balance, format.locale.marks);
     return {
       ...(nameFault && { name: t(`account.nameErrors.${nameFault}`, { limit: NAME_LIMIT }) }),
       ...(error && { balance: format.amountError(error) }),
@@ -26,7 +31,7 @@ export function useAccountForm(
     };
   }
 
-  return useFormik<Values>({
+  const form = useFormik<Values>({
     initialValues: account
       ? {
           name: account.name,
@@ -36,9 +41,17 @@ export function useAccountForm(
         }
       : { name: '', kind, balance: '', note: '' },
     validate,
-    async onSubmit(values) {
-      const { amount } = parseAmount(values.balance, format.locale.marks);
-      if (amount !== undefined) await onSubmit({ ...values, balance: amount });
-    },
+    // Formik neither blocks a second submit nor reports a failed one, so the screen does the saving.
+    onSubmit: () => undefined,
   });
+
+  async function read(): ReturnType<AccountForm['read']> {
+    await form.submitForm();
+    const errors = validate(form.values);
+    const invalid = FIELDS.find((name) => errors[name]);
+    const { amount = 0n } = parseAmount(form.values.balance, format.locale.marks);
+    return invalid ? { invalid } : { ...form.values, balance: amount };
+  }
+
+  return { ...form, read };
 }

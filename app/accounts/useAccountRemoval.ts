@@ -22,7 +22,10 @@ interface AccountRemoval {
 export function useAccountRemoval(): AccountRemoval {
   const { t } = useTranslation();
   const { actions, store } = useApp();
-  const [format, confirm, notify, navigator] = [useFormat(), useConfirm(), useNotify(), useNavigator()];
+  const format = useFormat();
+  const confirm = useConfirm();
+  const notify = useNotify();
+  const navigator = useNavigator();
 
   function withEffect(account: Account, body: string): string {
     const worth = account.archived ? 0n : worthOf(account);

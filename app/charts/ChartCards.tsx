@@ -65,7 +65,8 @@ function Legend({
 /** Takes at least two snapshots, oldest first. Both charts mark the same one. */
 export function ChartCards({ snapshots }: { snapshots: readonly Snapshot[] }): ReactNode {
   const { t } = useTranslation();
-  const [actions, format] = [useActions(), useFormat()];
+  const actions = useActions();
+  const format = useFormat();
   const width = usePageWidth() - 2 * CARD_PADDING;
   const [chosenDate, setChosenDate] = useState<Day>();
   const { dates, netWorth, liabilities } = useMemo(

@@ -42,7 +42,8 @@ function LockedPreview(): ReactElement {
 
 function Charts({ range, onRange }: { range: Range; onRange(range: Range): void }): ReactElement {
   const { t } = useTranslation();
-  const [navigator, startSnapshot] = [useNavigator(), useStartSnapshot()];
+  const navigator = useNavigator();
+  const startSnapshot = useStartSnapshot();
   const all = useVisibleSnapshots();
   const today = useAppState((state) => state.today);
   const months = MONTHS[range];

@@ -90,7 +90,8 @@ const NEAR_TOP = 5;
 export function HistoryScreen(): ReactElement {
   const navigator = useNavigator();
   const saved = useRoute<RouteProp<TabRoutes, 'History'>>().params?.saved;
-  const [snapshots, lockedCount] = [useVisibleSnapshots(), useLockedCount()];
+  const snapshots = useVisibleSnapshots();
+  const lockedCount = useLockedCount();
   const items = useMemo(() => itemsOf(snapshots, lockedCount), [snapshots, lockedCount]);
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);

@@ -28,13 +28,11 @@ import { WhatMoved } from './WhatMoved';
 
 function Actions({ snapshot }: { snapshot: Snapshot }): ReactElement {
   const { t } = useTranslation();
-  const [actions, navigator, confirm, notify, format] = [
-    useActions(),
-    useNavigator(),
-    useConfirm(),
-    useNotify(),
-    useFormat(),
-  ];
+  const actions = useActions();
+  const navigator = useNavigator();
+  const confirm = useConfirm();
+  const notify = useNotify();
+  const format = useFormat();
   const canCompare = useAppState((state) => state.access.compare);
   const params = { snapshotId: snapshot.id };
   const [remove] = useSingleFlight(async () => {
@@ -151,7 +149,8 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
 export function SnapshotDetailScreen({ navigation, route }: ScreenProps<'SnapshotDetail'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [snapshots, lockedCount] = [useVisibleSnapshots(), useLockedCount()];
+  const snapshots = useVisibleSnapshots();
+  const lockedCount = useLockedCount();
   const snapshot = snapshots.find(({ id }) => id === route.params.snapshotId);
   return (
     <Page title={snapshot ? format.day(snapshot.date) : t('tabs.History')} onBack={navigation.goBack}>

@@ -21,7 +21,8 @@ import { SnapshotDateField } from '../snapshot/SnapshotDateField';
 export function SnapshotEditorScreen({ navigation, route }: ScreenProps<'SnapshotEditor'>): ReactElement {
   const { t } = useTranslation();
   const { store, actions } = useApp();
-  const [format, notify] = [useFormat(), useNotify()];
+  const format = useFormat();
+  const notify = useNotify();
   const { snapshotId } = route.params;
   const snapshots = useAppState((state) => state.snapshots);
   const today = useAppState((state) => state.today);

@@ -58,7 +58,9 @@ function Ask({
 function Reading({ text }: { text: string }): ReactElement {
   const { t } = useTranslation();
   const { store } = useApp();
-  const [format, withProgress, startImport] = [useFormat(), useProgress(), useStartImport()];
+  const format = useFormat();
+  const withProgress = useProgress();
+  const startImport = useStartImport();
   const [answers, setAnswers] = useState<Answers>({});
   const loaded = useLoaded(
     useCallback(

@@ -29,7 +29,10 @@ const MORE_DATES = 60;
 export function Preview({ history, children }: { history: History; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { store, actions } = useApp();
-  const [format, navigator, notify, withProgress] = [useFormat(), useNavigator(), useNotify(), useProgress()];
+  const format = useFormat();
+  const navigator = useNavigator();
+  const notify = useNotify();
+  const withProgress = useProgress();
   const [candidates, setCandidates] = useState(() => propose(history, store.getState().accounts));
   const [taken] = useState(() => new Set(store.getState().snapshots.map(({ date }) => date)));
   const [replace, setReplace] = useState(false);

@@ -10,7 +10,10 @@ import { fileMessage } from '../settings/fileMessage';
 /** Picks a CSV file and opens its preview. */
 export function useStartImport(): () => Promise<void> {
   const { t } = useTranslation();
-  const [actions, navigator, confirm, format] = [useActions(), useNavigator(), useConfirm(), useFormat()];
+  const actions = useActions();
+  const navigator = useNavigator();
+  const confirm = useConfirm();
+  const format = useFormat();
   return async () => {
     try {
       const text = await actions.pickCsv();

@@ -43,7 +43,8 @@ function Gate({ fonts }: { fonts: Promise<unknown> }): ReactNode {
 }
 
 function Surfaces({ children }: { children: ReactNode }): ReactElement {
-  const [[locale], [calendar]] = [useLocales(), useCalendars()];
+  const [locale] = useLocales();
+  const [calendar] = useCalendars();
   const deviceLocale = useMemo(() => describeLocale(locale, calendar), [locale, calendar]);
   const currency = useAppState((state) => state.settings.baseCurrency);
   return (

@@ -54,7 +54,9 @@ function Pitch({ subtitle }: { subtitle: string }): ReactElement {
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const { actions, platform } = useApp();
-  const [plan, confirm, notify] = [usePlan(), useConfirm(), useNotify()];
+  const plan = usePlan();
+  const confirm = useConfirm();
+  const notify = useNotify();
   const products = useLoaded(actions.loadProducts);
   const [message, setMessage] = useState<StoreMessage | null>(null);
   const trouble = typeof products.value === 'string' ? products.value : null;

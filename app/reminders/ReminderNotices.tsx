@@ -17,7 +17,9 @@ import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 /** Stays on the Dashboard while a snapshot is due, so that a missed notification is not a missed month. */
 export function DueCard({ due }: { due: Day }): ReactElement {
   const { t } = useTranslation();
-  const [actions, format, notify] = [useActions(), useFormat(), useNotify()];
+  const actions = useActions();
+  const format = useFormat();
+  const notify = useNotify();
   const today = useAppState((state) => state.today);
   const last = useAppState((state) => state.snapshots[0]?.date);
   const time = useAppState((state) => state.settings.reminderTime);
@@ -108,7 +110,8 @@ export function ReminderTrouble(): ReactElement | null {
 
 export function ReminderOffer(): ReactElement {
   const { t } = useTranslation();
-  const [actions, navigator] = [useActions(), useNavigator()];
+  const actions = useActions();
+  const navigator = useNavigator();
   const isUnlocked = useAppState((state) => state.access.reminders);
   function accept(): void {
     void actions.closeReminderOffer();

@@ -18,7 +18,10 @@ const EXAMPLE = 100_000n;
 
 export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactElement {
   const { t } = useTranslation();
-  const [actions, format, confirm, notify] = [useActions(), useFormat(), useConfirm(), useNotify()];
+  const actions = useActions();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const notify = useNotify();
   const [choose] = useSingleFlight(async (code: string) => {
     if (code === format.currency) return;
     const body = t('currency.confirmBody', {

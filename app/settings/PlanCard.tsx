@@ -16,7 +16,8 @@ import { usePlan } from '../paywall/usePlan';
 export function PlanCard(): ReactElement {
   const { t } = useTranslation();
   const { actions, platform } = useApp();
-  const [plan, navigator] = [usePlan(), useNavigator()];
+  const plan = usePlan();
+  const navigator = useNavigator();
   const [message, setMessage] = useState<string | null>(null);
   const [restore, busy] = useSingleFlight(async () =>
     setMessage(t(`storeMessages.${await actions.restorePurchases()}`)),

@@ -76,7 +76,9 @@ function Group({ title, children }: { title: string; children: ReactNode }): Rea
 function useErase(): () => Promise<void> {
   const { t } = useTranslation();
   const { store, actions } = useApp();
-  const [format, confirm, notify] = [useFormat(), useConfirm(), useNotify()];
+  const format = useFormat();
+  const confirm = useConfirm();
+  const notify = useNotify();
   const [erase] = useSingleFlight(async () => {
     const contents = format.contents(store.getState());
     const first = {
@@ -101,9 +103,11 @@ function useErase(): () => Promise<void> {
 
 function DataGroup(): ReactElement {
   const { t } = useTranslation();
-  const [format, notify] = [useFormat(), useNotify()];
+  const format = useFormat();
+  const notify = useNotify();
   const lastBackupAt = useAppState((state) => state.settings.lastBackupAt);
-  const [visibleCount, lockedCount] = [useVisibleSnapshots().length, useLockedCount()];
+  const visibleCount = useVisibleSnapshots().length;
+  const lockedCount = useLockedCount();
   const shareCsv = useShareFile('shareCsv');
   const lastBackup = lastBackupAt
     ? t('backup.last', { date: format.day(dayOf(new Date(lastBackupAt))) })

@@ -17,7 +17,9 @@ import { fileMessage } from './fileMessage';
 /** Makes a backup or a CSV file and hands it to the share sheet. */
 export function useShareFile(action: 'shareBackup' | 'shareCsv'): () => Promise<void> {
   const { t } = useTranslation();
-  const [actions, withProgress, notify] = [useActions(), useProgress(), useNotify()];
+  const actions = useActions();
+  const withProgress = useProgress();
+  const notify = useNotify();
   const [share] = useSingleFlight(() =>
     withProgress(t('backup.making'), actions[action]).catch(() => notify({ text: t('backup.shareFailed') })),
   );
@@ -28,7 +30,12 @@ export function useShareFile(action: 'shareBackup' | 'shareCsv'): () => Promise<
 export function useRestoreBackup(): () => Promise<void> {
   const { t } = useTranslation();
   const { store, actions } = useApp();
-  const [format, confirm, notify, withProgress] = [useFormat(), useConfirm(), useNotify(), useProgress()];
+  const format = useFormat();
+  const confirm = useConfirm();
+  const notify = useNotify();
+  const withProgress = useProgress();
+
+  const hasData = (): boolean => store.getState().accounts.length + store.getState().snapshots.length > 0;
 
   function preview(backup: Backup): string {
     const state = store.getState();
@@ -41,7 +48,7 @@ export function useRestoreBackup(): () => Promise<void> {
         contents: format.contents(backup),
         netWorth,
       }),
-      state.settings.onboarded && t('backup.replaces', { contents: format.contents(state) }),
+      hasData() && t('backup.replaces', { contents: format.contents(state) }),
       state.status === 'damaged' && t('backup.setsAside'),
     ]
       .filter(Boolean)
@@ -57,7 +64,7 @@ export function useRestoreBackup(): () => Promise<void> {
       });
     });
     if (!backup) return;
-    const permanent = store.getState().settings.onboarded;
+    const permanent = hasData();
     if (
       !(await confirm({
         title: t('backup.confirmTitle'),

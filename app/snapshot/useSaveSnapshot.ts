@@ -18,7 +18,9 @@ type Save = (
 export function useSaveSnapshot(): Save {
   const { t } = useTranslation();
   const { store, actions } = useApp();
-  const [format, confirm, notify] = [useFormat(), useConfirm(), useNotify()];
+  const format = useFormat();
+  const confirm = useConfirm();
+  const notify = useNotify();
 
   return async (request, isCorrection) => {
     const { date, lines } = request;

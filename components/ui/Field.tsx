@@ -6,7 +6,7 @@ import { cn } from '@/utils/cn';
 import { useReveal } from './FormScroll';
 import { Icon } from './Icon';
 import { CircleAlert } from './icons';
-import { selectOnFocus } from './platform';
+import { selectAll, SELECTS_NATIVELY } from './platform';
 import { Text } from './Text';
 import { usePalette } from './usePalette';
 
@@ -33,10 +33,6 @@ export function Input({
   const [focused, setFocused] = useState(false);
   const reveal = useReveal();
   const palette = usePalette();
-  const onFocus = (): void => {
-    setFocused(true);
-    reveal(input.current);
-  };
   return (
     <TextInput
       ref={input}
@@ -46,7 +42,12 @@ export function Input({
       maxFontSizeMultiplier={2}
       placeholderTextColor={palette.muted}
       cursorColor={palette.accent}
-      {...(selectsOnFocus ? selectOnFocus(onFocus) : { onFocus })}
+      selectTextOnFocus={selectsOnFocus && SELECTS_NATIVELY}
+      onFocus={() => {
+        if (selectsOnFocus) selectAll(input.current);
+        setFocused(true);
+        reveal(input.current);
+      }}
       onBlur={(event) => {
         setFocused(false);
         onBlur?.(event);

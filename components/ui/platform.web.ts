@@ -1,17 +1,13 @@
 import type { KeyboardEvent } from 'react';
-import type { TextInputProps } from 'react-native';
+import type { TextInput } from 'react-native';
 
 const textScale = Number.parseInt(getComputedStyle(document.documentElement).fontSize, 10) / 16;
 
 export const useTextScale = (): number => textScale;
 
-/** At once: react-native-web selects after a timer, which would swallow a quick first digit. */
-export const selectOnFocus = (onFocus: TextInputProps['onFocus']): TextInputProps => ({
-  onFocus(event) {
-    (event.target as unknown as HTMLInputElement).select();
-    onFocus?.(event);
-  },
-});
+/** react-native-web selects after a timer, which would swallow a quick first digit. */
+export const SELECTS_NATIVELY = false;
+export const selectAll = (input: TextInput | null): void => (input as HTMLInputElement | null)?.select();
 
 export const pressOnSpace = (onPress: () => void): object => ({
   onKeyDown(event: KeyboardEvent) {

@@ -111,7 +111,7 @@ export const common = {
     snapshots: 'Save a snapshot now and then, and watch your history grow.',
     privacy: 'All data stays on this device. Nothing is in the cloud, so keep a backup file of your own.',
     next: 'Get started',
-    currencyTitle: 'Which currency do you count in?',
+    currencyTitle: 'Choose your currency',
     currencyBody: 'Every amount is shown in it. You can change it later.',
     done: 'Continue with {{code}}',
   },

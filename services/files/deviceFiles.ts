@@ -16,13 +16,13 @@ function removeFromCache(name: string): void {
 }
 
 export const deviceFiles: Files = {
-  async pick(use) {
+  async pick(read) {
     // Any type: cloud drives and mail apps label CSV and JSON in many ways.
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
     if (!assets?.[0]) return null;
     try {
       const file = new File(assets[0].uri);
-      return await use({ bytes: file.size, text: () => file.text() });
+      return await read({ bytes: file.size, text: () => file.text() });
     } finally {
       removeFromCache(PICKED);
     }

@@ -6,10 +6,10 @@ import type { Files } from './types';
 const LINK_LIFE_MS = 60_000;
 
 export const deviceFiles: Files = {
-  async pick(use) {
+  async pick(read) {
     const { assets } = await getDocumentAsync({ base64: false });
     const file = assets?.[0]?.file;
-    return file ? use({ bytes: file.size, text: () => file.text() }) : null;
+    return file ? read({ bytes: file.size, text: () => file.text() }) : null;
   },
 
   async share({ name, mimeType, text }) {

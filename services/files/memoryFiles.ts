@@ -11,9 +11,9 @@ export function createMemoryFiles(): MemoryFiles {
   const files: MemoryFiles = {
     chosen: null,
     shared: [],
-    async pick(use) {
+    async pick(read) {
       const { chosen } = files;
-      return chosen === null ? null : use({ bytes: chosen.length, text: async () => chosen });
+      return chosen === null ? null : read({ bytes: chosen.length, text: async () => chosen });
     },
     share: async (file) => void files.shared.push(file),
     clearCache: async () => void (files.shared = []),

@@ -11,8 +11,8 @@ export interface OutgoingFile {
 }
 
 export interface Files {
-  /** Lets the user choose a file and hands it to `use`. Null if they chose none. */
-  pick<Result>(use: (file: PickedFile) => Promise<Result>): Promise<Result | null>;
+  /** Lets the user choose a file and hands it to `read`. Null if they chose none. */
+  pick<Result>(read: (file: PickedFile) => Promise<Result>): Promise<Result | null>;
   /** Opens the share sheet; a browser downloads. */
   share(file: OutgoingFile): Promise<void>;
   /** Deletes the copies that sharing and picking left in the cache. */

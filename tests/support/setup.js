@@ -1,7 +1,93 @@
-import fc from 'fast-check';
-
+// Only native code is replaced. Every library's own JavaScript runs.
 import './hermes';
+import 'react-native-gesture-handler/jestSetup';
+
+import { __resetMockFileSystem } from 'expo-file-system/mocks/FileSystem';
+import * as fc from 'fast-check';
+import { NativeModules } from 'react-native';
+
+import { device } from './native/device';
+import { nativeModules, notifications } from './native/notifications';
+import { sqlite } from './native/sqlite';
+import { appStore } from './native/store';
+
+const asDefault = (value) => ({ __esModule: true, default: value });
+
+jest.doMock('expo-sqlite/build/ExpoSQLite', () => asDefault(require('./native/sqlite').nativeModule));
+jest.doMock('expo-sqlite/build/SQLiteDevToolsClient', () => ({
+  registerDatabaseForDevToolsAsync() {},
+  unregisterDatabaseForDevToolsAsync() {},
+}));
+for (const [name, module] of Object.entries(nativeModules)) {
+  jest.doMock(`expo-notifications/build/${name}`, () => asDefault(module));
+}
+jest.doMock('@/modules/store-billing', () => require('./native/store'));
+jest.doMock('@/modules/device-privacy', () => ({
+  privacy: { excludeFromBackup: async (uri) => void device.excludedFromBackup.push(uri) },
+}));
+
+jest.doMock('expo-crypto', () => ({
+  getRandomValues: (array) => require('node:crypto').randomFillSync(array),
+}));
+jest.doMock('expo-localization', () => ({
+  getLocales: () => [device.locale],
+  useLocales: () => [device.locale],
+  useCalendars: () => [device.calendar],
+}));
+jest.doMock('expo-sharing', () => ({
+  shareAsync: async (uri) =>
+    void device.shared.push({ uri, text: new (require('expo-file-system').File)(uri).textSync() }),
+}));
+jest.doMock('expo-document-picker', () => ({
+  async getDocumentAsync() {
+    if (device.chooses === null) return { canceled: true, assets: null };
+    const { File, Paths } = require('expo-file-system');
+    const copy = new File(Paths.cache, 'DocumentPicker', 'chosen');
+    copy.create({ intermediates: true });
+    copy.write(device.chooses);
+    return { canceled: false, assets: [{ uri: copy.uri }] };
+  },
+}));
+
+for (const [name, action] of Object.entries({ Date: 'dateSetAction', Time: 'timeSetAction' })) {
+  const dialog = {
+    open: async () => ({ action, timestamp: device.picks.getTime(), utcOffset: 0 }),
+    dismiss: async () => true,
+  };
+  for (const style of ['', 'Material']) {
+    jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${style}${name}Picker`, () =>
+      asDefault(dialog),
+    );
+  }
+}
+
+// As on iOS, the state says nothing of reachability, which is what makes NetInfo probe by default.
+NativeModules.RNCNetInfo = {
+  getCurrentState: async () => ({ type: device.online ? 'wifi' : 'none', isConnected: device.online }),
+  configure() {},
+  addListener() {},
+  removeListeners() {},
+};
+
+jest.doMock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// There is no layout here. A tall window lets a list show up to 200 rows.
+jest.doMock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 12_000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 12_000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));
 
 fc.configureGlobal({ seed: 20270106 });
 
-afterEach(() => globalThis.setTimeZone('UTC'));
+afterEach(() => {
+  sqlite.beforeStatement = null;
+  sqlite.kill();
+  __resetMockFileSystem();
+  [device, notifications, appStore].forEach((part) => part.reset());
+  globalThis.setTimeZone('UTC');
+});

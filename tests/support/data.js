@@ -1,0 +1,42 @@
+import { newAccount } from '@/domain/account';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { lineOf, makeSnapshot } from '@/domain/snapshot';
+
+/** Wednesday morning. */
+export const NOW = new Date('2027-01-06T10:00:00Z');
+
+export const cents = (amount) => (typeof amount === 'bigint' ? amount : BigInt(Math.round(amount * 100)));
+
+let sortOrder = 0;
+
+/** An account whose id is its name. */
+export const account = (name, kind, balance, details = {}) => ({
+  ...newAccount(name, { name, kind, balance: cents(balance), note: '' }, (sortOrder += 1), NOW),
+  balanceAsOf: '2026-12-01',
+  ...details,
+});
+
+export const snapshot = (date, accounts, details = {}) =>
+  makeSnapshot(
+    { id: date, date, currency: 'EUR', note: '', createdAt: `${date}T09:00:00.000Z`, ...details },
+    accounts.map(lineOf),
+  );
+
+export const settings = (details = {}) => ({
+  ...DEFAULT_SETTINGS,
+  baseCurrency: 'EUR',
+  onboarded: true,
+  ...details,
+});
+
+/** Worth 15,500. */
+export const HOUSEHOLD = [
+  account('Cash', 'cash', 5000),
+  account('Car', 'vehicle', 12_000),
+  account('Visa', 'credit_card', 1500),
+];
+
+/** On the first of August to December 2026, one account worth 1,111 to 5,555. */
+export const FIVE_MONTHS = ['08', '09', '10', '11', '12'].map((month, index) =>
+  snapshot(`2026-${month}-01`, [account('Cash', 'cash', 1111 * (index + 1))]),
+);

@@ -1,0 +1,21 @@
+/** The rest of the phone: its region, its connection, and what the user does in the system's own dialogs. */
+export const LOCALES = {
+  'en-GB': { regionCode: 'GB', currencyCode: 'GBP', decimalSeparator: '.', digitGroupingSeparator: ',' },
+  'en-US': { regionCode: 'US', currencyCode: 'USD', decimalSeparator: '.', digitGroupingSeparator: ',' },
+  'de-DE': { regionCode: 'DE', currencyCode: null, decimalSeparator: ',', digitGroupingSeparator: '.' },
+};
+
+const fresh = () => ({
+  locale: LOCALES['en-GB'],
+  calendar: { uses24hourClock: true, firstWeekday: 2 },
+  online: true,
+  /** The moment that the user picks in Android's next dialog. */
+  picks: null,
+  /** The text of the file that the user chooses next. */
+  chooses: null,
+  /** Each file handed to the share sheet. */
+  shared: [],
+  excludedFromBackup: [],
+});
+
+export const device = { ...fresh(), reset: () => Object.assign(device, fresh()) };
