@@ -56,4 +56,5 @@ module.exports = defineConfig([
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
 ]);

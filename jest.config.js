@@ -27,6 +27,10 @@ const phone = (platform, folders) => ({
   moduleNameMapper: {
     '\\.css$': '<rootDir>/tests/support/styles.js',
     '^@/(.*)$': '<rootDir>/$1',
+    // The source, as Metro takes it.
+    '^react-native-gesture-handler(/ReanimatedSwipeable)$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components$1',
+    '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src/index.ts',
     // The stand-ins for native code lie behind these packages' export maps.
     '^(expo-file-system/mocks|expo-sqlite/build)/(.*)$': '<rootDir>/node_modules/$1/$2',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',

@@ -4,7 +4,6 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { __resetMockFileSystem } from 'expo-file-system/mocks/FileSystem';
 import * as fc from 'fast-check';
-import { NativeModules } from 'react-native';
 
 import { device } from './native/device';
 import { nativeModules, notifications } from './native/notifications';
@@ -21,6 +20,7 @@ jest.doMock('expo-sqlite/build/SQLiteDevToolsClient', () => ({
 for (const [name, module] of Object.entries(nativeModules)) {
   jest.doMock(`expo-notifications/build/${name}`, () => asDefault(module));
 }
+jest.doMock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 jest.doMock('@/modules/store-billing', () => require('./native/store'));
 jest.doMock('@/modules/device-privacy', () => ({
   privacy: { excludeFromBackup: async (uri) => void device.excludedFromBackup.push(uri) },
@@ -62,12 +62,13 @@ for (const [name, action] of Object.entries({ Date: 'dateSetAction', Time: 'time
 }
 
 // As on iOS, the state says nothing of reachability, which is what makes NetInfo probe by default.
-NativeModules.RNCNetInfo = {
+const netInfo = {
   getCurrentState: async () => ({ type: device.online ? 'wifi' : 'none', isConnected: device.online }),
   configure() {},
   addListener() {},
   removeListeners() {},
 };
+jest.doMock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', () => asDefault(netInfo));
 
 jest.doMock(
   'react-native-safe-area-context',

@@ -1,0 +1,98 @@
+const { AxeBuilder } = require('@axe-core/playwright');
+
+const { household, toBackup } = require('./support/household');
+const { expect, test } = require('./support/test');
+const { tour } = require('./support/tour');
+
+test.use({ permissions: ['notifications'], reducedMotion: 'reduce' });
+
+/** Text that runs off the screen, and controls too small for a thumb. */
+const layoutFaults = () =>
+  [...document.querySelectorAll('[dir=auto], input, [role=button], [role=radio], [role=tab], [role=switch]')]
+    .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
+    .filter((element) => {
+      const { left, right, width, height } = element.getBoundingClientRect();
+      const isControl = element.matches('input, [role=button], [role=radio], [role=tab], [role=switch]');
+      return left < -1 || right > innerWidth + 1 || (isControl && Math.min(width, height) < 43.5);
+    })
+    .map((element) => element.textContent.slice(0, 40));
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`every screen passes axe in ${colorScheme}, and asks only for the app's own files`, async ({
+    app,
+    page,
+  }) => {
+    const requests = [];
+    page.context().on('request', (request) => requests.push(request.url()));
+    await page.emulateMedia({ colorScheme });
+    await page.reload();
+    await tour(app, toBackup(household({ accounts: 10, snapshots: 24 })), async (name) => {
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      expect
+        .soft(violations.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0].html.slice(0, 160)}`))
+        .toEqual([]);
+    });
+    expect(requests.length).toBeGreaterThan(0);
+    expect(requests.filter((url) => !url.replace(/^blob:/, '').startsWith(process.env.APP_URL))).toEqual([]);
+  });
+}
+
+for (const [width, textSize] of [
+  [320, 100],
+  [320, 200],
+  [820, 100],
+]) {
+  test(`every screen fits ${width} wide at ${textSize}% text, with the largest balances`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height: 844 });
+    const browser = await page.context().newCDPSession(page);
+    await browser.send('Page.setFontSizes', { fontSizes: { standard: (16 * textSize) / 100 } });
+    await page.reload();
+    const rich = household({ accounts: 10, snapshots: 24 });
+    for (const account of rich.live) account.cents = 99_999_999_999_999;
+    await tour(app, toBackup(rich), async (name) => {
+      expect.soft((await page.evaluate(layoutFaults)).map((text) => `${name}: ${text}`)).toEqual([]);
+    });
+  });
+}
+
+test('the five kinds are on the first screenful', async ({ app }) => {
+  await app.restore(toBackup(household({ accounts: 10, snapshots: 3 })));
+  const tabBar = await app.id('tab-add').boundingBox();
+  for (const kind of ['cash', 'investment', 'real_estate', 'vehicle', 'crypto']) {
+    const { y, height } = await app.id(`kind-column-${kind}`).boundingBox();
+    expect(y + height).toBeLessThan(tabBar.y);
+  }
+});
+
+test('an account is added and a snapshot saved by keyboard alone', async ({ app, page }) => {
+  async function press(testID, key = 'Enter') {
+    await app.id(testID).waitFor();
+    const isFocused = () => app.id(testID).evaluate((element) => element === document.activeElement);
+    for (let tabs = 0; tabs < 80 && !(await isFocused()); tabs += 1) await page.keyboard.press('Tab');
+    await page.keyboard.press(key);
+  }
+  for (const id of ['onboarding-next', 'onboarding-done', 'add-account']) await press(id);
+  await expect(app.id('account-name')).toBeFocused();
+  await page.keyboard.type('Card\n250');
+  await press('side-liability', 'Space');
+  for (const id of ['account-save', 'save-snapshot', 'snapshot-save']) await press(id);
+  await expect(app.id('history-row')).toContainText('−250.00 GBP');
+});
+
+for (const [locale, typed, shown] of [
+  ['de-DE', '1.234,5', '1.234,50 EUR'],
+  ['ja-JP', '１２，０００円', '12,000 JPY'],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+    test('the currency and separators follow the device', async ({ app }) => {
+      await app.tap('onboarding-next');
+      await app.tap('onboarding-done');
+      await app.addAccount('口座 Ü', 'cash', typed);
+      await expect(app.id('net-worth')).toHaveText(shown);
+    });
+  });
+}
