@@ -1,0 +1,36 @@
+// Takes the README's pictures from the browser build.
+const { chromium } = require('@playwright/test');
+
+const { drive } = require('../e2e/support/driver');
+const { household, toBackup } = require('../e2e/support/household');
+const { tour } = require('../e2e/support/tour');
+const { launchOptions } = require('./chromium');
+const { serve } = require('./serve');
+
+const SCREENS = ['dashboard', 'snapshot', 'detail', 'charts', 'reminders'];
+
+(async () => {
+  const server = await serve();
+  const browser = await chromium.launch(launchOptions);
+  const page = await browser.newPage({
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    permissions: ['notifications'],
+  });
+  await page.goto(server.url);
+  const pictures = [];
+  await tour(drive(page), toBackup(household({ accounts: 10, snapshots: 24 })), async (name) => {
+    if (!SCREENS.includes(name)) return;
+    await page.getByTestId('snackbar').waitFor({ state: 'hidden' });
+    pictures.push((await page.screenshot()).toString('base64'));
+  });
+  const images = pictures.map(
+    (data) => `<img src="data:image/png;base64,${data}" style="border-radius:24px">`,
+  );
+  await page.setContent(
+    `<body style="display:flex;gap:16px;padding:16px;margin:0;width:max-content;background:#D5D5D1">${images.join('')}`,
+  );
+  await page.screenshot({ path: 'docs/screens.png', fullPage: true });
+  await browser.close();
+  server.close();
+})();
