@@ -58,14 +58,12 @@ export function createStoreBilling(native: NativeStore | null, clock: () => Date
 
   /** Longest-lasting first. */
   async function owned(): Promise<Ownership[]> {
-    const purchases = await store().getPurchases();
-    for (const purchase of purchases) {
-      // Google refunds what is not acknowledged within three days, so every query tries again.
-      const isOpen = purchase.state === 'purchased' && !purchase.finished;
-      if (isOpen)
-        await store()
-          .finish(purchase.token)
-          .catch(() => undefined);
+    const shop = store();
+    const purchases = await shop.getPurchases();
+    // Google refunds what is not acknowledged within three days, so every query tries again.
+    // The answer does not wait for it: what is paid for is owned either way.
+    for (const { state, finished, token } of purchases) {
+      if (state === 'purchased' && !finished) shop.finish(token).catch(() => undefined);
     }
     return purchases
       .flatMap((purchase) => ownershipOf(purchase, clock()))
