@@ -40,7 +40,9 @@ export function reminderActions({ store, services, update, write }: Core): Remin
     const rule = ruleOf(state.settings);
     // Armed on every run, because Android drops its alarms on a force-stop or a new time zone without saying so.
     if (active) await scheduler.schedule(rule);
-    // A blocked rule stays armed, so reminders return with the permission even if the app is not opened.
+    // A blocked rule is armed too where the system takes it, so reminders return with the permission even if
+    // the app is not opened.
+    else if (wanted) await scheduler.schedule(rule).catch(() => undefined);
     const id = wanted ? ruleId(rule) : null;
     for (const other of await scheduler.scheduledIds()) if (other !== id) await scheduler.cancel(other);
     await scheduler.snooze(active ? snoozedUntil(state.settings, state.now) : null);

@@ -15,6 +15,7 @@ export function createSystemScheduler({ title }: ReminderText): Scheduler {
   let shown: Notification | undefined;
 
   function show(): void {
+    if (!supported) return;
     shown?.close();
     const notification = new Notification(title);
     const tapId = String(Date.now());

@@ -84,6 +84,7 @@ export const nativeModules = {
     ...emitter,
     handleNotificationAsync: async (_id, behaviour) => void (notifications.presented = behaviour),
   },
+  NotificationChannelGroupManager: {},
   PushTokenManager: emitter,
   ServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
 };
