@@ -16,7 +16,7 @@ import type { en } from '@/constants/strings/en';
 import { FIXED } from '@/constants/theme';
 import { FREE } from '@/domain/access';
 import type { ProductId } from '@/domain/entitlement';
-import { useApp } from '@/hooks/useApp';
+import { useApp, useAppState } from '@/hooks/useApp';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 
@@ -53,12 +53,15 @@ function Pitch({ subtitle }: { subtitle: string }): ReactElement {
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
-  const { actions, platform } = useApp();
+  const { store, actions, platform } = useApp();
   const plan = usePlan();
   const confirm = useConfirm();
   const notify = useNotify();
   const products = useLoaded(actions.loadProducts);
-  const [message, setMessage] = useState<StoreMessage | null>(null);
+  const owned = useAppState((state) => state.entitlement.productId);
+  const [reply, setReply] = useState<{ message: StoreMessage | null; owned: ProductId | null } | null>(null);
+  // A message goes when the plan changes, as "pending" must once the store approves.
+  const message = reply?.owned === owned ? reply.message : null;
   const trouble = typeof products.value === 'string' ? products.value : null;
   const shownMessage = message ?? trouble;
   // A second subscription would not cancel the first, so a subscriber is offered lifetime alone.
@@ -67,9 +70,10 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   );
 
   const [ask, busy] = useSingleFlight(async (call: () => Promise<StoreMessage | null>) => {
-    setMessage(null);
+    setReply(null);
     const outcome = await call();
-    if (outcome !== 'purchased' && outcome !== 'restored') return setMessage(outcome);
+    if (outcome !== 'purchased' && outcome !== 'restored')
+      return setReply({ message: outcome, owned: store.getState().entitlement.productId });
     notify({ text: t(`storeMessages.${outcome}`) });
     if (navigation.isFocused()) navigation.goBack();
   });
