@@ -30,6 +30,8 @@ const phone = (platform, folders) => ({
     // The source, as Metro takes it.
     '^react-native-gesture-handler(/ReanimatedSwipeable)$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components$1',
+    '^react-native-gesture-handler/jest-utils$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/jestUtils',
     '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src/index.ts',
     // The stand-ins for native code lie behind these packages' export maps.
     '^(expo-file-system/mocks|expo-sqlite/build)/(.*)$': '<rootDir>/node_modules/$1/$2',

@@ -24,6 +24,32 @@ export const widthInEms = (text: string): number =>
 /** What a card's padding and a row's icon leave of the page. */
 const ROW_INSET = 84;
 
+/** The size at which text `ems` wide fits its room, and the props that set it where it had to shrink. */
+function useFit(
+  ems: number,
+  size: number,
+  room?: number,
+): { points: number; isShrunk: boolean; props: TextProps } {
+  const usual = size * Math.min(useTextScale(), 2);
+  const pageWidth = usePageWidth();
+  const points = Math.min(usual, (room ?? pageWidth - ROW_INSET) / ems);
+  const props = { allowFontScaling: false, style: { fontSize: points, lineHeight: points * 1.25 } };
+  return { points, isShrunk: points < usual, props };
+}
+
+interface SentenceProps extends TextProps {
+  children: string;
+  variant?: 'body' | 'caption';
+  room?: number;
+}
+
+/** Words with an amount among them. It wraps, and shrinks if the amount alone is too long for a line. */
+export function AmountSentence({ room, ...props }: SentenceProps): ReactElement {
+  const longest = Math.max(...props.children.split(' ').map(widthInEms));
+  const fit = useFit(longest, TYPE_SCALE[props.variant === 'caption' ? 'xs' : 'sm'][0], room);
+  return <Text {...(fit.isShrunk && fit.props)} {...props} />;
+}
+
 interface AmountProps extends Omit<TextProps, 'children'> {
   value: Money;
   /** Shows it as a change on this side: with its sign, and coloured by whether it is good news. */
@@ -49,20 +75,16 @@ export function Amount({
   ...props
 }: AmountProps): ReactElement {
   const format = useFormat();
-  const scale = Math.min(useTextScale(), 2);
-  const pageWidth = usePageWidth();
   const digits = compact ? format.compact(value) : format.amount(value);
   const text = changeOf ? withPlus(value, digits) : digits;
 
-  const usual = (size ?? TYPE_SCALE[variant === 'caption' ? 'xs' : 'base'][0]) * scale;
-  const fitted = Math.min(usual, (room ?? pageWidth - ROW_INSET) / (widthInEms(text) + (withCode ? 1.6 : 0)));
-  const isSized = size !== undefined || fitted < usual;
+  const ems = widthInEms(text) + (withCode ? 1.6 : 0);
+  const fit = useFit(ems, size ?? TYPE_SCALE[variant === 'caption' ? 'xs' : 'base'][0], room);
   const color = cn(value < 0n && 'text-loss', changeOf && toneOf(value, changeOf), className);
   return (
     <Text
       variant={variant}
-      allowFontScaling={!isSized}
-      style={isSized ? { fontSize: fitted, lineHeight: fitted * 1.25 } : undefined}
+      {...((size !== undefined || fit.isShrunk) && fit.props)}
       className={color}
       {...props}
     >
@@ -72,7 +94,7 @@ export function Amount({
           variant="item"
           allowFontScaling={false}
           className={color}
-          style={{ fontSize: Math.max(12, fitted * 0.45) }}
+          style={{ fontSize: Math.max(12, fit.points * 0.45) }}
         >
           {` ${format.currency}`}
         </Text>
@@ -81,16 +103,16 @@ export function Amount({
   );
 }
 
-interface ChangeProps extends Omit<TextProps, 'children'> {
+interface ChangeProps {
   from: Money;
   to: Money;
 }
 
 /** A change in net worth, with its percentage. */
-export function Change({ from, to, className, ...props }: ChangeProps): ReactElement {
+export function Change({ from, to }: ChangeProps): ReactElement {
   return (
-    <Text variant="caption" className={cn(toneOf(to - from), className)} {...props}>
+    <AmountSentence variant="caption" className={toneOf(to - from)}>
       {useFormat().change(from, to)}
-    </Text>
+    </AmountSentence>
   );
 }

@@ -6,7 +6,7 @@ import type { Money } from '@/domain/money';
 import type { Totals } from '@/domain/totals';
 import { cn } from '@/utils/cn';
 
-import { Amount } from './Amount';
+import { Amount, AmountSentence } from './Amount';
 import { Card, GradientCard } from './ui/Card';
 import { Icon, type IconColor } from './ui/Icon';
 import { TrendingDown, TrendingUp } from './ui/icons';
@@ -18,6 +18,9 @@ export interface HeroNote {
   change: Money;
   testID?: string;
 }
+
+const PADDING = 20;
+const PILL_INSET = 40;
 
 function Pill({ text, change, testID, onGradient }: HeroNote & { onGradient: boolean }): ReactElement {
   let [fill, ink, icon]: [string, string, IconColor] = ['bg-field', 'text-body', 'body'];
@@ -33,14 +36,16 @@ function Pill({ text, change, testID, onGradient }: HeroNote & { onGradient: boo
       )}
     >
       {change !== 0n && <Icon glyph={change > 0n ? TrendingUp : TrendingDown} color={icon} size={14} />}
-      <Text testID={testID} className={cn('shrink font-dm-medium', ink)}>
+      <AmountSentence
+        room={usePageWidth() - 2 * PADDING - PILL_INSET}
+        testID={testID}
+        className={cn('shrink font-dm-medium', ink)}
+      >
         {text}
-      </Text>
+      </AmountSentence>
     </View>
   );
 }
-
-const PADDING = 20;
 
 interface HeroProps {
   totals: Totals;

@@ -102,12 +102,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-3 items-center pt-2"
+      className="absolute inset-x-2 items-center pt-2"
       style={{ bottom: Math.max(insets.bottom, 16) }}
     >
       <View
         role="tablist"
-        className="h-16 w-full max-w-[480px] flex-row gap-16 rounded-full bg-card px-2"
+        className="h-16 w-full max-w-[366px] flex-row gap-14 rounded-full bg-card px-1.5"
         style={SHADOWS.floating}
       >
         <View className="flex-1 flex-row">{tabs.slice(0, 2)}</View>

@@ -4,10 +4,10 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { cn } from '@/utils/cn';
 
 const VARIANTS = {
-  display: 'font-dm-bold text-3xl text-ink',
-  headline: 'font-dm-bold text-2xl text-ink',
-  title: 'font-dm-bold text-xl text-ink',
-  heading: 'font-dm-bold text-lg text-ink',
+  display: 'font-dm-bold text-3xl text-ink web:text-[length:min(2rem,45px)] web:leading-tight',
+  headline: 'font-dm-bold text-2xl text-ink web:text-[length:min(1.5rem,34px)] web:leading-tight',
+  title: 'font-dm-bold text-xl text-ink web:text-[length:min(1.25rem,28px)] web:leading-[1.3]',
+  heading: 'font-dm-bold text-lg text-ink web:text-[length:min(1.125rem,25px)] web:leading-[1.3]',
   strong: 'font-dm-bold text-base text-ink',
   item: 'font-dm-medium text-base text-ink',
   body: 'font-dm-regular text-sm text-body',
@@ -15,6 +15,9 @@ const VARIANTS = {
   caption: 'font-dm-medium text-xs text-muted',
   label: 'font-dm-bold text-xs uppercase tracking-[0.8px] text-muted',
 };
+
+/** Already large, these grow less with the user's text size, as the systems' own titles do. */
+const TITLES = ['display', 'headline', 'title', 'heading'];
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
@@ -27,7 +30,7 @@ export function Text({ variant = 'body', level, className, ...props }: TextProps
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={TITLES.includes(variant) ? 1.4 : 2}
       {...heading}
       className={cn(VARIANTS[variant], className)}
       {...props}

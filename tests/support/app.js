@@ -75,10 +75,8 @@ export const colorOfText = (text, inside) => colorOf((inside ? within(inside) : 
 
 /** Takes a test id, a control's name, or an element. */
 export async function tap(target) {
-  const element =
-    typeof target === 'string'
-      ? (all(target)[0] ?? screen.getByRole(/button|radio/, { name: target }))
-      : target;
+  const isName = typeof target === 'string' || target instanceof RegExp;
+  const element = isName ? (all(target)[0] ?? screen.getByRole(/button|radio/, { name: target })) : target;
   await user.press(element);
   await wait();
   await wait();

@@ -1,0 +1,71 @@
+import { act } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import * as geometry from '@/components/charts/geometry';
+
+import { launch, one, shows, tap, taps, textOf, textsOf } from '../support/app';
+import { account, FIVE_MONTHS, snapshot } from '../support/data';
+
+const pointsOf = (path) => path.match(/[\d.]+,[\d.]+/g).map((point) => point.split(',').map(Number));
+const pathsIn = (chart) => [
+  ...new Set(
+    one(chart)
+      .findAll((node) => node.props.d)
+      .map((node) => node.props.d),
+  ),
+];
+
+test('points are spaced by date, debts are drawn from zero, and a tap shows exact values', async () => {
+  const lines = [account('Cash', 'cash', 20_000), account('Loan', 'loan', 10_000)];
+  await launch({
+    plan: 'lifetime',
+    snapshots: ['2026-01-01', '2026-01-02', '2026-12-31'].map((date) => snapshot(date, lines)),
+  });
+  await tap('tab-charts');
+  const [assets, debts] = pathsIn('assets-chart').map(pointsOf);
+  const [[first], [second], [last]] = debts;
+  expect((second - first) / (last - first)).toBeCloseTo(1 / 364, 2);
+  const zero = assets.at(-1)[1];
+  expect((zero - assets[0][1]) / (zero - debts[0][1])).toBeCloseTo(2, 1);
+
+  act(() => fireGestureHandler(getByGestureTestId('net-worth-chart'), [{ x: 0, y: 50 }]));
+  expect(textOf('chart-point')).toBe('1 Jan 2026 10,000.00 EUR');
+  await tap('Later snapshot');
+  expect(textOf('chart-legend')).toBe('2 Jan 2026 Cash 20,000.00 Assets 20,000.00 Liabilities 10,000.00');
+  await tap('range-3M');
+  expect(shows('Fewer than two snapshots in this range')).toBe(true);
+  await tap('Show all');
+  expect(one('range-All')).toBeChecked();
+});
+
+test('Compare uses the later name, marks a change of side, and swaps', async () => {
+  const a = snapshot('2026-11-01', [account('Giro', 'cash', 100, { id: 'one' })]);
+  const b = snapshot('2026-12-01', [account('Overdraft', 'other_debt', 50, { id: 'one' })]);
+  await launch({ plan: 'lifetime', snapshots: [a, b] });
+  await taps('tab-charts', 'open-compare');
+  expect(textsOf('compare-row')).toEqual([
+    'Overdraft −150.00 100.00 → −50.00 −150% Changed side, so debt shows as negative',
+    'Cash −100.00 100.00 → 0.00 −100%',
+    'Other debts +50.00 0.00 → 50.00 —',
+    'Assets −100.00 100.00 → 0.00 −100%',
+    'Liabilities +50.00 0.00 → 50.00 —',
+    'Net worth −150.00 100.00 → −50.00 −150%',
+  ]);
+  await tap('Swap A and B');
+  expect(textsOf('compare-row')[0]).toMatch('Overdraft +150.00 −50.00 → 100.00 +300%');
+});
+
+test('a crash in one tab offers a retry and spares the others', async () => {
+  await launch({ plan: 'lifetime', snapshots: FIVE_MONTHS });
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const broken = jest.spyOn(geometry, 'geometryOf').mockImplementation(() => {
+    throw new Error('A fault in the chart');
+  });
+  await tap('tab-charts');
+  expect(shows('Something went wrong')).toBe(true);
+  await tap('tab-history');
+  expect(textsOf('history-row')).toHaveLength(5);
+  [broken, quiet].forEach((spy) => spy.mockRestore());
+  await taps('tab-charts', 'Try again');
+  expect(textOf('chart-point')).toBe('1 Dec 2026 5,555.00 EUR');
+});
