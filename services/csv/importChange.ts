@@ -1,13 +1,13 @@
 import { newAccount, nextSortOrder, takesBalanceFor, type Account } from '@/domain/account';
 import { dayOf } from '@/domain/day';
-import { sideOf, type Holding, type Kind } from '@/domain/kind';
+import { effectOf, sideOf, type Holding, type Kind } from '@/domain/kind';
 import { abs, type Money } from '@/domain/money';
 import { makeSnapshot, type FullSnapshot, type SnapshotLine } from '@/domain/snapshot';
 import { NOTE_LIMIT, shortened } from '@/domain/text';
 import { inChunks } from '@/utils/chunks';
 
 import type { Stored } from '../repository/types';
-import { eachWorth, worthIn, type Candidate } from './proposal';
+import { eachWorth, OTHER_SIDE, worthIn, type Candidate } from './proposal';
 import type { History } from './readHistory';
 
 export interface ImportPlan {
@@ -17,11 +17,10 @@ export interface ImportPlan {
   replace: boolean;
 }
 
-/** A card in credit is cash, and an overdrawn account a debt, so that no balance is negative. */
+/** No balance is negative, so a value against its account's side changes sides. */
 function holdingOf(kind: Kind, worth: Money): Holding {
-  const balance = abs(worth);
-  if (sideOf(kind) === 'asset') return { kind: worth < 0n ? 'other_debt' : kind, balance };
-  return { kind: worth > 0n ? 'cash' : kind, balance };
+  const side = sideOf(kind);
+  return { kind: effectOf(side, worth) < 0n ? OTHER_SIDE[side] : kind, balance: abs(worth) };
 }
 
 const lastHolding = (candidate: Candidate): Holding =>

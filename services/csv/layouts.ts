@@ -4,6 +4,7 @@ import type { Grid } from './grid';
 import { currencyInHeading, isGap, isNumber } from './numbers';
 import type { Row } from './rows';
 import { columnLetter, headingRole, newSeries, type Cell, type Series, type Sheet } from './sheet';
+import { nameKey } from './words';
 
 const textIn = (cells: Row, columns: number[]): string =>
   columns
@@ -48,7 +49,7 @@ export function rowPerBalance(grid: Grid, dateColumn: number, nameColumn: number
   const byName = new Map<string, Series>();
   for (const row of datedRows(grid, dateColumn)) {
     const name = row.cells[nameColumn] ?? '';
-    const key = name.toLowerCase().replace(/\s+/g, ' ');
+    const key = nameKey(name);
     const series = byName.get(key) ?? newSeries(name, textIn(row.cells, kindColumns), currencies);
     byName.set(key, series);
     currencies.add(textIn(row.cells, currencyColumns));

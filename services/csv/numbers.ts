@@ -5,16 +5,32 @@ import { divideRounded, type Money } from '@/domain/money';
 export type DecimalMark = '.' | ',';
 
 const PLAIN = /^(-?)(\d[\d.,]*)$/;
+const EXPONENT = /^(-?)(\d)([.,])(\d+)e([-+]?\d\d?)$/i;
 /** Accounting formats print zero as a dash. */
 const DASH_FOR_ZERO = /^([^\d–—-]{0,4})[-–—]([^\d–—-]{0,4})$/;
 
 export const isGap = (cell: string): boolean => cell === '' || /^(?:n\/?a|null)$/i.test(cell);
 
+/**
+ * Writes out `1.2005E+03`, or a formula's residue such as `1.4E-14`. Null for `1.23457E+11`, where a narrow
+ * column has cut off whole digits.
+ */
+function fromExponent(cell: string): BareNumber | null {
+  const [, sign, first, mark, rest = '', power] = EXPONENT.exec(cell) ?? [];
+  const exponent = Number(power);
+  if (mark === undefined || exponent > rest.length) return null;
+  const digits = '0'.repeat(Math.max(0, -exponent)) + first + rest;
+  const point = Math.max(0, exponent) + 1;
+  // Four decimals cannot be mistaken for a group of thousands.
+  const body = digits.slice(0, point) + mark + digits.slice(point).padEnd(4, '0');
+  return { negative: sign === '-', currency: '', body };
+}
+
 export function writtenNumber(cell: string): BareNumber | null {
   // Nearly every cell is plain, and there may be half a million of them.
   const [, sign, body] = PLAIN.exec(cell) ?? [];
   if (body !== undefined) return { negative: sign === '-', currency: '', body };
-  return bareNumber(cell.replace(/^'/, '').replace(DASH_FOR_ZERO, '$1 0 $2'));
+  return fromExponent(cell) ?? bareNumber(cell.replace(/^'/, '').replace(DASH_FOR_ZERO, '$1 0 $2'));
 }
 
 export const isNumber = (cell: string): boolean => writtenNumber(cell) !== null;

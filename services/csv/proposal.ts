@@ -5,7 +5,7 @@ import { abs, MAX_BALANCE, sum, type Money } from '@/domain/money';
 import { NAME_LIMIT, shortened } from '@/domain/text';
 
 import type { History, Track } from './readHistory';
-import { kindIn } from './words';
+import { kindIn, nameKey } from './words';
 
 /** One of the file's accounts, with what we guess about it. The preview can change `kind` and `closed`. */
 export interface Candidate {
@@ -28,6 +28,9 @@ export interface Mismatch {
   theirs: Money;
   ours: Money;
 }
+
+/** The kind that a value against its account's side takes: an overdraft is a debt, a card in credit cash. */
+export const OTHER_SIDE: Record<Side, Kind> = { asset: 'other_debt', liability: 'cash' };
 
 const valuesOf = (track: Track): Money[] => [...track.values.values()];
 const usualSign = (track: Track): 1n | -1n => (sum(valuesOf(track)) < 0n ? -1n : 1n);
@@ -85,6 +88,22 @@ function guessKind(track: Track): Kind {
   return kind ?? 'other_asset';
 }
 
+/**
+ * An existing account keeps its kind, unless this file's own value put it on the other side: an overdraft
+ * that the last import left as a debt must not turn the account's other balances into debts.
+ */
+function kindFor(track: Track, existing: Account | undefined): Kind {
+  const guess = guessKind(track);
+  if (!existing) return guess;
+  const value = track.values.get(existing.balanceAsOf);
+  const wasCrossed =
+    existing.kind === OTHER_SIDE[sideOf(guess)] &&
+    value !== undefined &&
+    abs(value) === existing.balance &&
+    (sideOf(guess) === 'asset' ? value < 0n : valuesOf(track).some((each) => each < 0n));
+  return wasCrossed ? guess : existing.kind;
+}
+
 /** A total stands in for a side that has no accounts, and the net worth for a file with nothing else. */
 function standIns({ accounts, totals }: History): Track[] {
   const fits = totals.filter((total) => valuesOf(total).every((value) => abs(value) <= MAX_BALANCE));
@@ -96,10 +115,9 @@ function standIns({ accounts, totals }: History): Track[] {
   return accounts.length + sides.length > 0 ? sides : fits.slice(-1);
 }
 
-function toCandidate(track: Track, history: History, unmatched: Account[]): Candidate {
+function toCandidate(track: Track, history: History, unmatched: Map<string, Account[]>): Candidate {
   const name = shortened(track.name, NAME_LIMIT);
-  const match = unmatched.findIndex((account) => account.name.toLowerCase() === name.toLowerCase());
-  const [existing] = match < 0 ? [] : unmatched.splice(match, 1);
+  const existing = unmatched.get(nameKey(name))?.shift();
   const [lastDate = '', dateBefore = ''] = [...track.values.keys()].sort().reverse();
   const stopsEarly = lastDate !== history.dates.at(-1);
   const staysAtZero = track.values.get(lastDate) === 0n && track.values.get(dateBefore) === 0n;
@@ -108,7 +126,7 @@ function toCandidate(track: Track, history: History, unmatched: Account[]): Cand
     track,
     name: existing?.name ?? name,
     existing,
-    kind: existing?.kind ?? guessKind(track),
+    kind: kindFor(track, existing),
     owedSign: 1n,
     lastDate,
     flag: stopsEarly ? 'stopsEarly' : zeroFlag,
@@ -127,7 +145,11 @@ function withSign(candidates: Candidate[], owedSign: 1n | -1n): Candidate[] {
 
 /** Matches the file's accounts to the user's by name, and guesses the rest. */
 export function propose(history: History, accounts: readonly Account[]): Candidate[] {
-  const unmatched = [...accounts].sort((a, b) => Number(a.archived) - Number(b.archived));
+  const unmatched = new Map<string, Account[]>();
+  for (const account of [...accounts].sort((a, b) => Number(a.archived) - Number(b.archived))) {
+    const key = nameKey(account.name);
+    unmatched.set(key, [...(unmatched.get(key) ?? []), account]);
+  }
   const candidates = [...history.accounts, ...standIns(history)].map((track) =>
     toCandidate(track, history, unmatched),
   );

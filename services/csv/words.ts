@@ -10,6 +10,16 @@ const plain = (text: string): string =>
     .replace(/[\s_\-:.,*()[\]$€£¥]+/g, ' ')
     .trim();
 
+/** Names match whatever their case, spacing, or the quotes and dashes that autocorrect curls. */
+export const nameKey = (name: string): string =>
+  name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/[‐–—]/g, '-')
+    .replace(/[\s_]+/g, ' ');
+
 function firstMatch<Key extends string>(
   patterns: Partial<Record<Key, RegExp>>,
   text: string,

@@ -1,0 +1,181 @@
+import { readFileSync } from 'node:fs';
+
+import Papa from 'papaparse';
+
+import { data } from '@/constants/strings/data';
+import { shiftDays } from '@/domain/day';
+import { toDecimal } from '@/domain/money';
+import { netWorths, propose } from '@/services/csv/proposal';
+import { readHistory } from '@/services/csv/readHistory';
+
+import { install } from '../support/headless';
+
+const TODAY = '2027-01-06';
+const sample = (name) => readFileSync(`${__dirname}/../fixtures/import/${name}.csv`, 'utf8');
+
+async function reading(text) {
+  const history = await readHistory(text, {}, TODAY);
+  const candidates = propose(history, []);
+  const totals = netWorths(history.dates, candidates);
+  return {
+    netWorths: Object.fromEntries(history.dates.map((date, index) => [date, toDecimal(totals[index])])),
+    accounts: candidates.map(({ name, kind, closed }) => [name.toLowerCase(), kind, closed]),
+  };
+}
+
+const RESAVED = {
+  commas: (rows) => Papa.unparse(rows),
+  semicolons: (rows) => Papa.unparse(rows, { delimiter: ';' }),
+  tabs: (rows) => Papa.unparse(rows, { delimiter: '\t' }),
+  pipes: (rows) => Papa.unparse(rows, { delimiter: '|' }),
+  'quotes everywhere': (rows) => Papa.unparse(rows, { quotes: true }),
+  'carriage returns': (rows) => Papa.unparse(rows, { newline: '\r' }),
+  'mixed line ends': (rows) => Papa.unparse(rows).replace('\r\n', '\n'),
+  capitals: (rows) => Papa.unparse(rows).toUpperCase(),
+  'small letters': (rows) => Papa.unparse(rows).toLowerCase(),
+  'empty rows': (rows) => Papa.unparse(rows.flatMap((row) => [[''], row, row.map(() => '')])),
+  'empty columns': (rows) => Papa.unparse(rows.map((row) => ['', ...row, ''])),
+  'title rows': (rows) => `Our money\nExported on,2026-03-01\n\n${Papa.unparse(rows)}`,
+  'a footer': (rows) => `${Papa.unparse(rows)}\n\nChecked by Sam`,
+  'a separator line': (rows) => `sep=;\n${Papa.unparse(rows, { delimiter: ';' })}`,
+};
+
+describe.each(['dates-down', 'dates-across', 'row-per-balance', 'semicolons-title', 'totals-only'])(
+  '%s reads the same',
+  (name) => {
+    const delimiter = name === 'semicolons-title' ? ';' : ',';
+    const rows = Papa.parse(sample(name), { delimiter, skipEmptyLines: true }).data;
+
+    test.each(Object.keys(RESAVED))('with %s', async (way) => {
+      expect(await reading(RESAVED[way](rows))).toEqual(await reading(sample(name)));
+    });
+  },
+);
+
+test.each([
+  ...[
+    '2025/3/31',
+    '20250331',
+    '31.03.2025',
+    '31/3/25',
+    '03-31-2025',
+    '31-Mar-25',
+    'March 31st, 2025',
+    'Mon, 31 Mar 2025',
+    '31. März 2025',
+    '2025年3月31日',
+    '2025-03-31T23:30:00-08:00',
+    '3/31/2025 12:00:00 AM',
+    'Mar-25',
+    '2025-03',
+    '03/2025',
+    'Q1 2025',
+  ].map((text) => [text, '2025-03-31']),
+  ['February 2024', '2024-02-29'],
+  ['31/12/99', '1999-12-31'],
+  ['Jan 2027', TODAY],
+])('“%s” is %s in every layout', async (text, day) => {
+  for (const file of [
+    `Date,Cash\n"${text}",5`,
+    `Account,"${text}"\nCash,5`,
+    `Date,Account,Balance\n"${text}",Cash,5`,
+  ]) {
+    expect((await reading(file)).netWorths).toEqual({ [day]: '5.00' });
+  }
+});
+
+test.each([
+  ['1,234.5', '1234.50'],
+  ['1 234,50 €', '1234.50'],
+  ["1'234.50", '1234.50'],
+  ['12,34,567', '1234567.00'],
+  ['(12.50)', '-12.50'],
+  ['12.50-', '-12.50'],
+  ['−12.50', '-12.50'],
+  [' $ -   ', '0.00'],
+  ['-3.2075E+02', '-320.75'],
+  ['1,234E+00', '1.23'],
+  ['1.42109E-14', '0.00'],
+  ['5.0e-1', '0.50'],
+  ['1234.565000001', '1234.57'],
+])('the amount “%s” is %s', async (text, expected) => {
+  expect((await reading(`Date,Cash\n2025-01-31,"${text}"`)).netWorths).toEqual({ '2025-01-31': expected });
+});
+
+test('sections give sides, and subtotals and percentages are left out', async () => {
+  const text = `,Jan 2025,Feb 2025
+Assets,,
+Ally,100,200
+Total assets,100,200
+Liabilities,,
+Chase,30,20
+Total liabilities,30,20
+Net worth,70,180
+% change,,157%`;
+  expect(await reading(text)).toEqual({
+    netWorths: { '2025-01-31': '70.00', '2025-02-28': '180.00' },
+    accounts: [
+      ['ally', 'other_asset', false],
+      ['chase', 'other_debt', false],
+    ],
+  });
+});
+
+const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+const wide = (count) => `Date,${times(count, (n) => `Pot ${n}`)}\n2020-01-01,${times(count, () => 1)}`;
+
+test.each([
+  ['mixedCurrencies', 'Date,A,B\n2025-01-31,$1,€2', { names: '$, €' }],
+  ['mixedCurrencies', 'Date,A (USD),B (GBP)\n2025-01-31,1,2', { names: 'USD, GBP' }],
+  [
+    'mixedCurrencies',
+    'Date,Name,Value,Currency\n2025-01-31,A,1,EUR\n2025-01-31,B,1,CHF',
+    { names: 'EUR, CHF' },
+  ],
+  ['badDate', 'Date,A\n2025-01-31,1\n\n2025-02-30,2', { row: 4, column: 'Date', text: '2025-02-30' }],
+  ['badDate', 'Date,A\n13/01/2025,1\n14/01/2025,1\n01/15/2025,2', { row: 4, text: '01/15/2025' }],
+  ['badDate', 'Date,A\n2025-01-31,1\n,2', { row: 3, column: 'Date' }],
+  ['futureDate', 'Date,A\n2027-01-07,1', { row: 2, text: '2027-01-07' }],
+  ['badAmount', 'Account,Jan 2025,Feb 2025\nA,1,tbc', { row: 2, column: 'Feb 2025', text: 'tbc' }],
+  ['badAmount', 'Date;A;B;C\n2025-01-31;1,50;2,50;3.50', { row: 2, column: 'C', text: '3.50' }],
+  ['badAmount', 'Date,A,B\n2025-01-31,1,1.23457E+11', { row: 2, column: 'B' }],
+  ['amountTooLarge', 'Date,A\n2025-01-31,1000000000000', { row: 2, column: 'A' }],
+  ['twoBalances', 'Date,A\n2025-01-31,1\n2025-01-31,2', { row: 3, name: 'A' }],
+  ['extraCells', 'Date,A\n2025-01-31,1,200', { row: 2 }],
+  ['unnamed', 'Date,A,\n2025-01-31,1,2', { row: 2, column: 'C' }],
+  ['noteTooLong', `Date,A,Note\n2025-01-31,1,${'x'.repeat(201)}`, { row: 2, limit: 200 }],
+  ['badQuotes', 'Date,A\n2025-01-31,"1', { row: 2 }],
+  ['noAmountColumn', 'Date,Account,X,Y\n2025-01-31,A,1,2', {}],
+  ['noHeader', '2025-01-31,1\n2025-02-28,2', {}],
+  ['noDates', 'Name,Balance\nA,1', {}],
+  ['noDates', '', {}],
+  ['noBalances', 'Date,A\n2025-01-31,\n2025-02-28,', {}],
+  ['notUtf8', Buffer.from('Date,Vermögen\n2025-01-31,1', 'latin1').toString(), {}],
+  ['notUtf8', Buffer.from('Date,A\n2025-01-31,1', 'utf16le').toString(), {}],
+  ['tooManyAccounts', wide(1001), { limit: 1000 }],
+  [
+    'tooManyBalances',
+    [wide(1000), ...times(500, (n) => `${shiftDays('2021-01-01', n)},1`)].join('\n'),
+    { limit: 500_000 },
+  ],
+])('refusal %#: %s, with all that its message needs', async (problem, text, details) => {
+  const error = await readHistory(text, {}, TODAY).catch((thrown) => thrown);
+  expect(error).toMatchObject({ problem, details });
+  expect(data.fileErrors[problem].replace(/{{(\w+)}}/g, (all, key) => error.details[key] ?? all)).not.toMatch(
+    '{{',
+  );
+});
+
+test('1,000 accounts are within the limit', async () => {
+  expect((await reading(wide(1000))).netWorths).toEqual({ '2020-01-01': '1000.00' });
+});
+
+test('a file over 10 MB is refused unread', async () => {
+  const text = jest.fn();
+  const app = await install({ files: { pick: (read) => read({ bytes: 10 * 2 ** 20 + 1, text }) } });
+  await expect(app.actions.pickCsv()).rejects.toMatchObject({
+    problem: 'tooBig',
+    details: { megabytes: 10 },
+  });
+  expect(text).not.toHaveBeenCalled();
+});
