@@ -34,12 +34,13 @@ export async function migrate(db: SQLiteDatabase, migrations: readonly string[])
   }
 }
 
+const DAMAGE = /malformed|not a database|corrupt|no such (table|column)|already exists/i;
+
 /** Goes by SQLite's messages, because its error codes arrive garbled on Android. */
 export function asOpenError(error: unknown): OpenError {
   if (error instanceof OpenError) return error;
-  const isDamage = /malformed|not a database|corrupt|no such (table|column)|already exists/i.test(
-    String(error),
-  );
+  // A `SyntaxError` comes from a stored value that does not parse.
+  const isDamage = error instanceof SyntaxError || DAMAGE.test(String(error));
   return new OpenError(isDamage ? 'damaged' : 'unavailable', error);
 }
 

@@ -20,6 +20,8 @@ import { writeChange } from './writes';
 export function createSqliteRepository(): Repository {
   const queue = createQueue();
   let open: SQLiteDatabase | null = null;
+  /** A write may well succeed on a file that cannot be loaded, and would destroy what is left in it. */
+  let loadFoundDamage = false;
 
   const connection = async (): Promise<SQLiteDatabase> => (open ??= await openConnection());
 
@@ -30,6 +32,7 @@ export function createSqliteRepository(): Repository {
     await open?.closeAsync();
     open = null;
     await databaseFile.setAside();
+    loadFoundDamage = false;
   }
 
   const write: Repository['commit'] = async (change, onProgress) => {
@@ -42,12 +45,21 @@ export function createSqliteRepository(): Repository {
 
   return {
     load: () =>
-      read(readStored).catch((error: unknown) => {
-        throw asOpenError(error);
+      queue(async () => {
+        try {
+          const stored = await readStored(await connection());
+          loadFoundDamage = false;
+          return stored;
+        } catch (error) {
+          const failure = asOpenError(error);
+          loadFoundDamage ||= failure.reason === 'damaged';
+          throw failure;
+        }
       }),
 
     commit: (change, onProgress) =>
       queue(async () => {
+        if (change.clear && loadFoundDamage) await startAfresh();
         try {
           return await write(change, onProgress);
         } catch (error) {

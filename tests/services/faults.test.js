@@ -1,0 +1,179 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { shiftDays } from '@/domain/day';
+import { migrate } from '@/services/repository/connection';
+import { MIGRATIONS } from '@/services/repository/migrations';
+import { DATABASE_NAME } from '@/services/repository/types';
+
+import { account, FIVE_MONTHS, HOUSEHOLD, snapshot } from '../support/data';
+import { databaseBytes, install, launch, putDatabase } from '../support/headless';
+import { sqlite } from '../support/native/sqlite';
+
+const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+
+/** Enough for a snapshot to need new pages, and for 70 of them to be written in two pieces. */
+const POTS = times(60, (n) => account(`A pot with a long name, number ${n}`, 'cash', n));
+const DAYS = times(70, (n) => shiftDays('2026-10-01', n));
+const CSV = [`Date,${times(60, (n) => `P${n}`)}`, ...DAYS.map((day) => `${day},${times(60, String)}`)].join(
+  '\n',
+);
+
+let start;
+let backup;
+
+const save = (date, mode) => (app) =>
+  app.actions.saveSnapshot({ date, mode, note: 'Saved', lines: app.lines({ Cash: 123n }) });
+
+const GROWING = {
+  snapshot: save('2027-01-06', 'add'),
+  replace: save('2026-12-01', 'replace'),
+  correction: save('2026-09-01', 'correct'),
+  import: (app) => app.importCsv(CSV, { replace: true }),
+  restore: (app) => app.restore(backup),
+};
+const WRITES = {
+  ...GROWING,
+  erase: (app) => app.actions.eraseAll(),
+  'deleting a snapshot': (app) => app.actions.deleteSnapshot('2026-12-01'),
+  'moving a snapshot': (app) => app.actions.relabelSnapshot('2026-08-01', '2027-01-01', 'Moved'),
+};
+
+beforeAll(async () => {
+  backup = await (
+    await install({ accounts: POTS, snapshots: DAYS.map((day) => snapshot(day, POTS)) })
+  ).backUp();
+  await install({
+    accounts: [...HOUSEHOLD, ...POTS],
+    snapshots: FIVE_MONTHS,
+    drafts: { new: { date: null, note: 'Typed', typed: {} } },
+  });
+  start = databaseBytes();
+});
+
+function launchFromStart() {
+  putDatabase(start);
+  return launch();
+}
+
+/** Comparable between runs, which give new accounts and snapshots different ids. */
+const contents = async (app) =>
+  JSON.stringify(await app.everything(), (_, value) =>
+    typeof value === 'bigint' ? String(value) : value,
+  ).replace(/id-\d+/g, 'id');
+
+/** Fails the nth statement from now, and says whether there was one. */
+function failStatement(nth) {
+  let count = 0;
+  sqlite.beforeStatement = () => {
+    count += 1;
+    if (count === nth) throw new Error('disk I/O error');
+  };
+  return () => {
+    sqlite.beforeStatement = null;
+    return count >= nth;
+  };
+}
+
+async function expectHolds(app, expected) {
+  expect(app.remembered()).toEqual(await app.repository.load());
+  expect(await contents(app)).toBe(expected);
+}
+
+async function beforeAndAfter(write) {
+  const app = await launchFromStart();
+  const before = await contents(app);
+  expect(await write(app)).toBe('saved');
+  const after = await contents(app);
+  expect(after).not.toBe(before);
+  return { before, after };
+}
+
+test.each(Object.entries(WRITES))('%s is all or nothing, whichever statement fails', async (_, write) => {
+  const { before, after } = await beforeAndAfter(write);
+  const app = await launchFromStart();
+  let nth = 1;
+  for (; ; nth += 1) {
+    const wasReached = failStatement(nth);
+    const outcome = await write(app);
+    if (!wasReached()) break;
+    expect(outcome).toBe('failed');
+    await expectHolds(app, before);
+  }
+  expect(nth).toBeGreaterThan(4);
+  await expectHolds(app, after);
+  await expectHolds(await launch(), after);
+});
+
+test.each(Object.entries(GROWING))('%s on a full disk changes nothing, and works later', async (_, write) => {
+  const { before, after } = await beforeAndAfter(write);
+  const app = await launchFromStart();
+  // SQLite takes no limit below the file's present size.
+  sqlite.query('PRAGMA max_page_count = 1');
+  expect(await write(app)).toBe('failed');
+  await expectHolds(app, before);
+  expect(sqlite.query('PRAGMA integrity_check')).toEqual([['ok']]);
+
+  sqlite.query('PRAGMA max_page_count = 100000');
+  expect(await write(app)).toBe('saved');
+  await expectHolds(app, after);
+});
+
+test('erasing works on a full disk', async () => {
+  const app = await launchFromStart();
+  sqlite.query('PRAGMA max_page_count = 1');
+  expect(await app.actions.eraseAll()).toBe('saved');
+  expect(await app.everything()).toMatchObject({ accounts: [], history: [], drafts: {} });
+});
+
+describe('migration', () => {
+  const schema = () => [sqlite.query('PRAGMA user_version'), sqlite.query('SELECT sql FROM sqlite_schema')];
+
+  test('a first launch that fails at any statement can be tried again', async () => {
+    await launchFromStart();
+    const expected = schema();
+    let nth = 1;
+    for (; ; nth += 1) {
+      putDatabase(null);
+      const wasReached = failStatement(nth);
+      const app = await launch();
+      if (!wasReached()) break;
+      expect(app.state().status).toBe('unavailable');
+      await app.actions.open();
+      expect([app.state().status, schema()]).toEqual(['ready', expected]);
+    }
+    expect(nth).toBeGreaterThan(10);
+  });
+
+  const LATER = [
+    ...MIGRATIONS,
+    'UPDATE accounts SET balance = balance + 1; CREATE TABLE later AS SELECT * FROM accounts',
+  ];
+  const state = () => [schema(), sqlite.query("SELECT balance FROM accounts WHERE id = 'Cash'")];
+
+  function openStart() {
+    putDatabase(start);
+    return openDatabaseAsync(DATABASE_NAME);
+  }
+
+  test('a later one and its version are all or nothing, and it runs once', async () => {
+    const db = await openStart();
+    const before = state();
+    for (let nth = 1; ; nth += 1) {
+      const wasReached = failStatement(nth);
+      const error = await migrate(db, LATER).catch((thrown) => thrown);
+      if (!wasReached()) break;
+      expect([error.message, state()]).toEqual(['disk I/O error', before]);
+    }
+    await migrate(db, LATER);
+    expect(sqlite.query('PRAGMA user_version')).toEqual([[LATER.length]]);
+    expect(sqlite.query("SELECT balance FROM accounts WHERE id = 'Cash'")).toEqual([[500_001]]);
+  });
+
+  test('a later one on a full disk changes nothing', async () => {
+    const db = await openStart();
+    const before = state();
+    sqlite.query('PRAGMA max_page_count = 1');
+    await expect(migrate(db, LATER)).rejects.toThrow('disk is full');
+    expect(state()).toEqual(before);
+  });
+});
