@@ -50,6 +50,7 @@ export function toSheet(rows: Rows): Sheet {
   const someDates = grid.body.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[dateColumn]);
   const nameColumn =
     grid.columnsWith('name').find((index) => texts.includes(index)) ??
+    (grid.columnsWith('amount').length > 0 ? grid.institutionColumns()[0] : undefined) ??
     (new Set(someDates).size < someDates.length
       ? texts.find((index) => !headingRole(grid.header[index] ?? ''))
       : undefined);

@@ -2,15 +2,18 @@ import { FileError } from '../files/fileError';
 import { isGap, isNumber } from './numbers';
 import { SAMPLE_ROWS, type Row, type Rows } from './rows';
 import { columnLetter, headingRole, type Cell } from './sheet';
-import type { Role } from './words';
+import { namesInstitution, type Role } from './words';
 
 /** A header and the rows under it. */
 export class Grid {
   readonly header: Row;
+  /** The row over the header, which may group the columns. */
+  readonly above: Row;
   readonly body: { row: number; cells: Row }[];
 
   constructor(rows: Rows, headerIndex: number) {
     this.header = rows[headerIndex] ?? [];
+    this.above = rows[headerIndex - 1] ?? [];
     const isRepeatedHeader = (cells: Row): boolean =>
       this.header.every((text, index) => cells[index] === text);
     this.body = rows
@@ -27,6 +30,10 @@ export class Grid {
 
   columnsWith(role: Role): number[] {
     return this.header.flatMap((heading, index) => (headingRole(heading) === role ? [index] : []));
+  }
+
+  institutionColumns(): number[] {
+    return this.columnsOf('text').filter((index) => namesInstitution(this.header[index] ?? ''));
   }
 
   /** The columns whose first rows hold mostly numbers, or mostly other text. */

@@ -4,7 +4,7 @@ import type { Grid } from './grid';
 import { currencyInHeading, isGap, isNumber } from './numbers';
 import type { Row } from './rows';
 import { columnLetter, headingRole, newSeries, type Cell, type Series, type Sheet } from './sheet';
-import { nameKey } from './words';
+import { nameKey, type Role } from './words';
 
 const textIn = (cells: Row, columns: number[]): string =>
   columns
@@ -25,14 +25,56 @@ const datedRows = (grid: Grid, dateColumn: number): Grid['body'] =>
     return cells.some(isNumber) ? /\d/.test(text) || !headingRole(text) : isDate(text);
   });
 
+/** What lies after the total of the assets and before that of the debts is a debt. */
+function withDebtsBetweenTotals(series: Series[]): Series[] {
+  const totalAt = (role: Role): number =>
+    series.findLastIndex((each) => each.role === role && each.cells.length > 0);
+  const [assets, debts] = [totalAt('assets'), totalAt('debts')];
+  return series.map((each, index) =>
+    assets >= 0 && assets < index && index < debts && each.hint.trim() === ''
+      ? { ...each, hint: 'debts' }
+      : each,
+  );
+}
+
+/** Merged cells saying "Assets" and "Debts" over the header reach as far as the next text. */
+function groupsOver({ above, header }: Grid): string[] {
+  const roles = above.map(headingRole);
+  if (!roles.includes('assets') || !roles.includes('debts')) return [];
+  let group = '';
+  return header.map((_, index) => (group = above[index] || group));
+}
+
 export function datesDown(grid: Grid, dateColumn: number): Sheet {
   const currencies = new Set<string>();
-  const series = grid.header.map((heading) => newSeries(heading, '', currencies));
+  const groups = groupsOver(grid);
+  const series = grid.header.map((heading, index) => newSeries(heading, groups[index] ?? '', currencies));
   for (const row of datedRows(grid, dateColumn)) {
     const date = grid.cell(row, dateColumn);
     series.forEach((each, index) => index !== dateColumn && add(each, date, grid.cell(row, index)));
   }
-  return { layout: 'table', series, currencies };
+  return { layout: 'table', series: withDebtsBetweenTotals(series), currencies };
+}
+
+/** Names each row's account. A name that one date has at two banks, or with two types, is two accounts. */
+function accountNames(grid: Grid, rows: Grid['body'], dateColumn: number, nameColumn: number): string[] {
+  const labelColumns = [...grid.institutionColumns(), ...grid.columnsWith('kind')].filter(
+    (index) => index !== nameColumn,
+  );
+  if (labelColumns.length === 0) return rows.map(({ cells }) => cells[nameColumn] ?? '');
+  const labels = new Map<string, string>();
+  const shared = new Set<string>();
+  const named = rows.map(({ cells }) => {
+    const [name, label] = [cells[nameColumn] ?? '', textIn(cells, labelColumns)];
+    const key = nameKey(name);
+    const balance = `${cells[dateColumn]}\n${key}`;
+    if ((labels.get(balance) ?? nameKey(label)) !== nameKey(label)) shared.add(key);
+    labels.set(balance, nameKey(label));
+    return { name, label, key };
+  });
+  return named.map(({ name, label, key }) =>
+    name && label && shared.has(key) ? `${name} (${label})` : name,
+  );
 }
 
 export function rowPerBalance(grid: Grid, dateColumn: number, nameColumn: number): Sheet {
@@ -47,8 +89,10 @@ export function rowPerBalance(grid: Grid, dateColumn: number, nameColumn: number
   const currencies = new Set([currencyInHeading(grid.header[amountColumn] ?? '').currency]);
   const [kindColumns, currencyColumns] = [grid.columnsWith('kind'), grid.columnsWith('currency')];
   const byName = new Map<string, Series>();
-  for (const row of datedRows(grid, dateColumn)) {
-    const name = row.cells[nameColumn] ?? '';
+  const rows = datedRows(grid, dateColumn);
+  const names = accountNames(grid, rows, dateColumn, nameColumn);
+  for (const [index, row] of rows.entries()) {
+    const name = names[index] ?? '';
     const key = nameKey(name);
     const series = byName.get(key) ?? newSeries(name, textIn(row.cells, kindColumns), currencies);
     byName.set(key, series);
@@ -82,5 +126,5 @@ export function datesAcross(grid: Grid, headerRow: number): Sheet {
     if (each.role === 'assets' || each.role === 'debts') section = each.cells.length === 0 ? each.name : '';
     return each;
   });
-  return { layout: 'table', series, currencies };
+  return { layout: 'table', series: withDebtsBetweenTotals(series), currencies };
 }

@@ -5,7 +5,7 @@ import { divideRounded, type Money } from '@/domain/money';
 export type DecimalMark = '.' | ',';
 
 const PLAIN = /^(-?)(\d[\d.,]*)$/;
-const EXPONENT = /^(-?)(\d)([.,])(\d+)e([-+]?\d\d?)$/i;
+const EXPONENT = /^(-?)(\d)(?:([.,])(\d+))?e([-+]?\d\d?)$/i;
 /** Accounting formats print zero as a dash. */
 const DASH_FOR_ZERO = /^([^\d–—-]{0,4})[-–—]([^\d–—-]{0,4})$/;
 
@@ -16,9 +16,9 @@ export const isGap = (cell: string): boolean => cell === '' || /^(?:n\/?a|null)$
  * column has cut off whole digits.
  */
 function fromExponent(cell: string): BareNumber | null {
-  const [, sign, first, mark, rest = '', power] = EXPONENT.exec(cell) ?? [];
+  const [, sign, first, mark = '.', rest = '', power] = EXPONENT.exec(cell) ?? [];
   const exponent = Number(power);
-  if (mark === undefined || exponent > rest.length) return null;
+  if (first === undefined || exponent > rest.length) return null;
   const digits = '0'.repeat(Math.max(0, -exponent)) + first + rest;
   const point = Math.max(0, exponent) + 1;
   // Four decimals cannot be mistaken for a group of thousands.

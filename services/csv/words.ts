@@ -47,6 +47,7 @@ const ROLES = {
   derived: whole(
     `sub ?totals?.*|(?:${TOTAL}) (?:${GROUPS})|.+ (?:${TOTAL})|.*%.*change.*|.*%|%.*|` +
       '(?:(?:monthly|yearly|annual|net worth|net|total) )?(?:change|difference|diff|delta|growth|gain)|' +
+      '(?:gain|profit) ?/ ?loss|yoy|month over month|year over year|' +
       'veranderung|differenz|average|year|jahr|quarter|age|#|no|id|index',
   ),
   date: whole('dates?|day|month|as of|datum|monat|fecha|data|日付'),
@@ -62,6 +63,10 @@ const ROLES = {
 /** What a heading stands for, when it is not an account. */
 export type Role = keyof typeof ROLES;
 export const roleOf = (heading: string): Role | undefined => firstMatch(ROLES, heading);
+
+/** Not a role, because in a table "Bank" is an account. */
+export const namesInstitution = (heading: string): boolean =>
+  /^(?:institution|bank|provider|broker|institut|banque|banco)$/.test(plain(heading));
 
 /** In order of precedence: a "car loan" is a loan. */
 const KIND_WORDS: Record<Kind, RegExp> = {

@@ -96,6 +96,7 @@ test.each([
   ['-3.2075E+02', '-320.75'],
   ['1,234E+00', '1.23'],
   ['1.42109E-14', '0.00'],
+  ['0E+00', '0.00'],
   ['5.0e-1', '0.50'],
   ['1234.565000001', '1234.57'],
 ])('the amount “%s” is %s', async (text, expected) => {
@@ -119,6 +120,31 @@ Net worth,70,180
       ['chase', 'other_debt', false],
     ],
   });
+});
+
+test.each([
+  ['headings over the header', ',Assets,,Debts,\nDate,Ally,Fidelity,Chase,Dad\n2025-01-31,100,50,30,50'],
+  ['totals between the columns', 'Date,Ally,Total assets,Chase,Total debts\n2025-01-31,100,100,30,30'],
+  ['totals between the rows', ',Jan 2025\nAlly,100\nTotal assets,100\nChase,30\nTotal debts,30'],
+  ['a type column', 'Date,Account,Type,Balance\n2025-01-31,Ally,Asset,100\n2025-01-31,Chase,Liability,30'],
+])('%s tell debts from assets', async (_, text) => {
+  expect((await reading(text)).netWorths).toEqual({ '2025-01-31': '70.00' });
+});
+
+test.each([
+  [
+    'Date,Bank,Account,Balance\n2025-01-31,Ally,Savings,5\n2025-01-31,Chase,Savings,5',
+    ['savings (ally)', 'savings (chase)'],
+  ],
+  [
+    'Date,Account,Type,Balance\n2025-01-31,Chase,Checking,5\n2025-01-31,Chase,Credit card,5',
+    ['chase (checking)', 'chase (credit card)'],
+  ],
+  ['Date,Account,Type,Balance\n2025-01-31,Ally,Checking,5\n2025-02-28,Ally,Savings,5', ['ally']],
+  ['Date,Institution,Balance\n2025-01-30,Ally,1\n2025-01-31,Chase,2', ['ally', 'chase']],
+  ['Date,Bank,Gain/Loss,YoY\n2025-01-31,1,2,3', ['bank']],
+])('the accounts in %j are %j', async (text, names) => {
+  expect((await reading(text)).accounts.map(([name]) => name)).toEqual(names);
 });
 
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
