@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { ROW_CARD, RowBody } from '@/components/Row';
+import { List } from '@/components/ui/List';
 import { Sheet, SheetHeader } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -42,7 +42,7 @@ export function SnapshotPicker({ letter, value, onChange }: SnapshotPickerProps)
         <Sheet tall label={label} onClose={close}>
           <SheetHeader title={label} onClose={close} />
           <View role="radiogroup" aria-label={label} className="flex-1">
-            <FlashList
+            <List
               data={snapshots}
               keyExtractor={({ id }) => id}
               contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottom + 16 }}

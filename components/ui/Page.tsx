@@ -1,5 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import { SHADOWS } from '@/constants/theme';
 
 import { IconButton } from './Button';
 import { ArrowLeft } from './icons';
+import { List, type ListProps } from './List';
 import { Text } from './Text';
 import { usePageWidth } from './usePageWidth';
 
@@ -105,16 +105,6 @@ export function PageScroll({ children, centered, readOnly }: PageScrollProps): R
 }
 
 /** Draws only the rows in view, so its cost does not grow with the data. */
-export function PageList<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactElement {
-  return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      // Holding the position would hide a new top row.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={useContentPadding()}
-      {...props}
-    />
-  );
+export function PageList<Item>(props: ListProps<Item>): ReactElement {
+  return <List keyboardShouldPersistTaps="handled" contentContainerStyle={useContentPadding()} {...props} />;
 }

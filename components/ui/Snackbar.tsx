@@ -29,7 +29,9 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
   useEffect(() => {
     if (!message) return;
     AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(() => setMessage(null), message.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    // A newer message may be set just before this fires.
+    const expire = (): void => setMessage((current) => (current === message ? null : current));
+    const timer = setTimeout(expire, message.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [message]);
 

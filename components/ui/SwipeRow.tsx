@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -26,8 +26,7 @@ interface SwipeRowProps {
   children(isOpen: boolean): ReactElement;
 }
 
-/** Swiping left uncovers actions. They must also be reachable some other way. */
-export function SwipeRow({ actions, resetKey, children }: SwipeRowProps): ReactElement {
+function SwipeableRow({ actions, resetKey, children }: SwipeRowProps): ReactElement {
   const row = useRef<SwipeableMethods>(null);
   const [openFor, setOpenFor] = useState<string | null>(null);
   const isOpen = openFor === resetKey;
@@ -69,4 +68,10 @@ export function SwipeRow({ actions, resetKey, children }: SwipeRowProps): ReactE
       {children(isOpen)}
     </Swipeable>
   );
+}
+
+/** Swiping left uncovers actions. They must also be reachable some other way. */
+export function SwipeRow(props: SwipeRowProps): ReactElement {
+  // The row is drawn first and learns to swipe just after, so launch does not wait for the animation library.
+  return useDeferredValue(true, false) ? <SwipeableRow {...props} /> : props.children(false);
 }

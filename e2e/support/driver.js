@@ -1,5 +1,9 @@
 /** What a person does in the browser build. The tests, the benchmark and the screenshots share it. */
 
+const { mkdtempSync, rmSync, writeFileSync } = require('node:fs');
+const { tmpdir } = require('node:os');
+const { join } = require('node:path');
+
 const DEBTS = ['mortgage', 'loan', 'credit_card', 'other_debt'];
 const LIFETIME = {
   fullAccess: true,
@@ -10,14 +14,19 @@ const LIFETIME = {
 };
 
 function drive(page) {
+  const folder = mkdtempSync(join(tmpdir(), 'net-worth-files-'));
+  page.once('close', () => rmSync(folder, { recursive: true }));
   const id = (testID) => page.getByTestId(testID).filter({ visible: true });
   const text = (wanted) => page.getByText(wanted).filter({ visible: true });
   const button = (name) => page.getByRole('button', { name, exact: true });
   const tap = (testID) => id(testID).first().click();
 
-  async function choose(testID, content, name = 'file') {
+  async function choose(testID, content) {
+    // From disk: Playwright would decode a buffer inside the page, on the page's time.
+    const path = join(folder, 'chosen');
+    writeFileSync(path, content);
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(testID)]);
-    await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+    await chooser.setFiles(path);
   }
 
   return {

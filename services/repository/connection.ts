@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 import { databaseFile } from './databaseFile';
 import { MIGRATIONS } from './migrations';
@@ -6,6 +6,27 @@ import { DATABASE_NAME, OpenError } from './types';
 
 /** `secure_delete` zeroes removed rows. There is no write-ahead log, which would keep them readable. */
 const PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;';
+
+/** expo-sqlite's own shortcuts hide a statement's failure behind that of their clean-up. */
+async function withStatement<Result>(
+  db: SQLiteDatabase,
+  sql: string,
+  work: (statement: SQLiteStatement) => Promise<Result>,
+): Promise<Result> {
+  const statement = await db.prepareAsync(sql);
+  try {
+    return await work(statement);
+  } finally {
+    await statement.finalizeAsync().catch(() => undefined);
+  }
+}
+
+export const run = (db: SQLiteDatabase, sql: string, ...params: string[]): Promise<unknown> =>
+  withStatement(db, sql, (statement) => statement.executeAsync(params));
+
+/** Only for reads: asking a finished write for a row would run it again. */
+export const selectRow = <Row>(db: SQLiteDatabase, sql: string, ...params: string[]): Promise<Row | null> =>
+  withStatement(db, sql, async (statement) => (await statement.executeAsync<Row>(params)).getFirstAsync());
 
 /** Only one may run at a time on a connection; the repository's queue sees to that. */
 export async function inTransaction<Result>(
@@ -25,7 +46,7 @@ export async function inTransaction<Result>(
 }
 
 export async function migrate(db: SQLiteDatabase, migrations: readonly string[]): Promise<void> {
-  const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+  const row = await selectRow<{ user_version: number }>(db, 'PRAGMA user_version');
   const version = row?.user_version ?? 0;
   if (version > migrations.length) throw new OpenError('newer');
   for (const [index, sql] of migrations.entries()) {

@@ -8,6 +8,7 @@ import { makeTotals, type KindTotals } from '@/domain/totals';
 import { inChunks, type OnProgress } from '@/utils/chunks';
 
 import { NOTHING_STORED } from './applyChange';
+import { selectRow } from './connection';
 import type { Stored } from './types';
 
 // Each read returns one JSON value: a single string crosses from SQLite to JavaScript far faster than rows do.
@@ -16,7 +17,7 @@ async function selectJson<Value>(
   expression: string,
   ...params: string[]
 ): Promise<Value> {
-  const row = await db.getFirstAsync<{ json: string }>(`SELECT (${expression}) AS json`, params);
+  const row = await selectRow<{ json: string }>(db, `SELECT (${expression}) AS json`, ...params);
   return JSON.parse(row?.json ?? '') as Value;
 }
 

@@ -5,13 +5,14 @@ import type { FullSnapshot } from '@/domain/snapshot';
 import { kindTotalsOf } from '@/domain/totals';
 import { inChunks, type OnProgress } from '@/utils/chunks';
 
+import { run } from './connection';
 import type { Change } from './types';
 
 // Rows travel as one JSON array per statement. That takes one call however many there are, and never binds a
 // bigint, which iOS would store as NULL.
 async function putRows(db: SQLiteDatabase, into: string, rows: (string | number)[][]): Promise<void> {
   const columns = rows[0]?.map((_, index) => `value ->> ${index}`);
-  if (columns) await db.runAsync(`${into} SELECT ${columns.join()} FROM json_each(?)`, JSON.stringify(rows));
+  if (columns) await run(db, `${into} SELECT ${columns.join()} FROM json_each(?)`, JSON.stringify(rows));
 }
 
 const accountRow = (account: Account): (string | number)[] => [
@@ -52,7 +53,7 @@ const lineRows = ({ id, lines }: FullSnapshot): (string | number)[][] =>
 
 async function putSnapshots(db: SQLiteDatabase, snapshots: FullSnapshot[]): Promise<void> {
   const ids = JSON.stringify(snapshots.map((snapshot) => snapshot.id));
-  await db.runAsync('DELETE FROM snapshots WHERE id IN (SELECT value FROM json_each(?))', ids);
+  await run(db, 'DELETE FROM snapshots WHERE id IN (SELECT value FROM json_each(?))', ids);
   await putRows(db, 'INSERT INTO snapshots', snapshots.map(snapshotRow));
   await putRows(db, 'INSERT INTO snapshot_lines', snapshots.flatMap(lineRows));
 }
@@ -70,9 +71,8 @@ export async function writeChange(
   onProgress?: OnProgress,
 ): Promise<void> {
   if (change.clear) await db.execAsync(CLEAR);
-  if (change.deleteAccountId) await db.runAsync('DELETE FROM accounts WHERE id = ?', change.deleteAccountId);
-  if (change.deleteSnapshotId)
-    await db.runAsync('DELETE FROM snapshots WHERE id = ?', change.deleteSnapshotId);
+  if (change.deleteAccountId) await run(db, 'DELETE FROM accounts WHERE id = ?', change.deleteAccountId);
+  if (change.deleteSnapshotId) await run(db, 'DELETE FROM snapshots WHERE id = ?', change.deleteSnapshotId);
   await putRows(db, 'REPLACE INTO accounts', change.accounts?.map(accountRow) ?? []);
   await inChunks(
     change.snapshots ?? [],
@@ -82,7 +82,7 @@ export async function writeChange(
   );
   if (change.relabelSnapshot) {
     const { id, date, note } = change.relabelSnapshot;
-    await db.runAsync('UPDATE snapshots SET date = ?, note = ? WHERE id = ?', date, note, id);
+    await run(db, 'UPDATE snapshots SET date = ?, note = ? WHERE id = ?', date, note, id);
   }
   const documents = (['settings', 'entitlement', 'drafts'] as const).filter((name) => change[name]);
   await putRows(

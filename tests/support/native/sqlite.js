@@ -63,10 +63,12 @@ class NativeDatabase {
 
 class NativeStatement {
   async runAsync({ db }, params) {
+    this.failed = true;
     sqlite.beforeStatement?.(this.source);
     // As on iOS, a bigint is bound as NULL.
-    const values = Object.values(params).map((value) => (typeof value === 'bigint' ? null : value));
-    [this.result] = db.exec(this.source, values);
+    this.values = Object.values(params).map((value) => (typeof value === 'bigint' ? null : value));
+    [this.result] = db.exec(this.source, this.values);
+    this.failed = false;
     return {
       lastInsertRowId: 0,
       changes: db.getRowsModified(),
@@ -75,8 +77,12 @@ class NativeStatement {
   }
 
   getColumnNamesAsync = async () => this.result?.columns ?? [];
-  stepAsync = async () => null;
-  finalizeAsync = async () => undefined;
+  // As in SQLite, stepping a finished statement runs it again.
+  stepAsync = async ({ db }) => db.exec(this.source, this.values)[0]?.values[0] ?? null;
+
+  async finalizeAsync() {
+    if (this.failed) throw new Error('Error finalizing statement');
+  }
 }
 
 export const nativeModule = {
