@@ -7,9 +7,8 @@ import { cn } from '@/utils/cn';
 import { withPlus } from '@/utils/formatAmount';
 
 import { useFormat } from './Format';
-import { useTextScale } from './ui/platform';
+import { usePageWidth, useTextScale } from './ui/Display';
 import { Text, type TextProps } from './ui/Text';
-import { usePageWidth } from './ui/usePageWidth';
 
 /** Green means better off, so a falling debt is green. */
 export function toneOf(change: Money, side: Side = 'asset'): string {
@@ -30,7 +29,7 @@ function useFit(
   size: number,
   room?: number,
 ): { points: number; isShrunk: boolean; props: TextProps } {
-  const usual = size * Math.min(useTextScale(), 2);
+  const usual = size * useTextScale();
   const pageWidth = usePageWidth();
   const points = Math.min(usual, (room ?? pageWidth - ROW_INSET) / ems);
   const props = { allowFontScaling: false, style: { fontSize: points, lineHeight: points * 1.25 } };

@@ -13,8 +13,7 @@ import { KIND_LOOKS, KindTile } from './kinds';
 import { Card, Spread } from './ui/Card';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
-import { useIsCramped, usePageWidth } from './ui/usePageWidth';
-import { usePalette } from './ui/usePalette';
+import { useIsCramped, usePageWidth, usePalette } from './ui/Display';
 
 interface Slice {
   kind: Kind;

@@ -11,7 +11,7 @@ import { Card, GradientCard } from './ui/Card';
 import { Icon, type IconColor } from './ui/Icon';
 import { TrendingDown, TrendingUp } from './ui/icons';
 import { Text } from './ui/Text';
-import { usePageWidth } from './ui/usePageWidth';
+import { usePageWidth } from './ui/Display';
 
 export interface HeroNote {
   text: string;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -46,25 +46,23 @@ export function KindTile({ kind, size }: { kind: Kind; size?: number }): ReactEl
 }
 
 /** Heads a kind's rows with its subtotal. */
-export function KindHeading({
+export const KindHeading = memo(function KindHeading({
   kind,
   total,
-  className,
 }: {
   kind: Kind;
   total: Money;
-  className?: string;
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Spread className={cn('pb-2 pt-3', className)}>
+    <Spread className="pb-2 pt-3">
       <Text variant="label" level={2} className="text-sm">
         {t(`kinds.${kind}`)}
       </Text>
       <Amount value={total} variant="control" testID={`subtotal-${kind}`} />
     </Spread>
   );
-}
+});
 
 /** The side, then the kinds of that side. */
 export function KindPicker({ value, onChange }: { value: Kind; onChange(kind: Kind): void }): ReactElement {

@@ -8,6 +8,9 @@ import type { Actions, App } from '@/store/createApp';
 
 export const AppContext = createContext<App | null>(null);
 
+/** Gives a screen its own view of the state. Without one, it reads the app's. */
+export const StateContext = createContext<App['store'] | null>(null);
+
 export function useApp(): App {
   const app = use(AppContext);
   if (!app) throw new Error('AppContext is missing');
@@ -16,8 +19,10 @@ export function useApp(): App {
 
 export const useActions = (): Actions => useApp().actions;
 
-export const useAppState = <Value>(selector: (state: AppState) => Value): Value =>
-  useStore(useApp().store, selector);
+export const useAppState = <Value>(selector: (state: AppState) => Value): Value => {
+  const { store } = useApp();
+  return useStore(use(StateContext) ?? store, selector);
+};
 
 /** Newest first, and only those that the tier may see. Screens read history through this. */
 export function useVisibleSnapshots(): readonly Snapshot[] {

@@ -27,6 +27,7 @@ const SNAPSHOTS_WORTH_A_BACKUP = 3;
 
 /** How many snapshots no backup holds, once there are enough to mention. */
 export function unbackedCount({ settings, snapshots }: AppState): number {
-  const count = snapshots.filter(({ createdAt }) => createdAt > (settings.lastBackupAt ?? '')).length;
+  const since = settings.lastBackupAt ?? '';
+  const count = snapshots.filter(({ createdAt }) => createdAt > since).length;
   return count >= SNAPSHOTS_WORTH_A_BACKUP ? count : 0;
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +9,7 @@ import { Segmented } from '@/components/ui/Choice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ArrowLeftRight, Camera, ChartLine } from '@/components/ui/icons';
 import { PageScroll, TabPage, TabTitle } from '@/components/ui/Page';
-import { usePalette } from '@/components/ui/usePalette';
+import { usePalette } from '@/components/ui/Display';
 import { EARLIEST_DAY, shiftMonths } from '@/domain/day';
 import { useAppState, useVisibleSnapshots } from '@/hooks/useApp';
 
@@ -91,13 +90,11 @@ export function ChartsScreen(): ReactElement {
   const { t } = useTranslation();
   const isUnlocked = useAppState((state) => state.access.charts);
   const [range, setRange] = useState<Range>('All');
-  // Out of sight, the charts would only slow down each save.
-  const isFocused = useIsFocused();
   return (
     <TabPage>
       <PageScroll>
         <TabTitle>{t('tabs.Charts')}</TabTitle>
-        {isUnlocked ? isFocused && <Charts range={range} onRange={setRange} /> : <LockedPreview />}
+        {isUnlocked ? <Charts range={range} onRange={setRange} /> : <LockedPreview />}
       </PageScroll>
     </TabPage>
   );

@@ -70,6 +70,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <TabPage>
       <PageList
+        tallHeader
         ref={list}
         data={items}
         keyExtractor={(item) => item.key}

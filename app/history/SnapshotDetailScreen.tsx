@@ -128,6 +128,7 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
   );
   return (
     <PageList
+      tallHeader
       data={lines}
       keyExtractor={(line) => line.accountId}
       ListHeaderComponent={header}

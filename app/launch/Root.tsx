@@ -11,6 +11,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashBoundary } from '@/components/Crash';
 import { FormatProvider } from '@/components/Format';
 import { ConfirmProvider } from '@/components/ui/Confirm';
+import { DisplayProvider } from '@/components/ui/Display';
 import { GestureRoot } from '@/components/ui/GestureRoot';
 import { ProgressProvider } from '@/components/ui/Progress';
 import { SnackbarProvider } from '@/components/ui/Snackbar';
@@ -69,9 +70,11 @@ export function Root({ app, fonts }: { app: App; fonts: Promise<unknown> }): Rea
         <GestureRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar style="auto" />
-            <Surfaces>
-              <Gate fonts={fonts} />
-            </Surfaces>
+            <DisplayProvider>
+              <Surfaces>
+                <Gate fonts={fonts} />
+              </Surfaces>
+            </DisplayProvider>
           </SafeAreaProvider>
         </GestureRoot>
       </I18nextProvider>

@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { CrashBoundary } from '@/components/Crash';
-import { usePalette } from '@/components/ui/usePalette';
+import { usePalette } from '@/components/ui/Display';
 import { activeAccounts } from '@/domain/account';
 import { useApp, useAppState } from '@/hooks/useApp';
 
@@ -26,6 +26,7 @@ import { SettingsScreen } from '../settings/SettingsScreen';
 import { CorrectSnapshotScreen, SnapshotConfirmScreen } from '../snapshot/SnapshotConfirmScreen';
 import type { Routes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { WhileFocused } from './WhileFocused';
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -39,7 +40,11 @@ function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenLayout={({ children }) => (
+        <CrashBoundary>
+          <WhileFocused>{children}</WhileFocused>
+        </CrashBoundary>
+      )}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="History" getComponent={() => HistoryScreen} />

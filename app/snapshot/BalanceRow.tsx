@@ -6,7 +6,7 @@ import { toneOf, widthInEms } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { Spread } from '@/components/ui/Card';
 import { AmountInput, ErrorLine } from '@/components/ui/Field';
-import { useTextScale } from '@/components/ui/platform';
+import { useTextScale } from '@/components/ui/Display';
 import { Text } from '@/components/ui/Text';
 import { isStale } from '@/domain/account';
 import type { Day } from '@/domain/day';
@@ -68,10 +68,9 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
   const untouched = start === null ? '' : format.amount(start);
   const text = typed ?? untouched;
   const message = error && (insists || !isTyping) ? format.amountError(error) : null;
-  const width =
-    Math.max(NARROWEST_FIELD_EMS, widthInEms(text) * 0.92) * 16 * Math.min(useTextScale(), 2) + FIELD_PADDING;
+  const width = Math.max(NARROWEST_FIELD_EMS, widthInEms(text) * 0.92) * 16 * useTextScale() + FIELD_PADDING;
   return (
-    <View className="gap-1 border-t border-line py-2" testID="snapshot-row">
+    <View className="gap-1 border-t border-line py-2 web:[contain:layout]" testID="snapshot-row">
       <Spread className="gap-y-1">
         <View className="max-w-full grow basis-[7rem]">
           <Text variant="item">{accountName}</Text>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Amount, Change } from '@/components/Amount';
 import { Spread } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useIsCramped } from '@/components/ui/usePageWidth';
+import { useIsCramped } from '@/components/ui/Display';
 import type { Day } from '@/domain/day';
 import type { Money } from '@/domain/money';
 import { snapshotBefore } from '@/domain/snapshot';

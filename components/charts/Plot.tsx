@@ -1,4 +1,4 @@
-import { area, line } from 'd3-shape';
+import { line } from 'd3-shape';
 import { Fragment, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -9,7 +9,7 @@ import type { Day } from '@/domain/day';
 import type { Money } from '@/domain/money';
 
 import { useFormat } from '../Format';
-import { usePalette } from '../ui/usePalette';
+import { usePalette } from '../ui/Display';
 import { geometryOf, LABEL_SIZE, PLOT_HEIGHT } from './geometry';
 
 /** One value per date. */
@@ -52,12 +52,15 @@ export function Plot({
     const scales = geometryOf(dates, [...series.values, ...stacked], width, format);
     const { xs, y } = scales;
     const x = (_: Money, index: number): number => xs[index] ?? 0;
-    const [lineOf, areaOf] = [line<Money>(x, y).digits(1), area<Money>(x, y(0n), y).digits(1)];
+    const lineOf = line<Money>(x, y).digits(1);
+    const backAlongZero = `L${xs.at(-1)},${y(0n)}L${xs[0]},${y(0n)}Z`;
     return {
       geometry: scales,
       linePath: lineOf(series.values) ?? '',
       // The tallest is drawn first, and each lower one covers part of it.
-      areaPaths: (stack ?? []).map(({ color, values }) => ({ color, path: areaOf(values) ?? '' })).reverse(),
+      areaPaths: (stack ?? [])
+        .map(({ color, values }) => ({ color, path: lineOf(values) + backAlongZero }))
+        .reverse(),
     };
   }, [dates, series, stack, width, format]);
   const { xs, y, left, right, xTicks, yTicks } = geometry;

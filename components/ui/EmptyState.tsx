@@ -9,7 +9,7 @@ import { IconTile } from './Icon';
 import { TriangleAlert, type Glyph } from './icons';
 import { Notice } from './Notice';
 import { Text } from './Text';
-import { usePalette } from './usePalette';
+import { usePalette } from './Display';
 
 interface EmptyStateProps {
   glyph: Glyph;

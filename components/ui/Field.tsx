@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { CircleAlert } from './icons';
 import { selectAll, SELECTS_NATIVELY } from './platform';
 import { Text } from './Text';
-import { usePalette } from './usePalette';
+import { usePalette } from './Display';
 
 export const FIELD_BOX = 'min-h-12 rounded-xl border border-line bg-field px-3.5';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FIXED, type ColorName, type Hue } from '@/constants/theme';
 
 import type { Glyph } from './icons';
-import { usePalette } from './usePalette';
+import { usePalette } from './Display';
 
 export type IconColor = ColorName | keyof typeof FIXED;
 

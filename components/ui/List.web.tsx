@@ -7,14 +7,15 @@ import { FlatList, type FlatListProps } from 'react-native';
  */
 export function List<Item>({
   ref,
+  tallHeader,
   ...props
-}: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactElement {
+}: FlatListProps<Item> & { ref?: Ref<FlatList<Item>>; tallHeader?: boolean }): ReactElement {
   const list = useRef<FlatList<Item>>(null);
   useImperativeHandle(ref, () => list.current as FlatList<Item>, []);
   return (
     <FlatList
       ref={list}
-      initialNumToRender={8}
+      initialNumToRender={tallHeader ? 3 : 8}
       maxToRenderPerBatch={6}
       windowSize={5}
       onScrollToIndexFailed={({ index, averageItemLength }) =>

@@ -10,7 +10,7 @@ import { Calendar, Clock } from './icons';
 import { pickerProps, type MomentFieldProps } from './moment';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { usePalette } from './usePalette';
+import { usePalette } from './Display';
 
 /** A date or a time. Android opens its dialog; iOS unfolds its wheels beneath the field. */
 export function MomentField(props: MomentFieldProps): ReactElement {

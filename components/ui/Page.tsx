@@ -1,6 +1,6 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHADOWS } from '@/constants/theme';
@@ -9,7 +9,7 @@ import { IconButton } from './Button';
 import { ArrowLeft } from './icons';
 import { List, type ListProps } from './List';
 import { Text } from './Text';
-import { usePageWidth } from './usePageWidth';
+import { usePageWidth, useWindowWidth } from './Display';
 
 /** Room under the content for the floating tab bar. */
 const TAB_BAR_CLEARANCE = 112;
@@ -77,7 +77,7 @@ export function Page({ title, onBack, children }: PageProps): ReactElement {
 
 function useContentPadding(): ViewStyle {
   return {
-    paddingHorizontal: (useWindowDimensions().width - usePageWidth()) / 2,
+    paddingHorizontal: (useWindowWidth() - usePageWidth()) / 2,
     paddingBottom: use(ClearanceContext) + useSafeAreaInsets().bottom,
   };
 }

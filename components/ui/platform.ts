@@ -1,7 +1,6 @@
-import { useWindowDimensions, type PressableProps, type TextInput } from 'react-native';
+import type { PressableProps, TextInput } from 'react-native';
 
-/** How much larger than usual the user wants text. */
-export const useTextScale = (): number => useWindowDimensions().fontScale;
+export const textScaleOf = (fontScale: number): number => fontScale;
 
 export const SELECTS_NATIVELY = true;
 export const selectAll = (_input: TextInput | null): void => undefined;

@@ -1,9 +1,9 @@
 import type { KeyboardEvent } from 'react';
 import type { TextInput } from 'react-native';
 
-const textScale = Number.parseInt(getComputedStyle(document.documentElement).fontSize, 10) / 16;
-
-export const useTextScale = (): number => textScale;
+/** A browser's text size is its root font size. */
+export const textScaleOf = (): number =>
+  Number.parseInt(getComputedStyle(document.documentElement).fontSize, 10) / 16;
 
 /** react-native-web selects after a timer, which would swallow a quick first digit. */
 export const SELECTS_NATIVELY = false;

@@ -1,0 +1,36 @@
+import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+import { DARK, GUTTER, LIGHT, MAX_PAGE_WIDTH, type Palette } from '@/constants/theme';
+
+import { textScaleOf } from './platform';
+
+/** Text grows with the user's setting up to this. */
+const LARGEST_TEXT_SCALE = 2;
+
+const DisplayContext = createContext({ palette: LIGHT, windowWidth: 0, textScale: 1 });
+
+/** Listens to the system once, in place of every icon and amount listening for itself. */
+export function DisplayProvider({ children }: { children: ReactNode }): ReactElement {
+  const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const display = useMemo(
+    () => ({ palette, windowWidth, textScale: Math.min(textScaleOf(fontScale), LARGEST_TEXT_SCALE) }),
+    [palette, windowWidth, fontScale],
+  );
+  return <DisplayContext value={display}>{children}</DisplayContext>;
+}
+
+/** For colours that cannot be class names: icons, SVG, and hues chosen at run time. */
+export const usePalette = (): Palette => use(DisplayContext).palette;
+
+/** How much larger than usual the user wants text. */
+export const useTextScale = (): number => use(DisplayContext).textScale;
+
+export const useWindowWidth = (): number => use(DisplayContext).windowWidth;
+
+/** The width of a card on the page, known without waiting for layout. */
+export const usePageWidth = (): number => Math.min(useWindowWidth(), MAX_PAGE_WIDTH) - 2 * GUTTER;
+
+/** Whether text has grown so large for this screen that things side by side must stack. */
+export const useIsCramped = (): boolean => usePageWidth() / useTextScale() < 280;
