@@ -14,6 +14,9 @@ export default {
   content: ['./app/**/*.tsx', './components/**/*.tsx'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module typings
   presets: [require('nativewind/preset')],
+  // Colours follow the system through the variables below. In a browser, NativeWind's development runtime
+  // throws under 'media'.
+  darkMode: ['ios', 'android', 'native'].includes(process.env.NATIVEWIND_OS ?? '') ? 'media' : 'class',
   theme: {
     colors: {
       transparent: 'transparent',
