@@ -8,7 +8,20 @@ config.resolver.assetExts.push('wasm');
 
 // A module runs when it is first used, so launch pays only for the Dashboard.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: true,
+    // Used at launch anyway, and so often that a `require` at each use would only add bytecode.
+    nonInlinedRequires: [
+      'react',
+      'react-native',
+      'react/jsx-runtime',
+      'nativewind/jsx-runtime',
+      'react-native-css-interop',
+      'react-native-css-interop/jsx-runtime',
+      'react-i18next',
+    ],
+  },
 });
 
 module.exports = withNativeWind(config, {

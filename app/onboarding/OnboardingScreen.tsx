@@ -1,4 +1,3 @@
-import { countries, type TCountryCode } from 'countries-list';
 import { getLocales } from 'expo-localization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,13 +16,10 @@ import { useActions } from '@/hooks/useApp';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 
 import { useRestoreBackup } from '../settings/useBackup';
+import { regionCurrencies } from './regionCurrencies';
 
-/** A browser names no currency, and a phone may not, so the region stands in. */
-function deviceCurrency(): string {
-  const [{ currencyCode, regionCode }] = getLocales();
-  const ofRegion: string[] = countries[regionCode as TCountryCode]?.currency ?? [];
-  return [currencyCode ?? '', ...ofRegion].find(findCurrency) ?? DEFAULT_SETTINGS.baseCurrency;
-}
+const deviceCurrency = (): string =>
+  regionCurrencies(getLocales()[0]).find(findCurrency) ?? DEFAULT_SETTINGS.baseCurrency;
 
 const POINTS = [
   ['manual', Pencil, 'violet'],

@@ -29,8 +29,11 @@ export function usePlan(): Plan {
       status: t('plan.freeBody', { accounts: FREE.activeAccounts, snapshots: FREE.visibleSnapshots }),
     };
   }
-  if (productId === null || expiresAt === null)
-    return { isFull, isSubscription: false, status: t('plan.lifetime') };
+  // Lifetime keeps the link, because buying it cancels no earlier subscription.
+  const manage = manageUrl === null ? undefined : () => void Linking.openURL(manageUrl);
+  if (productId === null || expiresAt === null) {
+    return { isFull, isSubscription: false, status: t('plan.lifetime'), manage };
+  }
   const end = dayOf(new Date(expiresAt));
   const wording = `plan.${willRenew ? 'renews' : 'expires'}${expiryIsEstimate ? 'About' : ''}` as const;
   return {
@@ -40,6 +43,6 @@ export function usePlan(): Plan {
       plan: t(`paywall.products.${productId}`),
       date: format.day(end),
     }),
-    manage: manageUrl === null ? undefined : () => void Linking.openURL(manageUrl),
+    manage,
   };
 }

@@ -1,4 +1,3 @@
-import { line } from 'd3-shape';
 import { Fragment, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -34,6 +33,8 @@ interface PlotProps {
 /** Past this many, dots would only thicken the line. */
 const MOST_DOTS = 24;
 
+const tenths = (position: number): number => Math.round(position * 10) / 10;
+
 export function Plot({
   label,
   dates,
@@ -51,12 +52,12 @@ export function Plot({
     const stacked = stack ? [0n, ...(stack.at(-1)?.values ?? [])] : [];
     const scales = geometryOf(dates, [...series.values, ...stacked], width, format);
     const { xs, y } = scales;
-    const x = (_: Money, index: number): number => xs[index] ?? 0;
-    const lineOf = line<Money>(x, y).digits(1);
+    const lineOf = (values: readonly Money[]): string =>
+      `M${values.map((value, index) => `${tenths(xs[index] ?? 0)},${tenths(y(value))}`).join('L')}`;
     const backAlongZero = `L${xs.at(-1)},${y(0n)}L${xs[0]},${y(0n)}Z`;
     return {
       geometry: scales,
-      linePath: lineOf(series.values) ?? '',
+      linePath: lineOf(series.values),
       // The tallest is drawn first, and each lower one covers part of it.
       areaPaths: (stack ?? [])
         .map(({ color, values }) => ({ color, path: lineOf(values) + backAlongZero }))

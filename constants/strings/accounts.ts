@@ -4,7 +4,6 @@ export const accounts = {
     afternoon: 'Good afternoon',
     evening: 'Good evening',
     addAccount: '+ Account',
-    addAccountLabel: 'Add account',
     saveSnapshot: 'Save snapshot',
     noSnapshots: 'No snapshots yet',
     since: '{{change}} since {{date}}',

@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Net Worth',
   save: 'Save',
   cancel: 'Cancel',
   close: 'Close',

@@ -2,7 +2,13 @@
 export const LOCALES = {
   'en-GB': { regionCode: 'GB', currencyCode: 'GBP', decimalSeparator: '.', digitGroupingSeparator: ',' },
   'en-US': { regionCode: 'US', currencyCode: 'USD', decimalSeparator: '.', digitGroupingSeparator: ',' },
-  'de-DE': { regionCode: 'DE', currencyCode: null, decimalSeparator: ',', digitGroupingSeparator: '.' },
+  'de-DE': {
+    regionCode: 'DE',
+    currencyCode: null,
+    languageCurrencyCode: 'EUR',
+    decimalSeparator: ',',
+    digitGroupingSeparator: '.',
+  },
 };
 
 const fresh = () => ({
