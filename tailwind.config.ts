@@ -20,6 +20,8 @@ export default {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset gives this colour to placeholders.
+      gray: { 400: 'var(--color-muted)' },
       ...FIXED,
       ...Object.fromEntries(Object.keys(LIGHT).map((name) => [name, `var(--color-${name})`])),
     },

@@ -55,6 +55,8 @@ export function CurrencyList({
             <Touchable
               role="radio"
               aria-checked={code === value}
+              // A keyboard searches, rather than stepping through every currency to get past the list.
+              tabIndex={code === value || query !== '' ? 0 : -1}
               testID={`currency-${code}`}
               onPress={() => onChange(code)}
               className={cn(

@@ -55,7 +55,7 @@ export function Input({
       // No line height: iOS would push the text off centre.
       className={cn(
         FIELD_BOX,
-        'py-2.5 font-dm-medium text-[1rem] text-ink placeholder:text-muted web:outline-none',
+        'py-2.5 font-dm-medium text-[1rem] text-ink web:outline-none',
         focused && 'border-accent bg-card',
         invalid && 'border-loss',
         className,
