@@ -9,6 +9,7 @@ import { Input } from './ui/Field';
 import { Icon } from './ui/Icon';
 import { Check } from './ui/icons';
 import { PageList } from './ui/Page';
+import { NO_TAB_STOP } from './ui/platform';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
 
@@ -56,7 +57,7 @@ export function CurrencyList({
               role="radio"
               aria-checked={code === value}
               // A keyboard searches, rather than stepping through every currency to get past the list.
-              tabIndex={code === value || query !== '' ? 0 : -1}
+              {...(code !== value && query === '' && NO_TAB_STOP)}
               testID={`currency-${code}`}
               onPress={() => onChange(code)}
               className={cn(

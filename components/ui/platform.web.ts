@@ -16,3 +16,5 @@ export const pressOnSpace = (onPress: () => void): object => ({
     onPress();
   },
 });
+
+export const NO_TAB_STOP = { tabIndex: -1 };
