@@ -70,10 +70,7 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
   const message = error && (insists || !isTyping) ? format.amountError(error) : null;
   const width = Math.max(NARROWEST_FIELD_EMS, widthInEms(text) * 0.92) * 16 * useTextScale() + FIELD_PADDING;
   return (
-    <View
-      className="gap-1 border-t border-line py-2 web:[contain-intrinsic-size:auto_48px] web:[content-visibility:auto]"
-      testID="snapshot-row"
-    >
+    <View className="gap-1 border-t border-line py-2 web:[contain:layout]" testID="snapshot-row">
       <Spread className="gap-y-1">
         <View className="max-w-full grow basis-[7rem]">
           <Text variant="item">{accountName}</Text>
