@@ -19,7 +19,6 @@ const phone = (platform, folders) => ({
   globalSetup: '<rootDir>/tests/support/compileStyles.js',
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },
-  resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,
     '/react-native-reanimated/plugin/',
@@ -28,8 +27,6 @@ const phone = (platform, folders) => ({
     '\\.css$': '<rootDir>/tests/support/styles.js',
     '^@/(.*)$': '<rootDir>/$1',
     // The source, as Metro takes it.
-    '^react-native-gesture-handler(/ReanimatedSwipeable)$':
-      '<rootDir>/node_modules/react-native-gesture-handler/src/components$1',
     '^react-native-gesture-handler/jest-utils$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/jestUtils',
     '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src/index.ts',

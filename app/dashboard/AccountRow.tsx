@@ -56,7 +56,7 @@ export const AccountRow = memo(function AccountRow({ account }: { account: Accou
     { label: t('delete'), glyph: Trash, destructive: true, onPress: () => void removal.remove(account) },
   ];
   return (
-    <SwipeRow actions={actions} resetKey={account.id}>
+    <SwipeRow actions={actions} id={account.id}>
       {(isOpen) => (
         <Touchable
           onPress={() => !isOpen && navigator.navigate('AccountEditor', { accountId: account.id })}

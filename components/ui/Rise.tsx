@@ -1,14 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, type ViewStyle } from 'react-native';
 
-const RISE = {
-  animationName: { from: { transform: [{ translateY: 24 }] }, to: { transform: [{ translateY: 0 }] } },
-  animationDuration: 160,
-  animationTimingFunction: 'ease-out',
-} as const;
+import { slide } from './motion';
 
 /** Slides its content up into place, unless the user has asked for less motion. */
 export function Rise({ children, style }: { children: ReactNode; style?: ViewStyle }): ReactElement {
-  return <Animated.View style={[style, useReducedMotion() ? null : RISE]}>{children}</Animated.View>;
+  const [translateY] = useState(() => new Animated.Value(24));
+  useEffect(() => slide(translateY, 0), [translateY]);
+  return <Animated.View style={[style, { transform: [{ translateY }] }]}>{children}</Animated.View>;
 }

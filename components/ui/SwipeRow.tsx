@@ -1,11 +1,12 @@
-import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { Animated, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { cn } from '@/utils/cn';
 
 import { Icon } from './Icon';
 import type { Glyph } from './icons';
+import { slide } from './motion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,31 +18,52 @@ export interface RowAction {
 }
 
 const ACTION_WIDTH = 76;
+/** A drag this long opens or closes the row. */
+const LATCH = 36;
+/** A finger may stray this far before the gesture counts as a swipe or as a scroll. */
+const SLOP = 12;
 
 interface SwipeRowProps {
   actions: readonly RowAction[];
-  /** A list reuses rows, so an open one closes when this changes. */
-  resetKey: string;
+  /** Names the item. A list reuses rows, and one that is given another item is closed. */
+  id: string;
   /** Told whether the row is open, since a mouse drag also ends in a click on it. */
   children(isOpen: boolean): ReactElement;
 }
 
-function SwipeableRow({ actions, resetKey, children }: SwipeRowProps): ReactElement {
-  const row = useRef<SwipeableMethods>(null);
-  const [openFor, setOpenFor] = useState<string | null>(null);
-  const isOpen = openFor === resetKey;
-  useEffect(() => {
-    if (openFor !== null && !isOpen) row.current?.close();
-  }, [openFor, isOpen]);
+function SlidingRow({ actions, id, children }: SwipeRowProps): ReactElement {
+  const width = actions.length * ACTION_WIDTH;
+  // A new item gets a new position, at rest.
+  const row = useMemo(() => ({ id, x: new Animated.Value(0) }), [id]);
+  const [moved, setMoved] = useState<{ row: typeof row; isOpen: boolean } | null>(null);
+  const isMoved = moved?.row === row;
+  const isOpen = isMoved && moved.isOpen;
+
+  function settle(open: boolean): void {
+    slide(row.x, open ? -width : 0);
+    setMoved(open ? { row, isOpen: true } : null);
+  }
+
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .withTestId(`swipe-${id}`)
+    .activeOffsetX([-SLOP, SLOP])
+    .failOffsetY([-SLOP, SLOP])
+    .onStart(() => setMoved({ row, isOpen }))
+    .onUpdate(({ translationX }) =>
+      row.x.setValue(Math.max(-width, Math.min(0, translationX - (isOpen ? width : 0)))),
+    )
+    .onEnd(({ translationX }) => settle(translationX < (isOpen ? LATCH : -LATCH)));
 
   const button = ({ label, glyph, destructive, onPress }: RowAction): ReactElement => (
     <Touchable
       key={label}
       onPress={() => {
-        row.current?.close();
+        settle(false);
         onPress();
       }}
-      className={cn('flex-1 items-center justify-center gap-1', destructive ? 'bg-loss' : 'bg-slate')}
+      className={cn('items-center justify-center gap-1', destructive ? 'bg-loss' : 'bg-slate')}
+      style={{ width: ACTION_WIDTH }}
     >
       <Icon glyph={glyph} color="on-accent" />
       <Text variant="caption" maxFontSizeMultiplier={1.3} className="text-on-accent">
@@ -51,27 +73,17 @@ function SwipeableRow({ actions, resetKey, children }: SwipeRowProps): ReactElem
   );
 
   return (
-    <Swipeable
-      ref={row}
-      friction={1.5}
-      rightThreshold={36}
-      overshootRight={false}
-      containerStyle={{ borderRadius: 16 }}
-      onSwipeableOpenStartDrag={() => setOpenFor(resetKey)}
-      onSwipeableClose={() => setOpenFor(null)}
-      renderRightActions={() => (
-        <View className="flex-row" style={{ width: actions.length * ACTION_WIDTH }}>
-          {isOpen && actions.map(button)}
-        </View>
-      )}
-    >
-      {children(isOpen)}
-    </Swipeable>
+    <View className="overflow-hidden rounded-2xl">
+      {isMoved && <View className="absolute inset-y-0 right-0 flex-row">{actions.map(button)}</View>}
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View style={{ transform: [{ translateX: row.x }] }}>{children(isMoved)}</Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 /** Swiping left uncovers actions. They must also be reachable some other way. */
 export function SwipeRow(props: SwipeRowProps): ReactElement {
-  // The row is drawn first and learns to swipe just after, so launch does not wait for the animation library.
-  return useDeferredValue(true, false) ? <SwipeableRow {...props} /> : props.children(false);
+  // The row is drawn first and learns to swipe just after, so launch does not wait for the gesture library.
+  return useDeferredValue(true, false) ? <SlidingRow {...props} /> : props.children(false);
 }

@@ -10,3 +10,5 @@ export const pressOnSpace = (_onPress: () => void): PressableProps => ({});
 
 /** On Android, a view that cannot take focus would also lose its click action. */
 export const NO_TAB_STOP: Pick<PressableProps, 'tabIndex'> = {};
+
+export const HAS_NATIVE_DRIVER = true;

@@ -18,3 +18,5 @@ export const pressOnSpace = (onPress: () => void): object => ({
 });
 
 export const NO_TAB_STOP = { tabIndex: -1 };
+
+export const HAS_NATIVE_DRIVER = false;
