@@ -9,6 +9,7 @@ import { applyChange, NOTHING_STORED } from '@/services/repository/applyChange';
 import type { Change, OpenFailure, Repository, Stored } from '@/services/repository/types';
 import type { Scheduler } from '@/services/scheduler/types';
 import type { OnProgress } from '@/utils/chunks';
+import { logError } from '@/utils/log';
 import { createQueue } from '@/utils/queue';
 
 export interface Services {
@@ -85,7 +86,10 @@ export function createCore(services: Services): Core {
       const latestLines = await services.repository.commit(change, onProgress);
       update(applyChange(store.getState(), change, latestLines));
       return 'saved';
-    }).catch(() => 'failed');
+    }).catch((error: unknown) => {
+      logError('A write failed', error);
+      return 'failed';
+    });
 
   return { store, services, update, write };
 }

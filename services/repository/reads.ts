@@ -70,9 +70,11 @@ export async function readStored(db: SQLiteDatabase): Promise<Stored> {
   const [accounts, snapshots, lines, documents] = await selectJson<
     [AccountRow[], SnapshotRow[], LineRow[], Partial<Stored>]
   >(db, `json_array(${parts.join()})`);
+  // A document from an earlier release lacks the fields added since, which take their defaults.
   return {
-    ...NOTHING_STORED,
-    ...documents,
+    settings: { ...NOTHING_STORED.settings, ...documents.settings },
+    entitlement: { ...NOTHING_STORED.entitlement, ...documents.entitlement },
+    drafts: documents.drafts ?? NOTHING_STORED.drafts,
     accounts: accounts.map(toAccount),
     snapshots: snapshots.map(toSnapshot),
     latestLines: lines.map(toLine),

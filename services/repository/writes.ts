@@ -1,61 +1,76 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { Account } from '@/domain/account';
-import type { FullSnapshot } from '@/domain/snapshot';
+import type { FullSnapshot, SnapshotLine } from '@/domain/snapshot';
 import { kindTotalsOf } from '@/domain/totals';
 import { inChunks, type OnProgress } from '@/utils/chunks';
 
 import { run } from './connection';
 import type { Change } from './types';
 
+/** Each column by name, with the way to get it from an item, so their order in the table does not matter. */
+type Columns<Item> = Record<string, (item: Item) => string | number | null>;
+
 // Rows travel as one JSON array per statement. That takes one call however many there are, and never binds a
 // bigint, which iOS would store as NULL.
-async function putRows(db: SQLiteDatabase, into: string, rows: (string | number)[][]): Promise<void> {
-  const columns = rows[0]?.map((_, index) => `value ->> ${index}`);
-  if (columns) await run(db, `${into} SELECT ${columns.join()} FROM json_each(?)`, JSON.stringify(rows));
+async function putRows<Item>(
+  db: SQLiteDatabase,
+  into: string,
+  columns: Columns<Item>,
+  items: readonly Item[],
+): Promise<void> {
+  if (items.length === 0) return;
+  const getters = Object.values(columns);
+  const values = getters.map((_, index) => `value ->> ${index}`);
+  await run(
+    db,
+    `${into} (${Object.keys(columns).join()}) SELECT ${values.join()} FROM json_each(?)`,
+    JSON.stringify(items.map((item) => getters.map((get) => get(item)))),
+  );
 }
 
-const accountRow = (account: Account): (string | number)[] => [
-  account.id,
-  account.name,
-  account.kind,
-  Number(account.balance),
-  account.note,
-  Number(account.archived),
-  account.sortOrder,
-  account.balanceAsOf,
-  account.createdAt,
-  account.updatedAt,
-];
+const ACCOUNT_COLUMNS: Columns<Account> = {
+  id: (account) => account.id,
+  name: (account) => account.name,
+  kind: (account) => account.kind,
+  balance: (account) => Number(account.balance),
+  note: (account) => account.note,
+  archived: (account) => Number(account.archived),
+  sort_order: (account) => account.sortOrder,
+  balance_as_of: (account) => account.balanceAsOf,
+  created_at: (account) => account.createdAt,
+  updated_at: (account) => account.updatedAt,
+};
 
-const snapshotRow = (snapshot: FullSnapshot): string[] => [
-  snapshot.id,
-  snapshot.date,
-  snapshot.currency,
-  snapshot.note,
-  snapshot.createdAt,
-  String(snapshot.totalAssets),
-  String(snapshot.totalLiabilities),
-  JSON.stringify(kindTotalsOf(snapshot.lines), (_, value) =>
-    typeof value === 'bigint' ? String(value) : value,
-  ),
-];
+const SNAPSHOT_COLUMNS: Columns<FullSnapshot> = {
+  id: (snapshot) => snapshot.id,
+  date: (snapshot) => snapshot.date,
+  currency: (snapshot) => snapshot.currency,
+  note: (snapshot) => snapshot.note,
+  created_at: (snapshot) => snapshot.createdAt,
+  total_assets: (snapshot) => String(snapshot.totalAssets),
+  total_liabilities: (snapshot) => String(snapshot.totalLiabilities),
+  kind_totals: ({ lines }) =>
+    JSON.stringify(kindTotalsOf(lines), (_, value) => (typeof value === 'bigint' ? String(value) : value)),
+};
 
-const lineRows = ({ id, lines }: FullSnapshot): (string | number)[][] =>
-  lines.map((line, position) => [
-    id,
-    line.accountId,
-    position,
-    line.accountName,
-    line.kind,
-    Number(line.balance),
-  ]);
+const LINE_COLUMNS: Columns<{ snapshotId: string; position: number; line: SnapshotLine }> = {
+  snapshot_id: ({ snapshotId }) => snapshotId,
+  account_id: ({ line }) => line.accountId,
+  position: ({ position }) => position,
+  account_name: ({ line }) => line.accountName,
+  kind: ({ line }) => line.kind,
+  balance: ({ line }) => Number(line.balance),
+};
 
 async function putSnapshots(db: SQLiteDatabase, snapshots: FullSnapshot[]): Promise<void> {
   const ids = JSON.stringify(snapshots.map((snapshot) => snapshot.id));
   await run(db, 'DELETE FROM snapshots WHERE id IN (SELECT value FROM json_each(?))', ids);
-  await putRows(db, 'INSERT INTO snapshots', snapshots.map(snapshotRow));
-  await putRows(db, 'INSERT INTO snapshot_lines', snapshots.flatMap(lineRows));
+  await putRows(db, 'INSERT INTO snapshots', SNAPSHOT_COLUMNS, snapshots);
+  const lines = snapshots.flatMap((snapshot) =>
+    snapshot.lines.map((line, position) => ({ snapshotId: snapshot.id, position, line })),
+  );
+  await putRows(db, 'INSERT INTO snapshot_lines', LINE_COLUMNS, lines);
 }
 
 const CLEAR = `
@@ -73,7 +88,7 @@ export async function writeChange(
   if (change.clear) await db.execAsync(CLEAR);
   if (change.deleteAccountId) await run(db, 'DELETE FROM accounts WHERE id = ?', change.deleteAccountId);
   if (change.deleteSnapshotId) await run(db, 'DELETE FROM snapshots WHERE id = ?', change.deleteSnapshotId);
-  await putRows(db, 'REPLACE INTO accounts', change.accounts?.map(accountRow) ?? []);
+  await putRows(db, 'REPLACE INTO accounts', ACCOUNT_COLUMNS, change.accounts ?? []);
   await inChunks(
     change.snapshots ?? [],
     (snapshot) => snapshot.lines.length,
@@ -88,6 +103,7 @@ export async function writeChange(
   await putRows(
     db,
     'REPLACE INTO documents',
-    documents.map((name) => [name, JSON.stringify(change[name])]),
+    { name: (name) => name, value: (name) => JSON.stringify(change[name]) },
+    documents,
   );
 }

@@ -7,6 +7,7 @@ import { DATABASE_NAME } from '@/services/repository/types';
 
 import { account, FIVE_MONTHS, HOUSEHOLD, snapshot } from '../support/data';
 import { databaseBytes, install, launch, putDatabase } from '../support/headless';
+import { device } from '../support/native/device';
 import { sqlite } from '../support/native/sqlite';
 
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
@@ -176,4 +177,30 @@ describe('migration', () => {
     await expect(migrate(db, LATER)).rejects.toThrow('disk is full');
     expect(state()).toEqual(before);
   });
+});
+
+describe('what a later release adds', () => {
+  test('a setting that the stored document lacks takes its default', async () => {
+    const app = await launchFromStart();
+    sqlite.query(`UPDATE documents SET value = json_remove(value, '$.reminderTime', '$.willRenew')`);
+    expect(await app.repository.load()).toMatchObject({
+      settings: { baseCurrency: 'EUR', reminderTime: '09:00' },
+      entitlement: { fullAccess: true, willRenew: false },
+    });
+  });
+
+  test('a new column does not get in the way of saving', async () => {
+    const app = await launchFromStart();
+    for (const table of ['accounts', 'snapshots', 'snapshot_lines', 'documents'])
+      sqlite.query(`ALTER TABLE ${table} ADD COLUMN later TEXT`);
+    expect(await GROWING.snapshot(app)).toBe('saved');
+  });
+});
+
+test('a write that fails is logged with its cause', async () => {
+  const app = await launchFromStart();
+  sqlite.failOnce(/COMMIT/);
+  expect(await GROWING.snapshot(app)).toBe('failed');
+  expect(await app.actions.addAccount(null)).toBe('failed');
+  expect(device.log.map((error) => error.name)).toEqual(['Error', 'TypeError']);
 });

@@ -12,6 +12,8 @@ import { appStore } from './native/store';
 
 const asDefault = (value) => ({ __esModule: true, default: value });
 
+// Metro leaves it out of the bundles.
+jest.doMock('react-native-reanimated', () => ({}));
 jest.doMock('expo-sqlite/build/ExpoSQLite', () => asDefault(require('./native/sqlite').nativeModule));
 jest.doMock('expo-sqlite/build/SQLiteDevToolsClient', () => ({
   registerDatabaseForDevToolsAsync() {},
@@ -26,6 +28,7 @@ jest.doMock('@/modules/device-privacy', () => ({
   privacy: { excludeFromBackup: async (uri) => void device.excludedFromBackup.push(uri) },
 }));
 
+jest.doMock('@/utils/log', () => ({ logError: (_what, error) => void device.log.push(error) }));
 jest.doMock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
 }));

@@ -22,6 +22,8 @@ const fresh = () => ({
   /** Each file handed to the share sheet. */
   shared: [],
   excludedFromBackup: [],
+  /** The errors written to the system's log. */
+  log: [],
 });
 
 export const device = { ...fresh(), reset: () => Object.assign(device, fresh()) };
