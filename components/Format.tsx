@@ -1,7 +1,7 @@
 import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
 
-import type { AmountError } from '@/domain/amountText';
-import { findCurrency } from '@/domain/currency';
+import { LONGEST_SUM, type AmountError, type AmountRules } from '@/domain/amountText';
+import { hasMinorUnits } from '@/domain/currency';
 import { MAX_BALANCE, permilleChange, type Money } from '@/domain/money';
 import type { DeviceLocale } from '@/utils/deviceLocale';
 import { amountFormat, withPlus, type AmountFormat } from '@/utils/formatAmount';
@@ -11,6 +11,8 @@ import { i18n } from '@/utils/i18n';
 export interface Format extends AmountFormat, DateFormat {
   locale: DeviceLocale;
   currency: string;
+  /** What a typed balance is read against. */
+  rules: AmountRules;
   /** `1,234.50 EUR` */
   money(value: Money): string;
   /** `+350.00` */
@@ -25,7 +27,7 @@ export interface Format extends AmountFormat, DateFormat {
 }
 
 export function createFormat(locale: DeviceLocale, currency: string): Format {
-  const amounts = amountFormat(locale, findCurrency(currency)?.hasMinorUnits ?? true);
+  const amounts = amountFormat(locale, hasMinorUnits(currency));
   const signed = (value: Money): string => withPlus(value, amounts.amount(value));
   const counted: Format['counted'] = (what, count) =>
     i18n.t(`counts.${what}`, { count, total: amounts.count(count) });
@@ -34,6 +36,7 @@ export function createFormat(locale: DeviceLocale, currency: string): Format {
     ...dateFormat(locale),
     locale,
     currency,
+    rules: { marks: locale.marks, currency, places: 2 },
     signed,
     money: (value) => `${amounts.amount(value)} ${currency}`,
     change(from, to) {
@@ -43,6 +46,8 @@ export function createFormat(locale: DeviceLocale, currency: string): Format {
     amountError: (error) =>
       i18n.t(`amountErrors.${error}`, {
         example: amounts.amount(123_456n),
+        currency,
+        limit: LONGEST_SUM,
         maximum: amounts.amount(MAX_BALANCE),
       }),
     counted,

@@ -1,15 +1,15 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Hue } from '@/constants/theme';
-import { KINDS_OF, sideOf, type Kind } from '@/domain/kind';
+import { KINDS_OF, sideOf, type Kind, type Side } from '@/domain/kind';
 import type { Money } from '@/domain/money';
 import { cn } from '@/utils/cn';
 
 import { Amount } from './Amount';
 import { Spread } from './ui/Card';
-import { Segmented } from './ui/Choice';
+import { Radios, Segmented } from './ui/Choice';
 import { Field } from './ui/Field';
 import { Icon, IconTile } from './ui/Icon';
 import {
@@ -26,7 +26,6 @@ import {
   type Glyph,
 } from './ui/icons';
 import { Text } from './ui/Text';
-import { Touchable } from './ui/Touchable';
 
 export const KIND_LOOKS: Record<Kind, { glyph: Glyph; hue: Hue }> = {
   cash: { glyph: Banknote, hue: 'green' },
@@ -64,10 +63,16 @@ export const KindHeading = memo(function KindHeading({
   );
 });
 
-/** The side, then the kinds of that side. */
+/** The side, then the kinds of that side. Going back to a side gives the kind that it was left at. */
 export function KindPicker({ value, onChange }: { value: Kind; onChange(kind: Kind): void }): ReactElement {
   const { t } = useTranslation();
   const side = sideOf(value);
+  const [leftAt, setLeftAt] = useState<Kind>();
+  function changeSide(chosen: Side): void {
+    if (chosen === side) return;
+    setLeftAt(value);
+    onChange(leftAt ?? KINDS_OF[chosen][0]);
+  }
   return (
     <View className="gap-4">
       <Segmented
@@ -78,33 +83,38 @@ export function KindPicker({ value, onChange }: { value: Kind; onChange(kind: Ki
           testID: `side-${each}`,
         }))}
         value={side}
-        onChange={(chosen) => chosen !== side && onChange(KINDS_OF[chosen][0])}
+        onChange={changeSide}
       />
       <Field label={t('account.kind')}>
-        <View role="radiogroup" aria-label={t('account.kind')} className="flex-row flex-wrap gap-2">
-          {KINDS_OF[side].map((kind) => (
-            <Touchable
-              key={kind}
-              role="radio"
-              aria-checked={kind === value}
-              testID={`kind-${kind}`}
-              onPress={() => onChange(kind)}
-              className={cn(
-                'grow flex-row items-center justify-center gap-1.5 rounded-xl border px-2.5',
-                kind === value ? 'border-accent bg-accent' : 'border-line bg-card',
-              )}
-            >
-              <Icon
-                glyph={KIND_LOOKS[kind].glyph}
-                color={kind === value ? 'on-accent' : KIND_LOOKS[kind].hue}
-                size={18}
-              />
-              <Text className={cn('font-dm-medium', kind === value ? 'text-on-accent' : 'text-ink')}>
-                {t(`kind.${kind}`)}
-              </Text>
-            </Touchable>
-          ))}
-        </View>
+        <Radios
+          label={t('account.kind')}
+          options={KINDS_OF[side].map((kind) => ({
+            value: kind,
+            label: t(`kind.${kind}`),
+            testID: `kind-${kind}`,
+          }))}
+          value={value}
+          onChange={onChange}
+          className="gap-2"
+          look={({ value: kind, label }, isChosen) => ({
+            className: cn(
+              'grow flex-row items-center justify-center gap-1.5 rounded-xl border px-2.5',
+              isChosen ? 'border-accent bg-accent' : 'border-line bg-card',
+            ),
+            children: (
+              <>
+                <Icon
+                  glyph={KIND_LOOKS[kind].glyph}
+                  color={isChosen ? 'on-accent' : KIND_LOOKS[kind].hue}
+                  size={18}
+                />
+                <Text className={cn('font-dm-medium', isChosen ? 'text-on-accent' : 'text-ink')}>
+                  {label}
+                </Text>
+              </>
+            ),
+          })}
+        />
       </Field>
     </View>
   );

@@ -4,6 +4,8 @@ export const LIGHT = {
   card: '#FFFFFF',
   field: '#F4F4F2',
   line: '#EAEAE7',
+  /** Outlines what floats, where a shadow does not show. */
+  edge: '#FFFFFF',
   outline: '#8C8C89',
   backdrop: '#A3A3A0',
   ink: '#1A1A2E',
@@ -46,6 +48,7 @@ export const DARK: Palette = {
   card: '#1C1C26',
   field: '#272735',
   line: '#2E2E40',
+  edge: '#3C3C52',
   outline: '#7B7B9A',
   backdrop: '#000000',
   ink: '#FFFFFF',

@@ -1,6 +1,7 @@
 import { dayOf, daysBetween, type Day, type Instant } from './day';
-import { sideOf, type Holding } from './kind';
-import { cleanName, cleanNote } from './text';
+import { sideOf, type Holding, type Kind } from './kind';
+import { MAX_BALANCE } from './money';
+import { cleanName, cleanNote, nameError, noteTooLong } from './text';
 
 /** What the Account Editor edits. */
 export interface AccountFields extends Holding {
@@ -17,6 +18,19 @@ export interface Account extends AccountFields {
   createdAt: Instant;
   updatedAt: Instant;
 }
+
+/** Names only what the user changed. */
+export type AccountEdit = Partial<AccountFields & Pick<Account, 'archived'>>;
+
+export const isValidEdit = ({ name, note = '', balance = 0n }: AccountEdit): boolean =>
+  (name === undefined || nameError(name) === null) &&
+  !noteTooLong(note) &&
+  balance >= 0n &&
+  balance <= MAX_BALANCE;
+
+/** Differs once there is newer word on the account's balance. Stored drafts hold these, so the form is fixed. */
+export const stampOf = ({ kind, balance, balanceAsOf, archived }: Account): string =>
+  `${sideOf(kind)} ${balance} ${balanceAsOf} ${Number(archived)}`;
 
 const STALE_AFTER_DAYS = 90;
 
@@ -49,10 +63,12 @@ export const newAccount = (id: string, fields: AccountFields, sortOrder: number,
   updatedAt: now.toISOString(),
 });
 
-export const editedAccount = (account: Account, fields: AccountFields, now: Date): Account => ({
+/** A balance that is typed is true for today, even if it is the same. */
+export const editedAccount = (account: Account, edit: AccountEdit, now: Date): Account => ({
   ...account,
-  ...cleaned(fields),
-  balanceAsOf: fields.balance === account.balance ? account.balanceAsOf : dayOf(now),
+  ...cleaned({ ...account, ...edit }),
+  archived: edit.archived ?? account.archived,
+  balanceAsOf: edit.balance === undefined ? account.balanceAsOf : dayOf(now),
   updatedAt: now.toISOString(),
 });
 
@@ -63,7 +79,8 @@ export const editedAccount = (account: Account, fields: AccountFields, now: Date
 export const takesBalanceFor = (account: Account, date: Day, today: Day): boolean =>
   account.balanceAsOf <= date || date >= today;
 
-export const onSameSide = (a: Holding, b: Holding): boolean => sideOf(a.kind) === sideOf(b.kind);
+export const onSameSide = (a: { kind: Kind }, b: { kind: Kind }): boolean =>
+  sideOf(a.kind) === sideOf(b.kind);
 
 /** The two accounts that trade places when one moves a step within its kind; none at the end of the list. */
 export function moveWithinKind(accounts: readonly Account[], id: string, step: -1 | 1): Account[] {

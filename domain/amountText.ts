@@ -1,5 +1,6 @@
-import { findCurrency } from './currency';
-import { MAX_BALANCE, type Money } from './money';
+import { canMean, hasMinorUnits } from './currency';
+import { divideRounded, MAX_BALANCE, tenTo } from './money';
+import { bareNumber, inAsciiDigits, isWellGrouped, splitDigits } from './numberText';
 
 /** The device's separators. */
 export interface Marks {
@@ -7,79 +8,105 @@ export interface Marks {
   group: string;
 }
 
-export type AmountError = 'empty' | 'notANumber' | 'tooManyDecimals' | 'negative' | 'tooLarge';
-export type ParsedAmount = { amount: Money; error?: undefined } | { amount?: undefined; error: AmountError };
-
-/** A number with its sign and currency taken off. */
-export interface BareNumber {
-  negative: boolean;
-  /** The code or symbol as written, or ''. */
+/** What a field's text is read against. */
+export interface AmountRules {
+  marks: Marks;
   currency: string;
-  /** ASCII digits, `.`, `,`, the Arabic decimal mark `٫`, and `'` for each mark that can only group. */
-  body: string;
+  /** The decimals that the field keeps. Its value is a whole number of the last of them. */
+  places: 2 | 8;
 }
 
-/** The zero of each script whose digits a phone's number pad types: Arabic, Persian, Devanagari, Bengali. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6];
-const SCRIPT_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef]/g;
-const CURRENCY_SYMBOL =
-  /^(?:[a-z]{0,3}[$£¥฿\u20a0-\u20c0]|(?:kr|zł|kč|ft|lei|rs|rp|rm|fr|r|円|元|원|руб)\.?)$/i;
-const AROUND_DIGITS = /^(\D*?)((?:[.,٫]?\d)[\d.,٫'’‘`٬\s]*)(\D*)$/;
-const SIGNS = /[-−–+()]/g;
+export type AmountError =
+  | 'empty'
+  | 'notANumber'
+  | 'tooManyDecimals'
+  | 'termTooFine'
+  | 'negative'
+  | 'tooLarge'
+  | 'tooLong'
+  | 'otherCurrency'
+  | 'dividesByZero';
 
-const toAsciiDigit = (digit: string): string => {
-  const code = digit.charCodeAt(0);
-  return String(code - (ZEROS.find((zero) => code - zero < 10) ?? 0));
-};
+export type ParsedAmount = { amount: bigint; error?: undefined } | { amount?: undefined; error: AmountError };
 
-/** Takes the sign and currency off a typed or pasted number; null if anything else surrounds it. */
-export function bareNumber(text: string): BareNumber | null {
-  const plain = text
-    .normalize('NFKC')
-    .replace(/[\u200e\u200f\u061c\u202a-\u202e\u2066-\u2069]/g, '')
-    .replace(SCRIPT_DIGITS, toAsciiDigit)
-    // "Rs.500" is five hundred, not a half; "500,-" is a round five hundred, not a debt.
-    .replace(/([a-z])\.(?=\d)/i, '$1 ')
-    .replace(/(\d)[.,][-–]{1,2}(?=\D*$)/, '$1');
-  const [, before = '', digits, after = ''] = AROUND_DIGITS.exec(plain) ?? [];
-  if (digits === undefined) return null;
-  const labels = [before, after].map((side) => side.replace(SIGNS, '').trim()).filter(Boolean);
-  if (!labels.every((label) => CURRENCY_SYMBOL.test(label) || findCurrency(label.toUpperCase()))) return null;
-  return {
-    negative: /[-−–(]/.test(before + after),
-    currency: labels.at(-1) ?? '',
-    body: digits.trim().replace(/['’‘`٬\s]/g, "'"),
-  };
+export const LONGEST_SUM = 200;
+const TERM_PLACES = 8;
+
+const OPERATOR = /([-−–+×*÷/])/;
+/** A sum may stop at an operator. A bank's trailing minus (`500-`) is a sign, so only the keypad's counts. */
+const UNFINISHED = /(?:[+×*÷/]| −)\s*$/;
+/** `2026-01-31`, `31/1/26`, `2026-01` and `01/2026` would all work out to something. */
+const DATE = /^(?:\d{1,4}([-–/])\d\d?\1\d{1,4}|(?:19|20)\d\d[-–/][01]\d|\d\d?[-–/](?:19|20)\d\d)$/;
+
+/** Terms and the operators between them, in turn. A sign before the first digit stays with its term. */
+function partsOf(text: string): string[] {
+  const sum = inAsciiDigits(text).replace(UNFINISHED, '');
+  const start = Math.max(0, sum.search(/\d/));
+  const [first = '', ...rest] = sum.slice(start).split(OPERATOR);
+  return /\d/.test(rest.join('')) ? [sum.slice(0, start) + first, ...rest] : [sum];
 }
 
-/** One kind of mark throughout, in threes (1,234,567) or the Indian way (12,34,567). */
-const WELL_GROUPED = /^(?:\d*|[1-9]\d{0,2}([.,'])(?:\d{3}\1)*\d{3}|[1-9]\d?([.,'])(?:\d{2}\2)+\d{3})$/;
+export const isSum = (text: string): boolean => partsOf(text).length > 1;
 
-/** Splits a bare number at the given decimal mark; null if what is left is not grouped as numbers are. */
-export function splitDigits(
-  body: string,
-  decimalMark: string | null,
-): { whole: string; fraction: string } | null {
-  const [whole = '', fraction = '', ...extra] = decimalMark === null ? [body] : body.split(decimalMark);
-  if (extra.length > 0 || !WELL_GROUPED.test(whole) || /\D/.test(fraction)) return null;
-  return { whole: whole.replace(/\D/g, ''), fraction };
-}
-
-/** The last mark is the decimal mark unless it repeats, or is the locale's own before three digits. */
-function decimalMarkOf(body: string, marks: Marks): string | null {
+/**
+ * The last mark is the decimal mark, unless it repeats or is the region's grouping mark: that one groups
+ * before three digits, and always in a currency without minor units.
+ */
+function decimalMarkOf(body: string, { marks, currency }: AmountRules): string | null {
   const [, mark, tail] = /([.,٫])(\d*)$/.exec(body) ?? [];
   if (mark === undefined || body.indexOf(mark) !== body.lastIndexOf(mark)) return null;
-  return mark === marks.group && tail?.length === 3 && WELL_GROUPED.test(body) ? null : mark;
+  const groups = !hasMinorUnits(currency) || (tail?.length === 3 && isWellGrouped(body));
+  return mark === marks.group && groups ? null : mark;
 }
 
-/** Reads a balance as a person types or pastes it. Anything unclear is an error, never a guess. */
-export function parseAmount(text: string, marks: Marks): ParsedAmount {
-  if (text.trim() === '') return { error: 'empty' };
+/** An exact value. The denominator is positive. */
+type Fraction = [numerator: bigint, denominator: bigint];
+
+function readTerm(text: string, rules: AmountRules, places: number): Fraction | AmountError {
   const bare = bareNumber(text);
-  const digits = bare && splitDigits(bare.body, decimalMarkOf(bare.body, marks));
-  if (!digits) return { error: 'notANumber' };
-  if (digits.fraction.length > 2) return { error: 'tooManyDecimals' };
-  const amount = BigInt(digits.whole + digits.fraction.padEnd(2, '0'));
-  if (bare.negative && amount > 0n) return { error: 'negative' };
-  return amount > MAX_BALANCE ? { error: 'tooLarge' } : { amount };
+  if (!bare) return 'notANumber';
+  const mark = decimalMarkOf(bare.body, rules);
+  const digits = splitDigits(bare.body, mark);
+  if (!digits) return 'notANumber';
+  if (!bare.labels.every((label) => canMean(label, rules.currency))) return 'otherCurrency';
+  if (digits.fraction.length > places) return places === TERM_PLACES ? 'termTooFine' : 'tooManyDecimals';
+  // `1,234` where the comma is neither of the region's marks could be a thousand or just over one.
+  if (mark !== null && mark !== rules.marks.decimal && isWellGrouped(bare.body)) return 'notANumber';
+  const numerator = BigInt(digits.whole + digits.fraction);
+  return bare.negative && numerator > 0n ? 'negative' : [numerator, tenTo(digits.fraction.length)];
+}
+
+/** Works out × and ÷ first, exactly. */
+function workOut(parts: readonly string[], rules: AmountRules): Fraction | AmountError {
+  const addends: Fraction[] = [];
+  for (let index = 0; index < parts.length; index += 2) {
+    const term = readTerm(parts[index] ?? '', rules, parts.length > 1 ? TERM_PLACES : rules.places);
+    if (typeof term === 'string') return term;
+    const operator = parts[index - 1] ?? '+';
+    if ('×*÷/'.includes(operator)) {
+      const [top, bottom] = '×*'.includes(operator) ? term : [term[1], term[0]];
+      if (bottom === 0n) return 'dividesByZero';
+      const [numerator, denominator] = addends.pop() ?? [1n, 1n];
+      addends.push([numerator * top, denominator * bottom]);
+    } else addends.push([operator === '+' ? term[0] : -term[0], term[1]]);
+  }
+  return addends.reduce(([a, b], [c, d]) => [a * d + c * b, b * d]);
+}
+
+/** Reads an amount or a sum as a person types or pastes it. Anything unclear is an error, never a guess. */
+export function parseAmount(text: string, rules: AmountRules): ParsedAmount {
+  if (text.length > LONGEST_SUM) return { error: 'tooLong' };
+  if (text.trim() === '') return { error: 'empty' };
+  const value = DATE.test(inAsciiDigits(text).trim()) ? 'notANumber' : workOut(partsOf(text), rules);
+  if (typeof value === 'string') return { error: value };
+  const amount = divideRounded(value[0] * tenTo(rules.places), value[1]);
+  if (amount < 0n) return { error: 'negative' };
+  return amount > MAX_BALANCE * tenTo(rules.places - 2) ? { error: 'tooLarge' } : { amount };
+}
+
+/** A value as a field holds it while it is edited: no grouping marks, and no zero fraction. */
+export function plainText(value: bigint, { marks, places }: AmountRules): string {
+  const digits = String(value).padStart(places + 1, '0');
+  const fraction = digits.slice(-places).replace(places === 2 ? /^00$/ : /0+$/, '');
+  return digits.slice(0, -places) + (fraction && marks.decimal + fraction);
 }

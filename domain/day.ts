@@ -32,6 +32,14 @@ export const daysBetween = (from: Day, to: Day): number => differenceInCalendarD
 
 export const yearOf = (day: Day): string => day.slice(0, 4);
 
+const EARLY_DAYS = 10;
+
+/** The end of last month, early in this one: the day that a late update is usually for. */
+export function recentMonthEnd(today: Day): Day | null {
+  const date = Number(today.slice(8));
+  return date <= EARLY_DAYS ? shiftDays(today, -date) : null;
+}
+
 export type DateError = 'invalid' | 'future';
 
 export function snapshotDateError(day: string, today: Day): DateError | null {

@@ -8,6 +8,8 @@ export const abs = (amount: Money): Money => (amount < 0n ? -amount : amount);
 
 export const sum = (amounts: readonly Money[]): Money => amounts.reduce((total, each) => total + each, 0n);
 
+export const tenTo = (power: number): bigint => BigInt(`1${'0'.repeat(power)}`);
+
 /** Divides, rounding halves away from zero. The divisor is positive. */
 export function divideRounded(dividend: bigint, divisor: bigint): bigint {
   const magnitude = (abs(dividend) * 2n + divisor) / (divisor * 2n);
@@ -40,7 +42,3 @@ export function shares(amounts: readonly Money[]): number[] {
   for (const part of byRemainder.slice(0, missing)) part.percent += 1;
   return parts.map((part) => part.percent);
 }
-
-/** Ten times larger or smaller than before: more often a slipped digit than news. */
-export const looksLikeTypo = (before: Money, after: Money): boolean =>
-  before > 0n && after > 0n && (after >= before * 10n || after * 10n <= before);

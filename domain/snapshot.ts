@@ -1,5 +1,5 @@
-import { onSameSide, takesBalanceFor, type Account } from './account';
-import { dayOf, type Day, type Instant } from './day';
+import type { Account } from './account';
+import type { Day, Instant } from './day';
 import type { Holding } from './kind';
 import { totalsOf, type Totals } from './totals';
 
@@ -45,44 +45,3 @@ export const newestFirst = (a: { date: Day }, b: { date: Day }): number => (a.da
 /** Takes snapshots newest first. */
 export const snapshotBefore = (snapshots: readonly Snapshot[], date: Day): Snapshot | undefined =>
   snapshots.find((snapshot) => snapshot.date < date);
-
-/** A line as it leaves Snapshot Confirm. */
-export interface ConfirmedLine extends SnapshotLine {
-  /** The amount differs from the one that the sheet started with. */
-  edited: boolean;
-}
-
-/**
- * The accounts that change when these lines are saved for `date`. An edited amount becomes the live
- * balance unless that is newer; an unedited one that equals it confirms it as of that date.
- */
-export function liveUpdates(
-  accounts: readonly Account[],
-  lines: readonly ConfirmedLine[],
-  date: Day,
-  now: Date,
-): Account[] {
-  const today = dayOf(now);
-  const byAccount = new Map(lines.map((line) => [line.accountId, line]));
-  return accounts.flatMap((account) => {
-    const line = byAccount.get(account.id);
-    if (!line || !onSameSide(line, account) || !takesBalanceFor(account, date, today)) return [];
-    const isNews = line.balance === account.balance ? account.balanceAsOf < date : line.edited;
-    return isNews
-      ? [{ ...account, balance: line.balance, balanceAsOf: date, updatedAt: now.toISOString() }]
-      : [];
-  });
-}
-
-/** What has been typed into Snapshot Confirm, kept so that it outlives the app's process. */
-export interface SnapshotDraft {
-  /** Null follows today. */
-  date: string | null;
-  note: string;
-  /** The text of each touched field, by account id. */
-  typed: Record<string, string>;
-}
-
-/** By the id of the snapshot being corrected, or `NEW_SNAPSHOT`. */
-export type Drafts = Record<string, SnapshotDraft>;
-export const NEW_SNAPSHOT = 'new';

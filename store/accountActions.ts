@@ -2,55 +2,76 @@ import { allowsActiveAccounts } from '@/domain/access';
 import {
   activeAccounts,
   editedAccount,
+  isValidEdit,
   moveWithinKind,
   newAccount,
   nextSortOrder,
+  stampOf,
+  type Account,
+  type AccountEdit,
   type AccountFields,
 } from '@/domain/account';
 import type { Change } from '@/services/repository/types';
 
-import type { AppState, Core, Outcome } from './core';
+import type { AppState, Core, Outcome, Refusal } from './core';
 
 export interface AccountActions {
   addAccount(fields: AccountFields): Promise<Outcome>;
-  editAccount(id: string, fields: AccountFields): Promise<Outcome>;
-  archiveAccount(id: string): Promise<Outcome>;
-  /** An undo passes how many accounts were active before, which a lapsed user may return to. */
-  unarchiveAccount(id: string, activeBefore?: number): Promise<Outcome>;
+  /**
+   * Changes only what `edit` names. `seen` is the account as the user saw it: a balance typed over one that
+   * has changed since is refused as `stale`.
+   */
+  editAccount(seen: Account, edit: AccountEdit): Promise<Outcome>;
+  /** Brings back the account archived last, even past the free limit, as a lapsed user may have been. */
+  undoArchive(): Promise<Outcome>;
   deleteAccount(id: string): Promise<Outcome>;
   moveAccount(id: string, step: -1 | 1): Promise<Outcome>;
 }
 
-function hasRoom({ access, accounts }: AppState, activeBefore?: number): boolean {
-  const active = activeAccounts(accounts).length;
-  return allowsActiveAccounts(access, activeBefore ?? active, active + 1);
+const activeCount = ({ accounts }: AppState): number => activeAccounts(accounts).length;
+
+const hasRoom = (state: AppState, activeBefore = activeCount(state)): boolean =>
+  allowsActiveAccounts(state.access, activeBefore, activeCount(state) + 1);
+
+function editChange(
+  state: AppState,
+  seen: Account,
+  edit: AccountEdit,
+  activeBefore?: number,
+): Change | Refusal {
+  const account = state.accounts.find(({ id }) => id === seen.id);
+  if (!account || (edit.balance !== undefined && stampOf(account) !== stampOf(seen))) return 'stale';
+  if (!isValidEdit(edit)) return 'invalid';
+  if (account.archived && edit.archived === false && !hasRoom(state, activeBefore)) return 'locked';
+  return { accounts: [editedAccount(account, edit, state.now)] };
 }
 
-const withArchived = ({ accounts, now }: AppState, id: string, archived: boolean): Change => ({
-  accounts: accounts
-    .filter((each) => each.id === id)
-    .map((each) => ({ ...each, archived, updatedAt: now.toISOString() })),
-});
+export function accountActions({ write, services }: Core): AccountActions {
+  let lastArchived: { account: Account; activeBefore: number } | null = null;
 
-export const accountActions = ({ write, services }: Core): AccountActions => ({
-  addAccount: (fields) =>
-    write((state) =>
-      hasRoom(state)
-        ? { accounts: [newAccount(services.newId(), fields, nextSortOrder(state.accounts), state.now)] }
-        : 'locked',
-    ),
+  return {
+    addAccount: (fields) =>
+      write((state) => {
+        if (!isValidEdit(fields)) return 'invalid';
+        if (!hasRoom(state)) return 'locked';
+        return { accounts: [newAccount(services.newId(), fields, nextSortOrder(state.accounts), state.now)] };
+      }),
 
-  editAccount: (id, fields) =>
-    write(({ accounts, now }) => ({
-      accounts: accounts.filter((each) => each.id === id).map((each) => editedAccount(each, fields, now)),
-    })),
+    editAccount: (seen, edit) =>
+      write((state) => {
+        if (edit.archived) lastArchived = { account: seen, activeBefore: activeCount(state) };
+        return editChange(state, seen, edit);
+      }),
 
-  archiveAccount: (id) => write((state) => withArchived(state, id, true)),
+    undoArchive: () =>
+      write((state) =>
+        lastArchived
+          ? editChange(state, lastArchived.account, { archived: false }, lastArchived.activeBefore)
+          : 'stale',
+      ),
 
-  unarchiveAccount: (id, activeBefore) =>
-    write((state) => (hasRoom(state, activeBefore) ? withArchived(state, id, false) : 'locked')),
+    deleteAccount: (id) => write(() => ({ deleteAccountId: id })),
 
-  deleteAccount: (id) => write(() => ({ deleteAccountId: id })),
-
-  moveAccount: (id, step) => write(({ accounts }) => ({ accounts: moveWithinKind(accounts, id, step) })),
-});
+    moveAccount: (id, step) => write(({ accounts }) => ({ accounts: moveWithinKind(accounts, id, step) })),
+  };
+}

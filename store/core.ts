@@ -36,8 +36,11 @@ export interface AppState extends Stored {
   reminderTapped: boolean;
 }
 
-/** `locked` needs Full Access; `dateTaken` would give a date two snapshots. */
-export type Refusal = 'locked' | 'dateTaken';
+/**
+ * `locked` needs Full Access. `dateTaken` would give a date two snapshots. `invalid` breaks a rule that the
+ * form shows. `stale` was typed over something that has changed, or gone, since.
+ */
+export type Refusal = 'locked' | 'dateTaken' | 'invalid' | 'stale';
 export type Outcome = 'saved' | 'failed' | Refusal;
 
 export interface Core {
@@ -79,6 +82,7 @@ export function createCore(services: Services): Core {
 
   const write: Core['write'] = (build, onProgress) =>
     queue(async () => {
+      onProgress?.(0);
       update();
       const change = await build(store.getState());
       if (typeof change === 'string') return change;

@@ -9,7 +9,7 @@ import { billingActions, type BillingActions } from './billingActions';
 import { createCore, type AppState, type Services } from './core';
 import { dataActions, type DataActions } from './dataActions';
 import { reminderActions, type ReminderActions } from './reminderActions';
-import { visibleSince } from './selectors';
+import { findVisible, visibleSince } from './selectors';
 import { snapshotActions, type SnapshotActions } from './snapshotActions';
 
 export interface Actions
@@ -85,7 +85,7 @@ export function createApp(services: Services): App {
       return () => stops.forEach((stop) => stop());
     },
 
-    loadLines: (snapshotId) => repository.lines(snapshotId),
+    loadLines: async (id) => (findVisible(store.getState(), id) ? repository.lines(id) : []),
     loadKindHistory: () => repository.kindHistory(visibleSince(store.getState())),
     loadAccountHistory: (accountId) => repository.accountHistory(accountId, visibleSince(store.getState())),
   };

@@ -51,7 +51,10 @@ export function dataActions({ store, services, update, write }: Core, afterRepla
     },
 
     pickBackup: (onProgress) =>
-      services.files.pick(async (file) => readBackup(await textWithin(file, BACKUP_LIMIT_MB), onProgress)),
+      services.files.pick(async (file) => {
+        onProgress?.(0);
+        return readBackup(await textWithin(file, BACKUP_LIMIT_MB), onProgress);
+      }),
 
     async restoreBackup({ createdAt, settings, accounts, snapshots }, onProgress) {
       const restored = { ...DEFAULT_SETTINGS, ...settings, onboarded: true, lastBackupAt: createdAt };
@@ -89,6 +92,7 @@ export function dataActions({ store, services, update, write }: Core, afterRepla
     async eraseAll() {
       const outcome = await write(() => ({ clear: true }));
       if (outcome !== 'saved') return outcome;
+      update({ reminderTapped: false });
       afterReplace();
       return Promise.all([repository.discardSetAside(), services.files.clearCache()]).then(
         () => 'saved',

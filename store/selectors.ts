@@ -2,12 +2,20 @@ import { visibleSnapshots } from '@/domain/access';
 import { EARLIEST_DAY, type Day } from '@/domain/day';
 import { dueSince } from '@/domain/reminder';
 import { ruleOf, snoozedUntil } from '@/domain/settings';
+import type { Snapshot } from '@/domain/snapshot';
 
 import type { AppState } from './core';
 
 /** The first day of the history that this tier may see. */
 export const visibleSince = ({ access, snapshots }: AppState): Day =>
   visibleSnapshots(access, snapshots).at(-1)?.date ?? EARLIEST_DAY;
+
+export const findVisible = ({ access, snapshots }: AppState, id: string): Snapshot | undefined =>
+  visibleSnapshots(access, snapshots).find((snapshot) => snapshot.id === id);
+
+/** Whether a snapshot on this date would be out of the tier's sight. `id` names one that is being moved there. */
+export const wouldBeLocked = ({ access, snapshots }: AppState, date: Day, id?: string): boolean =>
+  snapshots.filter((other) => other.date > date && other.id !== id).length >= access.visibleSnapshots;
 
 export const remindersWanted = ({ settings, access }: AppState): boolean =>
   settings.reminderEnabled && access.reminders;

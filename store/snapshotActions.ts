@@ -1,64 +1,73 @@
-import type { Day } from '@/domain/day';
-import {
-  liveUpdates,
-  makeSnapshot,
-  NEW_SNAPSHOT,
-  type ConfirmedLine,
-  type Drafts,
-  type SnapshotDraft,
-} from '@/domain/snapshot';
-import { cleanNote } from '@/domain/text';
+import type { Marks } from '@/domain/amountText';
+import { snapshotDateError } from '@/domain/day';
+import { NEW_SNAPSHOT, omitting, overtakenIn, type SnapshotDraft } from '@/domain/draft';
+import { plainBase, sheetRows, type SheetBase } from '@/domain/sheetRows';
+import { makeSnapshot, type Snapshot } from '@/domain/snapshot';
+import { linesOf, liveUpdates, occasionOf, readEntry, rowsFor } from '@/domain/snapshotForm';
+import { cleanNote, noteTooLong } from '@/domain/text';
 import type { Change } from '@/services/repository/types';
 
 import type { AppState, Core, Outcome, Refusal } from './core';
+import { findVisible } from './selectors';
 
 export interface SnapshotRequest {
-  date: Day;
-  note: string;
-  lines: readonly ConfirmedLine[];
-  /** `add` is refused if the date has a snapshot. `correct` also keeps that snapshot's currency. */
-  mode: 'add' | 'replace' | 'correct';
+  /** The id of the snapshot being corrected, or `NEW_SNAPSHOT`. */
+  key: string;
+  draft: SnapshotDraft;
+  /** The separators that its amounts were typed with. */
+  marks: Marks;
+  /** Without it, a date that has a snapshot is refused. */
+  replace: boolean;
 }
 
 export interface SnapshotActions {
+  /** Null if the snapshot that the rows would start from is gone or locked. */
+  loadSheetBase(key: string, base: string): Promise<SheetBase | null>;
   /** Writes the snapshot and the live balances that it changes, together. */
   saveSnapshot(request: SnapshotRequest): Promise<Outcome>;
-  relabelSnapshot(id: string, date: Day, note: string): Promise<Outcome>;
+  relabelSnapshot(id: string, label: Partial<Pick<Snapshot, 'date' | 'note'>>): Promise<Outcome>;
   deleteSnapshot(id: string): Promise<Outcome>;
-  /** Keeps what is typed, or forgets it. Keystrokes that outrun the disk collapse into one write. */
+  /** Keeps what is typed, or forgets it. */
   keepDraft(key: string, draft: SnapshotDraft | null): Promise<Outcome>;
 }
 
-const without = (drafts: Drafts, key: string): Drafts =>
-  Object.fromEntries(Object.entries(drafts).filter(([each]) => each !== key));
-
 function snapshotChange(
-  state: AppState,
-  { date, note, lines, mode }: SnapshotRequest,
+  { accounts, snapshots, settings, drafts, now, today }: AppState,
+  { key, draft, marks, replace }: SnapshotRequest,
+  base: SheetBase,
   newId: () => string,
 ): Change | Refusal {
-  const { accounts, snapshots, settings, drafts, now } = state;
+  const corrected = snapshots.find(({ id }) => id === key);
+  const occasion = occasionOf(snapshots, key, draft.date, today);
+  const { date } = occasion;
+  const rows = sheetRows(accounts, base);
+  if (overtakenIn(draft, rows, corrected?.note ?? '')) return 'stale';
+
+  const rules = { marks, currency: settings.baseCurrency, places: 2 } as const;
+  const entries = rowsFor(rows, occasion).map((row) =>
+    readEntry(row, draft.typed[row.accountId], rules, occasion),
+  );
+  const lines = linesOf(entries);
+  if (!corrected && snapshotDateError(date, today)) return 'invalid';
+  if (lines.length === 0 || entries.some(({ error }) => error) || noteTooLong(draft.note ?? ''))
+    return 'invalid';
+
   const old = snapshots.find((snapshot) => snapshot.date === date);
-  if (old && mode === 'add') return 'dateTaken';
-  const corrected = mode === 'correct' ? old : undefined;
+  if (old && !replace) return 'dateTaken';
+  const typedNote = cleanNote(draft.note ?? corrected?.note ?? '');
   const head = {
     id: old?.id ?? newId(),
     date,
     currency: corrected?.currency ?? settings.baseCurrency,
     // Replacing from a blank sheet never wipes a note that the user did not see.
-    note: cleanNote(note) || (mode === 'replace' ? (old?.note ?? '') : ''),
+    note: corrected ? typedNote : typedNote || (old?.note ?? ''),
     createdAt: now.toISOString(),
   };
   const isNewest = date >= (snapshots[0]?.date ?? date);
   return {
-    snapshots: [
-      makeSnapshot(
-        head,
-        lines.map(({ edited: _edited, ...line }) => line),
-      ),
-    ],
-    accounts: liveUpdates(accounts, lines, date, now),
-    drafts: without(drafts, corrected?.id ?? NEW_SNAPSHOT),
+    snapshots: [makeSnapshot(head, lines)],
+    accounts: liveUpdates(entries, occasion, now),
+    drafts: omitting(drafts, key),
     settings: {
       ...settings,
       reminderSnoozedUntil: isNewest && !corrected ? null : settings.reminderSnoozedUntil,
@@ -68,33 +77,45 @@ function snapshotChange(
   };
 }
 
-export function snapshotActions({ write, services }: Core, afterSave: () => void): SnapshotActions {
-  const unwritten = new Map<string, SnapshotDraft | null>();
+export function snapshotActions({ store, write, services }: Core, afterSave: () => void): SnapshotActions {
+  const loadSheetBase: SnapshotActions['loadSheetBase'] = async (key, base) => {
+    const isNew = key === NEW_SNAPSHOT;
+    const plain = plainBase(key, base);
+    if (plain) return plain;
+    const snapshot = findVisible(store.getState(), isNew ? base : key);
+    if (!snapshot) return null;
+    const lines = await services.repository.lines(snapshot.id);
+    return { type: isNew ? 'earlier' : 'correction', date: snapshot.date, lines };
+  };
 
   return {
+    loadSheetBase,
+
     async saveSnapshot(request) {
-      const outcome = await write((state) => snapshotChange(state, request, services.newId));
+      const outcome = await write(async (state) => {
+        const base = await loadSheetBase(request.key, request.draft.base);
+        return base ? snapshotChange(state, request, base, services.newId) : 'stale';
+      });
       if (outcome === 'saved') afterSave();
       return outcome;
     },
 
-    relabelSnapshot: (id, date, note) =>
-      write(({ snapshots }) =>
-        snapshots.some((other) => other.date === date && other.id !== id)
-          ? 'dateTaken'
-          : { relabelSnapshot: { id, date, note: cleanNote(note) } },
-      ),
+    relabelSnapshot: (id, label) =>
+      write(({ snapshots, today }) => {
+        const snapshot = snapshots.find((each) => each.id === id);
+        if (!snapshot) return 'stale';
+        const { date = snapshot.date, note = snapshot.note } = label;
+        if (noteTooLong(note) || (date !== snapshot.date && snapshotDateError(date, today))) return 'invalid';
+        if (snapshots.some((other) => other.date === date && other !== snapshot)) return 'dateTaken';
+        return { relabelSnapshot: { id, date, note: cleanNote(note) } };
+      }),
 
-    deleteSnapshot: (id) => write(({ drafts }) => ({ deleteSnapshotId: id, drafts: without(drafts, id) })),
+    deleteSnapshot: (id) => write(({ drafts }) => ({ deleteSnapshotId: id, drafts: omitting(drafts, id) })),
 
-    keepDraft(key, draft) {
-      unwritten.set(key, draft);
-      return write(({ drafts }) => {
-        const latest = unwritten.get(key);
-        unwritten.delete(key);
-        if (latest) return { drafts: { ...drafts, [key]: latest } };
-        return latest === null && key in drafts ? { drafts: without(drafts, key) } : {};
-      });
-    },
+    keepDraft: (key, draft) =>
+      write(({ drafts }) => {
+        if (draft) return { drafts: { ...drafts, [key]: draft } };
+        return key in drafts ? { drafts: omitting(drafts, key) } : {};
+      }),
   };
 }

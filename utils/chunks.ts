@@ -14,6 +14,7 @@ export async function inChunks<Item>(
   work: (chunk: Item[]) => void | Promise<void>,
   onProgress?: OnProgress,
 ): Promise<void> {
+  onProgress?.(0);
   let start = 0;
   let weight = 0;
   for (const [index, item] of items.entries()) {

@@ -3,140 +3,120 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
 import { useFormat } from '@/components/Format';
-import { KindPicker } from '@/components/kinds';
+import { KeypadFooter } from '@/components/keypad/KeypadFooter';
+import { usePad } from '@/components/keypad/pad';
+import { Reading } from '@/components/keypad/Reading';
+import { NoteField } from '@/components/NoteField';
 import { Button } from '@/components/ui/Button';
-import { AmountInput, ErrorLine, Field, Input } from '@/components/ui/Field';
+import { usePageWidth } from '@/components/ui/Display';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { Archive, Trash } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
-import { Footer, Page } from '@/components/ui/Page';
-import type { Account } from '@/domain/account';
-import { sideOf } from '@/domain/kind';
-import { useApp } from '@/hooks/useApp';
+import { Page } from '@/components/ui/Page';
+import { plainText } from '@/domain/amountText';
+import { useAppState } from '@/hooks/useApp';
+import { useHeld } from '@/hooks/useHeld';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 
 import type { ScreenProps } from '../navigation/routes';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
+import { BalanceCard } from './BalanceCard';
 import { AccountHistory } from './BalanceHistory';
-import { useAccountForm, type FieldName } from './useAccountForm';
+import { NameAndKind } from './NameAndKind';
+import { useAccountForm } from './useAccountForm';
 import { useAccountRemoval } from './useAccountRemoval';
 
-function Removal({ account, onDone }: { account: Account; onDone(): void }): ReactElement {
-  const { t } = useTranslation();
-  const removal = useAccountRemoval();
-  const [run] = useSingleFlight(
-    async (action: keyof typeof removal) => (await removal[action](account)) && onDone(),
-  );
-  return (
-    <View className="flex-row flex-wrap gap-3">
-      <Button
-        small
-        look="secondary"
-        glyph={Archive}
-        label={t(account.archived ? 'archive.bringBack' : 'account.archive')}
-        onPress={() => run(account.archived ? 'bringBack' : 'archive')}
-        className="grow"
-        testID="account-archive"
-      />
-      <Button
-        small
-        look="dangerLink"
-        glyph={Trash}
-        label={t('delete')}
-        onPress={() => run('remove')}
-        className="grow"
-        testID="account-delete"
-      />
-    </View>
-  );
-}
+const FIELDS = ['balance'];
 
 export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { store, actions } = useApp();
-  const { currency } = useFormat();
+  const { rules } = useFormat();
+  const removal = useAccountRemoval();
   const { accountId, kind = 'cash' } = route.params ?? {};
-  const find = (): Account | undefined => store.getState().accounts.find(({ id }) => id === accountId);
-  const [account] = useState(find);
   const [failed, setFailed] = useState(false);
   const nameInput = useRef<TextInput>(null);
-  const balanceInput = useRef<TextInput>(null);
   const noteInput = useRef<TextInput>(null);
 
+  const live = useAppState(({ accounts }) => accounts.find(({ id }) => id === accountId));
+  // Once deleted, it stays on screen until the editor has closed.
+  const account = useHeld(live, live === undefined);
   const form = useAccountForm(account, kind);
   const { leave, hasLeft } = useLeaveGuard(form.dirty);
-
-  const [save, busy] = useSingleFlight(async () => {
-    if (hasLeft()) return;
-    const fields = await form.read();
-    if ('invalid' in fields) {
-      return { name: nameInput, balance: balanceInput, note: noteInput }[fields.invalid].current?.focus();
-    }
-    // A reminder may have opened a snapshot over this form, so an untouched balance is read afresh.
-    const { balance } = (fields.balance === account?.balance && find()) || fields;
-    const outcome = await (account
-      ? actions.editAccount(account.id, { ...fields, balance })
-      : actions.addAccount(fields));
-    setFailed(outcome === 'failed');
-    if (outcome === 'locked') navigation.navigate('Paywall', { accountLimit: true });
-    if (outcome === 'saved') leave();
+  /** Each job resolves to whether the editor is done. */
+  const [run, busy] = useSingleFlight(async (job: () => Promise<boolean>) => {
+    if (!hasLeft() && (await job())) leave();
+  });
+  const pad = usePad({
+    fields: FIELDS,
+    read: () => ({ rules, text: form.values.balance ?? (account ? plainText(account.balance, rules) : '') }),
+    write: (_id, text) => form.typeBalance(text),
   });
 
-  const errorOf = (name: FieldName): string | undefined =>
-    form.touched[name] ? form.errors[name] : undefined;
-  const labels = {
-    name: t('account.name'),
-    balance: t(`account.balance.${sideOf(form.values.kind)}`, { code: currency }),
-    note: t('fields.note'),
-  };
-  const field = (name: FieldName) => ({
-    label: labels[name],
-    error: errorOf(name),
-    errorTestID: `account-${name}-error`,
-  });
-  const input = (name: FieldName) => ({
-    label: labels[name],
-    value: form.values[name],
-    invalid: errorOf(name) !== undefined,
-    onChangeText: (text: string) => void form.setFieldValue(name, text),
-    testID: `account-${name}`,
-  });
+  function isValid(): boolean {
+    const invalid = form.check();
+    if (invalid === 'balance') pad.enter(invalid);
+    else if (invalid) (invalid === 'name' ? nameInput : noteInput).current?.focus();
+    return !invalid;
+  }
+
+  const save = (): Promise<void> =>
+    run(async () => {
+      if (!isValid()) return false;
+      const outcome = await form.submit();
+      setFailed(outcome !== 'saved' && outcome !== 'locked');
+      if (outcome === 'locked') navigation.navigate('Paywall', { accountLimit: true });
+      return outcome === 'saved';
+    });
 
   return (
     <Page title={t(account ? 'account.editTitle' : 'account.newTitle')} onBack={navigation.goBack}>
       <FormScroll>
         {account?.archived && <Notice glyph={Archive} tone="muted" body={t('archive.notice')} />}
-        <KindPicker value={form.values.kind} onChange={(chosen) => void form.setFieldValue('kind', chosen)} />
-        <Field {...field('name')}>
-          <Input
-            ref={nameInput}
-            {...input('name')}
-            autoFocus={!account}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => balanceInput.current?.focus()}
-          />
-        </Field>
-        <Field {...field('balance')}>
-          <AmountInput
-            ref={balanceInput}
-            {...input('balance')}
-            returnKeyType="done"
-            submitBehavior="submit"
-            onSubmitEditing={() => void save()}
-            className="font-dm-bold text-[1.25rem]"
-          />
-        </Field>
-        <Field {...field('note')}>
-          <Input ref={noteInput} {...input('note')} multiline />
-        </Field>
-        {account && <Removal account={account} onDone={leave} />}
+        <NameAndKind ref={nameInput} form={form} isNew={!account} onNext={() => pad.enter('balance')} />
+        <BalanceCard account={account} form={form} pad={pad} onSubmit={save} />
+        <NoteField
+          ref={noteInput}
+          value={form.values.note}
+          onChange={(text) => void form.setFieldValue('note', text)}
+          testID="account-note"
+        />
+        {account && (
+          <View className="flex-row flex-wrap gap-3">
+            <Button
+              small
+              look="secondary"
+              glyph={Archive}
+              label={t(account.archived ? 'archive.bringBack' : 'account.archive')}
+              onPress={() =>
+                run(
+                  async () =>
+                    isValid() && removal[account.archived ? 'bringBack' : 'archive'](account, form.write),
+                )
+              }
+              className="grow"
+              testID="account-archive"
+            />
+            <Button
+              small
+              look="dangerLink"
+              glyph={Trash}
+              label={t('delete')}
+              onPress={() => run(() => removal.remove(account))}
+              className="grow"
+              testID="account-delete"
+            />
+          </View>
+        )}
         {account && <AccountHistory accountId={account.id} />}
       </FormScroll>
-      <Footer>
-        <ErrorLine message={failed ? t('saveFailed') : null} />
-        <Button label={t('save')} busy={busy} onPress={save} testID="account-save" />
-      </Footer>
+      <KeypadFooter
+        pad={pad}
+        fields={FIELDS}
+        error={failed ? t('saveFailed') : null}
+        save={{ onPress: save, busy, testID: 'account-save' }}
+      >
+        <Reading pad={pad} room={usePageWidth()} />
+      </KeypadFooter>
     </Page>
   );
 }

@@ -2,28 +2,42 @@ import { useFormik, type FormikErrors, type FormikProps } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/components/Format';
-import type { Account, AccountFields } from '@/domain/account';
+import { useConfirm } from '@/components/ui/Confirm';
+import type { Account, AccountEdit } from '@/domain/account';
 import { parseAmount } from '@/domain/amountText';
 import type { Kind } from '@/domain/kind';
 import { NAME_LIMIT, nameError, NOTE_LIMIT, noteTooLong } from '@/domain/text';
+import { useApp } from '@/hooks/useApp';
+import type { Outcome } from '@/store/core';
 
-const FIELDS = ['name', 'balance', 'note'] as const;
-export type FieldName = (typeof FIELDS)[number];
-
-type Values = Omit<AccountFields, 'balance'> & { balance: string };
-
-interface AccountForm extends FormikProps<Values> {
-  /** Shows every error, and gives the account's fields if there is none. */
-  read(): Promise<AccountFields | { invalid: FieldName }>;
+export interface AccountValues {
+  name: string;
+  kind: Kind;
+  note: string;
+  /** Null while untouched, when the field shows the live balance. */
+  balance: string | null;
+  /** The account as it was when its balance was first typed over. */
+  seen?: Account;
 }
 
-export function useAccountForm(account: Account | undefined, kind: Kind): AccountForm {
-  const { t } = useTranslation();
-  const format = useFormat();
+export interface AccountForm extends FormikProps<AccountValues> {
+  typeBalance(text: string): void;
+  /** Shows every error, and gives the first field that has one. */
+  check(): keyof AccountValues | undefined;
+  submit(): Promise<Outcome>;
+  /** Writes what was changed, along with `archived` if that is given. */
+  write(archived?: boolean): Promise<Outcome>;
+}
 
-  function validate({ name, balance, note }: Values): FormikErrors<Values> {
+export function useAccountForm(account: Account | undefined, firstKind: Kind): AccountForm {
+  const { t } = useTranslation();
+  const { store, actions } = useApp();
+  const format = useFormat();
+  const confirm = useConfirm();
+
+  function validate({ name, balance, note }: AccountValues): FormikErrors<AccountValues> {
     const nameFault = nameError(name);
-    const { error } = parseAmount(balance, format.locale.marks);
+    const error = account && balance === null ? undefined : parseAmount(balance ?? '', format.rules).error;
     return {
       ...(nameFault && { name: t(`account.nameErrors.${nameFault}`, { limit: NAME_LIMIT }) }),
       ...(error && { balance: format.amountError(error) }),
@@ -31,27 +45,48 @@ export function useAccountForm(account: Account | undefined, kind: Kind): Accoun
     };
   }
 
-  const form = useFormik<Values>({
-    initialValues: account
-      ? {
-          name: account.name,
-          kind: account.kind,
-          balance: format.amount(account.balance),
-          note: account.note,
-        }
-      : { name: '', kind, balance: '', note: '' },
+  const form = useFormik<AccountValues>({
+    initialValues: {
+      name: account?.name ?? '',
+      kind: account?.kind ?? firstKind,
+      note: account?.note ?? '',
+      balance: null,
+    },
     validate,
-    // Formik neither blocks a second submit nor reports a failed one, so the screen does the saving.
-    onSubmit: () => undefined,
+    onSubmit: () => write(),
   });
 
-  async function read(): ReturnType<AccountForm['read']> {
-    await form.submitForm();
-    const errors = validate(form.values);
-    const invalid = FIELDS.find((name) => errors[name]);
-    const { amount = 0n } = parseAmount(form.values.balance, format.locale.marks);
-    return invalid ? { invalid } : { ...form.values, balance: amount };
+  async function write(archived?: boolean): Promise<Outcome> {
+    const { name, kind, note, balance: text, seen = account } = form.values;
+    const { amount: balance } = parseAmount(text ?? '', format.rules);
+    if (!seen) return balance === undefined ? 'invalid' : actions.addAccount({ name, kind, note, balance });
+    const rest: AccountEdit = { name, kind, note, archived };
+    const outcome = await actions.editAccount(seen, balance === undefined ? rest : { ...rest, balance });
+    // A reminder can open a snapshot over this form, which may give the account a newer balance.
+    const newer = store.getState().accounts.find(({ id }) => id === seen.id);
+    if (outcome !== 'stale' || !newer || balance === undefined) return outcome;
+    const replaces = await confirm({
+      title: t('account.newerTitle'),
+      body: t('account.newerBody', {
+        name,
+        newer: format.money(newer.balance),
+        typed: format.money(balance),
+      }),
+      yes: t('account.newerYes'),
+      no: t('account.newerNo'),
+    });
+    return actions.editAccount(newer, replaces ? { ...rest, balance } : rest);
   }
 
-  return { ...form, read };
+  return {
+    ...form,
+    write,
+    submit: form.submitForm,
+    typeBalance: (balance) => void form.setValues((values) => ({ seen: account, ...values, balance })),
+    check() {
+      void form.setTouched({ name: true, balance: true, note: true });
+      const errors = validate(form.values);
+      return (['name', 'balance', 'note'] as const).find((name) => errors[name]);
+    },
+  };
 }

@@ -4,24 +4,27 @@ import { useFormat } from '@/components/Format';
 import { useConfirm } from '@/components/ui/Confirm';
 import { Archive, Trash } from '@/components/ui/icons';
 import { useNotify } from '@/components/ui/Snackbar';
-import { activeAccounts, type Account } from '@/domain/account';
+import type { Account } from '@/domain/account';
 import { worthOf } from '@/domain/kind';
 import { abs } from '@/domain/money';
-import { useApp } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import type { Outcome } from '@/store/core';
 
 import { useNavigator } from '../navigation/routes';
 
+/** Stands in for the plain write, so that the editor can save what was typed along with it. */
+type Write = (archived: boolean) => Promise<Outcome>;
+
 /** Each asks where it must, says how it ended, and resolves to whether it happened. */
 interface AccountRemoval {
-  archive(account: Account): Promise<boolean>;
-  bringBack(account: Account): Promise<boolean>;
+  archive(account: Account, write?: Write): Promise<boolean>;
+  bringBack(account: Account, write?: Write): Promise<boolean>;
   remove(account: Account): Promise<boolean>;
 }
 
 export function useAccountRemoval(): AccountRemoval {
   const { t } = useTranslation();
-  const { actions, store } = useApp();
+  const actions = useActions();
   const format = useFormat();
   const confirm = useConfirm();
   const notify = useNotify();
@@ -40,14 +43,17 @@ export function useAccountRemoval(): AccountRemoval {
     return outcome === 'saved';
   }
 
-  const bringBack = async ({ id, name }: Account, activeBefore?: number): Promise<boolean> =>
-    report(await actions.unarchiveAccount(id, activeBefore), t('archive.broughtBack', { name }));
+  const plainWrite =
+    (account: Account): Write =>
+    (archived) =>
+      actions.editAccount(account, { archived });
 
   return {
-    bringBack,
+    bringBack: async (account, write = plainWrite(account)) =>
+      report(await write(false), t('archive.broughtBack', { name: account.name })),
 
-    async archive(account) {
-      const { id, name, balance } = account;
+    async archive(account, write = plainWrite(account)) {
+      const { name, balance } = account;
       const question = {
         title: t('account.archiveTitle', { name }),
         body: withEffect(account, t('account.archiveBody')),
@@ -55,12 +61,9 @@ export function useAccountRemoval(): AccountRemoval {
         glyph: Archive,
       };
       if (balance > 0n && !(await confirm(question))) return false;
-      const activeBefore = activeAccounts(store.getState().accounts).length;
-      return report(
-        await actions.archiveAccount(id),
-        t('account.archived', { name }),
-        () => void bringBack(account, activeBefore),
-      );
+      const undo = async (): Promise<boolean> =>
+        report(await actions.undoArchive(), t('archive.broughtBack', { name }));
+      return report(await write(true), t('account.archived', { name }), () => void undo());
     },
 
     async remove(account) {

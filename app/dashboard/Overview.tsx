@@ -8,13 +8,12 @@ import { Hero, type HeroNote } from '@/components/Hero';
 import { Button } from '@/components/ui/Button';
 import { Card, Spread } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Camera, Pencil, Plus, Wallet } from '@/components/ui/icons';
-import { Notice } from '@/components/ui/Notice';
+import { Camera, Plus, Wallet } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { activeAccounts } from '@/domain/account';
+import { NEW_SNAPSHOT } from '@/domain/draft';
 import type { Side } from '@/domain/kind';
 import type { Money } from '@/domain/money';
-import { NEW_SNAPSHOT } from '@/domain/snapshot';
 import { kindTotalsOf, totalsOf } from '@/domain/totals';
 import { useAppState } from '@/hooks/useApp';
 import { dueDay } from '@/store/selectors';
@@ -22,6 +21,7 @@ import { dueDay } from '@/store/selectors';
 import { useStartImport } from '../import/useStartImport';
 import { useNavigator } from '../navigation/routes';
 import { DueCard, ReminderTrouble } from '../reminders/ReminderNotices';
+import { UnfinishedCorrections, UnfinishedSnapshot } from '../snapshot/Unfinished';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 
 function Greeting(): ReactElement {
@@ -120,22 +120,7 @@ export function Overview(): ReactElement {
       <ReminderTrouble />
       {due && <DueCard due={due} />}
       <Hero totals={totals} notes={notes} />
-      {hasAccounts && hasDraft && (
-        <Notice
-          glyph={Pencil}
-          title={t('dashboard.draftTitle')}
-          body={t('dashboard.draftBody')}
-          testID="snapshot-draft"
-        >
-          <Button
-            small
-            label={t('dashboard.draftAction')}
-            onPress={startSnapshot}
-            className="grow"
-            testID={due ? undefined : 'save-snapshot'}
-          />
-        </Notice>
-      )}
+      {hasAccounts && hasDraft && <UnfinishedSnapshot testID={due ? undefined : 'save-snapshot'} />}
       {hasAccounts && !hasDraft && !due && (
         <Button
           label={t('dashboard.saveSnapshot')}
@@ -144,6 +129,7 @@ export function Overview(): ReactElement {
           testID="save-snapshot"
         />
       )}
+      <UnfinishedCorrections />
       {!hasAccounts && <FirstAccount />}
       <LiveBreakdown side="asset" />
     </View>

@@ -23,7 +23,8 @@ import { useActions, useAppState, useLockedCount, useVisibleSnapshots } from '@/
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useSnapshotPair } from '@/hooks/useSnapshotPair';
 
-import { useNavigator, type ScreenProps } from '../navigation/routes';
+import { useClose, useNavigator, type ScreenProps } from '../navigation/routes';
+import { UnfinishedCorrections } from '../snapshot/Unfinished';
 import { WhatMoved } from './WhatMoved';
 
 function Actions({ snapshot }: { snapshot: Snapshot }): ReactElement {
@@ -32,6 +33,7 @@ function Actions({ snapshot }: { snapshot: Snapshot }): ReactElement {
   const navigator = useNavigator();
   const confirm = useConfirm();
   const notify = useNotify();
+  const close = useClose();
   const format = useFormat();
   const canCompare = useAppState((state) => state.access.compare);
   const params = { snapshotId: snapshot.id };
@@ -49,7 +51,7 @@ function Actions({ snapshot }: { snapshot: Snapshot }): ReactElement {
       return;
     const isDeleted = (await actions.deleteSnapshot(snapshot.id)) === 'saved';
     notify({ text: t(isDeleted ? 'detail.deleted' : 'saveFailed') });
-    if (isDeleted) navigator.goBack();
+    if (isDeleted) close();
   });
   const look = { small: true, look: 'secondary', className: 'grow basis-[8rem] px-2' } as const;
   return (
@@ -122,6 +124,7 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
       {snapshot.currency !== format.currency && (
         <Notice glyph={Info} tone="caution" body={t('detail.savedUnder', { code: snapshot.currency })} />
       )}
+      <UnfinishedCorrections of={snapshot.id} />
       <Actions snapshot={snapshot} />
       {full ? <Analysis snapshot={full} before={fullBefore} /> : <Pending {...loaded} />}
     </View>

@@ -2,16 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/components/Format';
+import { NoteField } from '@/components/NoteField';
 import { Button } from '@/components/ui/Button';
-import { ErrorLine, Field, Input } from '@/components/ui/Field';
+import { useConfirm } from '@/components/ui/Confirm';
+import { ErrorLine, Field } from '@/components/ui/Field';
 import { FormScroll } from '@/components/ui/FormScroll';
+import { Lock } from '@/components/ui/icons';
 import { Footer, Page } from '@/components/ui/Page';
-import { useNotify } from '@/components/ui/Snackbar';
+import { FREE } from '@/domain/access';
 import { snapshotDateError } from '@/domain/day';
-import { NOTE_LIMIT, noteTooLong } from '@/domain/text';
+import { noteTooLong } from '@/domain/text';
 import { useApp, useAppState } from '@/hooks/useApp';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
-import { visibleSince } from '@/store/selectors';
+import { wouldBeLocked } from '@/store/selectors';
 
 import type { ScreenProps } from '../navigation/routes';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
@@ -22,13 +25,14 @@ export function SnapshotEditorScreen({ navigation, route }: ScreenProps<'Snapsho
   const { t } = useTranslation();
   const { store, actions } = useApp();
   const format = useFormat();
-  const notify = useNotify();
+  const confirm = useConfirm();
   const { snapshotId } = route.params;
   const snapshots = useAppState((state) => state.snapshots);
   const today = useAppState((state) => state.today);
   const saved = snapshots.find(({ id }) => id === snapshotId);
-  const [date, setDate] = useState(saved?.date ?? today);
-  const [note, setNote] = useState(saved?.note ?? '');
+  // Only what is changed here is saved, so nothing newer is put back as it was.
+  const [label, setLabel] = useState<{ date?: string; note?: string }>({});
+  const { date = saved?.date ?? today, note = saved?.note ?? '' } = label;
   const [failed, setFailed] = useState(false);
   const { leave, hasLeft } = useLeaveGuard(date !== saved?.date || note !== saved.note);
 
@@ -39,31 +43,33 @@ export function SnapshotEditorScreen({ navigation, route }: ScreenProps<'Snapsho
     const fault = snapshotDateError(date, today);
     return fault && t(`dateErrors.${fault}`);
   }
-  const noteError = noteTooLong(note) ? t('fields.noteTooLong', { limit: NOTE_LIMIT }) : null;
+
+  const mayLock = (): Promise<boolean> =>
+    confirm({
+      title: t('detail.lockTitle'),
+      body: t('detail.lockBody', { date: format.day(date), limit: FREE.visibleSnapshots }),
+      yes: t('detail.lockYes'),
+      glyph: Lock,
+    });
 
   const [save, busy] = useSingleFlight(async () => {
-    if (hasLeft() || dateError() || noteError) return;
-    if ((await actions.relabelSnapshot(snapshotId, date, note)) !== 'saved') return setFailed(true);
-    if (date < visibleSince(store.getState())) notify({ text: t('confirm.savedLocked') });
-    leave();
+    if (hasLeft() || dateError() || noteTooLong(note)) return;
+    if (wouldBeLocked(store.getState(), date, snapshotId) && !(await mayLock())) return;
+    if ((await actions.relabelSnapshot(snapshotId, label)) === 'saved') leave();
+    else setFailed(true);
   });
 
   return (
     <Page title={t('detail.edit')} onBack={navigation.goBack}>
       <FormScroll>
         <Field label={t('fields.date')} error={dateError()} errorTestID="snapshot-date-error">
-          <SnapshotDateField value={date} onChange={setDate} />
+          <SnapshotDateField value={date} onChange={(chosen) => setLabel({ ...label, date: chosen })} />
         </Field>
-        <Field label={t('fields.note')} error={noteError}>
-          <Input
-            label={t('fields.note')}
-            value={note}
-            invalid={noteError !== null}
-            multiline
-            onChangeText={setNote}
-            testID="snapshot-note"
-          />
-        </Field>
+        <NoteField
+          value={note}
+          onChange={(text) => setLabel({ ...label, note: text })}
+          testID="snapshot-note"
+        />
       </FormScroll>
       <Footer>
         <ErrorLine message={failed ? t('saveFailed') : null} />

@@ -5,7 +5,6 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary } from '@/components/Crash';
@@ -14,6 +13,7 @@ import { ConfirmProvider } from '@/components/ui/Confirm';
 import { DisplayProvider } from '@/components/ui/Display';
 import { GestureRoot } from '@/components/ui/GestureRoot';
 import { ProgressProvider } from '@/components/ui/Progress';
+import { ShieldProvider } from '@/components/ui/Shield';
 import { SnackbarProvider } from '@/components/ui/Snackbar';
 import { AppContext, useAppState } from '@/hooks/useApp';
 import { useLifecycle } from '@/hooks/useLifecycle';
@@ -50,7 +50,7 @@ function Surfaces({ children }: { children: ReactNode }): ReactElement {
   const currency = useAppState((state) => state.settings.baseCurrency);
   return (
     <FormatProvider locale={deviceLocale} currency={currency}>
-      <View role="main" className="flex-1 bg-page">
+      <ShieldProvider>
         <ProgressProvider>
           <SnackbarProvider>
             <ConfirmProvider>
@@ -58,7 +58,7 @@ function Surfaces({ children }: { children: ReactNode }): ReactElement {
             </ConfirmProvider>
           </SnackbarProvider>
         </ProgressProvider>
-      </View>
+      </ShieldProvider>
     </FormatProvider>
   );
 }

@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { CrashBoundary } from '@/components/Crash';
 import { usePalette } from '@/components/ui/Display';
-import { activeAccounts } from '@/domain/account';
-import { useApp, useAppState } from '@/hooks/useApp';
+import { useShield, useTapGuard } from '@/components/ui/Shield';
+import { useApp } from '@/hooks/useApp';
 
 import { AccountEditorScreen } from '../accounts/AccountEditorScreen';
 import { ArchiveScreen } from '../accounts/ArchiveScreen';
@@ -26,6 +26,7 @@ import { SettingsScreen } from '../settings/SettingsScreen';
 import { CorrectSnapshotScreen, SnapshotConfirmScreen } from '../snapshot/SnapshotConfirmScreen';
 import type { Routes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { useReminderTap } from './useReminderTap';
 import { WhileFocused } from './WhileFocused';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -54,25 +55,30 @@ function Tabs(): ReactElement {
   );
 }
 
+/** A screen comes up under the finger, and when it goes another is revealed. */
+function StackScreen({ onBack, children }: { onBack(): void; children: ReactNode }): ReactElement {
+  useShield('finger', 'whole');
+  return <CrashBoundary onBack={onBack}>{children}</CrashBoundary>;
+}
+
 export function Navigator(): ReactElement {
-  const { store, actions } = useApp();
+  const { store } = useApp();
+  const guard = useTapGuard();
   const navigation = useNavigationContainerRef<Routes>();
   const [isReady, setReady] = useState(false);
-  const reminderTapped = useAppState((state) => state.reminderTapped);
+  useReminderTap(isReady ? navigation : null);
   const { page } = usePalette();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page],
   );
 
-  // A tap opens its screen on top of whatever is open, so a form in progress stays as it is beneath.
-  useEffect(() => {
-    if (!isReady || !reminderTapped) return;
-    actions.acknowledgeTap();
-    const screen = activeAccounts(store.getState().accounts).length > 0 ? 'SnapshotConfirm' : 'AccountEditor';
-    if (!navigation.getRootState()?.routes.some((route) => route.name === screen))
-      navigation.navigate(screen);
-  }, [isReady, reminderTapped, navigation, actions, store]);
+  // Rows move when an account is added, archived, brought back or reordered.
+  useEffect(
+    () =>
+      store.subscribe((state, before) => void (state.accounts !== before.accounts && guard.raise('whole'))),
+    [store, guard],
+  );
 
   return (
     <NavigationContainer
@@ -84,7 +90,7 @@ export function Navigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children, navigation: screen }) => (
-          <CrashBoundary onBack={() => screen.goBack()}>{children}</CrashBoundary>
+          <StackScreen onBack={() => screen.goBack()}>{children}</StackScreen>
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

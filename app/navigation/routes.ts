@@ -1,4 +1,4 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Day } from '@/domain/day';
@@ -32,3 +32,10 @@ export type Routes = {
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 export const useNavigator = (): NativeStackNavigationProp<Routes> => useNavigation();
+
+/** Closes this screen. `goBack` would close whichever is on top by then. */
+export function useClose(): () => void {
+  const navigator = useNavigator();
+  const source = useRoute().key;
+  return () => navigator.dispatch({ ...StackActions.pop(), source, target: navigator.getState().key });
+}

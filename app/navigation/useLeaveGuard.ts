@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/ui/Confirm';
 
-import { useNavigator } from './routes';
+import { useClose, useNavigator } from './routes';
 
 interface LeaveGuard {
   /** Leaves without asking, as after a save. */
@@ -13,29 +13,28 @@ interface LeaveGuard {
   hasLeft(): boolean;
 }
 
-/** Asks before leaving unsaved typing behind. */
-export function useLeaveGuard(isDirty: boolean, onDiscard?: () => void): LeaveGuard {
+/** Asks before leaving unsaved typing behind. `mayLeave` puts another question in place of "Discard?". */
+export function useLeaveGuard(isDirty: boolean, mayLeave?: () => Promise<boolean>): LeaveGuard {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const close = useClose();
   const confirm = useConfirm();
   const isFree = useRef(false);
 
+  const mayDiscard = (): Promise<boolean> =>
+    confirm({
+      title: t('discard.title'),
+      body: t('discard.body'),
+      yes: t('discard.yes'),
+      no: t('discard.no'),
+    });
+
   usePreventRemove(isDirty, async ({ data }) => {
-    if (!isFree.current) {
-      const question = {
-        title: t('discard.title'),
-        body: t('discard.body'),
-        yes: t('discard.yes'),
-        no: t('discard.no'),
-      };
-      if (!(await confirm(question))) return;
-      onDiscard?.();
-    }
-    navigator.dispatch(data.action);
+    if (isFree.current || (await (mayLeave ?? mayDiscard)())) navigator.dispatch(data.action);
   });
 
   return {
-    leave(go = navigator.goBack) {
+    leave(go = close) {
       isFree.current = true;
       go();
     },

@@ -9,6 +9,7 @@ import { ErrorLine } from '@/components/ui/Field';
 import { IconTile } from '@/components/ui/Icon';
 import { Camera, Pencil, ShieldCheck, TrendingUp } from '@/components/ui/icons';
 import { AboveKeyboard, Footer, PageScroll, TabPage } from '@/components/ui/Page';
+import { useShield } from '@/components/ui/Shield';
 import { Text } from '@/components/ui/Text';
 import { findCurrency } from '@/domain/currency';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
@@ -89,6 +90,7 @@ function ChooseCurrency(): ReactElement {
 
 export function OnboardingScreen(): ReactElement {
   const [isWelcomed, setWelcomed] = useState(false);
+  useShield(null, 'whole', isWelcomed);
   return (
     <AboveKeyboard>
       <TabPage>{isWelcomed ? <ChooseCurrency /> : <Welcome onNext={() => setWelcomed(true)} />}</TabPage>

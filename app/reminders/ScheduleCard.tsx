@@ -1,49 +1,38 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFormat } from '@/components/Format';
 import { Card } from '@/components/ui/Card';
-import { Segmented } from '@/components/ui/Choice';
+import { Radios, Segmented, type ChoiceProps } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
 import { MomentField } from '@/components/ui/MomentField';
 import { usePageWidth, useTextScale } from '@/components/ui/Display';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { FREQUENCIES, LAST_REMINDER_DAY, quarterMonths } from '@/domain/reminder';
 import type { ReminderSchedule } from '@/domain/settings';
 import { cn } from '@/utils/cn';
 
-interface GridProps {
-  label: string;
-  options: readonly { value: number; text: string; name?: string }[];
-  value: number;
+interface GridProps extends ChoiceProps<number> {
   columns: number;
   testIDPrefix: string;
-  onChange(value: number): void;
 }
 
-function Grid({ label, options, value, columns, testIDPrefix, onChange }: GridProps): ReactElement {
+function Grid({ options, columns, testIDPrefix, ...choice }: GridProps): ReactElement {
   return (
-    <Field label={label}>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap">
-        {options.map((option) => (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={option.value === value}
-            aria-label={option.name}
-            testID={`${testIDPrefix}-${option.value}`}
-            onPress={() => onChange(option.value)}
-            className={cn('items-center justify-center rounded-xl', option.value === value && 'bg-accent')}
-            style={{ width: `${99.9 / columns}%` }}
-          >
-            <Text variant="item" className={cn('text-center', option.value === value && 'text-on-accent')}>
-              {option.text}
+    <Field label={choice.label}>
+      <Radios
+        {...choice}
+        options={options.map((option) => ({ testID: `${testIDPrefix}-${option.value}`, ...option }))}
+        look={({ label }, isChosen) => ({
+          className: cn('items-center justify-center rounded-xl', isChosen && 'bg-accent'),
+          style: { width: `${99.9 / columns}%` },
+          children: (
+            <Text variant="item" className={cn('text-center', isChosen && 'text-on-accent')}>
+              {label}
             </Text>
-          </Touchable>
-        ))}
-      </View>
+          ),
+        })}
+      />
     </Field>
   );
 }
@@ -84,7 +73,7 @@ export function ScheduleCard({ schedule, onChange }: ScheduleCardProps): ReactEl
           label={t('reminders.months')}
           options={upTo(3).map((value) => ({
             value,
-            text: quarterMonths(value).map(format.month).join(', '),
+            label: quarterMonths(value).map(format.month).join(', '),
           }))}
           value={schedule.reminderFirstMonth}
           columns={1}
@@ -97,7 +86,7 @@ export function ScheduleCard({ schedule, onChange }: ScheduleCardProps): ReactEl
           label={t('reminders.weekday')}
           options={weekdays.map((value) => ({
             value,
-            text: format.weekday(value, 'weekdayShort'),
+            label: format.weekday(value, 'weekdayShort'),
             name: format.weekday(value),
           }))}
           value={schedule.reminderWeekday}
@@ -108,7 +97,7 @@ export function ScheduleCard({ schedule, onChange }: ScheduleCardProps): ReactEl
       ) : (
         <Grid
           label={t('reminders.day')}
-          options={upTo(LAST_REMINDER_DAY).map((value) => ({ value, text: String(value) }))}
+          options={upTo(LAST_REMINDER_DAY).map((value) => ({ value, label: String(value) }))}
           value={schedule.reminderDay}
           columns={columns}
           testIDPrefix="reminder-day"

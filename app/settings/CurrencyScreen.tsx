@@ -12,7 +12,7 @@ import { useNotify } from '@/components/ui/Snackbar';
 import { useActions } from '@/hooks/useApp';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 
-import type { ScreenProps } from '../navigation/routes';
+import { useClose, type ScreenProps } from '../navigation/routes';
 
 const EXAMPLE = 100_000n;
 
@@ -22,6 +22,7 @@ export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactEl
   const format = useFormat();
   const confirm = useConfirm();
   const notify = useNotify();
+  const close = useClose();
   const [choose] = useSingleFlight(async (code: string) => {
     if (code === format.currency) return;
     const body = t('currency.confirmBody', {
@@ -37,7 +38,7 @@ export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactEl
       }))
     )
       return;
-    if ((await actions.setCurrency(code)) === 'saved') navigation.goBack();
+    if ((await actions.setCurrency(code)) === 'saved') close();
     else notify({ text: t('saveFailed') });
   });
   return (

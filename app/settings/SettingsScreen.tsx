@@ -93,7 +93,6 @@ function useErase(): () => Promise<void> {
       title: t('erase.secondTitle'),
       body: t('erase.secondBody'),
       yes: t('erase.secondYes'),
-      swapped: true,
     };
     if (!(await confirm(first)) || !(await confirm(second))) return;
     notify((await actions.eraseAll()) === 'saved' ? null : { text: t('saveFailed') });

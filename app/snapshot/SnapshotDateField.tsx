@@ -9,6 +9,7 @@ import { useAppState } from '@/hooks/useApp';
 interface SnapshotDateFieldProps {
   value: string;
   disabled?: boolean;
+  pill?: 'idle' | 'chosen';
   onChange(date: string): void;
 }
 
@@ -17,12 +18,12 @@ export function SnapshotDateField(props: SnapshotDateFieldProps): ReactElement {
   const format = useFormat();
   const today = useAppState((state) => state.today);
   const date = isDay(props.value) ? format.day(props.value) : '';
-  const display = props.value === today ? t('confirm.today', { date }) : date;
+  const named = props.value === today ? t('confirm.todayWithDate', { date }) : date;
   return (
     <MomentField
       mode="date"
       label={t('fields.date')}
-      display={display}
+      display={props.pill === 'idle' ? t('confirm.otherDate') : named}
       latest={today}
       testID="snapshot-date"
       {...props}

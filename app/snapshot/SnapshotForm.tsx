@@ -1,164 +1,162 @@
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useFormat } from '@/components/Format';
-import { KindHeading } from '@/components/kinds';
+import { usePad } from '@/components/keypad/pad';
+import { NoteField } from '@/components/NoteField';
 import { Button } from '@/components/ui/Button';
-import { ErrorLine, Field, Input } from '@/components/ui/Field';
 import { FormScroll } from '@/components/ui/FormScroll';
-import { Footer } from '@/components/ui/Page';
-import { snapshotDateError, type Day } from '@/domain/day';
-import { NEW_SNAPSHOT, type Snapshot } from '@/domain/snapshot';
-import { confirmedLines, readEntry, type FormRow } from '@/domain/snapshotForm';
-import { NOTE_LIMIT, noteTooLong } from '@/domain/text';
+import { Info } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
+import { plainText } from '@/domain/amountText';
+import { snapshotDateError } from '@/domain/day';
+import { withNote, withTyped, type SnapshotDraft } from '@/domain/draft';
+import type { Money } from '@/domain/money';
+import type { SheetRow } from '@/domain/sheetRows';
+import { doubtful, linesOf, readEntry, rowsFor, type Occasion } from '@/domain/snapshotForm';
+import { noteTooLong } from '@/domain/text';
 import { kindTotalsOf, totalsOf } from '@/domain/totals';
-import { useAppState } from '@/hooks/useApp';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
 
-import { useLeaveGuard } from '../navigation/useLeaveGuard';
-import { BalanceRow, type RowHandlers } from './BalanceRow';
-import { Reach } from './Reach';
-import { SheetTotals } from './SheetTotals';
-import { SnapshotDateField } from './SnapshotDateField';
-import { useDraft } from './useDraft';
-import { useSaveSnapshot } from './useSaveSnapshot';
+import { useNavigator } from '../navigation/routes';
+import { BalanceRow, SheetHeading } from './BalanceRow';
+import { SheetDate } from './SheetDate';
+import { SheetFooter, SideTotals } from './SheetFooter';
+import type { DraftKeeper } from './useDraft';
+import { useOvertaken } from './useSheetRows';
 
-/** Drawn with the sheet. The rest follow at once, below the fold. */
-const FIRST_ROWS = 10;
+/** Drawn with the sheet. The rest follow at once, below the fold, and before Next can need them. */
+const FIRST_ROWS = 8;
 
 interface SnapshotFormProps {
-  rows: readonly FormRow[];
-  correcting?: Snapshot;
-  onSaved(date: Day): void;
+  rows: readonly SheetRow[];
+  draft: SnapshotDraft;
+  keeper: DraftKeeper;
+  occasion: Occasion;
+  busy: boolean;
+  hasFailed: boolean;
+  onSave(netWorth: Money): void;
 }
 
-export function SnapshotForm({ rows: allRows, correcting, onSaved }: SnapshotFormProps): ReactElement {
+export function SnapshotForm(props: SnapshotFormProps): ReactElement {
+  const { draft, keeper, occasion } = props;
+  const savedNote = occasion.correction?.note ?? '';
   const { t } = useTranslation();
-  const { marks } = useFormat().locale;
-  const today = useAppState((state) => state.today);
-  const { draft, isDirty, edit, discard } = useDraft(correcting?.id ?? NEW_SNAPSHOT, correcting?.note ?? '');
-  const { leave, hasLeft } = useLeaveGuard(isDirty, discard);
-  const saveSnapshot = useSaveSnapshot();
-  const [showsMissing, setShowsMissing] = useState(() =>
-    allRows.some((row) => row.start === null && row.accountId in draft.typed),
+  const { rules } = useFormat();
+  const navigator = useNavigator();
+  const dropped = useOvertaken(draft, keeper, props.rows, savedNote);
+  const [showsExtra, setShowsExtra] = useState(() =>
+    props.rows.some((row) => row.isExtra && row.accountId in draft.typed),
   );
-  const [attempt, setAttempt] = useState<'none' | 'refused' | 'failed'>('none');
-  const inputs = useRef(new Map<string, TextInput | null>());
+  const [wasRefused, setRefused] = useState(false);
   const noteInput = useRef<TextInput>(null);
 
-  const rows = useMemo(
-    () => allRows.filter((row) => showsMissing || row.start !== null),
-    [allRows, showsMissing],
-  );
-  const date = correcting?.date ?? draft.date ?? today;
-  const dateError = correcting ? null : snapshotDateError(date, today);
-  const noteError = noteTooLong(draft.note) ? t('fields.noteTooLong', { limit: NOTE_LIMIT }) : null;
-  const entries = rows.map((row) =>
-    readEntry(row, draft.typed[row.accountId], marks, correcting !== undefined || date < today),
-  );
-  const lines = confirmedLines(entries);
-  const byKind = kindTotalsOf(lines);
+  const allowed = useMemo(() => rowsFor(props.rows, occasion), [props.rows, occasion]);
+  const rows = useMemo(() => allowed.filter((row) => showsExtra || !row.isExtra), [allowed, showsExtra]);
+  const fields = useMemo(() => rows.map((row) => row.accountId), [rows]);
+  const entries = rows.map((row) => readEntry(row, draft.typed[row.accountId], rules, occasion));
+  const toCheck = doubtful(entries, occasion);
+  const lines = linesOf(entries);
+  const [byKind, totals] = [kindTotalsOf(lines), totalsOf(lines)];
+  const note = draft.note ?? savedNote;
+
+  const pad = usePad({
+    fields,
+    read(id) {
+      const start = rows[fields.indexOf(id)]?.start;
+      return { rules, text: draft.typed[id] ?? (start ? plainText(start.balance, rules) : '') };
+    },
+    write(id, text) {
+      const row = rows[fields.indexOf(id)];
+      if (row) keeper.edit((kept) => withTyped(kept, row, text));
+    },
+    onLeave: keeper.flush,
+  });
+  const isInUse = useStore(pad.state, ({ inUse }) => inUse !== null);
+  const drawnCount = useDeferredValue(true, false) || isInUse || draft.day ? Infinity : FIRST_ROWS;
+
   const invalid = entries.find((entry) => entry.error);
-  const drawnCount = useDeferredValue(Infinity, FIRST_ROWS);
-
-  const handlers = useMemo<RowHandlers>(
-    () => ({
-      attach: (accountId, input) => inputs.current.set(accountId, input),
-      type: (accountId, text) =>
-        edit(({ typed: { [accountId]: _old, ...others } }) => ({
-          typed: text === undefined ? others : { ...others, [accountId]: text },
-        })),
-      next(accountId) {
-        const following = rows[rows.findIndex((row) => row.accountId === accountId) + 1];
-        if (following) inputs.current.get(following.accountId)?.focus();
-        else inputs.current.get(accountId)?.blur();
-      },
-    }),
-    [edit, rows],
-  );
-
   function refusal(): string | null {
+    const dateError = !occasion.correction && snapshotDateError(occasion.date, occasion.today);
     if (dateError) return t(`dateErrors.${dateError}`);
-    if (invalid || noteError) return t('confirm.fixErrors');
+    if (invalid || noteTooLong(note)) return t('confirm.fixErrors');
     return lines.length === 0 ? t('confirm.needsLine') : null;
   }
 
-  const [save, busy] = useSingleFlight(async () => {
-    if (hasLeft()) return;
-    if (refusal()) {
-      // Focusing a field scrolls it into view, unless it kept the focus while the list scrolled away.
-      const field = invalid
-        ? inputs.current.get(invalid.row.accountId)
-        : noteError
-          ? noteInput.current
-          : null;
-      if (field?.isFocused()) field.blur();
-      field?.focus();
-      return setAttempt('refused');
-    }
-    const outcome = await saveSnapshot({ date, note: draft.note, lines }, correcting !== undefined);
-    setAttempt(outcome === 'failed' ? 'failed' : 'none');
-    if (outcome === 'saved') leave(() => onSaved(date));
-  });
+  function save(): void {
+    setRefused(refusal() !== null);
+    if (invalid) pad.enter(invalid.row.accountId);
+    else if (noteTooLong(note)) noteInput.current?.focus();
+    else if (!refusal()) props.onSave(totals.netWorth);
+  }
+
+  function addAccount(): void {
+    pad.leave();
+    navigator.push('AccountEditor');
+  }
 
   return (
     <>
       <FormScroll>
-        <View className="gap-1.5">
-          <SnapshotDateField
-            value={date}
-            disabled={correcting !== undefined}
-            onChange={(chosen) => edit(() => ({ date: chosen === today ? null : chosen }))}
+        {dropped.length > 0 && (
+          <Notice
+            glyph={Info}
+            tone="caution"
+            body={t('draft.overtaken', { names: dropped.join(', ') })}
+            testID="draft-dropped"
           />
-          {dateError ? (
-            <ErrorLine message={t(`dateErrors.${dateError}`)} testID="snapshot-date-error" />
-          ) : (
-            <Reach rows={rows} date={date} />
-          )}
-        </View>
+        )}
+        <SheetDate rows={rows} occasion={occasion} base={draft.base} keeper={keeper} />
         <View className="-mt-3">
           {entries.slice(0, drawnCount).flatMap((entry, index) => {
             const { accountId, kind } = entry.row;
-            const props = {
-              typed: draft.typed[accountId],
-              today,
-              handlers,
-              isLast: index === rows.length - 1,
-            };
             return [
               kind !== rows[index - 1]?.kind && (
-                <KindHeading key={kind} kind={kind} total={byKind[kind] ?? 0n} />
+                <SheetHeading key={kind} kind={kind} total={byKind[kind] ?? 0n} />
               ),
               <BalanceRow
                 key={accountId}
                 {...entry}
-                {...props}
-                insists={attempt === 'refused' && entry.error !== undefined}
+                {...{ pad, occasion }}
+                typed={draft.typed[accountId]}
+                isDoubtful={toCheck.includes(entry)}
+                insists={wasRefused && entry.error !== undefined}
               />,
             ];
           })}
         </View>
-        {rows.length < allRows.length && (
-          <Button small look="link" label={t('confirm.addMissing')} onPress={() => setShowsMissing(true)} />
-        )}
-        <Field label={t('fields.note')} error={noteError}>
-          <Input
-            ref={noteInput}
-            label={t('fields.note')}
-            value={draft.note}
-            invalid={noteError !== null}
-            multiline
-            onChangeText={(note) => edit(() => ({ note }))}
-            testID="snapshot-note"
+        <View className="-mt-2 flex-row flex-wrap justify-center gap-2">
+          <Button
+            small
+            look="soft"
+            label={t('dashboard.addAccount')}
+            onPress={addAccount}
+            testID="snapshot-add-account"
           />
-        </Field>
+          {rows.length < allowed.length && (
+            <Button
+              small
+              look="link"
+              label={t(occasion.correction ? 'confirm.addMissing' : 'confirm.addArchived')}
+              onPress={() => setShowsExtra(true)}
+            />
+          )}
+        </View>
+        <NoteField
+          ref={noteInput}
+          value={note}
+          onChange={(text) => keeper.edit((kept) => withNote(kept, text, savedNote))}
+          testID="snapshot-note"
+        />
+        <SideTotals pad={pad} totals={totals} />
       </FormScroll>
-      <Footer>
-        <SheetTotals totals={totalsOf(lines)} date={date} />
-        <ErrorLine message={{ none: null, refused: refusal(), failed: t('saveFailed') }[attempt]} />
-        <Button label={t('save')} busy={busy} onPress={save} testID="snapshot-save" />
-      </Footer>
+      <SheetFooter
+        {...{ pad, fields, entries, toCheck, totals, occasion }}
+        error={(wasRefused && refusal()) || (props.hasFailed ? t('saveFailed') : null)}
+        busy={props.busy}
+        onSave={save}
+      />
     </>
   );
 }

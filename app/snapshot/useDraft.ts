@@ -1,30 +1,73 @@
-import { useCallback, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
-import type { SnapshotDraft } from '@/domain/snapshot';
+import type { Day } from '@/domain/day';
+import { BLANK_DRAFT, holdsInput, NEW_SNAPSHOT, type SnapshotDraft } from '@/domain/draft';
 import { useApp } from '@/hooks/useApp';
+import type { App } from '@/store/createApp';
 
-interface DraftState {
-  draft: SnapshotDraft;
-  isDirty: boolean;
-  edit(change: (draft: SnapshotDraft) => Partial<SnapshotDraft>): void;
-  discard(): void;
+export interface DraftKeeper {
+  /** Dates the draft today. One that holds nothing any more is forgotten. */
+  edit(change: (draft: SnapshotDraft) => SnapshotDraft): void;
+  /** Writes what is unwritten. False if that failed. */
+  flush(): Promise<boolean>;
+  /** The draft has been saved as a snapshot, and must not be written again. */
+  stop(): void;
 }
 
-const differs = (draft: SnapshotDraft, note: string): boolean =>
-  Object.keys(draft.typed).length > 0 || draft.note !== note;
+const PAUSE_MS = 300;
 
-/** What is typed into the sheet. Each edit goes to disk, since the system may kill the app at any time. */
-export function useDraft(key: string, note: string): DraftState {
-  const { store, actions } = useApp();
-  const [draft, setDraft] = useState(() => store.getState().drafts[key] ?? { date: null, note, typed: {} });
-  const latest = useRef(draft);
-  const edit = useCallback<DraftState['edit']>(
-    (change) => {
-      latest.current = { ...latest.current, ...change(latest.current) };
-      setDraft(latest.current);
-      void actions.keepDraft(key, differs(latest.current, note) ? latest.current : null);
+function createKeeper(
+  { store, actions }: App,
+  key: string,
+  firstDate: Day | undefined,
+  show: (draft: SnapshotDraft) => void,
+): DraftKeeper {
+  let latest = store.getState().drafts[key] ?? BLANK_DRAFT;
+  let written = latest;
+  let isStopped = false;
+  let writing = Promise.resolve(true);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function flush(): Promise<boolean> {
+    clearTimeout(timer);
+    if (isStopped || written === latest) return writing;
+    const before = written;
+    written = latest;
+    writing = actions.keepDraft(key, latest === BLANK_DRAFT ? null : latest).then((outcome) => {
+      if (outcome !== 'saved') written = before;
+      return outcome === 'saved';
+    });
+    return writing;
+  }
+
+  return {
+    flush,
+    stop: () => void (isStopped = true),
+    edit(change) {
+      const { today } = store.getState();
+      const opensOn = firstDate ?? today;
+      const next = change(latest);
+      const date = key === NEW_SNAPSHOT ? (next.date ?? opensOn) : null;
+      latest = holdsInput(next, opensOn) ? { ...next, day: today, date } : BLANK_DRAFT;
+      show(latest);
+      clearTimeout(timer);
+      timer = setTimeout(flush, PAUSE_MS);
     },
-    [actions, key, note],
-  );
-  return { draft, isDirty: differs(draft, note), edit, discard: () => void actions.keepDraft(key, null) };
+  };
+}
+
+/**
+ * What is entered in the sheet. The system may end the app at any time, so it goes to disk after each pause
+ * in typing, and when the app goes to the background.
+ */
+export function useDraft(key: string, firstDate?: Day): [SnapshotDraft, DraftKeeper] {
+  const app = useApp();
+  const [draft, setDraft] = useState(() => app.store.getState().drafts[key] ?? BLANK_DRAFT);
+  const [keeper] = useState(() => createKeeper(app, key, firstDate, setDraft));
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => void keeper.flush());
+    return () => subscription.remove();
+  }, [keeper]);
+  return [draft, keeper];
 }

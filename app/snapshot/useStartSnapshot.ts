@@ -1,14 +1,15 @@
 import { activeAccounts } from '@/domain/account';
 import { useApp } from '@/hooks/useApp';
+import type { AppState } from '@/store/core';
 
 import { useNavigator } from '../navigation/routes';
 
-/** Opens Snapshot Confirm or, with nothing to record yet, the way to add an account. */
+/** Snapshot Confirm or, with nothing to record yet, the way to add an account. */
+export const snapshotScreen = ({ accounts }: AppState): 'SnapshotConfirm' | 'AccountEditor' =>
+  activeAccounts(accounts).length > 0 ? 'SnapshotConfirm' : 'AccountEditor';
+
 export function useStartSnapshot(): () => void {
   const { store } = useApp();
   const navigator = useNavigator();
-  return () =>
-    navigator.navigate(
-      activeAccounts(store.getState().accounts).length > 0 ? 'SnapshotConfirm' : 'AccountEditor',
-    );
+  return () => navigator.navigate(snapshotScreen(store.getState()));
 }

@@ -12,6 +12,7 @@ const LOOKS = {
   primary: ['bg-accent', 'text-on-accent', 'on-accent'],
   secondary: ['bg-field', 'text-ink', 'ink'],
   soft: ['bg-accent-soft rounded-full', 'text-accent-ink', 'accent-ink'],
+  tinted: ['bg-accent-soft', 'text-accent-ink', 'accent-ink'],
   danger: ['bg-loss', 'text-on-accent', 'on-accent'],
   link: ['px-2', 'text-accent', 'accent'],
   dangerLink: ['px-2', 'text-loss', 'loss'],
@@ -26,6 +27,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   glyph?: Glyph;
   small?: boolean;
   busy?: boolean;
+  /** For a key, whose label does not grow with the user's text size. */
+  keepsSize?: boolean;
 }
 
 export function Button({
@@ -34,6 +37,7 @@ export function Button({
   glyph,
   small,
   busy,
+  keepsSize,
   className,
   ...props
 }: ButtonProps): ReactElement {
@@ -52,7 +56,11 @@ export function Button({
       {...props}
     >
       {glyph && <Icon glyph={glyph} color={iconColor} size={small ? 18 : 20} />}
-      <Text variant={small ? 'control' : 'strong'} className={cn('shrink text-center', text)}>
+      <Text
+        variant={small ? 'control' : 'strong'}
+        allowFontScaling={!keepsSize}
+        className={cn('shrink text-center', keepsSize && 'text-[17px] leading-[22px]', text)}
+      >
         {label}
       </Text>
     </Touchable>

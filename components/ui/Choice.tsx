@@ -6,34 +6,90 @@ import { cn } from '@/utils/cn';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface SegmentedProps<Value> {
+export interface Option<Value> {
+  value: Value;
   label: string;
-  options: readonly { value: Value; label: string; testID?: string }[];
+  /** What a screen reader says, where the label is short for something. */
+  name?: string;
+  testID?: string;
+}
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
   value: Value;
   onChange(value: Value): void;
 }
 
-export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactElement {
+interface RadiosProps<Value> extends ChoiceProps<Value> {
+  className?: string;
+  /** One option's box and what is in it. */
+  look(option: Option<Value>, isChosen: boolean): Pick<TouchableProps, 'className' | 'style' | 'children'>;
+}
+
+/** One choice among a few, in any look. */
+export function Radios<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  className,
+  look,
+}: RadiosProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-3xl bg-line p-0.5">
+    <View role="radiogroup" aria-label={label} className={cn('max-w-full flex-row flex-wrap', className)}>
       {options.map((option) => (
         <Touchable
-          key={option.label}
+          key={String(option.value)}
           role="radio"
           aria-checked={option.value === value}
+          aria-label={option.name}
           testID={option.testID}
           onPress={() => onChange(option.value)}
-          className={cn(
-            'grow items-center justify-center rounded-3xl px-3',
-            option.value === value && 'bg-card',
-          )}
-        >
-          <Text variant="control" className={option.value === value ? 'text-accent' : 'text-body'}>
-            {option.label}
-          </Text>
-        </Touchable>
+          {...look(option, option.value === value)}
+        />
       ))}
     </View>
+  );
+}
+
+export function Segmented<Value>(props: ChoiceProps<Value>): ReactElement {
+  return (
+    <Radios
+      {...props}
+      className="rounded-3xl bg-line p-0.5"
+      look={({ label }, isChosen) => ({
+        className: cn('grow items-center justify-center rounded-3xl px-3', isChosen && 'bg-card'),
+        children: (
+          <Text variant="control" className={isChosen ? 'text-accent' : 'text-body'}>
+            {label}
+          </Text>
+        ),
+      })}
+    />
+  );
+}
+
+export const pillBox = (isChosen: boolean): string =>
+  cn(
+    'min-h-11 max-w-full rounded-3xl border border-transparent px-4',
+    isChosen ? 'bg-accent-soft' : 'bg-field',
+  );
+
+export function Pills<Value>(props: ChoiceProps<Value>): ReactElement {
+  return (
+    <Radios
+      {...props}
+      className="gap-2"
+      look={({ label }, isChosen) => ({
+        className: cn(pillBox(isChosen), 'justify-center px-3.5'),
+        children: (
+          <Text variant="control" className={cn(isChosen && 'text-accent-ink')}>
+            {label}
+          </Text>
+        ),
+      })}
+    />
   );
 }
 

@@ -2,8 +2,6 @@ import { createContext, use, useCallback, useState, type ReactElement, type Reac
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 
-import { cn } from '@/utils/cn';
-
 import { Button } from './Button';
 import { IconTile } from './Icon';
 import { TriangleAlert, type Glyph } from './icons';
@@ -19,26 +17,32 @@ export interface Question {
   glyph?: Glyph;
   /** Shown in red, with a warning that it cannot be undone. */
   permanent?: boolean;
-  /** Puts the answers the other way round, so that a double tap cannot pass two questions in a row. */
-  swapped?: boolean;
+  /** A third answer, which leads, and which `useChoice` tells apart from no. */
+  other?: string;
 }
 
-type Ask = (question: Question) => Promise<boolean>;
-const ConfirmContext = createContext<Ask>(async () => false);
+type Answer = 'yes' | 'no' | 'other';
+type Ask = (question: Question) => Promise<Answer>;
+const ConfirmContext = createContext<Ask>(async () => 'no');
 
-export const useConfirm = (): Ask => use(ConfirmContext);
+export const useChoice = (): Ask => use(ConfirmContext);
+
+export function useConfirm(): (question: Question) => Promise<boolean> {
+  const ask = useChoice();
+  return async (question) => (await ask(question)) === 'yes';
+}
 
 function ConfirmSheet({
   question,
   onAnswer,
 }: {
   question: Question;
-  onAnswer(yes: boolean): void;
+  onAnswer(answer: Answer): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { title, body, yes, no, glyph = TriangleAlert, permanent, swapped } = question;
+  const { title, body, yes, no, glyph = TriangleAlert, permanent, other } = question;
   return (
-    <Sheet label={title} onClose={() => onAnswer(false)}>
+    <Sheet label={title} onClose={() => onAnswer('no')}>
       <ScrollView contentContainerClassName="items-center gap-3 px-6 pt-5">
         <IconTile glyph={glyph} hue={permanent ? 'loss' : 'caution'} size={64} />
         <Text variant="title" level={1} className="text-center">
@@ -50,19 +54,27 @@ function ConfirmSheet({
             {t('cannotUndo')}
           </Text>
         )}
-        <View className={cn('mt-2 w-full flex-wrap gap-3', swapped ? 'flex-row-reverse' : 'flex-row')}>
+        <View className="mt-2 w-full flex-row flex-wrap gap-3">
+          {other && (
+            <Button
+              label={other}
+              onPress={() => onAnswer('other')}
+              className="w-full"
+              testID="confirm-other"
+            />
+          )}
           <Button
             label={no ?? t(yes ? 'cancel' : 'ok')}
             look="secondary"
-            onPress={() => onAnswer(false)}
+            onPress={() => onAnswer('no')}
             className="grow"
             testID="confirm-no"
           />
           {yes && (
             <Button
               label={yes}
-              look={permanent ? 'danger' : 'primary'}
-              onPress={() => onAnswer(true)}
+              look={other ? 'dangerLink' : permanent ? 'danger' : 'primary'}
+              onPress={() => onAnswer('yes')}
               className="grow"
               testID="confirm-yes"
             />
@@ -75,21 +87,21 @@ function ConfirmSheet({
 
 /** The one sheet that asks for confirmation. `Alert.alert` would do nothing in a browser. */
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
-  const [open, setOpen] = useState<{ question: Question; resolve(yes: boolean): void } | null>(null);
+  const [open, setOpen] = useState<{ question: Question; resolve(answer: Answer): void } | null>(null);
   const ask = useCallback<Ask>(
     (question) =>
       new Promise((resolve) => {
         Keyboard.dismiss();
         setOpen((earlier) => {
-          earlier?.resolve(false);
+          earlier?.resolve('no');
           return { question, resolve };
         });
       }),
     [],
   );
-  function answer(yes: boolean): void {
+  function answer(chosen: Answer): void {
     setOpen(null);
-    open?.resolve(yes);
+    open?.resolve(chosen);
   }
   return (
     <ConfirmContext value={ask}>

@@ -6,52 +6,47 @@ import { cn } from '@/utils/cn';
 import { useReveal } from './FormScroll';
 import { Icon } from './Icon';
 import { CircleAlert } from './icons';
-import { selectAll, SELECTS_NATIVELY } from './platform';
 import { Text } from './Text';
 import { usePalette } from './Display';
 
 export const FIELD_BOX = 'min-h-12 rounded-xl border border-line bg-field px-3.5';
 
-export interface InputProps extends TextInputProps {
+/** What every text field has in common. */
+export function useInputProps(
+  label: string,
+  invalid?: boolean,
+): TextInputProps & { 'aria-invalid'?: boolean } {
+  const palette = usePalette();
+  return {
+    'aria-label': label,
+    'aria-invalid': invalid,
+    autoComplete: 'off',
+    placeholderTextColor: palette.muted,
+    cursorColor: palette.accent,
+  };
+}
+
+interface InputProps extends TextInputProps {
   label: string;
   invalid?: boolean;
-  selectsOnFocus?: boolean;
   ref?: Ref<TextInput>;
 }
 
-export function Input({
-  label,
-  invalid,
-  selectsOnFocus,
-  ref,
-  className,
-  onBlur,
-  ...props
-}: InputProps): ReactElement {
+export function Input({ label, invalid, ref, className, ...props }: InputProps): ReactElement {
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput, []);
   const [focused, setFocused] = useState(false);
   const reveal = useReveal();
-  const palette = usePalette();
   return (
     <TextInput
       ref={input}
-      aria-label={label}
-      aria-invalid={invalid}
-      autoComplete="off"
+      {...useInputProps(label, invalid)}
       maxFontSizeMultiplier={2}
-      placeholderTextColor={palette.muted}
-      cursorColor={palette.accent}
-      selectTextOnFocus={selectsOnFocus && SELECTS_NATIVELY}
       onFocus={() => {
-        if (selectsOnFocus) selectAll(input.current);
         setFocused(true);
         reveal(input.current);
       }}
-      onBlur={(event) => {
-        setFocused(false);
-        onBlur?.(event);
-      }}
+      onBlur={() => setFocused(false)}
       // No line height: iOS would push the text off centre.
       className={cn(
         FIELD_BOX,
@@ -63,11 +58,6 @@ export function Input({
       {...props}
     />
   );
-}
-
-/** The decimal pad, which pastes and works with screen readers. With a return key, iOS adds a bar above it. */
-export function AmountInput(props: InputProps): ReactElement {
-  return <Input keyboardType="decimal-pad" autoCorrect={false} selectsOnFocus {...props} />;
 }
 
 export function ErrorLine({ message, testID }: { message?: string | null; testID?: string }): ReactNode {

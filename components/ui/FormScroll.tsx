@@ -1,6 +1,8 @@
 import { createContext, use, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type TextInput } from 'react-native';
 
+import { hasFocus } from './platform';
+
 /** Room kept around the focused field, for its label above and its error or the next row below. */
 const MARGIN = 72;
 
@@ -35,7 +37,7 @@ export function FormScroll({ children }: { children: ReactNode }): ReactElement 
       onScroll={(event) => (window.current.top = event.nativeEvent.contentOffset.y)}
       onLayout={(event) => {
         window.current.height = event.nativeEvent.layout.height;
-        if (focused.current?.isFocused()) reveal(focused.current);
+        if (focused.current && hasFocus(focused.current)) reveal(focused.current);
       }}
     >
       <View ref={content} collapsable={false} className="w-full max-w-page gap-4 self-center px-4 pb-6 pt-1">

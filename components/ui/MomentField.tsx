@@ -1,9 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import { cn } from '@/utils/cn';
 
+import { pillBox } from './Choice';
 import { FIELD_BOX } from './Field';
 import { Icon } from './Icon';
 import { Calendar, Clock } from './icons';
@@ -14,7 +15,7 @@ import { usePalette } from './Display';
 
 /** A date or a time. Android opens its dialog; iOS unfolds its wheels beneath the field. */
 export function MomentField(props: MomentFieldProps): ReactElement {
-  const { mode, display, label, uses24Hours, disabled, testID } = props;
+  const { mode, display, label, uses24Hours, disabled, pill, testID } = props;
   const [unfolded, setUnfolded] = useState(false);
   const { ink } = usePalette();
 
@@ -32,21 +33,24 @@ export function MomentField(props: MomentFieldProps): ReactElement {
         disabled={disabled}
         testID={testID}
         onPress={open}
-        className={cn(FIELD_BOX, 'flex-row items-center gap-2.5', unfolded && 'border-accent')}
+        className={cn(
+          pill ? pillBox(pill === 'chosen') : FIELD_BOX,
+          'flex-row items-center gap-2',
+          unfolded && 'border-accent',
+        )}
       >
         <Icon glyph={mode === 'date' ? Calendar : Clock} color="muted" size={18} />
-        <Text variant="item" className="flex-1">
+        <Text
+          variant={pill ? 'control' : 'item'}
+          className={cn('shrink', pill === 'chosen' && 'text-accent-ink')}
+        >
           {display}
         </Text>
       </Touchable>
       {unfolded && (
-        <DateTimePicker
-          {...pickerProps(props)}
-          display="spinner"
-          textColor={ink}
-          style={{ alignSelf: 'center' }}
-          testID="moment-picker"
-        />
+        <View className="w-full items-center">
+          <DateTimePicker {...pickerProps(props)} display="spinner" textColor={ink} testID="moment-picker" />
+        </View>
       )}
     </>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { EARLIEST_DAY } from '@/domain/day';
 import { cn } from '@/utils/cn';
 
+import { pillBox } from './Choice';
 import { FIELD_BOX } from './Field';
 import type { MomentFieldProps } from './moment';
 
@@ -13,6 +14,7 @@ export function MomentField({
   label,
   latest,
   disabled,
+  pill,
   testID,
   onChange,
 }: MomentFieldProps): ReactElement {
@@ -33,8 +35,11 @@ export function MomentField({
       }}
       onBlur={() => setTyped(null)}
       className={cn(
-        FIELD_BOX,
-        'w-full font-dm-medium text-base text-ink outline-none [color-scheme:light_dark] focus-within:border-accent',
+        'text-ink outline-none [color-scheme:light_dark] focus-within:border-accent',
+        pill
+          ? [pillBox(pill === 'chosen'), 'px-3 font-dm-bold text-sm']
+          : [FIELD_BOX, 'w-full font-dm-medium text-base'],
+        pill === 'chosen' && 'text-accent-ink',
       )}
     />
   );

@@ -5,6 +5,7 @@ import { cn } from '@/utils/cn';
 
 import { Icon } from './Icon';
 import type { Glyph } from './icons';
+import { useShield } from './Shield';
 import { Text } from './Text';
 
 const FILLS = {
@@ -25,6 +26,8 @@ interface NoticeProps {
 }
 
 export function Notice({ glyph, tone = 'accent', title, body, testID, children }: NoticeProps): ReactElement {
+  // When a button dismisses it, what was below moves up.
+  useShield(null, children ? 'finger' : null);
   return (
     <View testID={testID} className={cn('gap-3 rounded-2xl p-4', FILLS[tone])}>
       <View className="flex-row items-center gap-3">

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHADOWS } from '@/constants/theme';
+import { cn } from '@/utils/cn';
 
 import { IconButton } from './Button';
 import { ArrowLeft } from './icons';
@@ -42,11 +43,13 @@ export function AboveKeyboard({ children }: { children: ReactNode }): ReactEleme
 }
 
 /** Holds a screen's main action above the keyboard and the home bar. */
-export function Footer({ children }: { children: ReactNode }): ReactElement {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, 12);
+export function Footer({ children, tight }: { children: ReactNode; tight?: boolean }): ReactElement {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, tight ? 6 : 12);
   return (
-    <View className="rounded-t-3xl bg-card" style={{ ...SHADOWS.docked, paddingBottom }}>
-      <View className="w-full max-w-page gap-2 self-center px-4 pt-3">{children}</View>
+    <View className="rounded-t-3xl border-t border-edge bg-card" style={{ ...SHADOWS.docked, paddingBottom }}>
+      <View className={cn('w-full max-w-page self-center', tight ? 'gap-1.5 px-3 pt-2' : 'gap-2 px-4 pt-3')}>
+        {children}
+      </View>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { OnProgress } from '@/utils/chunks';
 
 import { Card } from './Card';
+import { useTapGuard } from './Shield';
 import { Text } from './Text';
 
 type WithProgress = <Result>(
@@ -20,17 +21,25 @@ const QUIET_MS = 150;
 /** Covers the app with a progress bar while a long job runs, so that nothing is edited under it. */
 export function ProgressProvider({ children }: { children: ReactNode }): ReactElement {
   const [shown, setShown] = useState<{ label: string; percent: number } | null>(null);
-  const withProgress = useCallback<WithProgress>(async (label, job) => {
-    const started = Date.now();
-    try {
-      return await job(
-        (fraction) =>
-          Date.now() - started > QUIET_MS && setShown({ label, percent: Math.round(fraction * 100) }),
-      );
-    } finally {
-      setShown(null);
-    }
-  }, []);
+  const guard = useTapGuard();
+  const withProgress = useCallback<WithProgress>(
+    async (label, job) => {
+      // A job starts with its first report: the file picker before it may be dismissed without a word.
+      let running: { since: number; release(): void } | undefined;
+      try {
+        return await job((fraction) => {
+          running ??= { since: Date.now(), release: guard.hold() };
+          if (Date.now() - running.since > QUIET_MS) setShown({ label, percent: Math.round(fraction * 100) });
+        });
+      } finally {
+        setShown(null);
+        // What follows a job, such as a question about its file, is then up before anything else can open.
+        guard.raise('whole');
+        running?.release();
+      }
+    },
+    [guard],
+  );
   return (
     <ProgressContext value={withProgress}>
       {children}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { cn } from '@/utils/cn';
 import { IconButton } from './Button';
 import { X } from './icons';
 import { Rise } from './Rise';
+import { Shield, useShield, useTapGuard } from './Shield';
 import { Text } from './Text';
 
 export function SheetHandle(): ReactElement {
@@ -38,6 +39,9 @@ interface SheetProps {
 /** The app's only modal. The scrim, Android's back button and Escape close it. */
 export function Sheet({ label, tall, onClose, children }: SheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const guard = useTapGuard();
+  useShield('whole', 'whole', label);
+  useLayoutEffect(() => guard.hold(), [guard]);
   return (
     <Modal
       transparent
@@ -59,6 +63,7 @@ export function Sheet({ label, tall, onClose, children }: SheetProps): ReactElem
             {children}
           </View>
         </Rise>
+        <Shield />
       </View>
     </Modal>
   );

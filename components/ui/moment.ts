@@ -13,6 +13,8 @@ export interface MomentFieldProps {
   latest?: Day;
   uses24Hours?: boolean;
   disabled?: boolean;
+  /** Drawn as one of a row of pills. */
+  pill?: 'idle' | 'chosen';
   testID?: string;
   onChange(value: string): void;
 }

@@ -1,9 +1,41 @@
-import type { PressableProps, TextInput } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  type PressableProps,
+  type TextInput,
+  type ViewProps,
+} from 'react-native';
+
+import type { Selection } from '@/domain/typing';
 
 export const textScaleOf = (fontScale: number): number => fontScale;
 
-export const SELECTS_NATIVELY = true;
-export const selectAll = (_input: TextInput | null): void => undefined;
+/** Not `selectTextOnFocus`: Android applies that at the next layout, which may come after the first digit. */
+export const select = (input: TextInput, { start, end }: Selection): void => input.setSelection(start, end);
+
+/** A phone reports a selection some time after it was made, and reports the app's own too. */
+export const SELECTION_LAGS = true;
+
+export const hasFocus = (input: TextInput): boolean => input.isFocused();
+
+/** Android leaves its keyboard up when the focus moves to a field that wants none. Only a blur takes it down. */
+export function focusWithoutKeyboard(input: TextInput): void {
+  if (Platform.OS === 'android' && Keyboard.isVisible()) Keyboard.dismiss();
+  input.focus();
+}
+
+/** On a phone, a tap on a button leaves the focus in its field anyway. */
+export const KEEPS_FOCUS: ViewProps = {};
+
+/** Takes Android's Back for itself until the returned function is called. */
+export function takeBack(handler: () => void): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    handler();
+    return true;
+  });
+  return () => subscription.remove();
+}
 
 /** Only a browser needs telling that Space works a switch or a radio button. */
 export const pressOnSpace = (_onPress: () => void): PressableProps => ({});

@@ -1,13 +1,32 @@
-import type { KeyboardEvent } from 'react';
+import type { KeyboardEvent, MouseEvent } from 'react';
 import type { TextInput } from 'react-native';
+
+import type { Selection } from '@/domain/typing';
 
 /** A browser's text size is its root font size. */
 export const textScaleOf = (): number =>
   Number.parseInt(getComputedStyle(document.documentElement).fontSize, 10) / 16;
 
-/** react-native-web selects after a timer, which would swallow a quick first digit. */
-export const SELECTS_NATIVELY = false;
-export const selectAll = (input: TextInput | null): void => (input as HTMLInputElement | null)?.select();
+const elementOf = (input: TextInput): HTMLInputElement => input as unknown as HTMLInputElement;
+
+export function select(input: TextInput, { start, end }: Selection): void {
+  const element = elementOf(input);
+  element.setSelectionRange(start, end);
+  // A caret that a script has moved is not scrolled to.
+  if (start === element.value.length) element.scrollLeft = 1e6;
+}
+
+export const SELECTION_LAGS = false;
+
+/** Still true while the user looks at another window, which also sends a blur. */
+export const hasFocus = (input: TextInput): boolean => document.activeElement === elementOf(input);
+
+export const focusWithoutKeyboard = (input: TextInput): void => elementOf(input).focus();
+
+/** A click would otherwise take the focus out of the field. */
+export const KEEPS_FOCUS = { onMouseDown: (event: MouseEvent): void => event.preventDefault() };
+
+export const takeBack = (): (() => void) => () => undefined;
 
 export const pressOnSpace = (onPress: () => void): object => ({
   onKeyDown(event: KeyboardEvent) {

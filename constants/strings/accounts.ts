@@ -14,9 +14,6 @@ export const accounts = {
     updated: 'Updated {{age}}',
     stale: 'over 90 days old',
     new: 'New',
-    draftTitle: 'Unfinished snapshot',
-    draftBody: 'The amounts you typed are still here.',
-    draftAction: 'Continue',
   },
   breakdown: {
     asset: 'What you own',
@@ -45,7 +42,11 @@ export const accounts = {
     balance: { asset: 'Current balance ({{code}})', liability: 'Amount owed ({{code}})' },
     nameErrors: { empty: 'Enter a name', tooLong: 'Use at most {{limit}} characters' },
     history: 'Balance at each snapshot',
-    added: '{{name}} added',
+    kindIs: 'Kind: {{kind}}',
+    newerTitle: 'This balance has changed',
+    newerBody: '{{name}} was updated to {{newer}} after you typed {{typed}}.',
+    newerYes: 'Use what I typed',
+    newerNo: 'Keep the newer one',
     archive: 'Archive',
     archiveTitle: 'Archive {{name}}?',
     archiveBody:

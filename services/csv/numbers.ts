@@ -1,6 +1,6 @@
-import { bareNumber, splitDigits, type BareNumber } from '@/domain/amountText';
-import { CURRENCIES, findCurrency } from '@/domain/currency';
-import { divideRounded, type Money } from '@/domain/money';
+import { canMean, CURRENCIES, findCurrency } from '@/domain/currency';
+import { divideRounded, tenTo, type Money } from '@/domain/money';
+import { bareNumber, splitDigits, type BareNumber } from '@/domain/numberText';
 
 export type DecimalMark = '.' | ',';
 
@@ -23,13 +23,13 @@ function fromExponent(cell: string): BareNumber | null {
   const point = Math.max(0, exponent) + 1;
   // Four decimals cannot be mistaken for a group of thousands.
   const body = digits.slice(0, point) + mark + digits.slice(point).padEnd(4, '0');
-  return { negative: sign === '-', currency: '', body };
+  return { negative: sign === '-', labels: [], body };
 }
 
 export function writtenNumber(cell: string): BareNumber | null {
   // Nearly every cell is plain, and there may be half a million of them.
   const [, sign, body] = PLAIN.exec(cell) ?? [];
-  if (body !== undefined) return { negative: sign === '-', currency: '', body };
+  if (body !== undefined) return { negative: sign === '-', labels: [], body };
   return fromExponent(cell) ?? bareNumber(cell.replace(/^'/, '').replace(DASH_FOR_ZERO, '$1 0 $2'));
 }
 
@@ -53,7 +53,7 @@ export function toMoney(
   if (!digits) return null;
   const extra = digits.fraction.slice(2);
   const scaled = BigInt(digits.whole + digits.fraction.padEnd(2, '0'));
-  const amount = extra === '' ? scaled : divideRounded(scaled, BigInt(`1${'0'.repeat(extra.length)}`));
+  const amount = extra === '' ? scaled : divideRounded(scaled, tenTo(extra.length));
   return { amount: negative ? -amount : amount, rounded: /[1-9]/.test(extra) };
 }
 
@@ -64,21 +64,7 @@ export function currencyInHeading(heading: string): { rest: string; currency: st
   return rest && currency ? { rest, currency } : { rest: heading, currency: '' };
 }
 
-const ALIASES: Record<string, string> = {
-  US$: 'USD',
-  円: 'JPY',
-  元: 'CNY',
-  원: 'KRW',
-  РУБ: 'RUB',
-  RS: 'INR',
-};
-const comparable = (label: string): string => label.normalize('NFKC').toUpperCase().replace(/\.$/, '');
-
 /** The codes that every one of these labels could mean: `$` and `CAD` agree, `$` and `€` do not. */
 export function currenciesMeantBy(labels: readonly string[]): string[] {
-  return CURRENCIES.filter(({ code, symbols }) =>
-    labels
-      .map(comparable)
-      .every((label) => [code, ...symbols.map(comparable)].includes(label) || ALIASES[label] === code),
-  ).map(({ code }) => code);
+  return CURRENCIES.map(({ code }) => code).filter((code) => labels.every((label) => canMean(label, code)));
 }

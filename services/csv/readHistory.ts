@@ -1,4 +1,4 @@
-import type { BareNumber } from '@/domain/amountText';
+import type { BareNumber } from '@/domain/numberText';
 import type { Day } from '@/domain/day';
 import { abs, MAX_BALANCE, type Money } from '@/domain/money';
 import { cleanNote, NOTE_LIMIT, noteTooLong } from '@/domain/text';
@@ -112,7 +112,7 @@ async function scanNumbers(
       const proven = markProvenBy(number.body);
       if (proven === 'either') example ??= value.text;
       else if (proven) votes[proven] += 1;
-      currencies.add(number.currency);
+      for (const label of number.labels) currencies.add(label);
       numbers.push({ track, date, value, number });
     }
   };

@@ -55,4 +55,27 @@ export const MIGRATIONS: readonly string[] = [
     value TEXT NOT NULL CHECK (json_valid(value))
   ) STRICT;
   `,
+
+  // Drafts gain their day, which is unknown, and a stamp for each row, taken from what is stored now.
+  `
+  UPDATE documents SET value = (
+    SELECT json_group_object(draft.key, json_object(
+      'day', NULL,
+      'date', draft.value ->> 'date',
+      'base', 'live',
+      'typed', json(draft.value -> 'typed'),
+      'stamps', json((
+        SELECT json_group_object(typed.key, coalesce(iif(
+          draft.key = 'new',
+          (SELECT side || ' ' || balance || ' ' || balance_as_of || ' ' || archived
+           FROM accounts JOIN kinds USING (kind) WHERE accounts.id = typed.key),
+          (SELECT side || ' ' || balance
+           FROM snapshot_lines JOIN kinds USING (kind) WHERE snapshot_id = draft.key AND account_id = typed.key)
+        ), '')) FROM json_each(draft.value, '$.typed') AS typed
+      )),
+      'note', nullif(draft.value ->> 'note', coalesce(snapshots.note, '')),
+      'noteFrom', coalesce(snapshots.note, '')
+    )) FROM json_each(documents.value) AS draft LEFT JOIN snapshots ON snapshots.id = draft.key
+  ) WHERE name = 'drafts';
+  `,
 ];

@@ -1,9 +1,10 @@
 import type { Account } from '@/domain/account';
 import type { Day } from '@/domain/day';
+import type { Drafts } from '@/domain/draft';
 import type { Entitlement } from '@/domain/entitlement';
 import type { Holding } from '@/domain/kind';
 import type { Settings } from '@/domain/settings';
-import type { Drafts, FullSnapshot, Snapshot, SnapshotLine } from '@/domain/snapshot';
+import type { FullSnapshot, Snapshot, SnapshotLine } from '@/domain/snapshot';
 import type { KindTotals } from '@/domain/totals';
 import type { OnProgress } from '@/utils/chunks';
 

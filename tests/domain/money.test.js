@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { parseAmount } from '@/domain/amountText';
+import { parseAmount, plainText } from '@/domain/amountText';
 import { compareAccounts, moversBetween } from '@/domain/comparison';
 import { abs, fromDecimal, MAX_BALANCE, permilleChange, shares, toDecimal } from '@/domain/money';
 import { totalsOf } from '@/domain/totals';
@@ -43,8 +43,9 @@ test('whatever is printed parses back, in any locale, with or without minor unit
   fc.assert(
     fc.property(anyLocale, fc.boolean(), fc.oneof(anyBalance, anyRoundBalance), (device, minor, amount) => {
       const text = amountFormat(device, minor).amount(amount);
-      expect(parseAmount(text, device.marks)).toEqual({ amount });
-      expect(parseAmount(`${text} ${minor ? 'EUR' : 'JPY'}`, device.marks)).toEqual({ amount });
+      const rules = { marks: device.marks, currency: minor ? 'EUR' : 'JPY', places: 2 };
+      for (const each of [text, `${text} ${rules.currency}`, plainText(amount, rules)])
+        expect(parseAmount(each, rules)).toEqual({ amount });
     }),
     { numRuns: 2000 },
   );

@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import * as geometry from '@/components/charts/geometry';
 
-import { launch, one, shows, tap, taps, textOf, textsOf } from '../support/app';
+import { all, launch, one, returnToApp, shows, tap, taps, textOf, textsOf } from '../support/app';
 import { account, FIVE_MONTHS, snapshot } from '../support/data';
 
 const pointsOf = (path) => path.match(/[\d.]+,[\d.]+/g).map((point) => point.split(',').map(Number));
@@ -53,6 +53,37 @@ test('Compare uses the later name, marks a change of side, and swaps', async () 
   ]);
   await tap('Swap A and B');
   expect(textsOf('compare-row')[0]).toMatch('Overdraft +150.00 −50.00 → 100.00 +300%');
+});
+
+test('Charts and Compare are locked on the free tier, and Compare locks again with a lapse', async () => {
+  await launch({ plan: 'weekly', snapshots: FIVE_MONTHS });
+  await taps('tab-charts', 'open-compare');
+  await returnToApp('2027-01-14T10:00Z');
+  expect([shows('Compare comes with Full Access'), all('compare-row')]).toEqual([true, []]);
+  await tap('back');
+  expect([shows('Charts come with Full Access'), all('net-worth-chart')]).toEqual([true, []]);
+  await taps('tab-history', 'history-row', 'snapshot-compare');
+  expect(one('paywall')).toBeVisible();
+});
+
+test('1Y is twelve months, and 3M three', async () => {
+  const dates = [
+    '2025-10-06',
+    '2026-01-06',
+    '2026-02-06',
+    '2026-08-06',
+    '2026-10-06',
+    '2026-11-06',
+    '2027-01-06',
+  ];
+  await launch({
+    plan: 'lifetime',
+    snapshots: dates.map((date) => snapshot(date, [account('Cash', 'cash', 1)])),
+  });
+  await taps('tab-charts', 'range-1Y');
+  expect(one('net-worth-chart')).toHaveAccessibleName('Net worth, 6 Jan 2026 to 6 Jan 2027');
+  await tap('range-3M');
+  expect(one('net-worth-chart')).toHaveAccessibleName('Net worth, 6 Oct 2026 to 6 Jan 2027');
 });
 
 test('a crash in one tab offers a retry and spares the others', async () => {

@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { shiftDays } from '@/domain/day';
+import { BLANK_DRAFT } from '@/domain/draft';
 import { migrate } from '@/services/repository/connection';
 import { MIGRATIONS } from '@/services/repository/migrations';
 import { DATABASE_NAME } from '@/services/repository/types';
@@ -22,13 +23,13 @@ const CSV = [`Date,${times(60, (n) => `P${n}`)}`, ...DAYS.map((day) => `${day},$
 let start;
 let backup;
 
-const save = (date, mode) => (app) =>
-  app.actions.saveSnapshot({ date, mode, note: 'Saved', lines: app.lines({ Cash: 123n }) });
+const typed = Object.fromEntries([...HOUSEHOLD, ...POTS].map(({ name }) => [name, '1.23']));
+const save = (request) => (app) => app.saveSnapshot({ ...request, note: 'Saved', typed });
 
 const GROWING = {
-  snapshot: save('2027-01-06', 'add'),
-  replace: save('2026-12-01', 'replace'),
-  correction: save('2026-09-01', 'correct'),
+  snapshot: save({ date: '2027-01-06' }),
+  replace: save({ date: '2026-12-01', replace: true }),
+  correction: save({ key: '2026-09-01' }),
   import: (app) => app.importCsv(CSV, { replace: true }),
   restore: (app) => app.restore(backup),
 };
@@ -36,7 +37,8 @@ const WRITES = {
   ...GROWING,
   erase: (app) => app.actions.eraseAll(),
   'deleting a snapshot': (app) => app.actions.deleteSnapshot('2026-12-01'),
-  'moving a snapshot': (app) => app.actions.relabelSnapshot('2026-08-01', '2027-01-01', 'Moved'),
+  'moving a snapshot': (app) =>
+    app.actions.relabelSnapshot('2026-08-01', { date: '2027-01-01', note: 'Moved' }),
 };
 
 beforeAll(async () => {
@@ -46,7 +48,7 @@ beforeAll(async () => {
   await install({
     accounts: [...HOUSEHOLD, ...POTS],
     snapshots: FIVE_MONTHS,
-    drafts: { new: { date: null, note: 'Typed', typed: {} } },
+    drafts: { new: { ...BLANK_DRAFT, note: 'Typed' } },
   });
   start = databaseBytes();
 });

@@ -1,5 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
+import { overtakenIn } from '@/domain/draft';
+import { sheetRows } from '@/domain/sheetRows';
 import { BACKUP_VERSION } from '@/services/backup/format';
 import { MIGRATIONS } from '@/services/repository/migrations';
 
@@ -65,8 +67,7 @@ describe.each(RELEASES)('release %s', (release) => {
       entitlement: { fullAccess: true, productId: 'lifetime' },
       drafts: { new: { note: 'Half typed' } },
     });
-    const request = { date: '2026-12-31', note: '', lines: app.lines(), mode: 'add' };
-    expect(await app.actions.saveSnapshot(request)).toBe('saved');
+    expect(await app.saveSnapshot({ date: '2026-12-31' })).toBe('saved');
   });
 
   test('its backup restores', async () => {
@@ -74,6 +75,28 @@ describe.each(RELEASES)('release %s', (release) => {
     expect(await app.restore(read(release, 'backup.json').toString())).toBe('saved');
     expect(await app.everything()).toMatchObject(HOUSEHOLD);
   });
+});
+
+test('drafts of version 1 are stamped with what is stored, so later changes overtake them', async () => {
+  const old = new globalThis.sqlJs.Database(read('1', 'net-worth.db'));
+  const drafts = {
+    new: { date: '2026-12-31', note: '', typed: { 'id-000001': '7,300', gone: '5' } },
+    'id-000006': { date: null, note: 'First', typed: { 'id-000005': '1', 'id-000003': '' } },
+  };
+  old.run(`UPDATE documents SET value = ? WHERE name = 'drafts'`, [JSON.stringify(drafts)]);
+  putDatabase(old.export());
+  const app = await launch();
+  const { new: fresh, 'id-000006': correction } = app.state().drafts;
+  expect([fresh, correction]).toMatchObject([
+    { ...drafts.new, day: null, base: 'live', note: null },
+    { typed: drafts['id-000006'].typed, note: null, noteFrom: 'First' },
+  ]);
+  const overtaken = async (key, draft, note) =>
+    overtakenIn(draft, sheetRows(app.state().accounts, await app.actions.loadSheetBase(key, 'live')), note);
+  expect(await overtaken('id-000006', correction, 'First')).toBeNull();
+  expect((await overtaken('new', fresh, '')).accountIds).toEqual(['gone']);
+  await app.actions.editAccount(app.named('Girokonto'), { balance: 1n });
+  expect((await overtaken('new', fresh, '')).accountIds).toEqual(['id-000001', 'gone']);
 });
 
 test('the present database and backup versions have a fixture', () => {

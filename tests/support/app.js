@@ -11,6 +11,7 @@ import { createSqliteRepository } from '@/services/repository/sqliteRepository';
 import { NOW, settings } from './data';
 import { device } from './native/device';
 import { sqlite } from './native/sqlite';
+import { focusedInput, installTextInput } from './native/textInput';
 
 let user;
 
@@ -19,6 +20,7 @@ beforeEach(() => {
   user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   AppState.addEventListener.mockClear();
+  installTextInput();
   delete process.env.EXPO_PUBLIC_REAL_STORE;
 });
 
@@ -49,14 +51,22 @@ export async function launch({ plan, realStore, ...stored } = {}) {
   await start();
 }
 
+const moveApp = (state) =>
+  act(() =>
+    AppState.addEventListener.mock.calls.forEach(
+      ([event, listener]) => event === 'change' && listener(state),
+    ),
+  );
+
+export async function leaveApp() {
+  moveApp('background');
+  await wait(0);
+}
+
 /** Comes back from the background, optionally at a later time. */
 export async function returnToApp(at) {
   if (at) jest.setSystemTime(new Date(at));
-  act(() =>
-    AppState.addEventListener.mock.calls.forEach(
-      ([event, listener]) => event === 'change' && listener('active'),
-    ),
-  );
+  moveApp('active');
   await wait();
 }
 
@@ -73,8 +83,14 @@ export const pageText = () => tidy(screen.root);
 export const colorOf = (element) => StyleSheet.flatten(element.props.style).color.toUpperCase();
 export const colorOfText = (text, inside) => colorOf((inside ? within(inside) : screen).getByText(text));
 
-/** Takes a test id, a control's name, or an element. */
+export const isShielded = () =>
+  screen
+    .queryAllByTestId('shield', { includeHiddenElements: true })
+    .some((shield) => StyleSheet.flatten(shield.props.style).bottom === 0);
+
+/** Takes a test id, a control's name, or an element. As a person does, it lets the screen settle first. */
 export async function tap(target) {
+  if (isShielded()) await wait(400);
   const isName = typeof target === 'string' || target instanceof RegExp;
   const element = isName ? (all(target)[0] ?? screen.getByRole(/button|radio/, { name: target })) : target;
   await user.press(element);
@@ -90,10 +106,41 @@ export async function taps(...targets) {
 export const field = (target) =>
   typeof target === 'string' ? (all(target)[0] ?? screen.getByLabelText(`Balance of ${target}`)) : target;
 
+/** Taps into a field. */
+export async function enter(target) {
+  fireEvent(field(target), 'pressIn');
+  act(() => field(target).parent.instance.focus());
+  await wait(0);
+}
+
+/** The name of the field that the system's focus is in. */
+export const focused = () => focusedInput()?.props['aria-label'];
+
+/** Taps into a field and pastes over what it holds. */
 export async function fill(target, text) {
-  await user.paste(field(target), text);
+  await enter(target);
+  fireEvent.changeText(field(target), text);
   await wait();
 }
+
+const KEY_NAMES = {
+  '.': 'decimal',
+  '+': 'plus',
+  '−': 'minus',
+  '×': 'times',
+  '÷': 'divide',
+  '⌫': 'backspace',
+  '→': 'next',
+  '←': 'previous',
+};
+
+/** Presses keys of the keypad faster than the system can follow. → is Next. */
+export async function keys(text) {
+  for (const key of text.replaceAll(' ', '')) fireEvent.press(one(`key-${KEY_NAMES[key] ?? key}`));
+  await wait();
+}
+
+export const valuesOf = (testID) => all(testID).map((input) => input.props.value);
 
 /** Works the platform's own picker. `moment` is local. */
 export async function pick(testID, moment) {

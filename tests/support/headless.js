@@ -1,8 +1,8 @@
 /** The whole app but its screens: the real store on real SQL. */
-import { activeAccounts } from '@/domain/account';
 import { EARLIEST_DAY } from '@/domain/day';
+import { BLANK_DRAFT, NEW_SNAPSHOT, withNote, withTyped } from '@/domain/draft';
 import { toDecimal } from '@/domain/money';
-import { lineOf } from '@/domain/snapshot';
+import { sheetRows } from '@/domain/sheetRows';
 import { createSandboxBilling } from '@/services/billing/sandboxBilling';
 import { propose } from '@/services/csv/proposal';
 import { readHistory } from '@/services/csv/readHistory';
@@ -13,6 +13,8 @@ import { createApp } from '@/store/createApp';
 
 import { NOW, settings } from './data';
 import { sqlite } from './native/sqlite';
+
+export const MARKS = { decimal: '.', group: ',' };
 
 let lastId = 0;
 
@@ -66,13 +68,28 @@ export async function launch({ files = createMemoryFiles(), clock = () => NOW } 
     netWorths: () =>
       Object.fromEntries(store.getState().snapshots.map(({ date, netWorth }) => [date, toDecimal(netWorth)])),
     named: (name) => store.getState().accounts.find((account) => account.name === name),
-    /** Snapshot Confirm's lines, with the amounts typed by account name. */
-    lines: (typed = {}) =>
-      activeAccounts(store.getState().accounts).map((account) => ({
-        ...lineOf(account),
-        balance: typed[account.name] ?? account.balance,
-        edited: account.name in typed,
-      })),
+    /** Saves the sheet, with balances typed by account name. */
+    async saveSnapshot({
+      date = null,
+      key = NEW_SNAPSHOT,
+      note,
+      typed = {},
+      replace = key !== NEW_SNAPSHOT,
+    } = {}) {
+      const { accounts, snapshots } = store.getState();
+      const base = await actions.loadSheetBase(key, BLANK_DRAFT.base).catch(() => null);
+      if (!base) return 'failed';
+      const draft = sheetRows(accounts, base)
+        .filter((row) => row.accountName in typed)
+        .reduce((now, row) => withTyped(now, row, typed[row.accountName]), { ...BLANK_DRAFT, date });
+      const savedNote = snapshots.find(({ id }) => id === key)?.note ?? '';
+      return actions.saveSnapshot({
+        key,
+        draft: withNote(draft, note ?? savedNote, savedNote),
+        marks: MARKS,
+        replace,
+      });
+    },
     importCsv: async (text, { answers, ...plan } = {}) =>
       actions.importHistory({ ...(await preview(text, answers)), ...plan }),
     async backUp() {

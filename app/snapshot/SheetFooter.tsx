@@ -1,0 +1,147 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Amount, Change, toneOf, widthInEms } from '@/components/Amount';
+import { useFormat } from '@/components/Format';
+import { KeypadFooter } from '@/components/keypad/KeypadFooter';
+import { useFieldInUse, type Pad } from '@/components/keypad/pad';
+import { PadCaption, Reading } from '@/components/keypad/Reading';
+import { Spread } from '@/components/ui/Card';
+import { useIsCramped, usePageWidth, useTextScale } from '@/components/ui/Display';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Money } from '@/domain/money';
+import { snapshotBefore } from '@/domain/snapshot';
+import { isChanged, isPast, startsLater, type Occasion, type SheetEntry } from '@/domain/snapshotForm';
+import type { Totals } from '@/domain/totals';
+import { useVisibleSnapshots } from '@/hooks/useApp';
+import { cn } from '@/utils/cn';
+
+function Sides({ totals }: { totals: Totals }): ReactElement {
+  const { t } = useTranslation();
+  const side = (name: 'assets' | 'liabilities', value: Money): ReactElement => (
+    <Text variant="caption">
+      {`${t(name)} `}
+      <Amount value={value} variant="caption" className="font-dm-bold text-ink" testID={`snapshot-${name}`} />
+    </Text>
+  );
+  return (
+    <View className="ml-auto max-w-full items-end gap-0.5">
+      {side('assets', totals.totalAssets)}
+      {side('liabilities', totals.totalLiabilities)}
+    </View>
+  );
+}
+
+/** Ends the list with the two totals while the footer has no room for them. */
+export function SideTotals({ pad, totals }: { pad: Pad; totals: Totals }): ReactNode {
+  const [isCramped, id] = [useIsCramped(), useFieldInUse(pad)];
+  return (isCramped || id !== undefined) && <Sides totals={totals} />;
+}
+
+interface SheetFooterProps {
+  pad: Pad;
+  fields: readonly string[];
+  entries: readonly SheetEntry[];
+  toCheck: readonly SheetEntry[];
+  totals: Totals;
+  occasion: Occasion;
+  error: string | null;
+  busy: boolean;
+  onSave(): void;
+}
+
+/** The running net worth and a count of the rows. A tap on it goes to the next row that needs a look. */
+export function SheetFooter(props: SheetFooterProps): ReactElement {
+  const { pad, fields, entries, toCheck, totals, occasion } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const id = useFieldInUse(pad);
+  const isCramped = useIsCramped();
+  const scale = useTextScale();
+  const pageWidth = usePageWidth();
+  const before = snapshotBefore(useVisibleSnapshots(), occasion.date);
+
+  const toFix = entries.filter(({ error }) => error);
+  const later = entries.filter(({ row, isTyped }) => !isTyped && startsLater(row, occasion));
+  const wanting = [toFix, toCheck, later].find((some) => some.length > 0) ?? [];
+  const inUse = fields.indexOf(id ?? '');
+  const target = wanting.find((entry) => entries.indexOf(entry) > inUse) ?? wanting[0];
+  const counts = [
+    t('confirm.changed', { changed: entries.filter(isChanged).length, total: entries.length }),
+    toFix.length > 0 && t('confirm.toFix', { count: toFix.length }),
+    toCheck.length > 0 && t('confirm.toCheck', { count: toCheck.length }),
+    later.length > 0 && t('confirm.later', { count: later.length }),
+  ].filter(Boolean);
+  const tally = {
+    className: cn('text-right', toFix.length + toCheck.length > 0 && 'font-dm-bold text-caution'),
+    testID: 'snapshot-tally',
+  };
+
+  const change = before ? totals.netWorth - before.netWorth : 0n;
+  const hasRoomForChange =
+    (widthInEms(format.money(totals.netWorth)) * 16 + widthInEms(format.signed(change)) * 12) * 0.85 <
+    pageWidth * 0.58;
+  const summary =
+    id === undefined ? (
+      <>
+        <Spread>
+          {!isCramped && <PadCaption>{t('netWorth')}</PadCaption>}
+          <PadCaption {...tally}>{counts.join(' · ')}</PadCaption>
+        </Spread>
+        <Spread>
+          <View className="max-w-full">
+            <Amount value={totals.netWorth} withCode size={22} testID="snapshot-net-worth" />
+            {!isCramped && before && <Change from={before.netWorth} to={totals.netWorth} />}
+          </View>
+          {!isCramped && <Sides totals={totals} />}
+        </Spread>
+      </>
+    ) : (
+      <>
+        <View className="flex-row justify-between gap-3 px-1">
+          <PadCaption numberOfLines={1} className="flex-1">
+            {entries[inUse]?.row.accountName}
+          </PadCaption>
+          <PadCaption {...tally} numberOfLines={1} className={cn(tally.className, 'shrink')}>
+            {(counts.length > 1 ? counts : [t('netWorth'), ...counts]).join(' · ')}
+          </PadCaption>
+        </View>
+        <View className="flex-row items-center justify-between gap-2 px-1">
+          <Reading
+            pad={pad}
+            room={pageWidth * 0.45}
+            whenEmpty={isPast(occasion) ? t('confirm.leftOut') : undefined}
+          />
+          <View className="flex-row items-baseline gap-1">
+            <Amount
+              value={totals.netWorth}
+              withCode
+              size={16 / scale}
+              room={pageWidth * 0.5}
+              testID="snapshot-net-worth"
+            />
+            {change !== 0n && hasRoomForChange && (
+              <PadCaption className={toneOf(change)}>{format.signed(change)}</PadCaption>
+            )}
+          </View>
+        </View>
+      </>
+    );
+
+  return (
+    <KeypadFooter
+      pad={pad}
+      fields={fields}
+      error={props.error}
+      save={{ onPress: props.onSave, busy: props.busy, testID: 'snapshot-save' }}
+    >
+      {target ? (
+        <Touchable onPress={() => pad.enter(target.row.accountId)}>{summary}</Touchable>
+      ) : (
+        <View className="min-h-11">{summary}</View>
+      )}
+    </KeypadFooter>
+  );
+}

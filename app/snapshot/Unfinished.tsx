@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/components/Format';
+import { Button } from '@/components/ui/Button';
+import { Pencil } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
+import { useAppState, useVisibleSnapshots } from '@/hooks/useApp';
+
+import { useNavigator } from '../navigation/routes';
+import { useStartSnapshot } from './useStartSnapshot';
+
+export function UnfinishedSnapshot({ testID }: { testID?: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice glyph={Pencil} title={t('draft.newTitle')} body={t('draft.body')} testID="snapshot-draft">
+      <Button
+        small
+        label={t('draft.continue')}
+        onPress={useStartSnapshot()}
+        className="grow"
+        testID={testID}
+      />
+    </Notice>
+  );
+}
+
+/** One notice for each, or only for the snapshot given. */
+export function UnfinishedCorrections({ of }: { of?: string }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const drafts = useAppState((state) => state.drafts);
+  return useVisibleSnapshots()
+    .filter(({ id }) => id in drafts && id === (of ?? id))
+    .map(({ id, date }) => (
+      <Notice
+        key={id}
+        glyph={Pencil}
+        title={t('draft.correctionTitle', { date: format.day(date) })}
+        body={t('draft.body')}
+        testID="correction-draft"
+      >
+        <Button
+          small
+          look="tinted"
+          label={t('draft.continue')}
+          onPress={() => navigator.navigate('CorrectSnapshot', { snapshotId: id })}
+          className="grow"
+        />
+      </Notice>
+    ));
+}

@@ -1,0 +1,57 @@
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LIVE, overtakenIn, withoutOvertaken, type SnapshotDraft } from '@/domain/draft';
+import { plainBase, sheetRows, type SheetRow } from '@/domain/sheetRows';
+import type { AppState } from '@/store/core';
+import { useActions } from '@/hooks/useApp';
+import { useLoaded, type Loaded } from '@/hooks/useLoaded';
+
+import type { DraftKeeper } from './useDraft';
+
+/** The rows that the draft starts from. They follow the store, so an account added meanwhile is among them. */
+export function useSheetRows(
+  key: string,
+  draft: SnapshotDraft,
+  keeper: DraftKeeper,
+  { accounts, snapshots }: Pick<AppState, 'accounts' | 'snapshots'>,
+): Loaded<readonly SheetRow[]> {
+  const actions = useActions();
+  const plain = plainBase(key, draft.base);
+  const loaded = useLoaded(
+    useCallback(
+      async () => (snapshots.length > 0 ? actions.loadSheetBase(key, draft.base) : null),
+      [actions, key, draft.base, snapshots],
+    ),
+  );
+  const base = plain ?? loaded.value;
+  const isGone = base === null;
+  useLayoutEffect(() => {
+    if (isGone) keeper.edit((kept) => ({ ...kept, base: LIVE }));
+  }, [isGone, keeper]);
+  const rows = useMemo(() => (base ? sheetRows(accounts, base) : undefined), [accounts, base]);
+  return { ...loaded, value: rows, error: loaded.error ?? isGone };
+}
+
+/** Drops from the draft what newer data has overtaken, and gives its names for as long as the sheet is open. */
+export function useOvertaken(
+  draft: SnapshotDraft,
+  keeper: DraftKeeper,
+  rows: readonly SheetRow[],
+  savedNote: string,
+): readonly string[] {
+  const { t } = useTranslation();
+  const [dropped, setDropped] = useState<readonly string[]>([]);
+  const overtaken = overtakenIn(draft, rows, savedNote);
+  const names = [
+    ...(overtaken?.accountIds ?? []).map(
+      (id) => rows.find((row) => row.accountId === id)?.accountName ?? t('draft.deletedAccount'),
+    ),
+    ...(overtaken?.note ? [t('draft.note')] : []),
+  ];
+  if (names.some((name) => !dropped.includes(name))) setDropped([...new Set([...dropped, ...names])]);
+  useLayoutEffect(() => {
+    if (overtaken) keeper.edit((kept) => withoutOvertaken(kept, overtaken));
+  }, [overtaken, keeper]);
+  return dropped;
+}

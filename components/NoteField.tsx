@@ -1,0 +1,32 @@
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { NOTE_LIMIT, noteTooLong } from '@/domain/text';
+
+import { Field, Input } from './ui/Field';
+
+interface NoteFieldProps {
+  ref?: Ref<TextInput>;
+  value: string;
+  testID: string;
+  onChange(text: string): void;
+}
+
+export function NoteField({ ref, value, testID, onChange }: NoteFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const error = noteTooLong(value) ? t('fields.noteTooLong', { limit: NOTE_LIMIT }) : null;
+  return (
+    <Field label={t('fields.note')} error={error} errorTestID={`${testID}-error`}>
+      <Input
+        ref={ref}
+        label={t('fields.note')}
+        value={value}
+        invalid={error !== null}
+        multiline
+        onChangeText={onChange}
+        testID={testID}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,95 @@
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { TextInput } from 'react-native';
+import { useStore } from 'zustand';
+
+import { cn } from '@/utils/cn';
+
+import { widthInEms } from '../Amount';
+import { useTextScale } from '../ui/Display';
+import { FIELD_BOX, useInputProps } from '../ui/Field';
+import { useReveal } from '../ui/FormScroll';
+import { focusWithoutKeyboard, hasFocus, select } from '../ui/platform';
+import { useTapGuard } from '../ui/Shield';
+import type { Pad } from './pad';
+
+/** The box's padding and border, both sides together. */
+export const FIELD_INSET = 30;
+const SMALLEST_TEXT = 12;
+
+interface AmountFieldProps {
+  pad: Pad;
+  id: string;
+  label: string;
+  /** What it shows while it is not in use. */
+  resting: string;
+  /** The box keeps this width whatever is typed. Long text shrinks. */
+  width: number;
+  /** The size of its text in points. */
+  size?: number;
+  isEdited?: boolean;
+  invalid?: boolean;
+  className?: string;
+  testID: string;
+  /** What Enter does on a hardware keyboard, in place of Next. */
+  onSubmit?(): void;
+}
+
+/** A real text field, for paste, hardware keyboards and screen readers, that the keypad types into. */
+export function AmountField(props: AmountFieldProps): ReactElement {
+  const { pad, id, label, resting, width, size = 16, isEdited, invalid, className, testID, onSubmit } = props;
+  const input = useRef<TextInput>(null);
+  const typing = useStore(pad.state, ({ inUse }) => (inUse?.id === id ? inUse.typing : null));
+  const reveal = useReveal();
+  const guard = useTapGuard();
+
+  useLayoutEffect(() => {
+    const field = input.current;
+    if (!field || !typing) return;
+    if (typing.isUntouched) {
+      if (!hasFocus(field)) pad.willFocus(id);
+      focusWithoutKeyboard(field);
+    }
+    if (typing.selection) select(field, typing.selection);
+    reveal(field);
+  }, [typing, pad, id, reveal]);
+
+  const isInUse = typing !== null;
+  useLayoutEffect(() => {
+    const field = input.current;
+    // When another field takes over, the focus moves by itself.
+    return () => void (isInUse && field && !pad.state.getState().inUse && hasFocus(field) && field.blur());
+  }, [isInUse, pad]);
+
+  const text = typing?.text ?? resting;
+  const points = size * Math.min(useTextScale(), 48 / size);
+  const fitted = Math.min(points, (width - FIELD_INSET) / (widthInEms(text) * 0.92 || 1));
+  return (
+    <TextInput
+      ref={input}
+      {...useInputProps(label, invalid)}
+      value={text}
+      inputMode="none"
+      autoCorrect={false}
+      allowFontScaling={false}
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      onChangeText={(next) => pad.retype(id, next)}
+      onSubmitEditing={onSubmit ?? (() => pad.step(1))}
+      onPressIn={pad.didTouch}
+      onSelectionChange={({ nativeEvent }) => pad.didSelect(id, nativeEvent.selection)}
+      // The keypad opens, or the list scrolls, under the finger.
+      onFocus={() => pad.didFocus(id) && guard.raise('finger')}
+      onBlur={() => pad.didBlur(id, () => input.current !== null && hasFocus(input.current))}
+      className={cn(
+        FIELD_BOX,
+        'py-0 text-right font-dm-medium text-ink web:outline-none',
+        isEdited && 'border-accent-soft bg-accent-wash font-dm-bold',
+        isInUse && 'border-accent bg-card font-dm-bold',
+        invalid && 'border-loss',
+        className,
+      )}
+      style={{ width, height: Math.max(48, points * 1.25 + 20), fontSize: Math.max(SMALLEST_TEXT, fitted) }}
+      testID={testID}
+    />
+  );
+}

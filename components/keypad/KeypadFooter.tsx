@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Button, IconButton, type ButtonProps } from '../ui/Button';
+import { ErrorLine } from '../ui/Field';
+import { ArrowUp, ChevronDown } from '../ui/icons';
+import { Footer } from '../ui/Page';
+import { KEEPS_FOCUS, NO_TAB_STOP } from '../ui/platform';
+import { useShield } from '../ui/Shield';
+import { Keys } from './Keys';
+import { useFieldInUse, type Pad } from './pad';
+
+/** On a screen shorter than this, the keys are as low as a thumb allows. */
+const TALL_SCREEN = 700;
+
+interface KeypadFooterProps {
+  pad: Pad;
+  /** The form's amount fields, in order. With more than one, there are keys to move between them. */
+  fields: readonly string[];
+  /** Stands above the keys, or above Save while they are hidden. */
+  children?: ReactNode;
+  error?: string | null;
+  save: Pick<ButtonProps, 'onPress' | 'busy' | 'testID'>;
+}
+
+/** A form's Save button, which the keypad unfolds around while an amount field is in use. */
+export function KeypadFooter({ pad, fields, children, error, save }: KeypadFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const id = useFieldInUse(pad);
+  const height = useWindowDimensions().height < TALL_SCREEN ? 44 : 52;
+  const isOpen = id !== undefined;
+  const steps = isOpen && fields.length > 1;
+  // Save takes the place of the key that closed the keypad.
+  useShield(null, isOpen ? 'finger' : null);
+
+  const key = { ...NO_TAB_STOP, className: 'w-12 rounded-xl bg-field', style: { height } };
+  const wide = { className: 'min-h-11 flex-1 px-1 py-0', keepsSize: true, style: { height } };
+  return (
+    <View {...(isOpen && KEEPS_FOCUS)} onFocus={pad.stay} testID={isOpen ? 'keypad' : undefined}>
+      <Footer tight={isOpen}>
+        {children}
+        <ErrorLine message={error} />
+        {isOpen && <Keys pad={pad} height={height} />}
+        <View className="flex-row gap-1.5">
+          {isOpen && (
+            <IconButton
+              {...key}
+              label={t('keypad.hide')}
+              glyph={ChevronDown}
+              onPress={pad.leave}
+              testID="key-hide"
+            />
+          )}
+          {steps && (
+            <IconButton
+              {...key}
+              label={t('keypad.previous')}
+              glyph={ArrowUp}
+              onPress={() => pad.step(-1)}
+              testID="key-previous"
+            />
+          )}
+          <Button
+            {...(isOpen ? wide : { className: 'flex-1' })}
+            {...save}
+            look={steps ? 'tinted' : 'primary'}
+            label={t('save')}
+          />
+          {steps && (
+            <Button
+              {...NO_TAB_STOP}
+              {...wide}
+              label={t(id === fields.at(-1) ? 'keypad.done' : 'keypad.next')}
+              onPress={() => pad.step(1)}
+              testID="key-next"
+            />
+          )}
+        </View>
+      </Footer>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { parseAmount } from '@/domain/amountText';
+import { cn } from '@/utils/cn';
+
+import { widthInEms } from '../Amount';
+import { useFormat } from '../Format';
+import { useTextScale } from '../ui/Display';
+import { Text, type TextProps } from '../ui/Text';
+import type { Pad } from './pad';
+
+/** Above the keys, text grows only this much, so that the field in use keeps some room on a small screen. */
+const LARGEST_SCALE = 1.2;
+
+export function PadCaption(props: TextProps): ReactElement {
+  const fontSize = 12 * Math.min(useTextScale(), LARGEST_SCALE);
+  return (
+    <Text
+      variant="caption"
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: fontSize + 4 }}
+      {...props}
+    />
+  );
+}
+
+interface ReadingProps {
+  pad: Pad;
+  room: number;
+  /** What an empty field means, where that is no error. */
+  whenEmpty?: string;
+}
+
+/** How the field in use reads, or why it does not. */
+export function Reading({ pad, room, whenEmpty }: ReadingProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const inUse = useStore(pad.state, (state) => state.inUse);
+  if (!inUse) return null;
+  const { amount, error } = parseAmount(inUse.typing.text, inUse.rules);
+  const problem = error && ((error === 'empty' && whenEmpty) || t(`keypad.problems.${error}`));
+  const text = problem ?? `= ${format.amount(amount ?? 0n)}`;
+  const fontSize = Math.min(problem ? 16 : 20, room / (widthInEms(text) * (problem ? 0.8 : 0.92)));
+  return (
+    <Text
+      variant="strong"
+      aria-live="polite"
+      allowFontScaling={false}
+      className={cn(error && (error === 'empty' ? 'text-muted' : 'text-loss'))}
+      style={{ fontSize, lineHeight: 26 }}
+      testID="keypad-reading"
+    >
+      {text}
+    </Text>
+  );
+}
