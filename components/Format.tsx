@@ -1,7 +1,8 @@
 import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
 
-import { LONGEST_SUM, type AmountError, type AmountRules } from '@/domain/amountText';
+import { LONGEST_SUM, parseAmount, type AmountError, type AmountRules } from '@/domain/amountText';
 import { hasMinorUnits } from '@/domain/currency';
+import type { Factor } from '@/domain/factor';
 import { MAX_BALANCE, permilleChange, type Money } from '@/domain/money';
 import type { DeviceLocale } from '@/utils/deviceLocale';
 import { amountFormat, withPlus, type AmountFormat } from '@/utils/formatAmount';
@@ -19,6 +20,10 @@ export interface Format extends AmountFormat, DateFormat {
   signed(value: Money): string;
   /** `+350.00 (+9.1%)`, without the percentage when the base is 0. */
   change(from: Money, to: Money): string;
+  /** A field's text as it reads, or as it is if it does not. Units and shares are not `asMoney`. */
+  field(field: { text: string; rules: AmountRules }, asMoney?: boolean): string;
+  /** `0.21 × 82,500.00`, or `50% of 616,000.00` */
+  factor(factor: Factor): string;
   amountError(error: AmountError): string;
   /** `1,200 snapshots` */
   counted(what: 'accounts' | 'snapshots', count: number): string;
@@ -43,6 +48,17 @@ export function createFormat(locale: DeviceLocale, currency: string): Format {
       const permille = permilleChange(from, to);
       return permille === null ? signed(to - from) : `${signed(to - from)} (${amounts.percent(permille)})`;
     },
+    field({ text, rules }, asMoney = true) {
+      const { amount } = parseAmount(text, rules);
+      if (amount === undefined) return text;
+      if (rules.places === 2) return amounts.amount(amount);
+      return rules.isPercent ? `${amounts.fine(amount)}%` : amounts.fine(amount, asMoney);
+    },
+    factor: ({ mode, value, price }) =>
+      i18n.t(`factor.${mode}.product`, {
+        value: amounts.fine(value),
+        price: mode === 'units' ? amounts.fine(price, true) : amounts.amount(price),
+      }),
     amountError: (error) =>
       i18n.t(`amountErrors.${error}`, {
         example: amounts.amount(123_456n),

@@ -24,10 +24,10 @@ const PILL_INSET = 40;
 
 function Pill({ text, change, testID, onGradient }: HeroNote & { onGradient: boolean }): ReactElement {
   let [fill, ink, icon]: [string, string, IconColor] = ['bg-field', 'text-body', 'body'];
-  // On coral, a green or red label would not be legible, so the pill itself takes the colour.
-  if (change > 0n) [fill, ink, icon] = ['bg-gain-wash', 'text-gain', 'gain'];
+  // On coral, green or red would not be legible, so there the sign and the arrow say it.
+  if (onGradient) [fill, ink, icon] = ['bg-black/25', 'text-white', 'white'];
+  else if (change > 0n) [fill, ink, icon] = ['bg-gain-wash', 'text-gain', 'gain'];
   else if (change < 0n) [fill, ink, icon] = ['bg-loss-wash', 'text-loss', 'loss'];
-  else if (onGradient) [fill, ink, icon] = ['bg-black/20', 'text-white', 'white'];
   return (
     <View
       className={cn(
@@ -49,12 +49,14 @@ function Pill({ text, change, testID, onGradient }: HeroNote & { onGradient: boo
 
 interface HeroProps {
   totals: Totals;
-  notes: readonly HeroNote[];
+  pill?: HeroNote;
+  /** A line beneath the pill, or in its place. */
+  quiet?: Omit<HeroNote, 'change'>;
   testIDPrefix?: string;
 }
 
 /** The net worth. A negative one is red, which coral would swallow, so it gets a plain card. */
-export function Hero({ totals, notes, testIDPrefix = '' }: HeroProps): ReactElement {
+export function Hero({ totals, pill, quiet, testIDPrefix = '' }: HeroProps): ReactElement {
   const { t } = useTranslation();
   const room = usePageWidth() - 2 * PADDING;
   const onGradient = totals.netWorth >= 0n;
@@ -82,9 +84,12 @@ export function Hero({ totals, notes, testIDPrefix = '' }: HeroProps): ReactElem
         className={cn(onGradient && ink)}
         testID={`${testIDPrefix}net-worth`}
       />
-      {notes.map((note) => (
-        <Pill key={note.text} {...note} onGradient={onGradient} />
-      ))}
+      {pill && <Pill {...pill} onGradient={onGradient} />}
+      {quiet && (
+        <Text variant="caption" className={cn('pt-1.5', onGradient && ink)} testID={quiet.testID}>
+          {quiet.text}
+        </Text>
+      )}
       <View className={cn('my-3 h-px', onGradient ? 'bg-white/20' : 'bg-line')} />
       <View className="flex-row flex-wrap gap-x-3 gap-y-2">
         {column('assets', totals.totalAssets)}

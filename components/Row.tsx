@@ -18,7 +18,7 @@ interface RowBodyProps {
 export function RowBody({ title, subtitle, children }: RowBodyProps): ReactElement {
   return (
     <Spread className="flex-1">
-      <View className="max-w-full grow basis-[7rem]">
+      <View className="max-w-full grow basis-[6rem]">
         <Text variant="strong">{title}</Text>
         {typeof subtitle === 'string' ? <Text variant="caption">{subtitle}</Text> : subtitle}
       </View>

@@ -1,4 +1,5 @@
-import { dayOf, daysBetween, type Day, type Instant } from './day';
+import { dayOf, type Day, type Instant } from './day';
+import { allowsUnits, isValidFactor, productOf, type Factor } from './factor';
 import { sideOf, type Holding, type Kind } from './kind';
 import { MAX_BALANCE } from './money';
 import { cleanName, cleanNote, nameError, noteTooLong } from './text';
@@ -7,6 +8,8 @@ import { cleanName, cleanNote, nameError, noteTooLong } from './text';
 export interface AccountFields extends Holding {
   name: string;
   note: string;
+  /** Null for a plain amount. */
+  factor: Factor | null;
 }
 
 export interface Account extends AccountFields {
@@ -15,6 +18,8 @@ export interface Account extends AccountFields {
   sortOrder: number;
   /** The day the balance is true for. Renaming does not move it. */
   balanceAsOf: Day;
+  /** The day its amount was last typed. A snapshot that only carries it along does not move it. */
+  valuedOn: Day;
   createdAt: Instant;
   updatedAt: Instant;
 }
@@ -22,20 +27,22 @@ export interface Account extends AccountFields {
 /** Names only what the user changed. */
 export type AccountEdit = Partial<AccountFields & Pick<Account, 'archived'>>;
 
-export const isValidEdit = ({ name, note = '', balance = 0n }: AccountEdit): boolean =>
+/** A factor comes with its kind, and with its product as the balance. */
+export const isValidEdit = ({ name, note = '', balance = 0n, kind = 'cash', factor }: AccountEdit): boolean =>
   (name === undefined || nameError(name) === null) &&
   !noteTooLong(note) &&
   balance >= 0n &&
-  balance <= MAX_BALANCE;
+  balance <= MAX_BALANCE &&
+  (!factor ||
+    (isValidFactor(factor) &&
+      productOf(factor) === balance &&
+      (factor.mode === 'share' || allowsUnits(kind))));
 
 /** Differs once there is newer word on the account's balance. Stored drafts hold these, so the form is fixed. */
-export const stampOf = ({ kind, balance, balanceAsOf, archived }: Account): string =>
-  `${sideOf(kind)} ${balance} ${balanceAsOf} ${Number(archived)}`;
-
-const STALE_AFTER_DAYS = 90;
-
-export const isStale = (balanceAsOf: Day, today: Day): boolean =>
-  daysBetween(balanceAsOf, today) > STALE_AFTER_DAYS;
+export const stampOf = ({ kind, balance, balanceAsOf, archived, factor }: Account): string =>
+  [sideOf(kind), balance, balanceAsOf, Number(archived), ...(factor ? [factor.mode, factor.value] : [])].join(
+    ' ',
+  );
 
 export const activeAccounts = (accounts: readonly Account[]): Account[] =>
   accounts.filter((account) => !account.archived);
@@ -46,11 +53,12 @@ export const byPosition = (a: Account, b: Account): number =>
 export const nextSortOrder = (accounts: readonly Account[]): number =>
   accounts.reduce((next, account) => Math.max(next, account.sortOrder + 1), 0);
 
-const cleaned = ({ name, kind, balance, note }: AccountFields): AccountFields => ({
+const cleaned = ({ name, kind, balance, note, factor = null }: AccountFields): AccountFields => ({
   name: cleanName(name),
   kind,
   balance,
   note: cleanNote(note),
+  factor,
 });
 
 export const newAccount = (id: string, fields: AccountFields, sortOrder: number, now: Date): Account => ({
@@ -59,6 +67,7 @@ export const newAccount = (id: string, fields: AccountFields, sortOrder: number,
   archived: false,
   sortOrder,
   balanceAsOf: dayOf(now),
+  valuedOn: dayOf(now),
   createdAt: now.toISOString(),
   updatedAt: now.toISOString(),
 });
@@ -68,7 +77,7 @@ export const editedAccount = (account: Account, edit: AccountEdit, now: Date): A
   ...account,
   ...cleaned({ ...account, ...edit }),
   archived: edit.archived ?? account.archived,
-  balanceAsOf: edit.balance === undefined ? account.balanceAsOf : dayOf(now),
+  ...(edit.balance !== undefined && { balanceAsOf: dayOf(now), valuedOn: dayOf(now) }),
   updatedAt: now.toISOString(),
 });
 

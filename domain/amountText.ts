@@ -1,5 +1,5 @@
 import { canMean, hasMinorUnits } from './currency';
-import { divideRounded, MAX_BALANCE, tenTo } from './money';
+import { divideRounded, MAX_BALANCE, tenTo, toDecimal } from './money';
 import { bareNumber, inAsciiDigits, isWellGrouped, splitDigits } from './numberText';
 
 /** The device's separators. */
@@ -14,6 +14,8 @@ export interface AmountRules {
   currency: string;
   /** The decimals that the field keeps. Its value is a whole number of the last of them. */
   places: 2 | 8;
+  /** The field holds a percentage, which may be written with its sign. */
+  isPercent?: boolean;
 }
 
 export type AmountError =
@@ -25,7 +27,8 @@ export type AmountError =
   | 'tooLarge'
   | 'tooLong'
   | 'otherCurrency'
-  | 'dividesByZero';
+  | 'dividesByZero'
+  | 'notAShare';
 
 export type ParsedAmount = { amount: bigint; error?: undefined } | { amount?: undefined; error: AmountError };
 
@@ -63,7 +66,7 @@ function decimalMarkOf(body: string, { marks, currency }: AmountRules): string |
 type Fraction = [numerator: bigint, denominator: bigint];
 
 function readTerm(text: string, rules: AmountRules, places: number): Fraction | AmountError {
-  const bare = bareNumber(text);
+  const bare = bareNumber(rules.isPercent ? text.replace('%', '') : text);
   if (!bare) return 'notANumber';
   const mark = decimalMarkOf(bare.body, rules);
   const digits = splitDigits(bare.body, mark);
@@ -106,7 +109,7 @@ export function parseAmount(text: string, rules: AmountRules): ParsedAmount {
 
 /** A value as a field holds it while it is edited: no grouping marks, and no zero fraction. */
 export function plainText(value: bigint, { marks, places }: AmountRules): string {
-  const digits = String(value).padStart(places + 1, '0');
-  const fraction = digits.slice(-places).replace(places === 2 ? /^00$/ : /0+$/, '');
-  return digits.slice(0, -places) + (fraction && marks.decimal + fraction);
+  return toDecimal(value, places)
+    .replace(places === 2 ? /\.00$/ : /\.?0+$/, '')
+    .replace('.', marks.decimal);
 }

@@ -1,5 +1,5 @@
-import { effectOf, groupByKind, KINDS, sideOf, worthOf, type Holding, type Kind, type Side } from './kind';
-import { abs, type Money } from './money';
+import { groupByKind, KINDS, sideOf, worthOf, type Holding, type Kind, type Side } from './kind';
+import type { Money } from './money';
 import type { SnapshotLine } from './snapshot';
 import { kindTotalsOf } from './totals';
 
@@ -35,6 +35,7 @@ export function compareAccounts(
   const byId = (lines: readonly SnapshotLine[]): Map<string, SnapshotLine> =>
     new Map(lines.map((line) => [line.accountId, line]));
   const [inA, inB] = [byId(a), byId(b)];
+  // A Map keeps each key where it was first set and the value that was set last: here both are the later date's.
   const labels = byId(later === 'b' ? [...b, ...a, ...b] : [...a, ...b, ...a]);
   const rows = [...labels.values()].map(({ accountId, accountName, kind }) => ({
     accountId,
@@ -54,27 +55,4 @@ export function compareKinds(a: readonly Holding[], b: readonly Holding[]): (Pai
     a: inA[kind] ?? 0n,
     b: inB[kind] ?? 0n,
   }));
-}
-
-const NAMED_MOVERS = 3;
-
-export interface Movers {
-  /** Largest first, each with its effect on net worth. */
-  named: { accountId: string; name: string; effect: Money }[];
-  otherCount: number;
-  /** With `named`, adds up exactly to the change in net worth. */
-  otherEffect: Money;
-}
-
-export function moversBetween(before: readonly SnapshotLine[], after: readonly SnapshotLine[]): Movers {
-  const moved = compareAccounts(before, after, 'b')
-    .map(({ accountId, name, side, a, b }) => ({ accountId, name, effect: effectOf(side, b - a) }))
-    .filter(({ effect }) => effect !== 0n)
-    .sort((x, y) => Number(abs(y.effect) - abs(x.effect)));
-  const others = moved.slice(NAMED_MOVERS);
-  return {
-    named: moved.slice(0, NAMED_MOVERS),
-    otherCount: others.length,
-    otherEffect: others.reduce((total, { effect }) => total + effect, 0n),
-  };
 }

@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
 
@@ -28,7 +27,14 @@ export const shiftDays = (day: Day, days: number): Day => dayOf(addDays(noonOf(d
 
 export const shiftMonths = (day: Day, months: number): Day => dayOf(addMonths(noonOf(day), months));
 
-export const daysBetween = (from: Day, to: Day): number => differenceInCalendarDays(noonOf(to), noonOf(from));
+const DAY_MS = 86_400_000;
+
+/** Counts days in UTC, where each is as long as the next. */
+export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
+
+export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
+
+export const monthEnd = (day: Day): Day => shiftDays(shiftMonths(`${day.slice(0, 8)}01`, 1), -1);
 
 export const yearOf = (day: Day): string => day.slice(0, 4);
 

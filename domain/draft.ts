@@ -8,7 +8,7 @@ export interface SnapshotDraft {
   date: string | null;
   /** What untouched rows hold: `LIVE`, `EMPTY`, or the id of an earlier snapshot. */
   base: string;
-  /** The text of each touched field, by account id. */
+  /** The text of each touched field, by account id or `factorField`. */
   typed: Record<string, string>;
   /** The stamp that each of those rows had when it was first typed in. */
   stamps: Record<string, string>;
@@ -48,9 +48,22 @@ interface Stamped {
   stamp: string;
 }
 
-export const withTyped = (draft: SnapshotDraft, row: Stamped, text: string): SnapshotDraft => ({
+const FACTOR = '/factor';
+
+/** The id of the field for a row's units or share. Its other field goes by the account's id. */
+export const factorField = (accountId: string): string => accountId + FACTOR;
+
+export const accountOfField = (id: string): string =>
+  id.endsWith(FACTOR) ? id.slice(0, -FACTOR.length) : id;
+
+export const withTyped = (
+  draft: SnapshotDraft,
+  row: Stamped,
+  text: string,
+  id = row.accountId,
+): SnapshotDraft => ({
   ...draft,
-  typed: { ...draft.typed, [row.accountId]: text },
+  typed: { ...draft.typed, [id]: text },
   stamps: { ...draft.stamps, [row.accountId]: row.stamp },
 });
 
@@ -82,7 +95,7 @@ export const omitting = <Value>(record: Record<string, Value>, ...keys: string[]
 
 export const withoutOvertaken = (draft: SnapshotDraft, { accountIds, note }: Overtaken): SnapshotDraft => ({
   ...draft,
-  typed: omitting(draft.typed, ...accountIds),
+  typed: omitting(draft.typed, ...accountIds, ...accountIds.map(factorField)),
   stamps: omitting(draft.stamps, ...accountIds),
   note: note ? null : draft.note,
 });

@@ -30,6 +30,9 @@ export const effectOf = (side: Side, amount: Money): Money => (side === 'asset' 
 
 export const worthOf = ({ kind, balance }: Holding): Money => effectOf(sideOf(kind), balance);
 
+export const isPaidOff = ({ kind, balance }: Holding): boolean =>
+  sideOf(kind) === 'liability' && balance === 0n;
+
 /** The kinds that have items, in display order, each with its items in the order given. */
 export const groupByKind = <Item extends { kind: Kind }>(
   items: readonly Item[],

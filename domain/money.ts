@@ -17,13 +17,15 @@ export function divideRounded(dividend: bigint, divisor: bigint): bigint {
 }
 
 /** The spelling that files use: `-1234.50`. */
-export function toDecimal(amount: Money): string {
-  const digits = abs(amount).toString().padStart(3, '0');
-  return `${amount < 0n ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
+export function toDecimal(amount: bigint, places = 2): string {
+  const digits = abs(amount)
+    .toString()
+    .padStart(places + 1, '0');
+  return `${amount < 0n ? '-' : ''}${digits.slice(0, -places)}.${digits.slice(-places)}`;
 }
 
 /** The inverse of `toDecimal`. */
-export const fromDecimal = (text: string): Money => BigInt(text.replace('.', ''));
+export const fromDecimal = (text: string): bigint => BigInt(text.replace('.', ''));
 
 /** The change in tenths of a percent of the absolute base, or null when the base is 0. */
 export const permilleChange = (from: Money, to: Money): bigint | null =>

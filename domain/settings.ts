@@ -1,4 +1,5 @@
 import type { Instant } from './day';
+import type { Goal } from './goal';
 import type { Frequency, ReminderRule } from './reminder';
 
 /** Each frequency keeps its own choices, so switching back and forth loses none. */
@@ -14,6 +15,7 @@ export interface ReminderSchedule {
 export interface Settings extends ReminderSchedule {
   baseCurrency: string;
   onboarded: boolean;
+  goal: Goal | null;
   /** The user's wish, which outlasts a lapse or a revoked permission. */
   reminderEnabled: boolean;
   reminderEnabledAt: Instant | null;
@@ -28,6 +30,7 @@ export interface Settings extends ReminderSchedule {
 export const DEFAULT_SETTINGS: Settings = {
   baseCurrency: 'USD',
   onboarded: false,
+  goal: null,
   reminderEnabled: false,
   reminderFrequency: 'monthly',
   reminderWeekday: 7,

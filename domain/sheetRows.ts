@@ -2,6 +2,7 @@
 import { onSameSide, stampOf, type Account } from './account';
 import type { Day } from './day';
 import { EMPTY, LIVE, NEW_SNAPSHOT } from './draft';
+import type { Factor } from './factor';
 import { groupByKind, sideOf } from './kind';
 import type { Money } from './money';
 import type { SnapshotLine } from './snapshot';
@@ -11,6 +12,8 @@ export interface SheetRow extends Omit<SnapshotLine, 'balance'> {
   account?: Account;
   /** What the row holds while untouched, and the day that this is true for. */
   start: { balance: Money; day: Day } | null;
+  /** With it, the row asks for the price or the whole. A correction has none. */
+  factor: Factor | null;
   /** Changes whenever what a typed amount would replace has changed. */
   stamp: string;
   /** Listed only on request: an archived account, or one that the corrected snapshot lacks. */
@@ -33,6 +36,7 @@ const accountRow = (account: Account): SheetRow => ({
   kind: account.kind,
   account,
   start: null,
+  factor: account.factor,
   stamp: stampOf(account),
   isExtra: account.archived,
 });
@@ -41,6 +45,7 @@ const lineRow = ({ balance, ...line }: SnapshotLine, day: Day, account?: Account
   ...line,
   account,
   start: { balance, day },
+  factor: null,
   stamp: `${sideOf(line.kind)} ${balance}`,
   isExtra: false,
 });
@@ -60,7 +65,10 @@ function unordered(accounts: readonly Account[], base: SheetBase): SheetRow[] {
   const frozen = base.lines.map((line) => lineRow(line, base.date, byId.get(line.accountId)));
   if (base.type === 'correction') {
     const missing = accounts.filter(({ id }) => !lines.has(id));
-    return [...frozen, ...missing.map((account) => ({ ...accountRow(account), stamp: '', isExtra: true }))];
+    return [
+      ...frozen,
+      ...missing.map((account) => ({ ...accountRow(account), factor: null, stamp: '', isExtra: true })),
+    ];
   }
   const living = accounts.map((account) => {
     const line = lines.get(account.id);

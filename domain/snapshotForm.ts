@@ -2,6 +2,9 @@
 import { onSameSide, takesBalanceFor, type Account } from './account';
 import { parseAmount, type AmountError, type AmountRules } from './amountText';
 import type { Day } from './day';
+import { factorField, type SnapshotDraft } from './draft';
+import { factorAt, type Factor } from './factor';
+import { figureRules, figureText, readProduct } from './figures';
 import { abs, sum, type Money } from './money';
 import type { SheetRow } from './sheetRows';
 import type { Snapshot, SnapshotLine } from './snapshot';
@@ -41,20 +44,46 @@ export interface SheetEntry {
   row: SheetRow;
   isTyped: boolean;
   amount?: Money;
+  /** What the amount is the product of, if either figure was typed. */
+  factor?: Factor;
   error?: AmountError;
+  /** The error is in the units or the share. */
+  isFactorError?: boolean;
+}
+
+/** One of a row's fields: what it holds, and what that is read against. */
+export function fieldOf(
+  { accountId, start, factor }: SheetRow,
+  id: string,
+  typed: SnapshotDraft['typed'],
+  rules: AmountRules,
+): { text: string; rules: AmountRules } {
+  if (!factor) return { rules, text: figureText(typed[id], start?.balance, rules) };
+  const figure = id === accountId ? 'price' : 'value';
+  const first = figure === 'value' ? factor.value : start ? factorAt(factor, start.balance).price : undefined;
+  const own = figureRules(rules, factor.mode, figure);
+  return { rules: own, text: figureText(typed[id], first, own) };
 }
 
 export function readEntry(
   row: SheetRow,
-  typed: string | undefined,
+  typed: SnapshotDraft['typed'],
   rules: AmountRules,
   occasion: Occasion,
 ): SheetEntry {
-  const isTyped = typed !== undefined;
+  const { accountId, factor } = row;
+  const isTyped = accountId in typed || (factor !== null && factorField(accountId) in typed);
   if (!isTyped && row.start) return { row, isTyped, amount: row.start.balance };
-  const parsed = parseAmount(typed ?? '', rules);
-  return parsed.error === 'empty' && isPast(occasion) ? { row, isTyped } : { row, isTyped, ...parsed };
+  const { text } = fieldOf(row, accountId, typed, rules);
+  if (text.trim() === '' && isPast(occasion)) return { row, isTyped };
+  if (!factor) return { row, isTyped, ...parseAmount(text, rules) };
+  const value = fieldOf(row, factorField(accountId), typed, rules).text;
+  const { errors, ...product } = readProduct(factor.mode, { value, price: text }, rules);
+  return { row, isTyped, ...product, error: errors.price ?? errors.value, isFactorError: !errors.price };
 }
+
+export const fieldToFix = ({ row, error, isFactorError }: SheetEntry): string =>
+  error && isFactorError ? factorField(row.accountId) : row.accountId;
 
 /** A row that cannot be read counts as it started, so that running totals show no false loss. */
 export const linesOf = (entries: readonly SheetEntry[]): SnapshotLine[] =>
@@ -96,11 +125,11 @@ export function reachesAccount(row: SheetRow, { date, today, correction }: Occas
 
 /** The accounts that change with this snapshot. An untouched row that equals its balance confirms it. */
 export const liveUpdates = (entries: readonly SheetEntry[], occasion: Occasion, now: Date): Account[] =>
-  entries.flatMap(({ row, isTyped, amount }) => {
+  entries.flatMap(({ row, isTyped, amount, factor }) => {
     const { account } = row;
+    const { date } = occasion;
     if (!account || amount === undefined || !reachesAccount(row, occasion)) return [];
-    const isNews = isTyped || (amount === account.balance && account.balanceAsOf < occasion.date);
-    return isNews
-      ? [{ ...account, balance: amount, balanceAsOf: occasion.date, updatedAt: now.toISOString() }]
-      : [];
+    const confirmed = { ...account, balanceAsOf: date, updatedAt: now.toISOString() };
+    if (isTyped) return [{ ...confirmed, balance: amount, factor: factor ?? account.factor, valuedOn: date }];
+    return amount === account.balance && account.balanceAsOf < date ? [confirmed] : [];
   });

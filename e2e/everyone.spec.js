@@ -26,7 +26,9 @@ for (const colorScheme of ['light', 'dark']) {
     page.context().on('request', (request) => requests.push(request.url()));
     await page.emulateMedia({ colorScheme });
     await page.reload();
-    await tour(app, toBackup(household({ accounts: 10, snapshots: 24 })), async (name) => {
+    const usual = household({ accounts: 10, snapshots: 24 });
+    usual.snapshots.splice(-3, 1);
+    await tour(app, toBackup(usual), async (name) => {
       const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
       expect
         .soft(violations.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0].html.slice(0, 160)}`))
@@ -51,6 +53,7 @@ for (const [width, textSize] of [
     await browser.send('Page.setFontSizes', { fontSizes: { standard: (16 * textSize) / 100 } });
     await page.reload();
     const rich = household({ accounts: 10, snapshots: 24 });
+    rich.snapshots.splice(-3, 1);
     for (const account of rich.live) account.cents = 99_999_999_999_999;
     await tour(app, toBackup(rich), async (name) => {
       expect.soft((await page.evaluate(layoutFaults)).map((text) => `${name}: ${text}`)).toEqual([]);

@@ -87,8 +87,8 @@ export function createCore(services: Services): Core {
       const change = await build(store.getState());
       if (typeof change === 'string') return change;
       if (Object.keys(change).length === 0) return 'saved';
-      const latestLines = await services.repository.commit(change, onProgress);
-      update(applyChange(store.getState(), change, latestLines));
+      const recentLines = await services.repository.commit(change, onProgress);
+      update(applyChange(store.getState(), change, recentLines));
       return 'saved';
     }).catch((error: unknown) => {
       logError('A write failed', error);

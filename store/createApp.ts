@@ -8,12 +8,13 @@ import { accountActions, type AccountActions } from './accountActions';
 import { billingActions, type BillingActions } from './billingActions';
 import { createCore, type AppState, type Services } from './core';
 import { dataActions, type DataActions } from './dataActions';
+import { goalActions, type GoalActions } from './goalActions';
 import { reminderActions, type ReminderActions } from './reminderActions';
 import { findVisible, visibleSince } from './selectors';
 import { snapshotActions, type SnapshotActions } from './snapshotActions';
 
 export interface Actions
-  extends AccountActions, SnapshotActions, ReminderActions, BillingActions, DataActions {
+  extends AccountActions, SnapshotActions, ReminderActions, BillingActions, DataActions, GoalActions {
   /** Reads what launch needs. May be tried again after a failure. */
   open(): Promise<void>;
   /** Catches up with the clock, the system and the store: after launch and on each return to the foreground. */
@@ -54,6 +55,7 @@ export function createApp(services: Services): App {
     ...accountActions(core),
     ...snapshotActions(core, settleReminders),
     ...dataActions(core, settleReminders),
+    ...goalActions(core),
     ...reminders,
     ...billing,
 

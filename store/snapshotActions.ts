@@ -44,9 +44,7 @@ function snapshotChange(
   if (overtakenIn(draft, rows, corrected?.note ?? '')) return 'stale';
 
   const rules = { marks, currency: settings.baseCurrency, places: 2 } as const;
-  const entries = rowsFor(rows, occasion).map((row) =>
-    readEntry(row, draft.typed[row.accountId], rules, occasion),
-  );
+  const entries = rowsFor(rows, occasion).map((row) => readEntry(row, draft.typed, rules, occasion));
   const lines = linesOf(entries);
   if (!corrected && snapshotDateError(date, today)) return 'invalid';
   if (lines.length === 0 || entries.some(({ error }) => error) || noteTooLong(draft.note ?? ''))

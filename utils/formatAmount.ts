@@ -1,4 +1,4 @@
-import { abs, divideRounded, type Money } from '@/domain/money';
+import { abs, divideRounded, tenTo, type Money } from '@/domain/money';
 
 import type { DeviceLocale } from './deviceLocale';
 import { i18n } from './i18n';
@@ -7,54 +7,62 @@ import { i18n } from './i18n';
 export interface AmountFormat {
   /** `−1,234.50` */
   amount(value: Money): string;
-  /** `1.2K`, for where the exact figure is a tap away. */
+  /** Without a zero fraction: `500,000`. */
+  round(value: Money): string;
+  /** Units, a share or a price, kept with eight decimals: `0.21`, or with `asMoney` `82,500.00`. */
+  fine(value: bigint, asMoney?: boolean): string;
+  /** Three digits, as in `1.97M`, for where the exact figure is a tap away. */
   compact(value: Money): string;
   /** `+1.3%`, from tenths of a percent. */
   percent(permille: bigint): string;
+  /** A whole percentage of a total, which reads `<1%` when an amount rounds to nothing. */
+  share(percent: number, amount: Money): string;
   count(value: number): string;
 }
 
 const MINUS = '−';
 const PERMILLE_CAP = 99_990n;
-const COMPACT_UNITS = [
-  [100_000n, 'thousand'],
-  [100_000_000n, 'million'],
-  [100_000_000_000n, 'billion'],
-  [100_000_000_000_000n, 'trillion'],
-] as const;
+const COMPACT_UNITS = ['thousand', 'million', 'billion', 'trillion'] as const;
 
 export const withPlus = (value: bigint, text: string): string => (value > 0n ? `+${text}` : text);
 
 export function amountFormat({ marks, groupsInLakhs }: DeviceLocale, hasMinorUnits: boolean): AmountFormat {
   const boundary = groupsInLakhs ? /\B(?=(?:\d\d)*\d{3}$)/g : /\B(?=(?:\d{3})+$)/g;
-  const grouped = (whole: bigint | number): string => String(whole).replace(boundary, marks.group);
+  const grouped = (whole: string | number): string => String(whole).replace(boundary, marks.group);
 
-  /** Prints `scaled / 10^places`. */
-  function decimal(scaled: bigint, places: 1 | 2, keepZeros: boolean): string {
-    const unit = places === 1 ? 10n : 100n;
-    const rest = abs(scaled) % unit;
-    const fraction = rest > 0n || keepZeros ? marks.decimal + String(rest).padStart(places, '0') : '';
-    return (scaled < 0n ? MINUS : '') + grouped(abs(scaled) / unit) + fraction;
+  /** Prints `scaled / 10^places`, with its trailing zeros dropped down to `kept` decimals. */
+  function decimal(scaled: bigint, places: number, kept = 0): string {
+    const digits = String(abs(scaled)).padStart(places + 1, '0');
+    const point = digits.length - places;
+    const fraction = digits.slice(point).replace(/0+$/, '').padEnd(kept, '0');
+    return (
+      (scaled < 0n ? MINUS : '') + grouped(digits.slice(0, point)) + (fraction && marks.decimal + fraction)
+    );
   }
 
+  const centsIn = (scaled: bigint, unit: bigint): number => (hasMinorUnits || scaled % unit !== 0n ? 2 : 0);
+
   return {
-    amount: (value) => decimal(value, 2, hasMinorUnits),
+    amount: (value) => decimal(value, 2, centsIn(value, 100n)),
+    round: (value) => decimal(value, 2, value % 100n === 0n ? 0 : 2),
+    fine: (value, asMoney) => decimal(value, 8, asMoney ? centsIn(value, 100_000_000n) : 0),
 
     compact(value) {
-      if (abs(value) < 1000n) return decimal(value, 2, false);
-      const whole = divideRounded(value, 100n);
-      if (abs(whole) < 1000n) return decimal(whole * 10n, 1, false);
-      const [unit, name] =
-        COMPACT_UNITS.find(([size]) => abs(divideRounded(value * 10n, size)) < 10_000n) ?? COMPACT_UNITS[3];
-      return i18n.t(`compact.${name}`, { value: decimal(divideRounded(value * 10n, unit), 1, false) });
+      if (abs(value) < 1000n) return decimal(value, 2, value % 100n === 0n ? 0 : 2);
+      const step = tenTo(Math.max(2, String(abs(value)).length - 3));
+      const rounded = divideRounded(value, step) * step;
+      const thousands = Math.min(Math.floor((String(abs(rounded)).length - 3) / 3), COMPACT_UNITS.length);
+      const [text, unit] = [decimal(rounded, 2 + 3 * thousands), COMPACT_UNITS[thousands - 1]];
+      return unit ? i18n.t(`compact.${unit}`, { value: text }) : text;
     },
 
     percent(permille) {
-      if (permille > PERMILLE_CAP) return `>${decimal(PERMILLE_CAP, 1, false)}%`;
-      if (permille < -PERMILLE_CAP) return `<${decimal(-PERMILLE_CAP, 1, false)}%`;
-      return withPlus(permille, `${decimal(permille, 1, false)}%`);
+      if (permille > PERMILLE_CAP) return `>${decimal(PERMILLE_CAP, 1)}%`;
+      if (permille < -PERMILLE_CAP) return `<${decimal(-PERMILLE_CAP, 1)}%`;
+      return withPlus(permille, `${decimal(permille, 1)}%`);
     },
 
+    share: (percent, amount) => (percent === 0 && amount > 0n ? '<1%' : `${percent}%`),
     count: grouped,
   };
 }

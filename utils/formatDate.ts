@@ -11,6 +11,8 @@ const STYLES = {
   upcoming: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   monthYear: { month: 'short', year: 'numeric' },
   month: { month: 'short' },
+  longMonth: { month: 'long' },
+  longMonthYear: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

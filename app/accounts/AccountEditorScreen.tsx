@@ -2,7 +2,6 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
-import { useFormat } from '@/components/Format';
 import { KeypadFooter } from '@/components/keypad/KeypadFooter';
 import { usePad } from '@/components/keypad/pad';
 import { Reading } from '@/components/keypad/Reading';
@@ -13,24 +12,19 @@ import { FormScroll } from '@/components/ui/FormScroll';
 import { Archive, Trash } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { plainText } from '@/domain/amountText';
 import { useAppState } from '@/hooks/useApp';
 import { useHeld } from '@/hooks/useHeld';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
 
 import type { ScreenProps } from '../navigation/routes';
-import { useLeaveGuard } from '../navigation/useLeaveGuard';
+import { useFormExit } from '../navigation/useFormExit';
 import { BalanceCard } from './BalanceCard';
 import { AccountHistory } from './BalanceHistory';
 import { NameAndKind } from './NameAndKind';
 import { useAccountForm } from './useAccountForm';
 import { useAccountRemoval } from './useAccountRemoval';
 
-const FIELDS = ['balance'];
-
 export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { rules } = useFormat();
   const removal = useAccountRemoval();
   const { accountId, kind = 'cash' } = route.params ?? {};
   const [failed, setFailed] = useState(false);
@@ -41,26 +35,19 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
   // Once deleted, it stays on screen until the editor has closed.
   const account = useHeld(live, live === undefined);
   const form = useAccountForm(account, kind);
-  const { leave, hasLeft } = useLeaveGuard(form.dirty);
-  /** Each job resolves to whether the editor is done. */
-  const [run, busy] = useSingleFlight(async (job: () => Promise<boolean>) => {
-    if (!hasLeft() && (await job())) leave();
-  });
-  const pad = usePad({
-    fields: FIELDS,
-    read: () => ({ rules, text: form.values.balance ?? (account ? plainText(account.balance, rules) : '') }),
-    write: (_id, text) => form.typeBalance(text),
-  });
+  const [finish, busy] = useFormExit(form.dirty);
+  const pad = usePad({ fields: form.fields, read: form.field, write: form.type });
 
   function isValid(): boolean {
     const invalid = form.check();
-    if (invalid === 'balance') pad.enter(invalid);
-    else if (invalid) (invalid === 'name' ? nameInput : noteInput).current?.focus();
+    if (invalid === 'name' || invalid === 'note')
+      (invalid === 'name' ? nameInput : noteInput).current?.focus();
+    else if (invalid) pad.enter(invalid);
     return !invalid;
   }
 
   const save = (): Promise<void> =>
-    run(async () => {
+    finish(async () => {
       if (!isValid()) return false;
       const outcome = await form.submit();
       setFailed(outcome !== 'saved' && outcome !== 'locked');
@@ -72,7 +59,16 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
     <Page title={t(account ? 'account.editTitle' : 'account.newTitle')} onBack={navigation.goBack}>
       <FormScroll>
         {account?.archived && <Notice glyph={Archive} tone="muted" body={t('archive.notice')} />}
-        <NameAndKind ref={nameInput} form={form} isNew={!account} onNext={() => pad.enter('balance')} />
+        <NameAndKind
+          ref={nameInput}
+          form={form}
+          isNew={!account}
+          onKind={(chosen) => {
+            pad.leave();
+            form.choose({ kind: chosen });
+          }}
+          onNext={() => pad.enter(form.fields[0])}
+        />
         <BalanceCard account={account} form={form} pad={pad} onSubmit={save} />
         <NoteField
           ref={noteInput}
@@ -88,7 +84,7 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
               glyph={Archive}
               label={t(account.archived ? 'archive.bringBack' : 'account.archive')}
               onPress={() =>
-                run(
+                finish(
                   async () =>
                     isValid() && removal[account.archived ? 'bringBack' : 'archive'](account, form.write),
                 )
@@ -101,17 +97,17 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
               look="dangerLink"
               glyph={Trash}
               label={t('delete')}
-              onPress={() => run(() => removal.remove(account))}
+              onPress={() => finish(() => removal.remove(account))}
               className="grow"
               testID="account-delete"
             />
           </View>
         )}
-        {account && <AccountHistory accountId={account.id} />}
+        {account && <AccountHistory account={account} />}
       </FormScroll>
       <KeypadFooter
         pad={pad}
-        fields={FIELDS}
+        fields={form.fields}
         error={failed ? t('saveFailed') : null}
         save={{ onPress: save, busy, testID: 'account-save' }}
       >

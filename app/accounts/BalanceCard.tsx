@@ -1,21 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { AmountSentence, toneOf } from '@/components/Amount';
+import { Amount, AmountSentence, toneOf } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { AmountField } from '@/components/keypad/AmountField';
 import type { Pad } from '@/components/keypad/pad';
 import { Card } from '@/components/ui/Card';
-import { usePageWidth } from '@/components/ui/Display';
-import { ErrorLine } from '@/components/ui/Field';
+import { Segmented } from '@/components/ui/Choice';
+import { useIsCramped, usePageWidth, useTextScale } from '@/components/ui/Display';
+import { ErrorLine, Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import type { Account } from '@/domain/account';
-import { parseAmount } from '@/domain/amountText';
+import { allowsUnits, type FactorMode } from '@/domain/factor';
+import type { Figure } from '@/domain/figures';
 import { sideOf } from '@/domain/kind';
+import { cn } from '@/utils/cn';
 
+import type { BalanceField, Mode } from './balanceFields';
 import type { AccountForm } from './useAccountForm';
 
 const CARD_PADDING = 16;
+const BETWEEN_FIELDS = 32;
+const LARGE = 34;
 
 interface BalanceCardProps {
   account?: Account;
@@ -24,44 +31,127 @@ interface BalanceCardProps {
   onSubmit(): void;
 }
 
-/** The editor's large amount, and how far it is from the stored one. */
-export function BalanceCard({ account, form, pad, onSubmit }: BalanceCardProps): ReactElement {
+/** An error shows once Save has been tried. */
+function useError(form: AccountForm): (id: BalanceField) => string | undefined {
+  const format = useFormat();
+  return (id) => {
+    const error = form.touched.mode ? form.balance.errors[id] : undefined;
+    return error && format.amountError(error);
+  };
+}
+
+function Figures({ mode, form, pad, onSubmit }: BalanceCardProps & { mode: FactorMode }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { kind, balance: text } = form.values;
+  const errorOf = useError(form);
+  const isCramped = useIsCramped();
+  const room = usePageWidth() - 2 * CARD_PADDING;
+  const width = isCramped ? room : (room - BETWEEN_FIELDS) / 2;
+  const field = (figure: Figure): ReactElement => (
+    <Field label={t(`factor.${mode}.${figure}`)}>
+      <AmountField
+        pad={pad}
+        id={`${mode}.${figure}`}
+        label={t(`factor.${mode}.${figure}`)}
+        resting={format.field(form.field(`${mode}.${figure}`), figure === 'price')}
+        width={width}
+        invalid={errorOf(`${mode}.${figure}`) !== undefined}
+        onSubmit={figure === 'price' ? onSubmit : undefined}
+        testID={figure === 'price' ? 'account-balance' : 'account-factor'}
+      />
+    </Field>
+  );
+  return (
+    <>
+      <View className={cn('pt-1', isCramped ? 'gap-2' : 'flex-row items-end')}>
+        {field('value')}
+        {!isCramped && (
+          <Text className="flex-1 pb-3.5 text-center text-muted">{t(`factor.${mode}.times`)}</Text>
+        )}
+        {field('price')}
+      </View>
+      <ErrorLine message={errorOf(`${mode}.value`)} testID="account-factor-error" />
+      <ErrorLine message={errorOf(`${mode}.price`)} testID="account-balance-error" />
+    </>
+  );
+}
+
+/** The editor's large amount: typed as it is, or the product of two figures. */
+export function BalanceCard(props: BalanceCardProps): ReactElement {
+  const { account, form, pad, onSubmit } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const error = useError(form)('amount');
+  const room = usePageWidth() - 2 * CARD_PADDING;
+  const scale = useTextScale();
+  const { kind, mode } = form.values;
   const side = sideOf(kind);
   const label = t(`account.balance.${side}`, { code: format.currency });
-  const amount = text === null ? account?.balance : parseAmount(text, format.rules).amount;
+  const isUnclear = Object.values(form.balance.errors).some(Boolean);
+  const amount = isUnclear ? undefined : (form.balance.edit.balance ?? account?.balance);
   const change = account && amount !== undefined ? amount - account.balance : 0n;
-  const error = form.touched.balance ? form.errors.balance : undefined;
+  const modes: Mode[] =
+    allowsUnits(kind) || mode === 'units' ? ['amount', 'units', 'share'] : ['amount', 'share'];
+  const was = account && t('confirm.was', { amount: format.amount(account.balance) });
   return (
     <Card className="gap-2 rounded-3xl">
       <Text variant="label" className="text-center">
         {label}
       </Text>
-      <AmountField
-        pad={pad}
-        id="balance"
-        label={label}
-        resting={amount === undefined ? (text ?? '') : format.amount(amount)}
-        width={usePageWidth() - 2 * CARD_PADDING}
-        size={34}
-        invalid={error !== undefined}
-        onSubmit={onSubmit}
-        className="text-center font-dm-bold"
-        testID="account-balance"
-      />
+      {mode === 'amount' ? (
+        <AmountField
+          pad={pad}
+          id={mode}
+          label={label}
+          resting={format.field(form.field(mode))}
+          width={room}
+          size={LARGE}
+          invalid={error !== undefined}
+          onSubmit={onSubmit}
+          className="text-center font-dm-bold"
+          testID="account-balance"
+        />
+      ) : (
+        // Its height is fixed, so that the fields below stay put as the figure grows.
+        <View className="h-[62px] items-center justify-center">
+          <Amount
+            value={amount ?? 0n}
+            size={LARGE / scale}
+            room={room}
+            className={cn(isUnclear && 'text-muted')}
+            testID="account-product"
+          />
+        </View>
+      )}
       <ErrorLine message={error} testID="account-balance-error" />
-      {account && (
-        <Text variant="caption" className="text-center" testID="account-was">
-          {t('confirm.was', { amount: format.amount(account.balance) })}
+      {was && (
+        <View
+          className="flex-row flex-wrap justify-center gap-x-1"
+          style={{ minHeight: 16 * scale * Math.floor(scale) }}
+          testID="account-was"
+        >
+          <AmountSentence variant="caption">{was}</AmountSentence>
           {change !== 0n && (
             <AmountSentence variant="caption" className={toneOf(change, side)}>
-              {` ${format.signed(change)}`}
+              {format.signed(change)}
             </AmountSentence>
           )}
-        </Text>
+        </View>
       )}
+      <Segmented
+        label={t('factor.label')}
+        options={modes.map((value) => ({
+          value,
+          label: t(value === 'amount' ? 'factor.amount' : `factor.${value}.mode`),
+          testID: `account-mode-${value}`,
+        }))}
+        value={mode}
+        onChange={(chosen) => {
+          pad.leave();
+          form.choose({ mode: chosen });
+        }}
+      />
+      {mode !== 'amount' && <Figures {...props} mode={mode} />}
     </Card>
   );
 }

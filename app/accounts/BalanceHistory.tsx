@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,15 +9,14 @@ import { FigureLine, SectionLabel } from '@/components/Row';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Pending } from '@/components/ui/EmptyState';
+import { onSameSide, type Account } from '@/domain/account';
 import { pairOf } from '@/domain/comparison';
-import type { Day } from '@/domain/day';
-import type { Holding, Kind } from '@/domain/kind';
-import { useActions, useLockedCount, useVisibleSnapshots } from '@/hooks/useApp';
-import { useLoaded } from '@/hooks/useLoaded';
+import { useLockedCount, useVisibleSnapshots } from '@/hooks/useApp';
+import type { Loaded } from '@/hooks/useLoaded';
 
 import { useNavigator } from '../navigation/routes';
-
-type Point = Holding & { date: Day };
+import { PeriodTrend } from './PeriodTrend';
+import { useAccountHistory, usePeriod, type Point } from './useHistory';
 
 const FIRST_PAGE = 12;
 const PAGE = 60;
@@ -27,18 +26,23 @@ function Line({ point, before }: { point: Point; before?: Point }): ReactElement
   return (
     <FigureLine label={useFormat().day(point.date)} testID="balance-at-snapshot">
       <Amount value={point.balance} variant="control" />
-      {before && <Amount value={b - a} changeOf={side} variant="caption" />}
+      {before && a !== b && <Amount value={b - a} changeOf={side} variant="caption" />}
     </FigureLine>
   );
 }
 
 /** A balance at each snapshot that the tier may see, newest first. */
-function BalanceHistory({ title, load }: { title: string; load(): Promise<Point[]> }): ReactNode {
+export function BalanceHistory({
+  title,
+  loaded,
+}: {
+  title: string;
+  loaded: Loaded<readonly Point[]>;
+}): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const snapshots = useVisibleSnapshots();
   const lockedCount = useLockedCount();
-  const loaded = useLoaded(useCallback(async () => (snapshots.length > 0 ? load() : []), [load, snapshots]));
   const [shown, setShown] = useState(FIRST_PAGE);
   const points = loaded.value;
   if (snapshots.length === 0 || (points?.length === 0 && lockedCount === 0)) return null;
@@ -63,24 +67,21 @@ function BalanceHistory({ title, load }: { title: string; load(): Promise<Point[
   );
 }
 
-export function AccountHistory({ accountId }: { accountId: string }): ReactElement {
+export function AccountHistory({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation();
-  const actions = useActions();
-  const load = useCallback(() => actions.loadAccountHistory(accountId), [actions, accountId]);
-  return <BalanceHistory title={t('account.history')} load={load} />;
-}
-
-export function KindHistory({ kind }: { kind: Kind }): ReactElement {
-  const { t } = useTranslation();
-  const actions = useActions();
-  const load = useCallback(
-    async () =>
-      (await actions.loadKindHistory()).map(({ date, byKind }) => ({
-        date,
-        kind,
-        balance: byKind[kind] ?? 0n,
-      })),
-    [actions, kind],
+  const history = useAccountHistory(account.id);
+  const period = usePeriod(
+    history.value?.filter((point) => onSameSide(point, account)),
+    account,
   );
-  return <BalanceHistory title={t('kindScreen.history')} load={load} />;
+  return (
+    <>
+      {period.length > 1 && (
+        <Card className="rounded-3xl">
+          <PeriodTrend title={account.name} period={period} />
+        </Card>
+      )}
+      <BalanceHistory title={t('account.history')} loaded={history} />
+    </>
+  );
 }

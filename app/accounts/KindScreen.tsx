@@ -3,23 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { Amount } from '@/components/Amount';
-import { KindTile } from '@/components/kinds';
+import { useFormat } from '@/components/Format';
 import { ROW_CARD, RowBody, SectionLabel } from '@/components/Row';
 import { Button, IconButton } from '@/components/ui/Button';
-import { Card, Spread } from '@/components/ui/Card';
+import { Spread } from '@/components/ui/Card';
 import { ChevronDown, ChevronUp } from '@/components/ui/icons';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { useNotify } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { activeAccounts, type Account } from '@/domain/account';
-import { KINDS_OF, sideOf } from '@/domain/kind';
+import type { Account } from '@/domain/account';
+import { factorAt } from '@/domain/factor';
 import { shares } from '@/domain/money';
-import { kindTotalsOf } from '@/domain/totals';
-import { useActions, useAppState } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
+import { useLive } from '@/hooks/useLive';
 
 import type { ScreenProps } from '../navigation/routes';
-import { KindHistory } from './BalanceHistory';
+import { BalanceHistory } from './BalanceHistory';
+import { Equity, KindSummary } from './KindSummary';
+import { useKindHistory } from './useHistory';
 
 /** Buttons rather than dragging, so that a screen reader or a keyboard can reorder too. */
 function ReorderRow({
@@ -68,20 +70,16 @@ export function KindScreen({ navigation, route }: ScreenProps<'Kind'>): ReactEle
   const { t } = useTranslation();
   const { kind } = route.params;
   const [isReordering, setReordering] = useState(false);
-  const active = activeAccounts(useAppState((state) => state.accounts));
-  const accounts = active.filter((account) => account.kind === kind);
+  const format = useFormat();
+  const accounts = useLive().active.filter((account) => account.kind === kind);
   const accountShares = shares(accounts.map((account) => account.balance));
-  const [byKind, side] = [kindTotalsOf(active), sideOf(kind)];
-  const percent = shares(KINDS_OF[side].map((each) => byKind[each] ?? 0n))[KINDS_OF[side].indexOf(kind)] ?? 0;
+  const history = useKindHistory(kind);
 
   return (
     <Page title={t(`kinds.${kind}`)} onBack={navigation.goBack}>
       <PageScroll>
-        <Card className="items-center gap-1 rounded-3xl py-5">
-          <KindTile kind={kind} size={56} />
-          <Amount value={byKind[kind] ?? 0n} withCode size={32} testID="kind-total" />
-          <Text>{t(`breakdown.shareOf.${side}`, { percent })}</Text>
-        </Card>
+        <KindSummary kind={kind} history={history.value} />
+        {kind === 'real_estate' && <Equity />}
         <View className="gap-2">
           <Spread>
             <SectionLabel>{t('kindScreen.accounts')}</SectionLabel>
@@ -104,11 +102,12 @@ export function KindScreen({ navigation, route }: ScreenProps<'Kind'>): ReactEle
                 className={ROW_CARD}
                 testID="kind-account"
               >
-                <RowBody title={account.name}>
+                <RowBody
+                  title={account.name}
+                  subtitle={account.factor && format.factor(factorAt(account.factor, account.balance))}
+                >
                   <Amount value={account.balance} />
-                  <Text variant="caption">
-                    {t('breakdown.share', { percent: accountShares[index] ?? 0 })}
-                  </Text>
+                  <Text variant="caption">{format.share(accountShares[index] ?? 0, account.balance)}</Text>
                 </RowBody>
               </Touchable>
             ),
@@ -121,7 +120,7 @@ export function KindScreen({ navigation, route }: ScreenProps<'Kind'>): ReactEle
             className="self-center"
           />
         </View>
-        <KindHistory kind={kind} />
+        <BalanceHistory title={t('kindScreen.history')} loaded={history} />
       </PageScroll>
     </Page>
   );

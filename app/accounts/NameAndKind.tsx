@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ChevronDown, ChevronUp } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import type { Kind } from '@/domain/kind';
 import { cn } from '@/utils/cn';
 
 import type { AccountForm } from './useAccountForm';
@@ -17,16 +18,17 @@ interface NameAndKindProps {
   ref: Ref<TextInput>;
   form: AccountForm;
   isNew: boolean;
+  onKind(kind: Kind): void;
   onNext(): void;
 }
 
 /** A new account shows side and kind up front. An existing one folds them away, to leave room for its balance. */
-export function NameAndKind({ ref, form, isNew, onNext }: NameAndKindProps): ReactElement {
+export function NameAndKind({ ref, form, isNew, onKind, onNext }: NameAndKindProps): ReactElement {
   const { t } = useTranslation();
   const [isUnfolded, setUnfolded] = useState(false);
   const { name, kind } = form.values;
   const error = form.touched.name ? form.errors.name : undefined;
-  const picker = <KindPicker value={kind} onChange={(chosen) => void form.setFieldValue('kind', chosen)} />;
+  const picker = <KindPicker value={kind} onChange={onKind} />;
   const input = (
     <Input
       ref={ref}

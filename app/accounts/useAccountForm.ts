@@ -4,26 +4,43 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/components/Format';
 import { useConfirm } from '@/components/ui/Confirm';
 import type { Account, AccountEdit } from '@/domain/account';
-import { parseAmount } from '@/domain/amountText';
+import { plainText, type AmountRules } from '@/domain/amountText';
+import { allowsUnits } from '@/domain/factor';
 import type { Kind } from '@/domain/kind';
 import { NAME_LIMIT, nameError, NOTE_LIMIT, noteTooLong } from '@/domain/text';
 import { useApp } from '@/hooks/useApp';
 import type { Outcome } from '@/store/core';
 
-export interface AccountValues {
+import {
+  fieldOf,
+  fieldsOf,
+  modeOf,
+  readBalance,
+  type BalanceField,
+  type BalanceReading,
+  type Mode,
+  type Typed,
+} from './balanceFields';
+
+interface AccountValues {
   name: string;
   kind: Kind;
   note: string;
-  /** Null while untouched, when the field shows the live balance. */
-  balance: string | null;
+  mode: Mode;
+  typed: Typed;
   /** The account as it was when its balance was first typed over. */
   seen?: Account;
 }
 
 export interface AccountForm extends FormikProps<AccountValues> {
-  typeBalance(text: string): void;
+  /** The amount fields on show. */
+  fields: ReturnType<typeof fieldsOf>;
+  balance: BalanceReading;
+  field(id: string): { text: string; rules: AmountRules };
+  type(id: string, text: string): void;
+  choose(choice: Partial<Pick<AccountValues, 'kind' | 'mode'>>): void;
   /** Shows every error, and gives the first field that has one. */
-  check(): keyof AccountValues | undefined;
+  check(): 'name' | 'note' | BalanceField | undefined;
   submit(): Promise<Outcome>;
   /** Writes what was changed, along with `archived` if that is given. */
   write(archived?: boolean): Promise<Outcome>;
@@ -35,12 +52,10 @@ export function useAccountForm(account: Account | undefined, firstKind: Kind): A
   const format = useFormat();
   const confirm = useConfirm();
 
-  function validate({ name, balance, note }: AccountValues): FormikErrors<AccountValues> {
+  function validate({ name, note }: AccountValues): FormikErrors<AccountValues> {
     const nameFault = nameError(name);
-    const error = account && balance === null ? undefined : parseAmount(balance ?? '', format.rules).error;
     return {
       ...(nameFault && { name: t(`account.nameErrors.${nameFault}`, { limit: NAME_LIMIT }) }),
-      ...(error && { balance: format.amountError(error) }),
       ...(noteTooLong(note) && { note: t('fields.noteTooLong', { limit: NOTE_LIMIT }) }),
     };
   }
@@ -50,43 +65,59 @@ export function useAccountForm(account: Account | undefined, firstKind: Kind): A
       name: account?.name ?? '',
       kind: account?.kind ?? firstKind,
       note: account?.note ?? '',
-      balance: null,
+      mode: modeOf(account),
+      typed: {},
     },
     validate,
     onSubmit: () => write(),
   });
+  const { name, kind, note, mode, typed, seen = account } = form.values;
+  const fields = fieldsOf(mode);
+  const balance = readBalance(mode, typed, account, format.rules);
 
   async function write(archived?: boolean): Promise<Outcome> {
-    const { name, kind, note, balance: text, seen = account } = form.values;
-    const { amount: balance } = parseAmount(text ?? '', format.rules);
-    if (!seen) return balance === undefined ? 'invalid' : actions.addAccount({ name, kind, note, balance });
+    const { balance: amount, factor = null } = balance.edit;
+    if (!seen)
+      return amount === undefined
+        ? 'invalid'
+        : actions.addAccount({ name, kind, note, factor, balance: amount });
     const rest: AccountEdit = { name, kind, note, archived };
-    const outcome = await actions.editAccount(seen, balance === undefined ? rest : { ...rest, balance });
+    const outcome = await actions.editAccount(seen, { ...rest, ...balance.edit });
     // A reminder can open a snapshot over this form, which may give the account a newer balance.
     const newer = store.getState().accounts.find(({ id }) => id === seen.id);
-    if (outcome !== 'stale' || !newer || balance === undefined) return outcome;
+    if (outcome !== 'stale' || !newer || amount === undefined) return outcome;
     const replaces = await confirm({
       title: t('account.newerTitle'),
-      body: t('account.newerBody', {
-        name,
-        newer: format.money(newer.balance),
-        typed: format.money(balance),
-      }),
+      body: t('account.newerBody', { name, newer: format.money(newer.balance), typed: format.money(amount) }),
       yes: t('account.newerYes'),
       no: t('account.newerNo'),
     });
-    return actions.editAccount(newer, replaces ? { ...rest, balance } : rest);
+    return actions.editAccount(newer, replaces ? { ...rest, ...balance.edit } : rest);
   }
 
   return {
     ...form,
+    fields,
+    balance,
     write,
     submit: form.submitForm,
-    typeBalance: (balance) => void form.setValues((values) => ({ seen: account, ...values, balance })),
+    field: (id) => fieldOf(id as BalanceField, typed, account, format.rules),
+    type: (id, text) =>
+      void form.setValues((values) => ({ seen: account, ...values, typed: { ...values.typed, [id]: text } })),
+
+    choose(choice) {
+      const next = { ...form.values, ...choice };
+      if (choice.kind && next.mode === 'units' && !allowsUnits(choice.kind)) next.mode = 'amount';
+      // Going back to a plain amount keeps the product that was showing.
+      const product = mode === 'amount' || next.mode !== 'amount' ? undefined : balance.edit.balance;
+      if (product !== undefined) next.typed = { ...typed, amount: plainText(product, format.rules) };
+      void form.setValues(next);
+    },
+
     check() {
-      void form.setTouched({ name: true, balance: true, note: true });
-      const errors = validate(form.values);
-      return (['name', 'balance', 'note'] as const).find((name) => errors[name]);
+      void form.setTouched({ name: true, mode: true, note: true });
+      const errors = { ...validate(form.values), ...balance.errors };
+      return (['name', ...fields, 'note'] as const).find((id) => errors[id]);
     },
   };
 }

@@ -99,9 +99,8 @@ export function ChartCards({ snapshots }: { snapshots: readonly Snapshot[] }): R
   const plot = (title: string) => ({
     label: t('charts.plot', { title, from: format.day(first.date), to: format.day(last.date) }),
     dates,
-    width,
-    selected,
-    onSelect: select,
+    size: { width, height: 220, hasAxes: true },
+    marker: { index: selected, onMove: select },
   });
 
   return (

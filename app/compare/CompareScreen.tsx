@@ -80,7 +80,8 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
     0,
     snapshots.findIndex(({ id }) => id === route.params?.snapshotId),
   );
-  const [later, earlier] = snapshots.slice(Math.min(given, snapshots.length - 2));
+  const [later, neighbour] = snapshots.slice(Math.min(given, snapshots.length - 2));
+  const earlier = snapshots.find(({ id }) => id === route.params?.earlierId) ?? neighbour;
   return (
     <Page title={t('compare.title')} onBack={navigation.goBack}>
       {isUnlocked && earlier && later ? (

@@ -6,13 +6,16 @@ import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { KindTile } from '@/components/kinds';
 import { ROW_CARD, RowBody } from '@/components/Row';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Archive, ClockAlert, Trash } from '@/components/ui/icons';
 import { SwipeRow, type RowAction } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { isStale, type Account } from '@/domain/account';
-import { pairOf } from '@/domain/comparison';
+import type { Account } from '@/domain/account';
+import { isStale } from '@/domain/age';
+import { isPaidOff, type Side } from '@/domain/kind';
+import type { Money } from '@/domain/money';
 import { useAppState } from '@/hooks/useApp';
 import { cn } from '@/utils/cn';
 
@@ -21,8 +24,16 @@ import { useNavigator } from '../navigation/routes';
 
 function Age({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const today = useAppState((state) => state.today);
-  const stale = isStale(account.balanceAsOf, today);
+  const stale = isStale(account, account.valuedOn, today);
+  if (isPaidOff(account)) {
+    return (
+      <Text variant="caption" className="text-gain">
+        {t('dashboard.paidOff')}
+      </Text>
+    );
+  }
   return (
     <View className="flex-row items-center gap-1">
       {stale && (
@@ -31,49 +42,62 @@ function Age({ account }: { account: Account }): ReactElement {
         </View>
       )}
       <Text variant="caption" className={cn('shrink', stale && 'text-caution')}>
-        {t('dashboard.updated', { age: useFormat().age(account.balanceAsOf, today) })}
+        {t('dashboard.updated', { age: format.age(account.valuedOn, today) })}
       </Text>
     </View>
   );
 }
 
-function SinceSnapshot({ account }: { account: Account }): ReactElement | null {
-  const { t } = useTranslation();
-  const lines = useAppState((state) => state.latestLines);
-  if (lines.length === 0) return null;
-  const line = lines.find((each) => each.accountId === account.id);
-  if (!line) return <Text variant="caption">{t('dashboard.new')}</Text>;
-  const { a, b, side } = pairOf(line, account);
-  return <Amount value={b - a} changeOf={side} variant="caption" />;
+export interface AccountRowProps {
+  account: Account;
+  /** Null for an account that the snapshot measured from lacks. */
+  change: Money | null;
+  /** Says which way is better. */
+  side: Side;
 }
 
-export const AccountRow = memo(function AccountRow({ account }: { account: Account }): ReactElement {
+export const AccountRow = memo(function AccountRow({ account, change, side }: AccountRowProps): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const removal = useAccountRemoval();
+  const archive = (): void => void removal.archive(account);
   const actions: RowAction[] = [
-    { label: t('account.archive'), glyph: Archive, onPress: () => void removal.archive(account) },
+    { label: t('account.archive'), glyph: Archive, onPress: archive },
     { label: t('delete'), glyph: Trash, destructive: true, onPress: () => void removal.remove(account) },
   ];
   return (
     <SwipeRow actions={actions} id={account.id}>
       {(isOpen) => (
-        <Touchable
-          onPress={() => !isOpen && navigator.navigate('AccountEditor', { accountId: account.id })}
-          accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-          }
-          // Dimming would let the actions show through.
-          className={cn(ROW_CARD, 'active:bg-field active:opacity-100')}
-          testID="account-row"
-        >
-          <KindTile kind={account.kind} />
-          <RowBody title={account.name} subtitle={<Age account={account} />}>
-            <Amount value={account.balance} />
-            <SinceSnapshot account={account} />
-          </RowBody>
-        </Touchable>
+        <View className="rounded-2xl bg-card">
+          <Touchable
+            onPress={() => !isOpen && navigator.navigate('AccountEditor', { accountId: account.id })}
+            accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+              actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+            }
+            className={ROW_CARD}
+            testID="account-row"
+          >
+            <KindTile kind={account.kind} />
+            <RowBody title={account.name} subtitle={<Age account={account} />}>
+              <Amount value={account.balance} />
+              {change === null && <Text variant="caption">{t('dashboard.new')}</Text>}
+              {change ? <Amount value={change} changeOf={side} variant="caption" /> : null}
+            </RowBody>
+          </Touchable>
+          {isPaidOff(account) && (
+            <Button
+              small
+              look="link"
+              glyph={Archive}
+              label={t('account.archive')}
+              aria-label={t('dashboard.archiveLabel', { name: account.name })}
+              onPress={archive}
+              className="rounded-none border-t border-line"
+              testID="archive-paid-off"
+            />
+          )}
+        </View>
       )}
     </SwipeRow>
   );

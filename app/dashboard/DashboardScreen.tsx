@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,44 +6,59 @@ import { View } from 'react-native';
 import { KindHeading } from '@/components/kinds';
 import { Button } from '@/components/ui/Button';
 import { Archive } from '@/components/ui/icons';
+import type { ListRef } from '@/components/ui/List';
 import { PageList, TabPage } from '@/components/ui/Page';
 import { activeAccounts, type Account } from '@/domain/account';
-import { groupByKind, sideOf, type Kind } from '@/domain/kind';
-import { sum, type Money } from '@/domain/money';
+import { pairOf } from '@/domain/comparison';
+import { groupByKind, sideOf, type Kind, type Side } from '@/domain/kind';
+import type { Money } from '@/domain/money';
 import { useAppState } from '@/hooks/useApp';
+import { useLive, type Live } from '@/hooks/useLive';
 
 import { useNavigator } from '../navigation/routes';
-import { AccountRow } from './AccountRow';
-import { LiveBreakdown, Overview } from './Overview';
+import { AccountRow, type AccountRowProps } from './AccountRow';
+import { LiveBreakdown, Overview, sidesInOrder } from './Overview';
 
-type Item =
-  | { type: 'heading'; key: string; kind: Kind; total: Money }
-  | { type: 'account'; key: string; account: Account }
-  | { type: 'debts'; key: string };
+type Item = { key: string } & (
+  | { type: 'heading'; kind: Kind; total: Money }
+  | { type: 'account'; row: AccountRowProps }
+  | { type: 'breakdown'; side: Side }
+);
 
-function itemsOf(accounts: readonly Account[]): Item[] {
-  const groups = groupByKind(activeAccounts(accounts));
-  const firstDebt = groups.find(({ kind }) => sideOf(kind) === 'liability');
-  return groups.flatMap((group): Item[] => [
-    ...(group === firstDebt ? [{ type: 'debts', key: 'debts' } as const] : []),
-    {
-      type: 'heading',
-      key: group.kind,
-      kind: group.kind,
-      total: sum(group.items.map((account) => account.balance)),
-    },
-    ...group.items.map((account) => ({ type: 'account', key: account.id, account }) as const),
-  ]);
+/** The leading side's breakdown is in the header. The other's stands above its own accounts. */
+function itemsOf({ active, byKind, totals, baseline }: Live): Item[] {
+  const before = baseline?.from && new Map(baseline.from.lines.map((line) => [line.accountId, line]));
+  function rowOf(account: Account): Item {
+    const line = before?.get(account.id);
+    const { a, b, side } = pairOf(line, account);
+    const change = line ? b - a : before ? null : 0n;
+    return { type: 'account', key: account.id, row: { account, side, change } };
+  }
+  const itemsOn = (side: Side): Item[] =>
+    groupByKind(active.filter(({ kind }) => sideOf(kind) === side)).flatMap(({ kind, items }) => [
+      { type: 'heading', key: kind, kind, total: byKind[kind] ?? 0n },
+      ...items.map(rowOf),
+    ]);
+  const [first, second] = sidesInOrder(totals);
+  const rest = itemsOn(second);
+  const hasBreakdown = rest.length > 0 || second === 'asset';
+  return [
+    ...itemsOn(first),
+    ...(hasBreakdown ? [{ type: 'breakdown', key: second, side: second } as const] : []),
+    ...rest,
+  ];
 }
 
 function renderItem({ item }: { item: Item }): ReactElement {
   if (item.type === 'heading') return <KindHeading kind={item.kind} total={item.total} />;
   return (
-    <View className={item.type === 'debts' ? 'pt-3' : 'pb-2'}>
-      {item.type === 'debts' ? <LiveBreakdown side="liability" /> : <AccountRow account={item.account} />}
+    <View className={item.type === 'breakdown' ? 'pt-3' : 'pb-2'}>
+      {item.type === 'breakdown' ? <LiveBreakdown side={item.side} /> : <AccountRow {...item.row} />}
     </View>
   );
 }
+
+const keyOf = (item: Item): string => item.key;
 
 function ArchiveLink(): ReactElement | null {
   const { t } = useTranslation();
@@ -63,9 +77,9 @@ function ArchiveLink(): ReactElement | null {
 }
 
 export function DashboardScreen(): ReactElement {
-  const accounts = useAppState((state) => state.accounts);
-  const items = useMemo(() => itemsOf(accounts), [accounts]);
-  const list = useRef<FlashListRef<Item>>(null);
+  const live = useLive();
+  const items = useMemo(() => itemsOf(live), [live]);
+  const list = useRef<ListRef>(null);
   useScrollToTop(list);
   return (
     <TabPage>
@@ -73,7 +87,7 @@ export function DashboardScreen(): ReactElement {
         tallHeader
         ref={list}
         data={items}
-        keyExtractor={(item) => item.key}
+        keyExtractor={keyOf}
         getItemType={(item) => item.type}
         renderItem={renderItem}
         ListHeaderComponent={Overview}

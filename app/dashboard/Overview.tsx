@@ -4,20 +4,21 @@ import { View } from 'react-native';
 
 import { Breakdown } from '@/components/Breakdown';
 import { useFormat } from '@/components/Format';
-import { Hero, type HeroNote } from '@/components/Hero';
+import { Hero } from '@/components/Hero';
 import { Button } from '@/components/ui/Button';
 import { Card, Spread } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Camera, Plus, Wallet } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
-import { activeAccounts } from '@/domain/account';
+import { monthEnd, shiftDays } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
 import type { Side } from '@/domain/kind';
-import type { Money } from '@/domain/money';
-import { kindTotalsOf, totalsOf } from '@/domain/totals';
+import { kindTotalsOf, type Totals } from '@/domain/totals';
 import { useAppState } from '@/hooks/useApp';
+import { useLive } from '@/hooks/useLive';
 import { dueDay } from '@/store/selectors';
 
+import { GoalCard, GoalReached } from '../goal/GoalCard';
 import { useStartImport } from '../import/useStartImport';
 import { useNavigator } from '../navigation/routes';
 import { DueCard, ReminderTrouble } from '../reminders/ReminderNotices';
@@ -50,34 +51,59 @@ function Greeting(): ReactElement {
   );
 }
 
-/** The change since the last snapshot and, while that is 0, the change between the last two. */
-function useChangeNotes(netWorth: Money): HeroNote[] {
+/** Someone who owes more than they own sees their debts first. */
+export const sidesInOrder = ({ netWorth }: Totals): [Side, Side] =>
+  netWorth < 0n ? ['liability', 'asset'] : ['asset', 'liability'];
+
+/** The change since the last snapshot or, while nothing differs from it, the change that led up to it. */
+function LiveHero(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useAppState((state) => state.today);
-  const [last, earlier] = useAppState((state) => state.snapshots);
-  if (!last) return [{ text: t('dashboard.noSnapshots'), change: 0n, testID: 'snapshot-change' }];
-  const date = format.recentDay(last.date, today);
-  const since = {
-    text: t('dashboard.since', { change: format.change(last.netWorth, netWorth), date }),
-    change: netWorth - last.netWorth,
-    testID: 'snapshot-change',
-  };
-  if (since.change !== 0n || !earlier) return [since];
-  const change = format.change(earlier.netWorth, last.netWorth);
-  const text = t('dashboard.between', { change, from: format.recentDay(earlier.date, today), to: date });
-  return [since, { text, change: last.netWorth - earlier.netWorth, testID: 'previous-change' }];
+  const { totals, baseline } = useLive();
+  const testID = 'snapshot-change';
+  if (!baseline) return <Hero totals={totals} quiet={{ text: t('dashboard.noSnapshots'), testID }} />;
+  const date = format.recentDay(baseline.last.date, today);
+  const from = baseline.from?.snapshot ?? baseline.last;
+  const [change, amount] = [format.change(from.netWorth, totals.netWorth), totals.netWorth - from.netWorth];
+  if (!baseline.isAtRest)
+    return (
+      <Hero totals={totals} pill={{ text: t('dashboard.since', { change, date }), change: amount, testID }} />
+    );
+  const text = t('dashboard.between', { change, from: format.recentDay(from.date, today), to: date });
+  return (
+    <Hero
+      totals={totals}
+      pill={amount === 0n ? undefined : { text, change: amount, testID: 'previous-change' }}
+      quiet={{ text: t('dashboard.unchanged', { date }), testID }}
+    />
+  );
 }
 
 export function LiveBreakdown({ side }: { side: Side }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
   const navigator = useNavigator();
-  const accounts = useAppState((state) => state.accounts);
-  const lines = useAppState((state) => state.latestLines);
+  const today = useAppState((state) => state.today);
+  const { byKind, baseline } = useLive();
+
+  function period(): string | undefined {
+    if (!baseline?.from) return undefined;
+    const [start, end] = [baseline.from.snapshot.date, baseline.last.date];
+    const [from, to] = [format.recentDay(start, today), format.recentDay(end, today)];
+    if (!baseline.isAtRest) return t('dashboard.changeSince', { date: to });
+    const isOneMonth = start === monthEnd(start) && end === monthEnd(shiftDays(start, 1));
+    return isOneMonth
+      ? t('dashboard.changeIn', { month: format.day(end, 'longMonth') })
+      : t('dashboard.changeBetween', { from, to });
+  }
+
   return (
     <Breakdown
       side={side}
-      now={kindTotalsOf(activeAccounts(accounts))}
-      before={lines.length > 0 ? kindTotalsOf(lines) : undefined}
+      now={byKind}
+      before={baseline?.from && kindTotalsOf(baseline.from.lines)}
+      period={period()}
       onPress={(kind, isEmpty) =>
         isEmpty ? navigator.navigate('AccountEditor', { kind }) : navigator.navigate('Kind', { kind })
       }
@@ -108,18 +134,18 @@ function FirstAccount(): ReactElement {
 export function Overview(): ReactElement {
   const { t } = useTranslation();
   const startSnapshot = useStartSnapshot();
-  const active = activeAccounts(useAppState((state) => state.accounts));
+  const { active, totals } = useLive();
   const due = useAppState(dueDay);
   const hasDraft = useAppState((state) => NEW_SNAPSHOT in state.drafts);
-  const totals = totalsOf(active);
-  const notes = useChangeNotes(totals.netWorth);
+  const [side] = sidesInOrder(totals);
   const hasAccounts = active.length > 0;
   return (
     <View className="gap-3">
       <Greeting />
       <ReminderTrouble />
       {due && <DueCard due={due} />}
-      <Hero totals={totals} notes={notes} />
+      <GoalReached />
+      <LiveHero />
       {hasAccounts && hasDraft && <UnfinishedSnapshot testID={due ? undefined : 'save-snapshot'} />}
       {hasAccounts && !hasDraft && !due && (
         <Button
@@ -131,7 +157,9 @@ export function Overview(): ReactElement {
       )}
       <UnfinishedCorrections />
       {!hasAccounts && <FirstAccount />}
-      <LiveBreakdown side="asset" />
+      {side === 'liability' && <GoalCard />}
+      <LiveBreakdown side={side} />
+      {side === 'asset' && hasAccounts && <GoalCard />}
     </View>
   );
 }

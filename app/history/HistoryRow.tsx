@@ -6,47 +6,106 @@ import { StyleSheet, View } from 'react-native';
 import { Amount, Change } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { ROW_CARD, RowBody } from '@/components/Row';
+import { useConfirm } from '@/components/ui/Confirm';
 import { Icon } from '@/components/ui/Icon';
 import { Lock } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import type { Day } from '@/domain/day';
+import { NEW_SNAPSHOT } from '@/domain/draft';
 import type { Snapshot } from '@/domain/snapshot';
+import { useApp } from '@/hooks/useApp';
 import { cn } from '@/utils/cn';
 
 import { useNavigator } from '../navigation/routes';
 
-interface HistoryRowProps {
+export interface HistoryRowProps {
   snapshot: Snapshot;
   before?: Snapshot;
-  isFirst: boolean;
+  isHighest: boolean;
 }
 
-export const HistoryRow = memo(function HistoryRow({
-  snapshot,
-  before,
-  isFirst,
-}: HistoryRowProps): ReactElement {
+export const HistoryRow = memo(function HistoryRow(
+  props: HistoryRowProps & { isJustSaved: boolean },
+): ReactElement {
+  const { snapshot, before, isHighest, isJustSaved } = props;
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const note = snapshot.note ? (
-    <Text variant="caption" numberOfLines={1}>
-      {snapshot.note}
-    </Text>
-  ) : null;
+  const remarks = (
+    <>
+      {isHighest && (
+        <Text variant="caption" className="text-gain">
+          {t('history.highest')}
+        </Text>
+      )}
+      {snapshot.note !== '' && (
+        <Text variant="caption" numberOfLines={1}>
+          {snapshot.note}
+        </Text>
+      )}
+    </>
+  );
   return (
     <Touchable
       onPress={() => navigator.navigate('SnapshotDetail', { snapshotId: snapshot.id })}
-      className={ROW_CARD}
+      accessibilityHint={isJustSaved ? t('history.justSaved') : undefined}
+      className={cn(ROW_CARD, 'border', isJustSaved ? 'border-accent' : 'border-card')}
       testID="history-row"
     >
-      <RowBody title={useFormat().day(snapshot.date)} subtitle={note}>
+      <RowBody title={useFormat().day(snapshot.date)} subtitle={remarks}>
         <Amount value={snapshot.netWorth} withCode />
-        {before && <Change from={before.netWorth} to={snapshot.netWorth} />}
-        {isFirst && <Text variant="caption">{t('history.first')}</Text>}
+        {before ? (
+          <Change from={before.netWorth} to={snapshot.netWorth} />
+        ) : (
+          <Text variant="caption">{t('history.first')}</Text>
+        )}
       </RowBody>
     </Touchable>
   );
 });
+
+/** Takes the last days of the months, newest first, and opens the sheet on the first of them. */
+export function MissedRow({ months }: { months: readonly Day[] }): ReactElement {
+  const { t } = useTranslation();
+  const { store, actions } = useApp();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const navigator = useNavigator();
+  const [date = '', earliest = ''] = [months[0], months.at(-1)];
+
+  async function add(): Promise<void> {
+    const draft = store.getState().drafts[NEW_SNAPSHOT];
+    if (draft && draft.date !== date) {
+      const question = {
+        title: t('history.draftTitle'),
+        body: t('history.draftBody'),
+        yes: t('discard.yes'),
+      };
+      if (!(await confirm(question)) || (await actions.keepDraft(NEW_SNAPSHOT, null)) !== 'saved') return;
+    }
+    navigator.navigate('SnapshotConfirm', { date });
+  }
+
+  return (
+    <Touchable
+      onPress={add}
+      className="flex-row items-center gap-3 rounded-2xl border border-dashed border-outline px-4 py-2"
+      testID="history-missed"
+    >
+      <Text className="flex-1 text-muted">
+        {months.length === 1
+          ? t('history.missed', { month: format.day(date, 'longMonth') })
+          : t('history.missedMany', {
+              from: format.day(earliest, 'monthYear'),
+              to: format.day(date, 'monthYear'),
+            })}
+      </Text>
+      <Text variant="control" className="text-accent">
+        {t('history.add')}
+      </Text>
+    </Touchable>
+  );
+}
 
 /** Holds only grey bars: on Android the blur is a tint, and a screen reader sees through any blur. */
 export function LockedRow({ onPress }: { onPress(): void }): ReactElement {

@@ -1,51 +1,26 @@
 import { useRoute, useScrollToTop, type RouteProp } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LockedHistory } from '@/components/Locked';
-import { SectionLabel } from '@/components/Row';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Camera, Download, History } from '@/components/ui/icons';
+import type { ListRef } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { PageList, TabPage, TabTitle } from '@/components/ui/Page';
-import { yearOf } from '@/domain/day';
-import type { Snapshot } from '@/domain/snapshot';
-import { useAppState, useLockedCount, useVisibleSnapshots } from '@/hooks/useApp';
+import type { Day } from '@/domain/day';
+import { useAppState, useVisibleSnapshots } from '@/hooks/useApp';
 import { offersReminders, unbackedCount } from '@/store/selectors';
 
 import { useNavigator, type TabRoutes } from '../navigation/routes';
 import { ReminderOffer } from '../reminders/ReminderNotices';
 import { useShareFile } from '../settings/useBackup';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
-import { HistoryRow, LockedRow } from './HistoryRow';
-
-type Item = { key: string } & (
-  | { type: 'year' | 'unlock' | 'locked' }
-  | { type: 'snapshot'; snapshot: Snapshot; before?: Snapshot; isFirst: boolean }
-);
-
-/** A locked row carries nothing of its snapshot, and no visible row is measured against one. */
-function itemsOf(snapshots: readonly Snapshot[], lockedCount: number): Item[] {
-  const items: Item[] = [];
-  snapshots.forEach((snapshot, index) => {
-    const year = yearOf(snapshot.date);
-    if (!snapshots[index - 1]?.date.startsWith(year)) items.push({ type: 'year', key: year });
-    const before = snapshots[index + 1];
-    items.push({
-      type: 'snapshot',
-      key: snapshot.date,
-      snapshot,
-      before,
-      isFirst: !before && lockedCount === 0,
-    });
-  });
-  if (lockedCount > 0) items.push({ type: 'unlock', key: 'unlock' });
-  for (let index = 0; index < lockedCount; index += 1) items.push({ type: 'locked', key: `locked-${index}` });
-  return items;
-}
+import { historyItems, type HistoryItem } from './historyItems';
+import { HistoryRow, LockedRow, MissedRow } from './HistoryRow';
+import { YearHeading } from './YearHeading';
 
 function BackupHint({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
@@ -85,21 +60,37 @@ function Empty(): ReactElement {
 }
 
 /** A snapshot among the first few rows is shown by scrolling to the top. */
-const NEAR_TOP = 5;
+const NEAR_TOP = 3;
+
+const keyOf = (item: HistoryItem): string => item.key;
+
+function Row({ item, savedDate }: { item: HistoryItem; savedDate?: Day }): ReactElement {
+  const navigator = useNavigator();
+  const unlock = (): void => navigator.navigate('Paywall');
+  if (item.type === 'year') return <YearHeading year={item.key} period={item.period} />;
+  return (
+    <View className="pb-2">
+      {item.type === 'snapshot' && <HistoryRow {...item.row} isJustSaved={item.key === savedDate} />}
+      {item.type === 'missed' && <MissedRow months={item.months} />}
+      {item.type === 'unlock' && <LockedHistory count={item.count} onUnlock={unlock} />}
+      {item.type === 'locked' && <LockedRow onPress={unlock} />}
+    </View>
+  );
+}
 
 export function HistoryScreen(): ReactElement {
-  const navigator = useNavigator();
   const saved = useRoute<RouteProp<TabRoutes, 'History'>>().params?.saved;
-  const snapshots = useVisibleSnapshots();
-  const lockedCount = useLockedCount();
-  const items = useMemo(() => itemsOf(snapshots, lockedCount), [snapshots, lockedCount]);
-  const list = useRef<FlashListRef<Item>>(null);
+  const snapshots = useAppState((state) => state.snapshots);
+  const today = useAppState((state) => state.today);
+  const visible = useVisibleSnapshots();
+  const items = useMemo(() => historyItems(snapshots, visible, today), [snapshots, visible, today]);
+  const list = useRef<ListRef>(null);
   useScrollToTop(list);
 
+  const savedIndex = saved ? items.findIndex((item) => item.key === saved.date) : -1;
   const showSaved = useEffectEvent(() => {
-    const index = items.findIndex((item) => item.key === saved?.date);
-    if (index < NEAR_TOP) list.current?.scrollToOffset({ offset: 0 });
-    else void list.current?.scrollToIndex({ index, viewPosition: 0.4 });
+    if (savedIndex < NEAR_TOP) list.current?.scrollToOffset({ offset: 0 });
+    else void list.current?.scrollToIndex({ index: savedIndex, viewPosition: 0.4 });
   });
   useEffect(() => {
     if (!saved) return;
@@ -108,26 +99,16 @@ export function HistoryScreen(): ReactElement {
     return () => cancelAnimationFrame(frame);
   }, [saved]);
 
-  const unlock = (): void => navigator.navigate('Paywall');
-  function renderItem({ item }: { item: Item }): ReactElement {
-    if (item.type === 'year') return <SectionLabel>{item.key}</SectionLabel>;
-    return (
-      <View className="pb-2">
-        {item.type === 'snapshot' && (
-          <HistoryRow snapshot={item.snapshot} before={item.before} isFirst={item.isFirst} />
-        )}
-        {item.type === 'unlock' && <LockedHistory count={lockedCount} onUnlock={unlock} />}
-        {item.type === 'locked' && <LockedRow onPress={unlock} />}
-      </View>
-    );
-  }
-
+  const renderItem = useCallback(
+    ({ item }: { item: HistoryItem }) => <Row item={item} savedDate={saved?.date} />,
+    [saved],
+  );
   return (
     <TabPage>
       <PageList
         ref={list}
         data={items}
-        keyExtractor={(item) => item.key}
+        keyExtractor={keyOf}
         getItemType={(item) => item.type}
         renderItem={renderItem}
         ListHeaderComponent={Header}

@@ -93,7 +93,6 @@ function Analysis({ snapshot, before }: { snapshot: FullSnapshot; before?: FullS
   };
   return (
     <>
-      {before && <WhatMoved before={before} after={snapshot} />}
       <Breakdown side="asset" {...kinds} />
       {snapshot.totalLiabilities > 0n && <Breakdown side="liability" {...kinds} />}
     </>
@@ -117,7 +116,7 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
     <View className="gap-3">
       <Hero
         totals={snapshot}
-        notes={before ? [{ text: since(before), change: snapshot.netWorth - before.netWorth }] : []}
+        pill={before && { text: since(before), change: snapshot.netWorth - before.netWorth }}
         testIDPrefix="detail-"
       />
       {snapshot.note !== '' && <Notice glyph={FileText} tone="muted" body={snapshot.note} />}
@@ -125,8 +124,10 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
         <Notice glyph={Info} tone="caution" body={t('detail.savedUnder', { code: snapshot.currency })} />
       )}
       <UnfinishedCorrections of={snapshot.id} />
-      <Actions snapshot={snapshot} />
-      {full ? <Analysis snapshot={full} before={fullBefore} /> : <Pending {...loaded} />}
+      {full && fullBefore && <WhatMoved before={fullBefore} after={full} />}
+      {!full && <Pending {...loaded} />}
+      {(full || loaded.error !== undefined) && <Actions snapshot={snapshot} />}
+      {full && <Analysis snapshot={full} before={fullBefore} />}
     </View>
   );
   return (

@@ -13,11 +13,10 @@ import { FREE } from '@/domain/access';
 import { snapshotDateError } from '@/domain/day';
 import { noteTooLong } from '@/domain/text';
 import { useApp, useAppState } from '@/hooks/useApp';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { wouldBeLocked } from '@/store/selectors';
 
 import type { ScreenProps } from '../navigation/routes';
-import { useLeaveGuard } from '../navigation/useLeaveGuard';
+import { useFormExit } from '../navigation/useFormExit';
 import { SnapshotDateField } from '../snapshot/SnapshotDateField';
 
 /** Edits a snapshot's date and note. Its lines stay frozen. */
@@ -34,7 +33,7 @@ export function SnapshotEditorScreen({ navigation, route }: ScreenProps<'Snapsho
   const [label, setLabel] = useState<{ date?: string; note?: string }>({});
   const { date = saved?.date ?? today, note = saved?.note ?? '' } = label;
   const [failed, setFailed] = useState(false);
-  const { leave, hasLeft } = useLeaveGuard(date !== saved?.date || note !== saved.note);
+  const [finish, busy] = useFormExit(date !== saved?.date || note !== saved.note);
 
   function dateError(): string | null {
     if (date === saved?.date) return null;
@@ -52,12 +51,14 @@ export function SnapshotEditorScreen({ navigation, route }: ScreenProps<'Snapsho
       glyph: Lock,
     });
 
-  const [save, busy] = useSingleFlight(async () => {
-    if (hasLeft() || dateError() || noteTooLong(note)) return;
-    if (wouldBeLocked(store.getState(), date, snapshotId) && !(await mayLock())) return;
-    if ((await actions.relabelSnapshot(snapshotId, label)) === 'saved') leave();
-    else setFailed(true);
-  });
+  const save = (): Promise<void> =>
+    finish(async () => {
+      if (dateError() || noteTooLong(note)) return false;
+      if (wouldBeLocked(store.getState(), date, snapshotId) && !(await mayLock())) return false;
+      const isSaved = (await actions.relabelSnapshot(snapshotId, label)) === 'saved';
+      setFailed(!isSaved);
+      return isSaved;
+    });
 
   return (
     <Page title={t('detail.edit')} onBack={navigation.goBack}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Amount } from '@/components/Amount';
@@ -6,14 +6,30 @@ import { useFormat } from '@/components/Format';
 import { FigureLine } from '@/components/Row';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { moversBetween } from '@/domain/comparison';
 import type { Money } from '@/domain/money';
+import { movementBetween, type Mover, type Movers } from '@/domain/movement';
 import type { FullSnapshot } from '@/domain/snapshot';
+import { useAppState } from '@/hooks/useApp';
 
-function Part({ label, effect, strong }: { label: string; effect: Money; strong?: boolean }): ReactElement {
+/** Accounts that only one of the two snapshots holds. They did not grow or shrink, so they stand apart. */
+const APART = ['added', 'closed', 'leftOut'] as const;
+
+interface PartProps {
+  label: string;
+  effect: Money;
+  strong?: boolean;
+  isApart?: boolean;
+}
+
+function Part({ label, effect, strong, isApart }: PartProps): ReactElement {
   return (
     <FigureLine label={label} strong={strong} testID="moved-part">
-      <Amount value={effect} changeOf="asset" variant="control" />
+      <Amount
+        value={effect}
+        changeOf="asset"
+        variant="control"
+        className={isApart ? 'text-body' : undefined}
+      />
     </FigureLine>
   );
 }
@@ -23,14 +39,38 @@ const bySign = <Label,>(effect: Money, up: Label, down: Label, same: Label): Lab
   return effect > 0n ? up : down;
 };
 
-/** Splits the change in net worth twice, by side and by account. Each figure is an effect, so each split adds up. */
+function Group({ name, movers }: { name: 'kept' | (typeof APART)[number]; movers: Movers }): ReactNode {
+  const { t } = useTranslation();
+  const { named, otherCount, otherEffect } = movers;
+  const isApart = name !== 'kept';
+  const labelOf = (mover: Mover): string =>
+    isApart || mover.side === 'asset'
+      ? mover.name
+      : t(mover.effect > 0n ? 'detail.paidDown' : 'detail.grew', { name: mover.name });
+  if (named.length === 0) return null;
+  return (
+    <>
+      <Text variant="label" className="pb-1 pt-4">
+        {t(`detail.groups.${name}`)}
+      </Text>
+      {named.map((mover) => (
+        <Part key={mover.accountId} label={labelOf(mover)} effect={mover.effect} isApart={isApart} />
+      ))}
+      {otherCount > 0 && (
+        <Part label={t('detail.others', { count: otherCount })} effect={otherEffect} isApart={isApart} />
+      )}
+    </>
+  );
+}
+
+/** Splits the change in net worth twice, in sum and by account. Each figure is an effect, so each split adds up. */
 export function WhatMoved({ before, after }: { before: FullSnapshot; after: FullSnapshot }): ReactElement {
   const { t } = useTranslation();
-  const assets = after.totalAssets - before.totalAssets;
-  const debt = before.totalLiabilities - after.totalLiabilities;
-  const { named, otherCount, otherEffect } = moversBetween(before.lines, after.lines);
+  const accounts = useAppState((state) => state.accounts);
+  const movement = movementBetween(before.lines, after.lines, after.date, accounts);
+  const { assets, debts } = movement;
   return (
-    <Card className="rounded-3xl">
+    <Card className="rounded-3xl" testID="what-moved">
       <Text variant="heading" level={2} className="pb-1">
         {t('detail.moved', { date: useFormat().day(before.date) })}
       </Text>
@@ -39,19 +79,16 @@ export function WhatMoved({ before, after }: { before: FullSnapshot; after: Full
         effect={assets}
       />
       <Part
-        label={bySign(debt, t('detail.debtPaid'), t('detail.debtAdded'), t('detail.debtSame'))}
-        effect={debt}
+        label={bySign(debts, t('detail.debtPaid'), t('detail.debtAdded'), t('detail.debtSame'))}
+        effect={debts}
       />
-      <Part label={t('detail.change')} effect={assets + debt} strong />
-      {named.length > 0 && (
-        <Text variant="label" className="pb-1 pt-4">
-          {t('detail.movers')}
-        </Text>
-      )}
-      {named.map(({ accountId, name, effect }) => (
-        <Part key={accountId} label={name} effect={effect} />
+      {APART.filter((name) => movement[name].named.length > 0).map((name) => (
+        <Part key={name} label={t(`detail.totals.${name}`)} effect={movement[name].effect} isApart />
       ))}
-      {otherCount > 0 && <Part label={t('detail.others', { count: otherCount })} effect={otherEffect} />}
+      <Part label={t('detail.change')} effect={after.netWorth - before.netWorth} strong />
+      {(['kept', ...APART] as const).map((name) => (
+        <Group key={name} name={name} movers={movement[name]} />
+      ))}
     </Card>
   );
 }

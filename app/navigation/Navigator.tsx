@@ -5,6 +5,7 @@ import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 
 
 import { CrashBoundary } from '@/components/Crash';
 import { usePalette } from '@/components/ui/Display';
+import { useFloor } from '@/components/ui/floor';
 import { useShield, useTapGuard } from '@/components/ui/Shield';
 import { useApp } from '@/hooks/useApp';
 
@@ -14,6 +15,7 @@ import { KindScreen } from '../accounts/KindScreen';
 import { ChartsScreen } from '../charts/ChartsScreen';
 import { CompareScreen } from '../compare/CompareScreen';
 import { DashboardScreen } from '../dashboard/DashboardScreen';
+import { GoalScreen } from '../goal/GoalScreen';
 import { HistoryScreen } from '../history/HistoryScreen';
 import { SnapshotDetailScreen } from '../history/SnapshotDetailScreen';
 import { SnapshotEditorScreen } from '../history/SnapshotEditorScreen';
@@ -58,6 +60,7 @@ function Tabs(): ReactElement {
 /** A screen comes up under the finger, and when it goes another is revealed. */
 function StackScreen({ onBack, children }: { onBack(): void; children: ReactNode }): ReactElement {
   useShield('finger', 'whole');
+  useFloor(0);
   return <CrashBoundary onBack={onBack}>{children}</CrashBoundary>;
 }
 
@@ -96,6 +99,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="AccountEditor" getComponent={() => AccountEditorScreen} />
         <Stack.Screen name="Kind" getComponent={() => KindScreen} />
+        <Stack.Screen name="Goal" getComponent={() => GoalScreen} />
         <Stack.Screen name="Archive" getComponent={() => ArchiveScreen} />
         <Stack.Screen name="SnapshotConfirm" getComponent={() => SnapshotConfirmScreen} options={SHEET} />
         <Stack.Screen name="CorrectSnapshot" getComponent={() => CorrectSnapshotScreen} options={SHEET} />

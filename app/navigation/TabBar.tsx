@@ -1,9 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
+import { usePalette } from '@/components/ui/Display';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import {
   Camera,
@@ -15,6 +17,7 @@ import {
   Wallet,
   type Glyph,
 } from '@/components/ui/icons';
+import { useTabBarBottom } from '@/components/ui/Page';
 import { Sheet, SheetHeader } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -61,9 +64,11 @@ function AddSheet({ onClose }: { onClose(): void }): ReactElement {
 }
 
 /** Floats over the content. The centre button is no tab, so it lies over a gap in the list. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const [isAdding, setAdding] = useState(false);
+  const bottom = useTabBarBottom();
+  const { page } = usePalette();
 
   const tabs = state.routes.map((route, index) => {
     const name = route.name as keyof TabRoutes;
@@ -102,12 +107,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-2 items-center pt-2"
-      style={{ bottom: Math.max(insets.bottom, 16) }}
+      className="absolute inset-x-0 bottom-0 items-center px-2 pt-2"
+      style={{ paddingBottom: bottom }}
     >
+      <LinearGradient
+        pointerEvents="none"
+        colors={[`${page}00`, page]}
+        locations={[0, 0.55]}
+        style={{ position: 'absolute', top: -16, right: 0, bottom: 0, left: 0 }}
+      />
       <View
         role="tablist"
-        className="h-16 w-full max-w-[366px] flex-row gap-14 rounded-full bg-card px-1.5"
+        className="h-16 w-full max-w-[366px] flex-row gap-14 rounded-full border border-edge bg-card px-1.5"
         style={SHADOWS.floating}
       >
         <View className="flex-1 flex-row">{tabs.slice(0, 2)}</View>

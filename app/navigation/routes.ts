@@ -17,11 +17,14 @@ export type Routes = {
   AccountEditor: { accountId?: string; kind?: Kind } | undefined;
   Kind: { kind: Kind };
   Archive: undefined;
-  SnapshotConfirm: undefined;
+  Goal: undefined;
+  /** Opens on `date` in place of today. */
+  SnapshotConfirm: { date: Day } | undefined;
   CorrectSnapshot: { snapshotId: string };
   SnapshotDetail: { snapshotId: string };
   SnapshotEditor: { snapshotId: string };
-  Compare: { snapshotId: string } | undefined;
+  /** Without `earlierId`, the snapshot is compared with its neighbour. */
+  Compare: { snapshotId: string; earlierId?: string } | undefined;
   Reminders: undefined;
   Currency: undefined;
   Import: { text: string };

@@ -16,6 +16,7 @@ import {
   FileText,
   FileUp,
   ShieldCheck,
+  Target,
   Trash,
   Upload,
   type Glyph,
@@ -32,6 +33,7 @@ import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { expo } from '@/app.json';
 import { cn } from '@/utils/cn';
 
+import { useGoalName } from '../goal/GoalCard';
 import { useStartImport } from '../import/useStartImport';
 import { useNavigator } from '../navigation/routes';
 import { useReminderSummary } from '../reminders/useReminderSummary';
@@ -175,6 +177,14 @@ export function SettingsScreen(): ReactElement {
             subtitle={useReminderSummary()}
             onPress={() => navigate('Reminders')}
             testID="settings-reminders"
+          />
+          <Row
+            glyph={Target}
+            hue="green"
+            title={t('goal.title')}
+            subtitle={useGoalName() ?? t('goal.none')}
+            onPress={() => navigate('Goal')}
+            testID="settings-goal"
           />
           <Row
             glyph={Archive}

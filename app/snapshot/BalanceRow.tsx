@@ -3,95 +3,30 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Amount, toneOf, widthInEms } from '@/components/Amount';
+import { Amount, widthInEms } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { AmountField, FIELD_INSET } from '@/components/keypad/AmountField';
 import type { Pad } from '@/components/keypad/pad';
-import { useIsCramped, usePageWidth, useTextScale } from '@/components/ui/Display';
+import { Button } from '@/components/ui/Button';
+import { usePageWidth, useTextScale } from '@/components/ui/Display';
 import { ErrorLine } from '@/components/ui/Field';
+import { Pencil } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
-import { isStale } from '@/domain/account';
-import { sideOf, type Kind } from '@/domain/kind';
-import type { Money } from '@/domain/money';
-import { startsLater, type Occasion, type SheetEntry } from '@/domain/snapshotForm';
-import { shortened } from '@/domain/text';
+import { accountOfField, factorField } from '@/domain/draft';
+import { fieldOf } from '@/domain/snapshotForm';
 import { useHeld } from '@/hooks/useHeld';
 import { cn } from '@/utils/cn';
 
-/** A kind and its subtotal. Its height never changes, or a keystroke would move the fields below. */
-export const SheetHeading = memo(function SheetHeading({
-  kind,
-  total,
-}: {
-  kind: Kind;
-  total: Money;
-}): ReactElement {
-  const { t } = useTranslation();
-  const isCramped = useIsCramped();
-  const pageWidth = usePageWidth();
-  return (
-    <View className={cn('pb-2 pt-3', !isCramped && 'flex-row items-center justify-between')}>
-      <Text variant="label" level={2}>
-        {t(`kinds.${kind}`)}
-      </Text>
-      <View className="justify-center" style={{ height: 20 * useTextScale() }}>
-        <Amount
-          value={total}
-          variant="control"
-          room={pageWidth * (isCramped ? 1 : 0.55)}
-          testID={`subtotal-${kind}`}
-        />
-      </View>
-    </View>
-  );
-});
+import { RowCaption, type RowCaptionProps } from './RowCaption';
 
-interface BalanceRowProps extends SheetEntry {
+interface BalanceRowProps extends RowCaptionProps {
   pad: Pad;
-  occasion: Occasion;
   typed: string | undefined;
-  isDoubtful: boolean;
+  typedFactor: string | undefined;
+  /** Asks for a field for the units or the share. Absent once there is one. */
+  onUnfold?(id: string): void;
   /** Until Save is tried, an error waits for the field to be left. */
   insists: boolean;
-}
-
-const NOTE_SHOWN = 60;
-
-function Caption({ row, amount, error, occasion, isDoubtful }: BalanceRowProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { start, kind, account } = row;
-  const isLater = startsLater(row, occasion);
-  const change = !start || amount === undefined || isLater ? 0n : amount - start.balance;
-  const was = start && {
-    amount: format.amount(start.balance),
-    date: format.day(start.day),
-  };
-  const remarks = [
-    change === 0n &&
-      start &&
-      !isLater &&
-      isStale(start.day, occasion.date) &&
-      format.age(start.day, occasion.today),
-    amount === undefined && !error && t('confirm.leftOut'),
-    account?.archived && t('confirm.archived'),
-    account?.note && shortened(account.note.replace(/\s+/g, ' '), NOTE_SHOWN),
-  ].filter(Boolean);
-  return (
-    <Text variant="caption">
-      {was && t(isLater ? 'confirm.onDate' : 'confirm.was', was)}
-      {change !== 0n && (
-        <Text variant="caption" className={toneOf(change, sideOf(kind))}>{` ${format.signed(change)}`}</Text>
-      )}
-      {isDoubtful && ' '}
-      {isDoubtful && (
-        <Text variant="caption" className="bg-caution-wash font-dm-bold text-caution" testID="check-this">
-          {t('confirm.checkThis')}
-        </Text>
-      )}
-      {remarks.map((remark, index) => (was || index > 0 ? ` · ${remark}` : remark)).join('')}
-    </Text>
-  );
 }
 
 const NARROWEST_FIELD_EMS = 7;
@@ -99,38 +34,77 @@ const NARROWEST_NAME = 110;
 
 /** The field is beside the name or, where that leaves too little room, above the caption: never below it. */
 export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): ReactElement {
-  const { row, typed, amount, error, pad, insists } = props;
-  const { accountId, accountName } = row;
+  const { row, typed, typedFactor, amount, error, isFactorError, pad, insists } = props;
+  const { accountId, accountName: name, factor } = row;
   const { t } = useTranslation();
   const format = useFormat();
   const scale = useTextScale();
   const pageWidth = usePageWidth();
-  const isInUse = useStore(pad.state, ({ inUse }) => inUse?.id === accountId);
-  const resting = amount === undefined ? (typed ?? '') : format.amount(amount);
-  const ems = useHeld(Math.max(NARROWEST_FIELD_EMS, error ? 0 : widthInEms(resting) * 0.92), isInUse);
-  const width = ems * 16 * scale + FIELD_INSET;
-  const isStacked = pageWidth - width < NARROWEST_NAME * scale;
+  const isInUse = useStore(pad.state, ({ inUse }) => accountOfField(inUse?.id ?? '') === accountId);
+  const resting = (id: string, text: string | undefined): string =>
+    format.field(fieldOf(row, id, text === undefined ? {} : { [id]: text }, format.rules), id === accountId);
+  const shown = resting(accountId, typed);
+  const ems = useHeld(Math.max(NARROWEST_FIELD_EMS, error ? 0 : widthInEms(shown) * 0.92), isInUse);
+  const isStacked = pageWidth - ems * 16 * scale - FIELD_INSET < NARROWEST_NAME * scale;
+  const width = isStacked ? pageWidth : ems * 16 * scale + FIELD_INSET;
   const message = error && (insists || !isInUse) ? format.amountError(error) : null;
-  const caption = <Caption {...props} />;
+  const caption = <RowCaption {...props} />;
+  const line = isStacked ? 'gap-1' : 'flex-row items-start justify-between gap-3';
   return (
     <View className="gap-1 border-t border-line py-2 web:[contain:layout]" testID="snapshot-row">
-      <View className={isStacked ? 'gap-1' : 'flex-row items-start gap-3'}>
+      <View className={line}>
         <View className={cn(!isStacked && 'min-h-12 flex-1 justify-center')}>
-          <Text variant="item">{accountName}</Text>
-          {!isStacked && caption}
+          <Text variant="item">{name}</Text>
+          {!isStacked &&
+            (factor ? <Text variant="caption">{t(`factor.${factor.mode}.price`)}</Text> : caption)}
         </View>
         <AmountField
           pad={pad}
           id={accountId}
-          label={t('confirm.balanceOf', { name: accountName })}
-          resting={resting}
-          width={isStacked ? pageWidth : width}
+          label={factor ? t(`factor.${factor.mode}.priceOf`, { name }) : t('confirm.balanceOf', { name })}
+          resting={shown}
+          width={width}
           isEdited={typed !== undefined}
-          invalid={message !== null}
+          invalid={message !== null && !isFactorError}
           testID="snapshot-balance"
         />
-        {isStacked && caption}
+        {isStacked && !factor && caption}
       </View>
+      {factor && (
+        <View className={cn(line, 'flex-col-reverse', !isStacked && 'flex-row')}>
+          <View className={cn(!isStacked && 'min-h-11 flex-1 justify-center')}>
+            {amount !== undefined && <Amount value={amount} variant="control" testID="snapshot-product" />}
+            {caption}
+          </View>
+          {props.onUnfold ? (
+            <Button
+              small
+              look="link"
+              glyph={Pencil}
+              label={t(`factor.${factor.mode}.change`, { value: format.fine(factor.value) })}
+              onPress={() => props.onUnfold?.(factorField(accountId))}
+              className="shrink self-end"
+              testID="snapshot-change-factor"
+            />
+          ) : (
+            <View>
+              <AmountField
+                pad={pad}
+                id={factorField(accountId)}
+                label={t(`factor.${factor.mode}.valueOf`, { name })}
+                resting={resting(factorField(accountId), typedFactor)}
+                width={width}
+                isEdited={typedFactor !== undefined}
+                invalid={message !== null && isFactorError}
+                testID="snapshot-factor"
+              />
+              <Text variant="caption" className="text-right">
+                {t(`factor.${factor.mode}.value`)}
+              </Text>
+            </View>
+          )}
+        </View>
+      )}
       <ErrorLine message={message} testID="snapshot-balance-error" />
     </View>
   );

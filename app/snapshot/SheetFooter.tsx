@@ -11,9 +11,17 @@ import { Spread } from '@/components/ui/Card';
 import { useIsCramped, usePageWidth, useTextScale } from '@/components/ui/Display';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { accountOfField } from '@/domain/draft';
 import type { Money } from '@/domain/money';
 import { snapshotBefore } from '@/domain/snapshot';
-import { isChanged, isPast, startsLater, type Occasion, type SheetEntry } from '@/domain/snapshotForm';
+import {
+  fieldToFix,
+  isChanged,
+  isPast,
+  startsLater,
+  type Occasion,
+  type SheetEntry,
+} from '@/domain/snapshotForm';
 import type { Totals } from '@/domain/totals';
 import { useVisibleSnapshots } from '@/hooks/useApp';
 import { cn } from '@/utils/cn';
@@ -66,7 +74,7 @@ export function SheetFooter(props: SheetFooterProps): ReactElement {
   const toFix = entries.filter(({ error }) => error);
   const later = entries.filter(({ row, isTyped }) => !isTyped && startsLater(row, occasion));
   const wanting = [toFix, toCheck, later].find((some) => some.length > 0) ?? [];
-  const inUse = fields.indexOf(id ?? '');
+  const inUse = entries.findIndex(({ row }) => row.accountId === accountOfField(id ?? ''));
   const target = wanting.find((entry) => entries.indexOf(entry) > inUse) ?? wanting[0];
   const counts = [
     t('confirm.changed', { changed: entries.filter(isChanged).length, total: entries.length }),
@@ -138,7 +146,7 @@ export function SheetFooter(props: SheetFooterProps): ReactElement {
       save={{ onPress: props.onSave, busy: props.busy, testID: 'snapshot-save' }}
     >
       {target ? (
-        <Touchable onPress={() => pad.enter(target.row.accountId)}>{summary}</Touchable>
+        <Touchable onPress={() => pad.enter(fieldToFix(target))}>{summary}</Touchable>
       ) : (
         <View className="min-h-11">{summary}</View>
       )}

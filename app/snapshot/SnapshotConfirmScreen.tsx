@@ -27,9 +27,9 @@ function SheetFrame({ title, children }: { title: string; children: ReactNode })
 }
 
 /** Screens that may hold unsaved work when a reminder opens the sheet over them. */
-const FORMS: (keyof Routes)[] = ['AccountEditor', 'CorrectSnapshot', 'SnapshotEditor', 'Import'];
+const FORMS: (keyof Routes)[] = ['AccountEditor', 'CorrectSnapshot', 'SnapshotEditor', 'Goal', 'Import'];
 
-export function SnapshotConfirmScreen({ navigation }: ScreenProps<'SnapshotConfirm'>): ReactElement {
+export function SnapshotConfirmScreen({ navigation, route }: ScreenProps<'SnapshotConfirm'>): ReactElement {
   const { t } = useTranslation();
   function onSaved(date: Day): void {
     if (navigation.getState().routes.some((route) => FORMS.includes(route.name))) navigation.goBack();
@@ -37,7 +37,7 @@ export function SnapshotConfirmScreen({ navigation }: ScreenProps<'SnapshotConfi
   }
   return (
     <SheetFrame title={t('confirm.newTitle')}>
-      <SnapshotSheet draftKey={NEW_SNAPSHOT} onSaved={onSaved} />
+      <SnapshotSheet draftKey={NEW_SNAPSHOT} firstDate={route.params?.date} onSaved={onSaved} />
     </SheetFrame>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,19 +10,27 @@ import { Button } from '@/components/ui/Button';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { Info } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
-import { plainText } from '@/domain/amountText';
 import { snapshotDateError } from '@/domain/day';
-import { withNote, withTyped, type SnapshotDraft } from '@/domain/draft';
+import { accountOfField, factorField, withNote, withTyped, type SnapshotDraft } from '@/domain/draft';
 import type { Money } from '@/domain/money';
 import type { SheetRow } from '@/domain/sheetRows';
-import { doubtful, linesOf, readEntry, rowsFor, type Occasion } from '@/domain/snapshotForm';
+import {
+  doubtful,
+  fieldOf,
+  fieldToFix,
+  linesOf,
+  readEntry,
+  rowsFor,
+  type Occasion,
+} from '@/domain/snapshotForm';
 import { noteTooLong } from '@/domain/text';
 import { kindTotalsOf, totalsOf } from '@/domain/totals';
 
 import { useNavigator } from '../navigation/routes';
-import { BalanceRow, SheetHeading } from './BalanceRow';
+import { BalanceRow } from './BalanceRow';
 import { SheetDate } from './SheetDate';
 import { SheetFooter, SideTotals } from './SheetFooter';
+import { SheetHeading } from './SheetHeading';
 import type { DraftKeeper } from './useDraft';
 import { useOvertaken } from './useSheetRows';
 
@@ -47,32 +55,45 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
   const navigator = useNavigator();
   const dropped = useOvertaken(draft, keeper, props.rows, savedNote);
   const [showsExtra, setShowsExtra] = useState(() =>
-    props.rows.some((row) => row.isExtra && row.accountId in draft.typed),
+    props.rows.some((row) => row.isExtra && row.accountId in draft.stamps),
   );
+  /** A row's units or share get a field only on request. */
+  const [unfolded, setUnfolded] = useState(() => Object.keys(draft.typed));
   const [wasRefused, setRefused] = useState(false);
   const noteInput = useRef<TextInput>(null);
 
   const allowed = useMemo(() => rowsFor(props.rows, occasion), [props.rows, occasion]);
   const rows = useMemo(() => allowed.filter((row) => showsExtra || !row.isExtra), [allowed, showsExtra]);
-  const fields = useMemo(() => rows.map((row) => row.accountId), [rows]);
-  const entries = rows.map((row) => readEntry(row, draft.typed[row.accountId], rules, occasion));
+  const fields = rows.flatMap(({ accountId }) =>
+    unfolded.includes(factorField(accountId)) ? [accountId, factorField(accountId)] : [accountId],
+  );
+  const entries = rows.map((row) => readEntry(row, draft.typed, rules, occasion));
   const toCheck = doubtful(entries, occasion);
   const lines = linesOf(entries);
   const [byKind, totals] = [kindTotalsOf(lines), totalsOf(lines)];
   const note = draft.note ?? savedNote;
 
+  const rowOf = (id: string): SheetRow | undefined =>
+    rows.find((row) => row.accountId === accountOfField(id));
   const pad = usePad({
     fields,
     read(id) {
-      const start = rows[fields.indexOf(id)]?.start;
-      return { rules, text: draft.typed[id] ?? (start ? plainText(start.balance, rules) : '') };
+      const row = rowOf(id);
+      return row ? fieldOf(row, id, draft.typed, rules) : { rules, text: '' };
     },
     write(id, text) {
-      const row = rows[fields.indexOf(id)];
-      if (row) keeper.edit((kept) => withTyped(kept, row, text));
+      const row = rowOf(id);
+      if (row) keeper.edit((kept) => withTyped(kept, row, text, id));
     },
     onLeave: keeper.flush,
   });
+  const unfold = useCallback(
+    (id: string) => {
+      setUnfolded((ids) => [...ids, id]);
+      pad.enter(id);
+    },
+    [pad],
+  );
   const isInUse = useStore(pad.state, ({ inUse }) => inUse !== null);
   const drawnCount = useDeferredValue(true, false) || isInUse || draft.day ? Infinity : FIRST_ROWS;
 
@@ -86,7 +107,7 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
 
   function save(): void {
     setRefused(refusal() !== null);
-    if (invalid) pad.enter(invalid.row.accountId);
+    if (invalid) pad.enter(fieldToFix(invalid));
     else if (noteTooLong(note)) noteInput.current?.focus();
     else if (!refusal()) props.onSave(totals.netWorth);
   }
@@ -120,6 +141,8 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
                 {...entry}
                 {...{ pad, occasion }}
                 typed={draft.typed[accountId]}
+                typedFactor={draft.typed[factorField(accountId)]}
+                onUnfold={unfolded.includes(factorField(accountId)) ? undefined : unfold}
                 isDoubtful={toCheck.includes(entry)}
                 insists={wasRefused && entry.error !== undefined}
               />,

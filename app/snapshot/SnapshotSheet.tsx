@@ -11,9 +11,8 @@ import type { Money } from '@/domain/money';
 import { occasionOf } from '@/domain/snapshotForm';
 import { useAppState } from '@/hooks/useApp';
 import { useHeld } from '@/hooks/useHeld';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
 
-import { useLeaveGuard } from '../navigation/useLeaveGuard';
+import { useFormExit } from '../navigation/useFormExit';
 import { DraftQuestion } from './DraftQuestion';
 import { SnapshotForm } from './SnapshotForm';
 import { useDraft } from './useDraft';
@@ -23,22 +22,24 @@ import { useSheetRows } from './useSheetRows';
 interface SnapshotSheetProps {
   /** The id of the snapshot being corrected, or `NEW_SNAPSHOT`. */
   draftKey: string;
+  /** The date that it opens on, if not today. */
+  firstDate?: Day;
   /** Goes on from a saved snapshot, in place of just closing. */
   onSaved?(date: Day): void;
 }
 
 /** A draft's life: continued or started again, then saved, kept for later or discarded. */
-export function SnapshotSheet({ draftKey, onSaved }: SnapshotSheetProps): ReactElement {
+export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetProps): ReactElement {
   const { t } = useTranslation();
   const choose = useChoice();
   const notify = useNotify();
   const saveSnapshot = useSaveSnapshot(draftKey);
-  const [draft, keeper] = useDraft(draftKey);
+  const [draft, keeper] = useDraft(draftKey, firstDate);
   const [hasFailed, setFailed] = useState(false);
   const today = useAppState((state) => state.today);
   const asksFirst = isFromEarlierDay(draft, today);
 
-  const { leave, hasLeft } = useLeaveGuard(draft !== BLANK_DRAFT && !asksFirst, async () => {
+  const [finish, busy] = useFormExit(draft !== BLANK_DRAFT && !asksFirst, async () => {
     const answer = await choose({
       title: t('discard.laterTitle'),
       body: t('discard.laterBody'),
@@ -54,16 +55,18 @@ export function SnapshotSheet({ draftKey, onSaved }: SnapshotSheetProps): ReactE
     return isKept || answer === 'yes';
   });
 
-  const [save, busy] = useSingleFlight(async (date: Day, netWorth: Money) => {
-    if (hasLeft()) return;
-    // First, or a write still waiting for its pause would bring the draft back after the save.
-    void keeper.flush();
-    const outcome = await saveSnapshot(draft, date, netWorth);
-    setFailed(outcome === 'failed');
-    if (outcome !== 'saved') return;
-    keeper.stop();
-    leave(onSaved && (() => onSaved(date)));
-  });
+  const save = (date: Day, netWorth: Money): Promise<void> =>
+    finish(
+      async () => {
+        // First, or a write still waiting for its pause would bring the draft back after the save.
+        void keeper.flush();
+        const outcome = await saveSnapshot(draft, date, netWorth);
+        setFailed(outcome === 'failed');
+        if (outcome === 'saved') keeper.stop();
+        return outcome === 'saved';
+      },
+      onSaved && (() => onSaved(date)),
+    );
 
   // The sheet's own save must not look like news from elsewhere.
   const accounts = useHeld(
@@ -75,9 +78,10 @@ export function SnapshotSheet({ draftKey, onSaved }: SnapshotSheetProps): ReactE
     busy,
   );
   const rows = useSheetRows(draftKey, draft, keeper, { accounts, snapshots });
+  const chosenDate = draft.date ?? firstDate ?? null;
   const occasion = useMemo(
-    () => occasionOf(snapshots, draftKey, draft.date, today),
-    [snapshots, draftKey, draft.date, today],
+    () => occasionOf(snapshots, draftKey, chosenDate, today),
+    [snapshots, draftKey, chosenDate, today],
   );
 
   if (asksFirst) return <DraftQuestion draft={draft} date={occasion.date} keeper={keeper} />;

@@ -6,6 +6,7 @@ import { Camera } from '@/components/ui/icons';
 import { useNotify } from '@/components/ui/Snackbar';
 import type { Day } from '@/domain/day';
 import type { SnapshotDraft } from '@/domain/draft';
+import { isPaidOff, sideOf } from '@/domain/kind';
 import type { Money } from '@/domain/money';
 import { useApp } from '@/hooks/useApp';
 import { wouldBeLocked } from '@/store/selectors';
@@ -39,8 +40,22 @@ export function useSaveSnapshot(key: string): Save {
       marks: format.locale.marks,
       replace: old !== undefined,
     };
+    const owed = store
+      .getState()
+      .accounts.filter(({ kind, balance }) => sideOf(kind) === 'liability' && balance > 0n);
     if ((await actions.saveSnapshot(request)) !== 'saved') return 'failed';
-    notify({ text: t(isLocked ? 'confirm.savedLocked' : 'confirm.saved') });
+    const names = store
+      .getState()
+      .accounts.filter((account) => isPaidOff(account) && owed.some(({ id }) => id === account.id))
+      .map(({ name }) => name)
+      .join(', ');
+    notify({
+      text: isLocked
+        ? t('confirm.savedLocked')
+        : names
+          ? t('confirm.savedPaidOff', { names })
+          : t('confirm.saved'),
+    });
     return 'saved';
   };
 }

@@ -6,12 +6,21 @@ import type { Money } from '@/domain/money';
 import { widthInEms } from '../Amount';
 import type { Format } from '../Format';
 
-export const PLOT_HEIGHT = 220;
 export const LABEL_SIZE = 12;
 const MARGIN = { top: 12, right: 10, bottom: 26, gap: 8 };
 const DAY_MS = 86_400_000;
 
+export interface PlotSize {
+  width: number;
+  height: number;
+  hasAxes: boolean;
+}
+
+/** Keeps a line without axes from being cut off at the edge. */
+const BARE_MARGIN = 3;
+
 export interface Geometry {
+  bottom: number;
   left: number;
   right: number;
   /** The position of each date. */
@@ -23,12 +32,7 @@ export interface Geometry {
 
 /** The short form is used only where it loses nothing, so that no two ticks read alike. */
 function amountLabels(ticks: readonly Money[], format: Format): string[] {
-  const isExact = (tick: Money): boolean => {
-    const digits = String(tick / 100n).replace('-', '');
-    return (
-      tick % 100n === 0n && (digits.length < 4 || /^0*$/.test(digits.slice(((digits.length - 1) % 3) + 2)))
-    );
-  };
+  const isExact = (tick: Money): boolean => /^-?(?:0|\d{1,3}0*00)$/.test(String(tick));
   return ticks.map((tick) => (ticks.every(isExact) ? format.compact(tick) : format.amount(tick)));
 }
 
@@ -40,21 +44,36 @@ function dateLabels(days: readonly Day[], format: Format): string[] {
   );
 }
 
-/** Scales for a plot `width` wide. Dates run oldest first; `amounts` holds every value that must fit. */
+/** Scales for a plot. Dates run oldest first; `amounts` holds every value that must fit. */
 export function geometryOf(
   dates: readonly Day[],
   amounts: readonly Money[],
-  width: number,
+  { width, height, hasAxes }: PlotSize,
   format: Format,
 ): Geometry {
   // Doubles are exact enough for pixels. Every printed figure comes from a bigint.
   const values = amounts.map(Number);
   const [low, high] = [values.reduce((a, b) => Math.min(a, b)), values.reduce((a, b) => Math.max(a, b))];
   const padding = high - low < 400 ? Math.max(400, Math.abs(high) * 0.01) : 0;
-  const y = scaleLinear(
-    [low === 0 ? 0 : low - padding, high + padding],
-    [PLOT_HEIGHT - MARGIN.bottom, MARGIN.top],
-  ).nice(4);
+  const times = dates.map((date) => Date.parse(date));
+  const span = [times[0] ?? 0, times.at(-1) ?? 0];
+  const y = scaleLinear().domain([low === 0 ? 0 : low - padding, high + padding]);
+  if (!hasAxes) {
+    y.range([height - BARE_MARGIN, BARE_MARGIN]);
+    const xs = times.map(scaleLinear(span, [BARE_MARGIN, width - BARE_MARGIN]));
+    return {
+      left: 0,
+      right: width,
+      bottom: height,
+      xs,
+      y: (amount) => y(Number(amount)),
+      xTicks: [],
+      yTicks: [],
+    };
+  }
+
+  const bottom = height - MARGIN.bottom;
+  y.range([bottom, MARGIN.top]).nice(4);
   const ticks = y.ticks(4);
   const labels = amountLabels(
     ticks.map((tick) => BigInt(Math.round(tick))),
@@ -63,8 +82,7 @@ export function geometryOf(
   const left = Math.max(...labels.map(widthInEms)) * LABEL_SIZE * 0.9 + MARGIN.gap;
   const right = width - MARGIN.right;
 
-  const times = dates.map((date) => Date.parse(date));
-  const x = scaleUtc([times[0] ?? 0, times.at(-1) ?? 0], [left + MARGIN.gap, right]);
+  const x = scaleUtc(span, [left + MARGIN.gap, right]);
   const tickDays = x.ticks(4).filter((tick) => tick.getTime() % DAY_MS === 0);
   const xLabels = dateLabels(
     tickDays.map((tick) => tick.toJSON().slice(0, 10)),
@@ -83,6 +101,7 @@ export function geometryOf(
   return {
     left,
     right,
+    bottom,
     xs: times.map((time) => x(time)),
     y: (amount) => y(Number(amount)),
     xTicks,

@@ -8,7 +8,7 @@ import { widthInEms } from '../Amount';
 import { useTextScale } from '../ui/Display';
 import { FIELD_BOX, useInputProps } from '../ui/Field';
 import { useReveal } from '../ui/FormScroll';
-import { focusWithoutKeyboard, hasFocus, select } from '../ui/platform';
+import { focusWithoutKeyboard, hasFocus, onRetyped, select } from '../ui/platform';
 import { useTapGuard } from '../ui/Shield';
 import type { Pad } from './pad';
 
@@ -51,6 +51,7 @@ export function AmountField(props: AmountFieldProps): ReactElement {
     }
     if (typing.selection) select(field, typing.selection);
     reveal(field);
+    return onRetyped(field, typing.text, () => pad.retype(id, typing.text));
   }, [typing, pad, id, reveal]);
 
   const isInUse = typing !== null;

@@ -30,6 +30,7 @@ export function KeypadFooter({ pad, fields, children, error, save }: KeypadFoote
   const id = useFieldInUse(pad);
   const height = useWindowDimensions().height < TALL_SCREEN ? 44 : 52;
   const isOpen = id !== undefined;
+  const isLast = id === fields.at(-1);
   const steps = isOpen && fields.length > 1;
   // Save takes the place of the key that closed the keypad.
   useShield(null, isOpen ? 'finger' : null);
@@ -64,14 +65,15 @@ export function KeypadFooter({ pad, fields, children, error, save }: KeypadFoote
           <Button
             {...(isOpen ? wide : { className: 'flex-1' })}
             {...save}
-            look={steps ? 'tinted' : 'primary'}
+            look={steps && !isLast ? 'tinted' : 'primary'}
             label={t('save')}
           />
           {steps && (
             <Button
               {...NO_TAB_STOP}
               {...wide}
-              label={t(id === fields.at(-1) ? 'keypad.done' : 'keypad.next')}
+              look={isLast ? 'secondary' : 'primary'}
+              label={t(isLast ? 'keypad.done' : 'keypad.next')}
               onPress={() => pad.step(1)}
               testID="key-next"
             />

@@ -39,9 +39,9 @@ export function Reading({ pad, room, whenEmpty }: ReadingProps): ReactNode {
   const format = useFormat();
   const inUse = useStore(pad.state, (state) => state.inUse);
   if (!inUse) return null;
-  const { amount, error } = parseAmount(inUse.typing.text, inUse.rules);
+  const { error } = parseAmount(inUse.typing.text, inUse.rules);
   const problem = error && ((error === 'empty' && whenEmpty) || t(`keypad.problems.${error}`));
-  const text = problem ?? `= ${format.amount(amount ?? 0n)}`;
+  const text = problem ?? `= ${format.field({ text: inUse.typing.text, rules: inUse.rules }, false)}`;
   const fontSize = Math.min(problem ? 16 : 20, room / (widthInEms(text) * (problem ? 0.8 : 0.92)));
   return (
     <Text

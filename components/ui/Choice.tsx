@@ -59,7 +59,7 @@ export function Segmented<Value>(props: ChoiceProps<Value>): ReactElement {
       {...props}
       className="rounded-3xl bg-line p-0.5"
       look={({ label }, isChosen) => ({
-        className: cn('grow items-center justify-center rounded-3xl px-3', isChosen && 'bg-card'),
+        className: cn('grow items-center justify-center rounded-3xl px-2', isChosen && 'bg-card'),
         children: (
           <Text variant="control" className={isChosen ? 'text-accent' : 'text-body'}>
             {label}

@@ -1,6 +1,7 @@
 import { createContext, use, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type TextInput } from 'react-native';
 
+import { useSnackbarRoom } from './floor';
 import { hasFocus } from './platform';
 
 /** Room kept around the focused field, for its label above and its error or the next row below. */
@@ -40,7 +41,12 @@ export function FormScroll({ children }: { children: ReactNode }): ReactElement 
         if (focused.current && hasFocus(focused.current)) reveal(focused.current);
       }}
     >
-      <View ref={content} collapsable={false} className="w-full max-w-page gap-4 self-center px-4 pb-6 pt-1">
+      <View
+        ref={content}
+        collapsable={false}
+        className="w-full max-w-page gap-4 self-center px-4 pt-1"
+        style={{ paddingBottom: useSnackbarRoom() }}
+      >
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
     </ScrollView>

@@ -1,13 +1,35 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 
-export type ListProps<Item> = FlashListProps<Item> & {
-  ref?: Ref<FlashListRef<Item>>;
+export type ListRef = Pick<FlashListRef<unknown>, 'scrollToOffset' | 'scrollToIndex'>;
+
+/** As much of FlashList as the browser's twin also offers. */
+export interface ListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'getItemType'
+  | 'extraData'
+  | 'initialScrollIndex'
+  | 'contentContainerStyle'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+> {
+  data: readonly Item[];
+  ref?: Ref<ListRef>;
   /** The header fills most of the first screenful, so few rows are needed at first. */
   tallHeader?: boolean;
-};
+}
 
-export function List<Item>({ tallHeader: _tallHeader, ...props }: ListProps<Item>): ReactElement {
-  // Holding the position would hide a new top row.
-  return <FlashList maintainVisibleContentPosition={{ disabled: true }} {...props} />;
+export function List<Item>({ ref, tallHeader: _tallHeader, ...props }: ListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      ref={ref as Ref<FlashListRef<Item>>}
+      keyboardShouldPersistTaps="handled"
+      // Holding the position would hide a new top row.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
 }

@@ -1,27 +1,103 @@
-import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
+import { measureElement, observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
+import {
+  createElement,
+  isValidElement,
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+
+import type { ListProps } from './List';
+
+const ROW_ESTIMATE = 74;
+/** Rows kept beyond each edge, from just after the first frame. */
+const SPARE_ROWS = 24;
+
+const slot = (content: ComponentType | ReactElement | null | undefined): ReactNode =>
+  !content || isValidElement(content) ? content : createElement(content);
+
+const Row = memo(function Row(props: {
+  item: unknown;
+  index: number;
+  render: ListProps<never>['renderItem'];
+  extraData: unknown;
+}): ReactNode {
+  return props.render?.({ item: props.item as never, index: props.index, target: 'Cell' });
+});
 
 /**
  * FlashList reuses rows in any order, and in a browser the Tab key and screen readers follow that order rather
- * than the one on screen. FlatList keeps the two the same.
+ * than the one on screen. FlatList cannot reach a far row whose neighbours it has not measured. This does both.
  */
-export function List<Item>({
-  ref,
-  tallHeader,
-  ...props
-}: FlatListProps<Item> & { ref?: Ref<FlatList<Item>>; tallHeader?: boolean }): ReactElement {
-  const list = useRef<FlatList<Item>>(null);
-  useImperativeHandle(ref, () => list.current as FlatList<Item>, []);
+export function List<Item>(props: ListProps<Item>): ReactElement {
+  const { ref, data, renderItem, keyExtractor, extraData, initialScrollIndex, tallHeader } = props;
+  const scroll = useRef<HTMLDivElement>(null);
+  const [headerHeight, setHeaderHeight] = useState(tallHeader ? 600 : 0);
+  // eslint-disable-next-line react-hooks/incompatible-library -- nothing that it returns is memoized
+  const list = useVirtualizer({
+    count: data.length,
+    getItemKey: useCallback(
+      (index: number) => keyExtractor?.(data[index] as Item, index) ?? index,
+      [data, keyExtractor],
+    ),
+    getScrollElement: () => scroll.current,
+    estimateSize: () => ROW_ESTIMATE,
+    initialRect: { width: innerWidth, height: innerHeight },
+    overscan: useDeferredValue(SPARE_ROWS, 0),
+    scrollMargin: headerHeight,
+    // A screen beneath another is not displayed, and everything in it measures zero.
+    observeElementRect: (instance, report) =>
+      observeElementRect(instance, (rect) => rect.height > 0 && report(rect)),
+    measureElement: (element, entry, instance) =>
+      (entry && measureElement(element, entry, instance)) ||
+      (instance.measurementsCache[instance.indexFromElement(element)]?.size ?? ROW_ESTIMATE),
+  });
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      scrollToOffset: ({ offset }) => list.scrollToOffset(offset),
+      scrollToIndex: async ({ index }) => list.scrollToIndex(index, { align: 'center' }),
+    }),
+    [list],
+  );
+
+  useEffect(() => {
+    if (initialScrollIndex) list.scrollToIndex(initialScrollIndex, { align: 'center' });
+  }, [list, initialScrollIndex]);
+
+  const rows = list.getVirtualItems();
+  const paddingTop = (rows[0]?.start ?? headerHeight) - headerHeight;
+  const paddingBottom = list.getTotalSize() + headerHeight - (rows.at(-1)?.end ?? headerHeight);
   return (
-    <FlatList
-      ref={list}
-      initialNumToRender={tallHeader ? 3 : 8}
-      maxToRenderPerBatch={6}
-      windowSize={5}
-      onScrollToIndexFailed={({ index, averageItemLength }) =>
-        list.current?.scrollToOffset({ offset: index * averageItemLength })
-      }
-      {...props}
-    />
+    <div ref={scroll} style={{ flex: 1, minHeight: 0, overflow: 'hidden auto' }}>
+      <View style={props.contentContainerStyle}>
+        <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setHeaderHeight(layout.height)}>
+          {slot(props.ListHeaderComponent)}
+        </View>
+        <div style={{ paddingTop, paddingBottom, overflowAnchor: 'none' }}>
+          {rows.map(({ key, index }) => (
+            <div
+              key={key}
+              ref={list.measureElement}
+              data-index={index}
+              style={{ display: 'flex', flexDirection: 'column' }}
+            >
+              <Row item={data[index]} index={index} render={renderItem} extraData={extraData} />
+            </div>
+          ))}
+        </div>
+        {data.length === 0 && slot(props.ListEmptyComponent)}
+        {slot(props.ListFooterComponent)}
+      </View>
+    </div>
   );
 }

@@ -10,6 +10,7 @@ import { Text } from './Text';
 
 const FILLS = {
   accent: 'bg-accent-wash',
+  gain: 'bg-gain-wash',
   loss: 'bg-loss-wash',
   caution: 'bg-caution-wash',
   muted: 'bg-field',

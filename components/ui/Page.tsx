@@ -1,4 +1,4 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,20 +7,25 @@ import { SHADOWS } from '@/constants/theme';
 import { cn } from '@/utils/cn';
 
 import { IconButton } from './Button';
+import { useFloor, useSnackbarRoom } from './floor';
 import { ArrowLeft } from './icons';
 import { List, type ListProps } from './List';
 import { Text } from './Text';
 import { usePageWidth, useWindowWidth } from './Display';
 
-/** Room under the content for the floating tab bar. */
-const TAB_BAR_CLEARANCE = 112;
-const ClearanceContext = createContext(24);
+const ClearanceContext = createContext<number | null>(null);
+
+/** The floating tab bar's distance from the bottom of the screen. */
+export const useTabBarBottom = (): number => Math.max(useSafeAreaInsets().bottom, 16);
+export const TAB_BAR_HEIGHT = 72;
 
 /** A tab's screen. Its content scrolls under the tab bar. */
 export function TabPage({ children }: { children: ReactNode }): ReactElement {
+  const clearance = useTabBarBottom() + TAB_BAR_HEIGHT;
+  useFloor(clearance);
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
-      <ClearanceContext value={TAB_BAR_CLEARANCE}>{children}</ClearanceContext>
+      <ClearanceContext value={clearance}>{children}</ClearanceContext>
     </View>
   );
 }
@@ -45,8 +50,14 @@ export function AboveKeyboard({ children }: { children: ReactNode }): ReactEleme
 /** Holds a screen's main action above the keyboard and the home bar. */
 export function Footer({ children, tight }: { children: ReactNode; tight?: boolean }): ReactElement {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, tight ? 6 : 12);
+  const [height, setHeight] = useState(0);
+  useFloor(height);
   return (
-    <View className="rounded-t-3xl border-t border-edge bg-card" style={{ ...SHADOWS.docked, paddingBottom }}>
+    <View
+      className="rounded-t-3xl border-t border-edge bg-card"
+      style={{ ...SHADOWS.docked, paddingBottom }}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+    >
       <View className={cn('w-full max-w-page self-center', tight ? 'gap-1.5 px-3 pt-2' : 'gap-2 px-4 pt-3')}>
         {children}
       </View>
@@ -79,9 +90,10 @@ export function Page({ title, onBack, children }: PageProps): ReactElement {
 }
 
 function useContentPadding(): ViewStyle {
+  const { bottom } = useSafeAreaInsets();
   return {
     paddingHorizontal: (useWindowWidth() - usePageWidth()) / 2,
-    paddingBottom: use(ClearanceContext) + useSafeAreaInsets().bottom,
+    paddingBottom: (use(ClearanceContext) ?? bottom) + useSnackbarRoom(),
   };
 }
 
@@ -109,5 +121,5 @@ export function PageScroll({ children, centered, readOnly }: PageScrollProps): R
 
 /** Draws only the rows in view, so its cost does not grow with the data. */
 export function PageList<Item>(props: ListProps<Item>): ReactElement {
-  return <List keyboardShouldPersistTaps="handled" contentContainerStyle={useContentPadding()} {...props} />;
+  return <List contentContainerStyle={useContentPadding()} {...props} />;
 }

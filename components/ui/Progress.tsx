@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { OnProgress } from '@/utils/chunks';
 
+import { Bar } from './Bar';
 import { Card } from './Card';
 import { useTapGuard } from './Shield';
 import { Text } from './Text';
@@ -58,9 +59,7 @@ export function ProgressProvider({ children }: { children: ReactNode }): ReactEl
             className="w-full max-w-[360px] gap-3 p-6"
           >
             <Text variant="strong">{shown.label}</Text>
-            <View className="h-1.5 overflow-hidden rounded-full bg-line">
-              <View className="h-1.5 bg-accent" style={{ width: `${shown.percent}%` }} />
-            </View>
+            <Bar percent={shown.percent} />
           </Card>
         </View>
       )}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_PAGE_WIDTH } from '@/constants/theme';
 
+import { reportSnackbarHeight, useFloorHeight } from './floor';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,7 +15,6 @@ interface Message {
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 8000;
-const ABOVE_TAB_BAR = 100;
 
 /** Null takes the current message away. */
 type Notify = (message: Message | null) => void;
@@ -24,7 +24,7 @@ export const useNotify = (): Notify => use(NotifyContext);
 
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
   const [message, setMessage] = useState<Message | null>(null);
-  const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
+  const bottom = Math.max(useSafeAreaInsets().bottom, useFloorHeight()) + 8;
 
   useEffect(() => {
     if (!message) return;
@@ -49,6 +49,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
             pointerEvents={message.action ? 'auto' : 'none'}
             className="min-h-12 w-full flex-row items-center gap-2 rounded-xl bg-navy-light pl-4 pr-2"
             style={{ maxWidth: MAX_PAGE_WIDTH }}
+            onLayout={({ nativeEvent }) => reportSnackbarHeight(nativeEvent.layout.height)}
             testID="snackbar"
           >
             <Text className="flex-1 py-3 font-dm-medium text-white">{message.text}</Text>

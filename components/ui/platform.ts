@@ -44,3 +44,7 @@ export const pressOnSpace = (_onPress: () => void): PressableProps => ({});
 export const NO_TAB_STOP: Pick<PressableProps, 'tabIndex'> = {};
 
 export const HAS_NATIVE_DRIVER = true;
+
+/** Only React's browser inputs keep quiet when text is replaced by the same text. */
+export const onRetyped = (_input: TextInput, _text: string, _handler: () => void): (() => void) | undefined =>
+  undefined;

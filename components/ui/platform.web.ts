@@ -39,3 +39,10 @@ export const pressOnSpace = (onPress: () => void): object => ({
 export const NO_TAB_STOP = { tabIndex: -1 };
 
 export const HAS_NATIVE_DRIVER = false;
+
+export function onRetyped(input: TextInput, text: string, handler: () => void): () => void {
+  const element = elementOf(input);
+  const listener = (): void => void (element.value === text && handler());
+  element.addEventListener('input', listener);
+  return () => element.removeEventListener('input', listener);
+}

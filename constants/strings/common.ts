@@ -74,6 +74,7 @@ export const common = {
     tooLong: 'Too long. Use at most {{limit}} characters',
     otherCurrency: 'This is in another currency. Enter what it is worth in {{currency}}',
     dividesByZero: 'This sum divides by zero',
+    notAShare: 'Enter a percentage above 0, up to 100',
   },
   keypad: {
     label: 'Keypad',
@@ -97,6 +98,7 @@ export const common = {
       tooLong: 'Too long',
       otherCurrency: 'Another currency',
       dividesByZero: 'Divides by zero',
+      notAShare: 'Not a share',
     },
   },
   dateErrors: {

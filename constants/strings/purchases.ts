@@ -25,7 +25,7 @@ export const purchases = {
   paywall: {
     subtitle: 'Your whole history, with nothing held back.',
     accountLimit:
-      'The free plan holds {{limit}} active accounts. What you entered is still there when you go back.',
+      'The free plan holds {{limit}} active accounts, and archiving one frees a place. What you entered is still there when you go back.',
     features: {
       accounts: 'Unlimited accounts',
       snapshots: 'All your snapshots',

@@ -55,6 +55,7 @@ function household({ accounts: accountCount, snapshots: snapshotCount, seed = 7,
   return { snapshots, live: move(), asOf: new Date(Date.UTC(year, month, 1)).toJSON().slice(0, 10) };
 }
 
+/** In the file format of version 1, so every use also takes the upgrade. */
 function toBackup({ snapshots, live, asOf }, settings = {}) {
   const createdAt = `${asOf}T00:00:00.000Z`;
   return JSON.stringify({

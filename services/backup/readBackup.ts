@@ -1,8 +1,11 @@
 import { z } from 'zod/v3';
 
-import { isDay } from '@/domain/day';
+import { valuedOnFrom } from '@/domain/age';
+import { isDay, type Day } from '@/domain/day';
+import { isValidFactor, PRICE_PLACES, VALUE_PLACES, type Factor } from '@/domain/factor';
+import { GOAL_TYPES, type Goal } from '@/domain/goal';
 import { KINDS, type Kind } from '@/domain/kind';
-import { fromDecimal, toDecimal } from '@/domain/money';
+import { fromDecimal, toDecimal, type Money } from '@/domain/money';
 import { FREQUENCIES, LAST_REMINDER_DAY } from '@/domain/reminder';
 import { makeSnapshot, newestFirst, type FullSnapshot } from '@/domain/snapshot';
 import { nameError, noteTooLong } from '@/domain/text';
@@ -46,6 +49,25 @@ const snapshotSchema = z.object({
   ),
 });
 
+const decimal = (places: number): z.ZodType<bigint, z.ZodTypeDef, string> =>
+  z
+    .string()
+    .regex(new RegExp(`^\\d{1,24}\\.\\d{${places}}$`))
+    .transform(fromDecimal);
+
+const factorSchema = z
+  .discriminatedUnion('mode', [
+    z.object({ mode: z.literal('units'), value: decimal(VALUE_PLACES), price: decimal(PRICE_PLACES.units) }),
+    z.object({ mode: z.literal('share'), value: decimal(VALUE_PLACES), price: decimal(PRICE_PLACES.share) }),
+  ])
+  .pipe(z.custom<Factor>(isValidFactor));
+
+const total = z.string().regex(/^-?\d{1,24}\.\d\d$/);
+const goalSchema = z
+  .object({ type: z.enum(GOAL_TYPES), start: total, target: total, wasAnnounced: z.boolean() })
+  .pipe(z.custom<Goal>(({ start, target }) => fromDecimal(start) < fromDecimal(target)));
+
+// What has a default, or is optional, is absent from version 1.
 const accountSchema = z.object({
   id,
   name: z.string().refine((name) => nameError(name) === null),
@@ -55,6 +77,8 @@ const accountSchema = z.object({
   archived: z.boolean(),
   sortOrder: z.number().int().safe(),
   balanceAsOf: day,
+  valuedOn: day.optional(),
+  factor: factorSchema.nullable().default(null),
   createdAt: instant,
   updatedAt: instant,
 });
@@ -63,6 +87,7 @@ const fileSchema = z.object({
   createdAt: instant,
   settings: z.object({
     baseCurrency: currency,
+    goal: goalSchema.nullable().default(null),
     reminderEnabled: z.boolean(),
     reminderEnabledAt: instant.nullable(),
     reminderOffered: z.boolean(),
@@ -106,6 +131,16 @@ function toSnapshot(json: unknown, index: number): FullSnapshot {
   return snapshot;
 }
 
+function* historyOf(
+  id: string,
+  snapshots: readonly FullSnapshot[],
+): Generator<{ date: Day; balance: Money }> {
+  for (const { date, lines } of snapshots) {
+    const line = lines.find(({ accountId }) => accountId === id);
+    if (line) yield { date, balance: line.balance };
+  }
+}
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -132,5 +167,11 @@ export async function readBackup(text: string, onProgress?: OnProgress): Promise
   if (!allDiffer(snapshots.map((each) => each.id)) || !allDiffer(snapshots.map((each) => each.date))) {
     throw damagedAt('snapshots');
   }
-  return { ...file, snapshots: snapshots.sort(newestFirst) };
+  snapshots.sort(newestFirst);
+  const accounts = file.accounts.map(({ valuedOn, ...account }) => ({
+    ...account,
+    valuedOn:
+      valuedOn ?? valuedOnFrom(account.balance, account.balanceAsOf, historyOf(account.id, snapshots)),
+  }));
+  return { ...file, accounts, snapshots };
 }

@@ -1,3 +1,5 @@
+import type { Account } from '@/domain/account';
+import { PRICE_PLACES, VALUE_PLACES } from '@/domain/factor';
 import { toDecimal } from '@/domain/money';
 import type { FullSnapshot } from '@/domain/snapshot';
 import { inChunks, type OnProgress } from '@/utils/chunks';
@@ -7,6 +9,7 @@ import { BACKUP_FORMAT, BACKUP_VERSION, type Backup, type BackupSettings } from 
 /** Named one by one, so that a new setting enters the file format only by choice. */
 const settingsJson = (settings: BackupSettings): BackupSettings => ({
   baseCurrency: settings.baseCurrency,
+  goal: settings.goal,
   reminderEnabled: settings.reminderEnabled,
   reminderEnabledAt: settings.reminderEnabledAt,
   reminderOffered: settings.reminderOffered,
@@ -15,6 +18,16 @@ const settingsJson = (settings: BackupSettings): BackupSettings => ({
   reminderDay: settings.reminderDay,
   reminderFirstMonth: settings.reminderFirstMonth,
   reminderTime: settings.reminderTime,
+});
+
+const accountJson = ({ balance, factor, ...account }: Account): object => ({
+  ...account,
+  balance: toDecimal(balance),
+  factor: factor && {
+    mode: factor.mode,
+    value: toDecimal(factor.value, VALUE_PLACES),
+    price: toDecimal(factor.price, PRICE_PLACES[factor.mode]),
+  },
 });
 
 const snapshotJson = ({ id, date, currency, note, createdAt, netWorth, lines }: FullSnapshot): string =>
@@ -34,7 +47,7 @@ export async function writeBackup(backup: Backup, onProgress?: OnProgress): Prom
     version: BACKUP_VERSION,
     createdAt: backup.createdAt,
     settings: settingsJson(backup.settings),
-    accounts: backup.accounts.map((account) => ({ ...account, balance: toDecimal(account.balance) })),
+    accounts: backup.accounts.map(accountJson),
   });
   // Snapshots are written in pieces, one to a line, so the screen can respond during a long history.
   const snapshots: string[] = [];

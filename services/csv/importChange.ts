@@ -1,8 +1,9 @@
 import { newAccount, nextSortOrder, takesBalanceFor, type Account } from '@/domain/account';
-import { dayOf } from '@/domain/day';
+import { valuedOnFrom } from '@/domain/age';
+import { dayOf, type Day } from '@/domain/day';
 import { effectOf, sideOf, type Holding, type Kind } from '@/domain/kind';
 import { abs, type Money } from '@/domain/money';
-import { makeSnapshot, type FullSnapshot, type SnapshotLine } from '@/domain/snapshot';
+import { makeSnapshot, newestFirst, type FullSnapshot, type SnapshotLine } from '@/domain/snapshot';
 import { NOTE_LIMIT, shortened } from '@/domain/text';
 import { inChunks } from '@/utils/chunks';
 
@@ -26,11 +27,16 @@ function holdingOf(kind: Kind, worth: Money): Holding {
 const lastHolding = (candidate: Candidate): Holding =>
   holdingOf(candidate.kind, worthIn(candidate, candidate.track.values.get(candidate.lastDate) ?? 0n));
 
+function valuedOnOf({ track, lastDate }: Candidate): Day {
+  const history = [...track.values].map(([date, balance]) => ({ date, balance })).sort(newestFirst);
+  return valuedOnFrom(track.values.get(lastDate) ?? 0n, lastDate, history);
+}
+
 function created(candidate: Candidate, id: string, sortOrder: number, now: Date): Account {
   const { name, track, closed, lastDate } = candidate;
   const note = name === track.name ? '' : shortened(track.name, NOTE_LIMIT);
-  const account = newAccount(id, { name, note, ...lastHolding(candidate) }, sortOrder, now);
-  return { ...account, archived: closed, balanceAsOf: lastDate };
+  const account = newAccount(id, { name, note, factor: null, ...lastHolding(candidate) }, sortOrder, now);
+  return { ...account, archived: closed, balanceAsOf: lastDate, valuedOn: valuedOnOf(candidate) };
 }
 
 function updated(account: Account, candidate: Candidate, now: Date): Account[] {
@@ -45,6 +51,7 @@ function updated(account: Account, candidate: Candidate, now: Date): Account[] {
       ...lastHolding(candidate),
       archived,
       balanceAsOf: candidate.lastDate,
+      valuedOn: lastHolding(candidate).balance === account.balance ? account.valuedOn : valuedOnOf(candidate),
       updatedAt: now.toISOString(),
     },
   ];

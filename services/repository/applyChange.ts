@@ -1,14 +1,14 @@
 import { byPosition } from '@/domain/account';
 import { NEVER_VERIFIED } from '@/domain/entitlement';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { newestFirst, withoutLines, type Snapshot, type SnapshotLine } from '@/domain/snapshot';
+import { newestFirst, withoutLines, type Snapshot } from '@/domain/snapshot';
 
-import type { Change, Stored } from './types';
+import type { Change, RecentLines, Stored } from './types';
 
 export const NOTHING_STORED: Stored = {
   accounts: [],
   snapshots: [],
-  latestLines: [],
+  recentLines: [],
   settings: DEFAULT_SETTINGS,
   entitlement: NEVER_VERIFIED,
   drafts: {},
@@ -34,11 +34,7 @@ function snapshotsAfter(snapshots: readonly Snapshot[], change: Change): Snapsho
 }
 
 /** What `load` would return after a commit, without reading it all again. Untouched parts keep their identity. */
-export function applyChange(
-  stored: Stored,
-  change: Change,
-  latestLines: readonly SnapshotLine[] | null,
-): Stored {
+export function applyChange(stored: Stored, change: Change, recentLines: RecentLines | null): Stored {
   const base = change.clear ? NOTHING_STORED : stored;
   return {
     accounts:
@@ -46,7 +42,7 @@ export function applyChange(
         ? merged(base.accounts, change.accounts ?? [], change.deleteAccountId).sort(byPosition)
         : base.accounts,
     snapshots: touchesSnapshots(change) ? snapshotsAfter(base.snapshots, change) : base.snapshots,
-    latestLines: latestLines ?? base.latestLines,
+    recentLines: recentLines ?? base.recentLines,
     settings: change.settings ?? base.settings,
     entitlement: change.entitlement ?? stored.entitlement,
     drafts: change.drafts ?? base.drafts,

@@ -38,9 +38,9 @@ export function createMemoryRepository(): MemoryRepository {
       }
       const written = new Map(change.snapshots?.map(({ id, lines }) => [id, lines]));
       linesById = new Map(next.snapshots.map(({ id }) => [id, written.get(id) ?? linesById.get(id) ?? []]));
-      const [latestLines = []] = linesById.values();
-      stored = { ...next, latestLines };
-      return touchesSnapshots(change) ? latestLines : null;
+      const recentLines = [...linesById.values()].slice(0, 2);
+      stored = { ...next, recentLines };
+      return touchesSnapshots(change) ? recentLines : null;
     },
 
     lines: async (snapshotId) => linesById.get(snapshotId) ?? [],

@@ -56,8 +56,25 @@ export const MIGRATIONS: readonly string[] = [
   ) STRICT;
   `,
 
-  // Drafts gain their day, which is unknown, and a stamp for each row, taken from what is stored now.
+  // Accounts gain a factor, and the day that they were last valued: the first of the latest run of snapshots
+  // with their balance. Drafts gain their day, which is unknown, and stamps, taken from what is stored now.
   `
+  ALTER TABLE accounts ADD COLUMN valued_on TEXT NOT NULL DEFAULT '1900-01-01' CHECK (valued_on IS date(valued_on));
+  ALTER TABLE accounts ADD COLUMN factor_mode TEXT CHECK (factor_mode IN ('units', 'share'));
+  ALTER TABLE accounts ADD COLUMN factor_value TEXT
+    CHECK ((factor_value IS NULL) = (factor_mode IS NULL) AND factor_value NOT GLOB '*[^0-9]*');
+  ALTER TABLE accounts ADD COLUMN factor_price TEXT
+    CHECK ((factor_price IS NULL) = (factor_mode IS NULL) AND factor_price NOT GLOB '*[^0-9]*');
+
+  UPDATE accounts SET valued_on = coalesce((
+    SELECT min(date) FROM snapshots CROSS JOIN snapshot_lines ON snapshot_id = snapshots.id AND account_id = accounts.id
+    WHERE date <= accounts.balance_as_of AND date > coalesce((
+      SELECT max(other.date) FROM snapshots AS other
+      CROSS JOIN snapshot_lines AS line ON line.snapshot_id = other.id AND line.account_id = accounts.id
+      WHERE other.date <= accounts.balance_as_of AND line.balance <> accounts.balance
+    ), '')
+  ), balance_as_of);
+
   UPDATE documents SET value = (
     SELECT json_group_object(draft.key, json_object(
       'day', NULL,

@@ -2,6 +2,7 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { Account } from '@/domain/account';
 import type { Day } from '@/domain/day';
+import type { FactorMode } from '@/domain/factor';
 import type { Holding, Kind } from '@/domain/kind';
 import type { FullSnapshot, Snapshot, SnapshotLine } from '@/domain/snapshot';
 import { makeTotals, type KindTotals } from '@/domain/totals';
@@ -9,7 +10,7 @@ import { inChunks, type OnProgress } from '@/utils/chunks';
 
 import { NOTHING_STORED } from './applyChange';
 import { selectRow } from './connection';
-import type { Stored } from './types';
+import type { RecentLines, Stored } from './types';
 
 // Each read returns one JSON value: a single string crosses from SQLite to JavaScript far faster than rows do.
 async function selectJson<Value>(
@@ -21,14 +22,19 @@ async function selectJson<Value>(
   return JSON.parse(row?.json ?? '') as Value;
 }
 
-type AccountRow = Omit<Account, 'balance' | 'archived'> & { balance: number; archived: number };
+type AccountRow = Omit<Account, 'balance' | 'archived' | 'factor'> & {
+  balance: number;
+  archived: number;
+  factor: [FactorMode, string, string] | [null];
+};
 type SnapshotRow = [id: string, date: Day, currency: string, note: string, createdAt: string, string, string];
 type LineRow = [accountId: string, accountName: string, kind: Kind, balance: number];
 
 const ACCOUNTS = `
   SELECT json_group_array(json_object(
     'id', id, 'name', name, 'kind', kind, 'balance', balance, 'note', note, 'archived', archived,
-    'sortOrder', sort_order, 'balanceAsOf', balance_as_of, 'createdAt', created_at, 'updatedAt', updated_at
+    'sortOrder', sort_order, 'balanceAsOf', balance_as_of, 'createdAt', created_at, 'updatedAt', updated_at,
+    'valuedOn', valued_on, 'factor', json_array(factor_mode, factor_value, factor_price)
   ) ORDER BY sort_order, id) FROM accounts`;
 
 const SNAPSHOTS = `
@@ -40,13 +46,20 @@ const linesOf = (snapshotId: string): string => `
   SELECT json_group_array(json_array(account_id, account_name, kind, balance) ORDER BY position)
   FROM snapshot_lines WHERE snapshot_id = ${snapshotId}`;
 
-const LATEST_LINES = linesOf('(SELECT id FROM snapshots ORDER BY date DESC LIMIT 1)');
+const RECENT_LINES = `
+  SELECT json_group_array(json((${linesOf('recent.id')})) ORDER BY recent.date DESC)
+  FROM (SELECT id, date FROM snapshots ORDER BY date DESC LIMIT 2) AS recent`;
 const DOCUMENTS = 'SELECT json_group_object(name, json(value)) FROM documents';
 
 const toAccount = (row: AccountRow): Account => ({
   ...row,
   balance: BigInt(row.balance),
   archived: row.archived === 1,
+  factor: row.factor[0] && {
+    mode: row.factor[0],
+    value: BigInt(row.factor[1]),
+    price: BigInt(row.factor[2]),
+  },
 });
 
 const toSnapshot = ([id, date, currency, note, createdAt, assets, liabilities]: SnapshotRow): Snapshot => ({
@@ -66,9 +79,9 @@ const toLine = ([accountId, accountName, kind, balance]: LineRow): SnapshotLine 
 });
 
 export async function readStored(db: SQLiteDatabase): Promise<Stored> {
-  const parts = [ACCOUNTS, SNAPSHOTS, LATEST_LINES, DOCUMENTS].map((query) => `json((${query}))`);
+  const parts = [ACCOUNTS, SNAPSHOTS, RECENT_LINES, DOCUMENTS].map((query) => `json((${query}))`);
   const [accounts, snapshots, lines, documents] = await selectJson<
-    [AccountRow[], SnapshotRow[], LineRow[], Partial<Stored>]
+    [AccountRow[], SnapshotRow[], LineRow[][], Partial<Stored>]
   >(db, `json_array(${parts.join()})`);
   // A document from an earlier release lacks the fields added since, which take their defaults.
   return {
@@ -77,12 +90,12 @@ export async function readStored(db: SQLiteDatabase): Promise<Stored> {
     drafts: documents.drafts ?? NOTHING_STORED.drafts,
     accounts: accounts.map(toAccount),
     snapshots: snapshots.map(toSnapshot),
-    latestLines: lines.map(toLine),
+    recentLines: lines.map((rows) => rows.map(toLine)),
   };
 }
 
-export const readLatestLines = async (db: SQLiteDatabase): Promise<SnapshotLine[]> =>
-  (await selectJson<LineRow[]>(db, LATEST_LINES)).map(toLine);
+export const readRecentLines = async (db: SQLiteDatabase): Promise<RecentLines> =>
+  (await selectJson<LineRow[][]>(db, RECENT_LINES)).map((rows) => rows.map(toLine));
 
 export const readLines = async (db: SQLiteDatabase, snapshotId: string): Promise<SnapshotLine[]> =>
   (await selectJson<LineRow[]>(db, linesOf('?'), snapshotId)).map(toLine);
@@ -125,7 +138,7 @@ export async function readFullSnapshots(
   onProgress?: OnProgress,
 ): Promise<FullSnapshot[]> {
   const heads = (await selectJson<SnapshotRow[]>(db, `${SNAPSHOTS} WHERE date >= ?`, since)).map(toSnapshot);
-  const usualLineCount = (await readLatestLines(db)).length;
+  const usualLineCount = (await readRecentLines(db))[0]?.length ?? 0;
   const snapshots: FullSnapshot[] = [];
   const readChunk = async (chunk: Snapshot[]): Promise<void> => {
     const lines = await selectJson<LineRow[][]>(

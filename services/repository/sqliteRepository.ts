@@ -9,7 +9,7 @@ import {
   readAccountHistory,
   readFullSnapshots,
   readKindHistory,
-  readLatestLines,
+  readRecentLines,
   readLines,
   readStored,
 } from './reads';
@@ -39,7 +39,7 @@ export function createSqliteRepository(): Repository {
     const db = await connection();
     return inTransaction(db, async () => {
       await writeChange(db, change, onProgress);
-      return touchesSnapshots(change) ? readLatestLines(db) : null;
+      return touchesSnapshots(change) ? readRecentLines(db) : null;
     });
   };
 

@@ -8,14 +8,16 @@ import type { FullSnapshot, Snapshot, SnapshotLine } from '@/domain/snapshot';
 import type { KindTotals } from '@/domain/totals';
 import type { OnProgress } from '@/utils/chunks';
 
+/** The lines of the two newest snapshots, newest first. */
+export type RecentLines = readonly (readonly SnapshotLine[])[];
+
 /** What launch reads, and what the store keeps in memory. */
 export interface Stored {
   /** In the user's order, archived ones included. */
   accounts: readonly Account[];
   /** Newest first. */
   snapshots: readonly Snapshot[];
-  /** The lines of the newest snapshot. */
-  latestLines: readonly SnapshotLine[];
+  recentLines: RecentLines;
   settings: Settings;
   entitlement: Entitlement;
   drafts: Drafts;
@@ -40,8 +42,8 @@ export interface Change {
 export interface Repository {
   /** Opens the database if need be. Rejects with an `OpenError`, and may be tried again. */
   load(): Promise<Stored>;
-  /** Resolves to the newest snapshot's lines if the change touched snapshots, else null. */
-  commit(change: Change, onProgress?: OnProgress): Promise<readonly SnapshotLine[] | null>;
+  /** Resolves to the recent lines if the change touched snapshots, else null. */
+  commit(change: Change, onProgress?: OnProgress): Promise<RecentLines | null>;
   lines(snapshotId: string): Promise<SnapshotLine[]>;
   /** Newest first, from the given day on. */
   kindHistory(since: Day): Promise<{ date: Day; byKind: KindTotals }[]>;

@@ -38,6 +38,10 @@ const ACCOUNT_COLUMNS: Columns<Account> = {
   archived: (account) => Number(account.archived),
   sort_order: (account) => account.sortOrder,
   balance_as_of: (account) => account.balanceAsOf,
+  valued_on: (account) => account.valuedOn,
+  factor_mode: ({ factor }) => factor && factor.mode,
+  factor_value: ({ factor }) => factor && String(factor.value),
+  factor_price: ({ factor }) => factor && String(factor.price),
   created_at: (account) => account.createdAt,
   updated_at: (account) => account.updatedAt,
 };

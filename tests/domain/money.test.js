@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
 import { parseAmount, plainText } from '@/domain/amountText';
-import { compareAccounts, moversBetween } from '@/domain/comparison';
+import { compareAccounts } from '@/domain/comparison';
 import { abs, fromDecimal, MAX_BALANCE, permilleChange, shares, toDecimal } from '@/domain/money';
+import { movementBetween } from '@/domain/movement';
 import { totalsOf } from '@/domain/totals';
 import { describeLocale } from '@/utils/deviceLocale';
 import { amountFormat } from '@/utils/formatAmount';
@@ -94,9 +95,14 @@ test('shares add up to 100, each within a point of the truth', () => {
 test('movers are largest first, and add up exactly to the change in net worth', () => {
   fc.assert(
     fc.property(anyLines, anyLines, (before, after) => {
-      const { named, otherEffect } = moversBetween(before, after);
-      const effects = named.map(({ effect }) => effect);
-      expect(add(effects) + otherEffect).toBe(worth(after) - worth(before));
+      const { assets, debts, ...groups } = movementBetween(before, after, '2027-01-01', [
+        { id: 'a' },
+        { id: 'b' },
+      ]);
+      const partsOf = ({ named, otherEffect }) => [...named.map(({ effect }) => effect), otherEffect];
+      expect(add(Object.values(groups).flatMap(partsOf))).toBe(worth(after) - worth(before));
+      expect(assets + debts).toBe(groups.kept.effect);
+      const effects = groups.kept.named.map(({ effect }) => effect);
       effects.slice(1).forEach((effect, at) => expect(abs(effect)).toBeLessThanOrEqual(abs(effects[at])));
     }),
   );
@@ -135,8 +141,11 @@ test.each([
   [-0.4, '−0.40'],
   [999.49, '999'],
   [999.5, '1K'],
-  [-1250, '−1.3K'],
-  [999_949, '999.9K'],
+  [-1250, '−1.25K'],
+  [999_499, '999K'],
+  [1_969_323.71, '1.97M'],
+  [174_000, '174K'],
+  [39_150, '39.2K'],
   [999_950, '1M'],
   [2_500_000_000, '2.5B'],
   [MAX_BALANCE * 100n, '100T'],

@@ -88,7 +88,7 @@ test('7. history past the newest three is locked until a purchase', async () => 
   await launch({ snapshots: FIVE_MONTHS });
   await tap('tab-history');
   expect([all('history-row').length, all('history-row-locked').length]).toEqual([3, 2]);
-  expect(pageText()).not.toMatch(/2,222|1,111\.00 EUR/);
+  expect(pageText()).not.toMatch(/ 2,222| 1,111/);
   await taps('history-row-locked', 'buy-lifetime');
   expect([all('history-row').length, all('history-row-locked').length]).toEqual([5, 0]);
 });

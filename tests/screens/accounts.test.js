@@ -95,7 +95,7 @@ test('kinds stand side by side with share and change; an empty one offers to add
     ['cash', 'investment', 'other_asset', 'crypto'].map((kind) => textOf(`kind-column-${kind}`)),
   ).toEqual(['34% Cash 1K +100', '33% Investments 1K −200', 'Other assets · 33% 1K +1K', 'Crypto Add']);
   expect(colorOfText('−1,000.00', rowOf('Loan'))).toBe(LIGHT.gain);
-  expect(textsOf('account-row')[0]).toBe('Cash Updated 7 months ago 1,000.00 +100.00');
+  expect(textsOf('account-row')[1]).toBe('Cash Updated 7 months ago 1,000.00 +100.00');
   expect(all('stale-mark')).toHaveLength(1);
   await tap('kind-column-crypto');
   expect(one('kind-crypto')).toBeChecked();

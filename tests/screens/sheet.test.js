@@ -108,8 +108,8 @@ describe('filling in the past', () => {
     await fill('Mortgage', '195000');
     await tap('start-earlier');
     expect(textsOf('snapshot-row')).toEqual([
-      'Cash was 900.00 · 2 years ago',
-      'Shut was 50.00 · 2 years ago',
+      'Cash was 900.00',
+      'Shut was 50.00',
       'House Left out',
       'Mortgage was 199,000.00 −4,000.00',
     ]);

@@ -53,7 +53,7 @@ test('the newest information wins, and a cleared field leaves an account out of 
   await fill('Cash', '5500');
   await taps('snapshot-save', 'tab-dashboard');
   expect(textOf('net-worth')).toBe('16,000.00 EUR');
-  expect(textOf('previous-change')).toBe('+15,000.00 (+1,500%) from 31 Dec 2025 to 31 Dec');
+  expect(textOf('previous-change')).toBe('+15,000.00 (+1,500%) 31 Dec 2025 to 31 Dec');
 });
 
 test('Detail says what moved; a correction replaces; a date that is taken is refused', async () => {
@@ -71,13 +71,14 @@ test('Detail says what moved; a correction replaces; a date that is taken is ref
   expect(shows('2026') && shows('2027')).toBe(true);
   await tap('history-row');
   expect(textsOf('moved-part')).toEqual([
-    'Assets up +550.00',
-    'Debt paid +300.00',
+    'Assets up +500.00',
+    'Debts paid down +300.00',
+    'Accounts added +50.00',
     'Change in net worth +850.00',
     'Cash +600.00',
-    'Visa +300.00',
+    'Visa paid down +300.00',
     'Car −100.00',
-    '1 other account +50.00',
+    'Fund +50.00',
   ]);
   expect(textOf('detail-kind-cash')).toBe('32% Cash 5.6K +600');
   await tap('snapshot-correct');

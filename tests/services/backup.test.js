@@ -31,6 +31,7 @@ async function expectRoundTrip(data) {
 const anySettings = fc
   .record({
     baseCurrency: fc.constantFrom('EUR', 'JPY', 'KWD'),
+    goal: fc.constantFrom(null, { type: 'debtFree', start: '-12.50', target: '0.00', wasAnnounced: true }),
     reminderOffered: fc.boolean(),
     reminderFrequency: fc.constantFrom(...FREQUENCIES),
     reminderWeekday: fc.integer({ min: 1, max: 7 }),
@@ -136,6 +137,19 @@ describe('a refused file changes nothing', () => {
     ['accounts.0.balance', ({ accounts }) => (accounts[0].balance = '1000000000000.00')],
     ['accounts.1.kind', ({ accounts }) => (accounts[1].kind = 'gold')],
     ['accounts.1.name', ({ accounts }) => (accounts[1].name = ' ')],
+    [
+      'accounts.0.factor',
+      ({ accounts }) => (accounts[0].factor = { mode: 'share', value: '101.00000000', price: '1.00' }),
+    ],
+    [
+      'accounts.0.factor.price',
+      ({ accounts }) => (accounts[0].factor = { mode: 'units', value: '1.00000000', price: '1.00' }),
+    ],
+    [
+      'settings.goal',
+      (json) =>
+        (json.settings.goal = { type: 'netWorth', start: '5.00', target: '5.00', wasAnnounced: false }),
+    ],
     ['accounts', ({ accounts }) => accounts.push(accounts[0])],
     ['settings.reminderDay', (json) => (json.settings.reminderDay = 31)],
     ['snapshots', (json) => delete json.snapshots],

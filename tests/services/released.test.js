@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { overtakenIn } from '@/domain/draft';
@@ -5,7 +6,9 @@ import { sheetRows } from '@/domain/sheetRows';
 import { BACKUP_VERSION } from '@/services/backup/format';
 import { MIGRATIONS } from '@/services/repository/migrations';
 
+import { account, snapshot } from '../support/data';
 import { install, launch, putDatabase } from '../support/headless';
+import { sqlite } from '../support/native/sqlite';
 
 const FOLDER = `${__dirname}/../fixtures/released`;
 const RELEASES = readdirSync(FOLDER).filter((name) => !name.startsWith('.'));
@@ -16,8 +19,15 @@ const line = (accountName, kind, balance) => ({ accountName, kind, balance });
 /** Every release's files hold this household. */
 const HOUSEHOLD = {
   accounts: [
-    { name: 'Girokonto', kind: 'cash', balance: 720_010n, note: 'Shared with Zoë', archived: false },
-    { name: 'Home 🏠', kind: 'real_estate', balance: 25_000_000n, archived: false },
+    {
+      name: 'Girokonto',
+      kind: 'cash',
+      balance: 720_010n,
+      note: 'Shared with Zoë',
+      archived: false,
+      valuedOn: '2027-01-06',
+    },
+    { name: 'Home 🏠', kind: 'real_estate', balance: 25_000_000n, archived: false, valuedOn: '2026-11-30' },
     { name: 'Old car', kind: 'vehicle', balance: 400_000n, archived: true },
     { name: 'Mortgage', kind: 'mortgage', balance: 17_950_000n, balanceAsOf: '2027-01-06' },
   ],
@@ -75,6 +85,44 @@ describe.each(RELEASES)('release %s', (release) => {
     expect(await app.restore(read(release, 'backup.json').toString())).toBe('saved');
     expect(await app.everything()).toMatchObject(HOUSEHOLD);
   });
+});
+
+test.each(['net-worth.db', 'backup.json'])('release 2 keeps factors and the goal in its %s', async (name) => {
+  putDatabase(name.endsWith('.db') ? read('2', name) : null);
+  const app = await launch();
+  if (name.endsWith('.json')) await app.restore(read('2', name).toString());
+  expect(app.named('Home 🏠').factor).toEqual({ mode: 'share', value: 5_000_000_000n, price: 50_000_000n });
+  expect(app.state().settings.goal).toMatchObject({ type: 'netWorth', target: '100000.00' });
+});
+
+test('a database and a backup of version 1 give their accounts the same ages', async () => {
+  const anyBalance = fc.bigInt(1n, 2n);
+  const anyAccount = fc.record({
+    balance: anyBalance,
+    month: fc.integer({ min: 1, max: 9 }),
+    past: fc.array(fc.option(anyBalance), { minLength: 8, maxLength: 8 }),
+  });
+  const drawn = fc.sample(anyAccount, 60);
+  const accounts = drawn.map(({ balance, month }, n) =>
+    account(`A${n}`, 'cash', balance, { balanceAsOf: `2026-0${month}-15` }),
+  );
+  const snapshots = drawn[0].past.map((_, at) =>
+    snapshot(
+      `2026-0${at + 1}-15`,
+      drawn.flatMap(({ past }, n) => (past[at] ? { ...accounts[n], balance: past[at] } : [])),
+    ),
+  );
+  const backup = JSON.parse(await (await install({ accounts, snapshots })).backUp());
+  for (const column of ['factor_price', 'factor_value', 'factor_mode', 'valued_on'])
+    sqlite.query(`ALTER TABLE accounts DROP COLUMN ${column}`);
+  sqlite.query('PRAGMA user_version = 1');
+  const app = await launch();
+  const ages = () => app.state().accounts.map(({ valuedOn }) => valuedOn);
+  const migrated = ages();
+  const older = backup.accounts.map(({ valuedOn: _valuedOn, factor: _factor, ...rest }) => rest);
+  await app.restore(JSON.stringify({ ...backup, version: 1, accounts: older }));
+  expect(ages()).toEqual(migrated);
+  expect(migrated.filter((day, n) => day < accounts[n].balanceAsOf).length).toBeGreaterThan(10);
 });
 
 test('drafts of version 1 are stamped with what is stored, so later changes overtake them', async () => {

@@ -38,7 +38,7 @@ describe.each([
       ...FILLED,
       accounts: [...FILLED.accounts].reverse(),
       snapshots: [MARCH, JANUARY].map(withoutLines),
-      latestLines: MARCH.lines,
+      recentLines: [MARCH.lines, JANUARY.lines],
     });
   });
 
@@ -67,15 +67,15 @@ describe.each([
 
   test('a replaced snapshot keeps none of its old lines', async () => {
     const replacement = snapshot('2026-03-31', [VISA]);
-    expect(await repository.commit({ snapshots: [replacement] })).toEqual(replacement.lines);
+    expect(await repository.commit({ snapshots: [replacement] })).toEqual([replacement.lines, JANUARY.lines]);
     expect(await repository.fullSnapshots(EARLIEST_DAY)).toEqual([replacement, JANUARY]);
   });
 
   test('moving or deleting a snapshot changes which is newest', async () => {
     const label = { id: JANUARY.id, date: '2026-04-30', note: 'Moved' };
-    expect(await repository.commit({ relabelSnapshot: label })).toEqual(JANUARY.lines);
+    expect(await repository.commit({ relabelSnapshot: label })).toEqual([JANUARY.lines, MARCH.lines]);
     expect(await repository.fullSnapshots(EARLIEST_DAY)).toEqual([{ ...JANUARY, ...label }, MARCH]);
-    expect(await repository.commit({ deleteSnapshotId: JANUARY.id })).toEqual(MARCH.lines);
+    expect(await repository.commit({ deleteSnapshotId: JANUARY.id })).toEqual([MARCH.lines]);
     expect(await repository.lines(JANUARY.id)).toEqual([]);
     expect(await repository.commit({ deleteSnapshotId: MARCH.id })).toEqual([]);
   });

@@ -13,6 +13,7 @@ let sortOrder = 0;
 export const account = (name, kind, balance, details = {}) => ({
   ...newAccount(name, { name, kind, balance: cents(balance), note: '' }, (sortOrder += 1), NOW),
   balanceAsOf: '2026-12-01',
+  valuedOn: details.balanceAsOf ?? '2026-12-01',
   ...details,
 });
 

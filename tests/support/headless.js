@@ -18,10 +18,10 @@ export const MARKS = { decimal: '.', group: ',' };
 
 let lastId = 0;
 
-const storedPart = ({ accounts, snapshots, latestLines, settings, entitlement, drafts }) => ({
+const storedPart = ({ accounts, snapshots, recentLines, settings, entitlement, drafts }) => ({
   accounts,
   snapshots,
-  latestLines,
+  recentLines,
   settings,
   entitlement,
   drafts,

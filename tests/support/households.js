@@ -43,10 +43,19 @@ export const anyBalance = fc.oneof(
 const anyFields = fc.record({ name: anyName, kind: anyKind, balance: anyBalance });
 const sometimes = (arbitrary) => fc.option(arbitrary, { freq: 4 });
 
+const anyFactor = fc.option(
+  fc.record({
+    mode: fc.constantFrom('units', 'share'),
+    value: fc.bigInt(1n, 10n ** 10n),
+    price: fc.bigInt(0n, 10n ** 13n),
+  }),
+  { freq: 2 },
+);
+
 /** Lines come and go, are renamed, change side and outlive their accounts. Snapshots are newest first. */
 export const anyHousehold = fc
   .record({
-    live: fc.array(sometimes(fc.tuple(anyFields, anyNote, fc.boolean())), { maxLength: 6 }),
+    live: fc.array(sometimes(fc.tuple(anyFields, anyNote, fc.boolean(), anyFactor)), { maxLength: 6 }),
     past: fc.uniqueArray(
       fc.record({
         daysAgo: fc.nat(4000),
@@ -59,8 +68,8 @@ export const anyHousehold = fc
   .map(({ live, past }) => ({
     accounts: live.flatMap((entry, index) => {
       if (!entry) return [];
-      const [{ name, kind, balance }, note, archived] = entry;
-      return account(name, kind, balance, { id: `a${index}`, note, archived });
+      const [{ name, kind, balance }, note, archived, factor] = entry;
+      return account(name, kind, balance, { id: `a${index}`, note, archived, factor });
     }),
     snapshots: [...past]
       .sort((a, b) => a.daysAgo - b.daysAgo)

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AmountSentence, toneOf } from '@/components/Amount';
+import { Trend } from '@/components/charts/Trend';
+import { useFormat } from '@/components/Format';
+import { usePageWidth } from '@/components/ui/Display';
+import { sideOf } from '@/domain/kind';
+import { useAppState } from '@/hooks/useApp';
+import { cn } from '@/utils/cn';
+
+import type { Point } from './useHistory';
+
+const CARD_PADDING = 16;
+
+/** A balance's change over a period and, where the tier has charts, its line. */
+export function PeriodTrend({ title, period }: { title: string; period: readonly Point[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const width = usePageWidth() - 2 * CARD_PADDING;
+  const hasCharts = useAppState((state) => state.access.charts);
+  const [first, last] = [period[0], period.at(-1)];
+  if (!first || !last || first === last) return null;
+  const change = last.balance - first.balance;
+  const date = format.day(first.date);
+  return (
+    <View className="gap-1">
+      {hasCharts && (
+        <Trend
+          title={title}
+          points={period.map((point) => ({ date: point.date, value: point.balance }))}
+          width={width}
+          height={84}
+        />
+      )}
+      <AmountSentence
+        variant="caption"
+        className={cn('text-right', toneOf(change, sideOf(last.kind)))}
+        testID="period-change"
+      >
+        {change === 0n
+          ? t('kindScreen.unchanged', { date })
+          : t('dashboard.since', { change: format.change(first.balance, last.balance), date })}
+      </AmountSentence>
+    </View>
+  );
+}

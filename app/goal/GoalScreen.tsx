@@ -1,0 +1,127 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AmountSentence } from '@/components/Amount';
+import { useFormat } from '@/components/Format';
+import { AmountField } from '@/components/keypad/AmountField';
+import { KeypadFooter } from '@/components/keypad/KeypadFooter';
+import { usePad } from '@/components/keypad/pad';
+import { Reading } from '@/components/keypad/Reading';
+import { Button } from '@/components/ui/Button';
+import { Segmented } from '@/components/ui/Choice';
+import { usePageWidth } from '@/components/ui/Display';
+import { ErrorLine, Field } from '@/components/ui/Field';
+import { FormScroll } from '@/components/ui/FormScroll';
+import { Page } from '@/components/ui/Page';
+import { parseAmount } from '@/domain/amountText';
+import { figureText } from '@/domain/figures';
+import { GOAL_TYPES } from '@/domain/goal';
+import { fromDecimal } from '@/domain/money';
+import { useActions, useAppState } from '@/hooks/useApp';
+import { useLive } from '@/hooks/useLive';
+import type { Outcome } from '@/store/core';
+
+import type { ScreenProps } from '../navigation/routes';
+import { useFormExit } from '../navigation/useFormExit';
+
+const FIELDS = ['target'];
+
+export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
+  const { t } = useTranslation();
+  const actions = useActions();
+  const format = useFormat();
+  const width = usePageWidth();
+  const { totals } = useLive();
+  const [goal] = useState(useAppState((state) => state.settings.goal));
+  const [type, setType] = useState(goal?.type ?? (totals.netWorth < 0n ? 'debtFree' : 'netWorth'));
+  const [typed, setTyped] = useState<string>();
+  const [outcome, setOutcome] = useState<Outcome>();
+  const [finish, busy] = useFormExit(typed !== undefined);
+
+  const { rules } = format;
+  const text = figureText(typed, goal?.type === 'netWorth' ? fromDecimal(goal.target) : undefined, rules);
+  const { amount, error } = type === 'netWorth' ? parseAmount(text, rules) : { amount: 0n, error: undefined };
+  const pad = usePad({
+    fields: FIELDS,
+    read: () => ({ text, rules }),
+    write(_id, next) {
+      setTyped(next);
+      setOutcome(undefined);
+    },
+  });
+
+  const run = (write: () => Promise<Outcome>): Promise<void> =>
+    finish(async () => {
+      const result = await write();
+      setOutcome(result);
+      return result === 'saved';
+    });
+  const save = (): Promise<void> =>
+    run(async () => {
+      // Saving it as it is must not start its bar again.
+      if (goal?.type === type && fromDecimal(goal.target) === amount) return 'saved';
+      return amount === undefined ? 'invalid' : actions.setGoal(type, amount);
+    });
+
+  const message = outcome === 'invalid' && (error ? format.amountError(error) : t(`goal.already.${type}`));
+  const label = t('goal.target', { code: format.currency });
+  return (
+    <Page title={t('goal.title')} onBack={navigation.goBack}>
+      <FormScroll>
+        <Segmented
+          label={t('goal.title')}
+          options={GOAL_TYPES.map((value) => ({
+            value,
+            label: t(`goal.types.${value}`),
+            testID: `goal-${value}`,
+          }))}
+          value={type}
+          onChange={(chosen) => {
+            pad.leave();
+            setType(chosen);
+            setOutcome(undefined);
+          }}
+        />
+        {type === 'netWorth' && (
+          <Field label={label}>
+            <AmountField
+              pad={pad}
+              id="target"
+              label={label}
+              resting={format.field({ text, rules })}
+              width={width}
+              size={34}
+              invalid={Boolean(message)}
+              onSubmit={save}
+              className="text-center font-dm-bold"
+              testID="goal-target"
+            />
+          </Field>
+        )}
+        <ErrorLine message={message || null} testID="goal-error" />
+        <AmountSentence className="text-center">
+          {t(`goal.now.${type}`, {
+            amount: format.money(type === 'netWorth' ? totals.netWorth : totals.totalLiabilities),
+          })}
+        </AmountSentence>
+        {goal && (
+          <Button
+            small
+            look="dangerLink"
+            label={t('goal.remove')}
+            onPress={() => run(actions.removeGoal)}
+            testID="goal-remove"
+          />
+        )}
+      </FormScroll>
+      <KeypadFooter
+        pad={pad}
+        fields={FIELDS}
+        error={outcome === 'failed' ? t('saveFailed') : null}
+        save={{ onPress: save, busy, testID: 'goal-save' }}
+      >
+        <Reading pad={pad} room={width} />
+      </KeypadFooter>
+    </Page>
+  );
+}

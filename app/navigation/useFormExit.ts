@@ -1,0 +1,50 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '@/components/ui/Confirm';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+
+import { useClose, useNavigator } from './routes';
+
+/** Resolves to whether the form is done. `go` goes on from there, in place of just closing. */
+type Finish = (job: () => Promise<boolean>, go?: () => void) => Promise<void>;
+
+/**
+ * The ways out of a form. Leaving unsaved typing behind asks first, with `mayLeave` in place of "Discard?" if
+ * that is given. `finish` runs one job at a time, and none once the form is done.
+ */
+export function useFormExit(
+  isDirty: boolean,
+  mayLeave?: () => Promise<boolean>,
+): [finish: Finish, busy: boolean] {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const close = useClose();
+  const confirm = useConfirm();
+  const stage = useRef<'open' | 'finishing' | 'done'>('open');
+
+  const mayDiscard = (): Promise<boolean> =>
+    confirm({
+      title: t('discard.title'),
+      body: t('discard.body'),
+      yes: t('discard.yes'),
+      no: t('discard.no'),
+    });
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    // A question asked during a save would outlive its form.
+    if (stage.current === 'finishing') return;
+    if (stage.current === 'done' || (await (mayLeave ?? mayDiscard)())) navigator.dispatch(data.action);
+  });
+
+  return useSingleFlight(async (job: () => Promise<boolean>, go: () => void = close) => {
+    // A screen stays tappable while it slides away.
+    if (stage.current === 'done') return;
+    stage.current = 'finishing';
+    const isDone = await job().finally(() => (stage.current = 'open'));
+    if (!isDone) return;
+    stage.current = 'done';
+    go();
+  });
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { toneOf } from '@/components/Amount';
+import { useFormat } from '@/components/Format';
+import { Text } from '@/components/ui/Text';
+import { isStale } from '@/domain/age';
+import { sideOf } from '@/domain/kind';
+import { startsLater, type Occasion, type SheetEntry } from '@/domain/snapshotForm';
+import { shortened } from '@/domain/text';
+
+export interface RowCaptionProps extends SheetEntry {
+  occasion: Occasion;
+  isDoubtful: boolean;
+}
+
+const NOTE_SHOWN = 60;
+
+/** What a row started from, how far it has moved, and what else helps to fill it in. */
+export function RowCaption({
+  row,
+  amount,
+  error,
+  isTyped,
+  occasion,
+  isDoubtful,
+}: RowCaptionProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { start, kind, account } = row;
+  const isLater = startsLater(row, occasion);
+  const change = !start || amount === undefined || isLater ? 0n : amount - start.balance;
+  const was = start && {
+    amount: format.amount(start.balance),
+    date: format.day(start.day),
+  };
+  // Only a live balance knows its age.
+  const valuedOn = start?.day === account?.balanceAsOf ? account?.valuedOn : undefined;
+  const remarks = [
+    !isTyped &&
+      start &&
+      valuedOn &&
+      !isLater &&
+      isStale({ kind, balance: start.balance }, valuedOn, occasion.date) &&
+      t('dashboard.updated', { age: format.age(valuedOn, occasion.today) }),
+    amount === undefined && !error && t('confirm.leftOut'),
+    account?.archived && t('confirm.archived'),
+    account?.note && shortened(account.note.replace(/\s+/g, ' '), NOTE_SHOWN),
+  ].filter(Boolean);
+  return (
+    <Text variant="caption">
+      {was && t(isLater ? 'confirm.onDate' : 'confirm.was', was)}
+      {change !== 0n && (
+        <Text variant="caption" className={toneOf(change, sideOf(kind))}>{` ${format.signed(change)}`}</Text>
+      )}
+      {isDoubtful && ' '}
+      {isDoubtful && (
+        <Text variant="caption" className="bg-caution-wash font-dm-bold text-caution" testID="check-this">
+          {t('confirm.checkThis')}
+        </Text>
+      )}
+      {remarks.map((remark, index) => (was || index > 0 ? ` · ${remark}` : remark)).join('')}
+    </Text>
+  );
+}

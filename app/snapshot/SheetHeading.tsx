@@ -1,0 +1,38 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Amount } from '@/components/Amount';
+import { useIsCramped, usePageWidth, useTextScale } from '@/components/ui/Display';
+import { Text } from '@/components/ui/Text';
+import type { Kind } from '@/domain/kind';
+import type { Money } from '@/domain/money';
+import { cn } from '@/utils/cn';
+
+/** A kind and its subtotal. Its height never changes, or a keystroke would move the fields below. */
+export const SheetHeading = memo(function SheetHeading({
+  kind,
+  total,
+}: {
+  kind: Kind;
+  total: Money;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isCramped = useIsCramped();
+  const pageWidth = usePageWidth();
+  return (
+    <View className={cn('pb-2 pt-3', !isCramped && 'flex-row items-center justify-between')}>
+      <Text variant="label" level={2}>
+        {t(`kinds.${kind}`)}
+      </Text>
+      <View className="justify-center" style={{ height: 20 * useTextScale() }}>
+        <Amount
+          value={total}
+          variant="control"
+          room={pageWidth * (isCramped ? 1 : 0.55)}
+          testID={`subtotal-${kind}`}
+        />
+      </View>
+    </View>
+  );
+});

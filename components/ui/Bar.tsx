@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { cn } from '@/utils/cn';
+
+/** Draws a percentage. The text beside it says the same, so it is hidden from screen readers. */
+export function Bar({ percent, isGain }: { percent: number; isGain?: boolean }): ReactElement {
+  return (
+    <View aria-hidden className="h-2 overflow-hidden rounded-full bg-line">
+      <View
+        className={cn('h-2 rounded-full', isGain ? 'bg-green' : 'bg-accent')}
+        style={{ width: `${percent}%` }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+// How long ago an amount was last typed, as opposed to carried along by a snapshot.
+import { daysBetween, type Day } from './day';
+import type { Holding, Kind } from './kind';
+import type { Money } from './money';
+
+const VALUED_YEARLY: readonly Kind[] = ['real_estate', 'vehicle', 'other_asset'];
+
+export const isStale = ({ kind, balance }: Holding, valuedOn: Day, today: Day): boolean =>
+  balance > 0n && daysBetween(valuedOn, today) > (VALUED_YEARLY.includes(kind) ? 365 : 90);
+
+/**
+ * For data that did not record it: the first day of the unbroken run of this balance that leads up to `asOf`.
+ * Takes the account's history newest first.
+ */
+export function valuedOnFrom(
+  balance: Money,
+  asOf: Day,
+  history: Iterable<{ date: Day; balance: Money }>,
+): Day {
+  let day = asOf;
+  for (const point of history) {
+    if (point.date > asOf) continue;
+    if (point.balance !== balance) break;
+    day = point.date;
+  }
+  return day;
+}

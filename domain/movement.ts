@@ -1,0 +1,81 @@
+// What moved between two snapshots. Every figure is an effect on net worth.
+import type { Account } from './account';
+import { compareAccounts } from './comparison';
+import type { Day } from './day';
+import { effectOf, type Side } from './kind';
+import { abs, sum, type Money } from './money';
+import type { SnapshotLine } from './snapshot';
+import { totalsOf } from './totals';
+
+const NAMED = 3;
+
+export interface Mover {
+  accountId: string;
+  name: string;
+  side: Side;
+  effect: Money;
+}
+
+/** The largest few by name, and the rest as one figure. */
+export interface Movers {
+  named: Mover[];
+  otherCount: number;
+  otherEffect: Money;
+  effect: Money;
+}
+
+export interface Movement {
+  /** Of the accounts that both snapshots hold. Together they are `kept.effect`. */
+  assets: Money;
+  debts: Money;
+  /** These four add up exactly to the change in net worth. */
+  kept: Movers;
+  added: Movers;
+  closed: Movers;
+  leftOut: Movers;
+}
+
+function ranked(all: readonly Mover[]): Movers {
+  const moved = all
+    .filter(({ effect }) => effect !== 0n)
+    .sort((a, b) => Number(abs(b.effect) - abs(a.effect)));
+  const effects = moved.map(({ effect }) => effect);
+  return {
+    named: moved.slice(0, NAMED),
+    otherCount: Math.max(0, moved.length - NAMED),
+    otherEffect: sum(effects.slice(NAMED)),
+    effect: sum(effects),
+  };
+}
+
+/** An account that the later snapshot lacks was left out if it has lived on since `date`, and else closed. */
+export function movementBetween(
+  before: readonly SnapshotLine[],
+  after: readonly SnapshotLine[],
+  date: Day,
+  accounts: readonly Account[],
+): Movement {
+  const idsOf = (lines: readonly SnapshotLine[]): Set<string> => new Set(lines.map((line) => line.accountId));
+  const [inBefore, inAfter] = [idsOf(before), idsOf(after)];
+  const livedOn = new Set(
+    accounts.filter((each) => !each.archived || each.balanceAsOf > date).map(({ id }) => id),
+  );
+  const all = compareAccounts(before, after, 'b').map(({ accountId, name, side, a, b }) => ({
+    accountId,
+    name,
+    side,
+    effect: effectOf(side, b - a),
+  }));
+  const those = (wanted: (id: string) => boolean): Movers =>
+    ranked(all.filter(({ accountId }) => wanted(accountId)));
+  const from = totalsOf(before.filter(({ accountId }) => inAfter.has(accountId)));
+  const to = totalsOf(after.filter(({ accountId }) => inBefore.has(accountId)));
+  return {
+    assets: to.totalAssets - from.totalAssets,
+    debts: from.totalLiabilities - to.totalLiabilities,
+    kept: those((id) => inBefore.has(id) && inAfter.has(id)),
+    added: those((id) => !inBefore.has(id)),
+    closed: those((id) => !inAfter.has(id) && !livedOn.has(id)),
+    leftOut: those((id) => !inAfter.has(id) && livedOn.has(id)),
+  };
+}
