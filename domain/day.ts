@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -23,14 +22,18 @@ export function isDay(text: string): boolean {
   );
 }
 
-export const shiftDays = (day: Day, days: number): Day => dayOf(addDays(noonOf(day), days));
-
 export const shiftMonths = (day: Day, months: number): Day => dayOf(addMonths(noonOf(day), months));
 
 const DAY_MS = 86_400_000;
 
 /** Counts days in UTC, where each is as long as the next. */
 export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
+
+export const shiftDays = (day: Day, days: number): Day =>
+  new Date((dayNumber(day) + days) * DAY_MS).toJSON().slice(0, 10);
+
+/** ISO: 1 is Monday. */
+export const weekdayOf = (day: Day): number => new Date(day).getUTCDay() || 7;
 
 export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
 

@@ -1,71 +1,69 @@
-import { addDays } from 'date-fns/addDays';
-import { getISODay } from 'date-fns/getISODay';
+// When a rule's reminders come.
 import { set } from 'date-fns/set';
 
-import { dayOf, noonOf, shiftDays, type Day, type Instant } from './day';
+import { dayOf, noonOf, shiftDays, weekdayOf, type Day } from './day';
 
 export const FREQUENCIES = ['weekly', 'monthly', 'quarterly'] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
 
 /** Every month has this day. */
-export const LAST_REMINDER_DAY = 28;
+export const LATEST_FIXED_DAY = 28;
+export type DayOfMonth = number | 'last';
 
 /** Times are local, `HH:mm`. Weekdays are ISO (1 is Monday). Months run from 1. */
 export type ReminderRule =
   | { frequency: 'weekly'; weekday: number; time: string }
-  | { frequency: 'monthly'; day: number; time: string }
-  | { frequency: 'quarterly'; firstMonth: number; day: number; time: string };
+  | { frequency: 'monthly'; day: DayOfMonth; time: string }
+  | { frequency: 'quarterly'; firstMonth: number; day: DayOfMonth; time: string };
 
 /** The same rule always has the same id, so scheduling it again replaces it. */
 export const ruleId = (rule: ReminderRule): string => Object.values(rule).join('-');
 
 export const quarterMonths = (firstMonth: number): number[] => [0, 3, 6, 9].map((step) => firstMonth + step);
 
+/** February's is the 28th in every year, because a repeating trigger cannot follow leap years. */
+const LAST_DAYS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+
+/** The dates in each year on which a monthly or quarterly rule fires. */
+export const datesInYear = (
+  rule: Exclude<ReminderRule, { frequency: 'weekly' }>,
+): { month: number; day: number }[] =>
+  LAST_DAYS.map((last, index) => ({ month: index + 1, day: rule.day === 'last' ? last : rule.day })).filter(
+    ({ month }) => rule.frequency === 'monthly' || quarterMonths(rule.firstMonth).includes(month),
+  );
+
 export const clockOf = (time: string): { hour: number; minute: number } => ({
   hour: Number(time.slice(0, 2)),
   minute: Number(time.slice(3)),
 });
 
-export function atTime(date: Date, time: string): Date {
+export function momentOn(day: Day, time: string): Date {
   const { hour, minute } = clockOf(time);
-  return set(date, { hours: hour, minutes: minute, seconds: 0, milliseconds: 0 });
+  return set(noonOf(day), { hours: hour, minutes: minute });
 }
 
-function fallsOn(rule: ReminderRule, date: Date): boolean {
-  if (rule.frequency === 'weekly') return getISODay(date) === rule.weekday;
-  if (date.getDate() !== rule.day) return false;
-  return rule.frequency === 'monthly' || quarterMonths(rule.firstMonth).includes(date.getMonth() + 1);
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+/** The rule's first day on or after `from` (step 1), or its last on or before it (step -1). */
+export function nearestDay(rule: ReminderRule, from: Day, step: 1 | -1): Day {
+  if (rule.frequency === 'weekly')
+    return shiftDays(from, (((rule.weekday - weekdayOf(from)) * step + 7) % 7) * step);
+  const year = Number(from.slice(0, 4));
+  const days = [year - 1, year, year + 1].flatMap((each) =>
+    datesInYear(rule).map(({ month, day }) => `${each}-${twoDigits(month)}-${twoDigits(day)}`),
+  );
+  return (step === 1 ? days.find((day) => day >= from) : days.reverse().find((day) => day <= from)) ?? from;
 }
 
-/** The nearest reminder time after `now` (step 1), or at or before it (step -1). */
-function nearestTime(rule: ReminderRule, now: Date, step: 1 | -1): Date {
-  for (let date = noonOf(dayOf(now)); ; date = addDays(date, step)) {
-    if (!fallsOn(rule, date)) continue;
-    const time = atTime(date, rule.time);
-    if (step === 1 ? time > now : time <= now) return time;
-  }
+/** The day of the last reminder whose time has come. */
+export function latestDay(rule: ReminderRule, now: Date): Day {
+  const today = dayOf(now);
+  return nearestDay(rule, momentOn(today, rule.time) <= now ? today : shiftDays(today, -1), -1);
 }
 
 export function nextTimes(rule: ReminderRule, now: Date, count: number): Date[] {
-  const times: Date[] = [];
-  while (times.length < count) times.push(nearestTime(rule, times.at(-1) ?? now, 1));
-  return times;
+  let day = latestDay(rule, now);
+  return Array.from({ length: count }, () =>
+    momentOn((day = nearestDay(rule, shiftDays(day, 1), 1)), rule.time),
+  );
 }
-
-/**
- * The day of the latest reminder, if it came after reminders were switched on and no snapshot answers it.
- * A snapshot of the day before counts: 31 January satisfies the reminder of 1 February.
- */
-export function dueSince(
-  rule: ReminderRule,
-  enabledAt: Instant,
-  lastSnapshot: Day | undefined,
-  now: Date,
-): Day | null {
-  const latest = nearestTime(rule, now, -1);
-  if (latest.toISOString() <= enabledAt) return null;
-  const day = dayOf(latest);
-  return lastSnapshot !== undefined && lastSnapshot >= shiftDays(day, -1) ? null : day;
-}
-
-export const tomorrowAt = (time: string, now: Date): Date => atTime(addDays(now, 1), time);

@@ -1,15 +1,22 @@
-import type { Instant } from './day';
+import type { Day, Instant } from './day';
 import type { Goal } from './goal';
-import type { Frequency, ReminderRule } from './reminder';
+import type { DayOfMonth, Frequency, ReminderRule } from './reminder';
 
 /** Each frequency keeps its own choices, so switching back and forth loses none. */
 export interface ReminderSchedule {
   reminderFrequency: Frequency;
   reminderWeekday: number;
-  reminderDay: number;
+  reminderDay: DayOfMonth;
   /** The first month of the quarterly cycle, 1 to 3. */
   reminderFirstMonth: number;
   reminderTime: string;
+}
+
+export interface PastReminder {
+  day: Day;
+  /** A snapshot of this date or later answers it. */
+  answeredFrom: Day;
+  isSkipped: boolean;
 }
 
 export interface Settings extends ReminderSchedule {
@@ -18,8 +25,14 @@ export interface Settings extends ReminderSchedule {
   goal: Goal | null;
   /** The user's wish, which outlasts a lapse or a revoked permission. */
   reminderEnabled: boolean;
+  /** Since when the present schedule has been in force. Null during a lapse. */
   reminderEnabledAt: Instant | null;
+  /** The last reminder of the schedules before it, or one that was skipped. */
+  reminderBefore: PastReminder | null;
+  /** Only its day counts: the time follows the schedule. */
   reminderSnoozedUntil: Instant | null;
+  /** The Dashboard has said that reminders stopped with the present lapse. */
+  lapseAnnounced: boolean;
   reminderOffered: boolean;
   /** Android hands over the launching tap again when the app is reopened from the recent apps. */
   lastReminderTap: string | null;
@@ -38,7 +51,9 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderFirstMonth: 1,
   reminderTime: '09:00',
   reminderEnabledAt: null,
+  reminderBefore: null,
   reminderSnoozedUntil: null,
+  lapseAnnounced: false,
   reminderOffered: false,
   lastReminderTap: null,
   scheduledNotificationId: null,
@@ -50,9 +65,4 @@ export function ruleOf(schedule: ReminderSchedule): ReminderRule {
   if (frequency === 'weekly') return { frequency, weekday: schedule.reminderWeekday, time };
   if (frequency === 'monthly') return { frequency, day, time };
   return { frequency, firstMonth: schedule.reminderFirstMonth, day, time };
-}
-
-export function snoozedUntil({ reminderSnoozedUntil }: Settings, now: Date): Date | null {
-  const until = reminderSnoozedUntil === null ? null : new Date(reminderSnoozedUntil);
-  return until && until > now ? until : null;
 }

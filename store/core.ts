@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { accessFor, type Access } from '@/domain/access';
 import { dayOf, type Day } from '@/domain/day';
 import { hasFullAccess, type Entitlement } from '@/domain/entitlement';
+import type { Settings } from '@/domain/settings';
 import type { Billing } from '@/services/billing/types';
 import type { Files } from '@/services/files/types';
 import { applyChange, NOTHING_STORED } from '@/services/repository/applyChange';
@@ -32,6 +33,8 @@ export interface AppState extends Stored {
   access: Access;
   /** Null until the first sync. */
   reminderStatus: ReminderStatus | null;
+  /** The user's last request for permission was refused, and it has not been granted since. */
+  notificationsDenied: boolean;
   /** A tap on a reminder that navigation has not answered yet. */
   reminderTapped: boolean;
 }
@@ -58,7 +61,17 @@ export interface Core {
   ): Promise<Outcome>;
 }
 
-const atTime = (now: Date, entitlement: Entitlement): Pick<AppState, 'now' | 'today' | 'access'> => ({
+/** Changes the settings that `patch` names. If it names none, nothing is written. */
+export const saveSettings = (
+  { write }: Core,
+  patch: (state: AppState) => Partial<Settings>,
+): Promise<Outcome> =>
+  write((state) => {
+    const changed = patch(state);
+    return Object.keys(changed).length > 0 ? { settings: { ...state.settings, ...changed } } : {};
+  });
+
+const timeState = (now: Date, entitlement: Entitlement): Pick<AppState, 'now' | 'today' | 'access'> => ({
   now,
   today: dayOf(now),
   access: accessFor(hasFullAccess(entitlement, now)),
@@ -68,16 +81,17 @@ export function createCore(services: Services): Core {
   const queue = createQueue();
   const store = createStore<AppState>(() => ({
     ...NOTHING_STORED,
-    ...atTime(services.clock(), NOTHING_STORED.entitlement),
+    ...timeState(services.clock(), NOTHING_STORED.entitlement),
     status: 'opening',
     reminderStatus: null,
+    notificationsDenied: false,
     reminderTapped: false,
   }));
 
   const update: Core['update'] = (patch = {}) =>
     store.setState((state) => ({
       ...patch,
-      ...atTime(services.clock(), patch.entitlement ?? state.entitlement),
+      ...timeState(services.clock(), patch.entitlement ?? state.entitlement),
     }));
 
   const write: Core['write'] = (build, onProgress) =>

@@ -10,7 +10,7 @@ import { createCore, type AppState, type Services } from './core';
 import { dataActions, type DataActions } from './dataActions';
 import { goalActions, type GoalActions } from './goalActions';
 import { reminderActions, type ReminderActions } from './reminderActions';
-import { findVisible, visibleSince } from './selectors';
+import { awaitedDay, findVisible, visibleSince } from './selectors';
 import { snapshotActions, type SnapshotActions } from './snapshotActions';
 
 export interface Actions
@@ -46,15 +46,22 @@ export function createApp(services: Services): App {
   const reminders = reminderActions(core);
   const billing = billingActions(core);
 
-  function settleReminders(): void {
-    void reminders.syncReminders();
-    services.scheduler.dismissDelivered().catch(ignore);
+  /** Whatever changed, and however, the system is brought into step with it. */
+  function followState(state: AppState, before: AppState): void {
+    const isHistoryNew =
+      state.snapshots !== before.snapshots || state.settings.onboarded !== before.settings.onboarded;
+    if (isHistoryNew || state.access !== before.access) void reminders.syncReminders();
+    if (
+      (isHistoryNew || state.settings.reminderBefore !== before.settings.reminderBefore) &&
+      !awaitedDay(state)
+    )
+      services.scheduler.dismissDelivered().catch(ignore);
   }
 
   const actions: Actions = {
     ...accountActions(core),
-    ...snapshotActions(core, settleReminders),
-    ...dataActions(core, settleReminders),
+    ...snapshotActions(core),
+    ...dataActions(core),
     ...goalActions(core),
     ...reminders,
     ...billing,
@@ -79,10 +86,8 @@ export function createApp(services: Services): App {
       const stops = [
         reminders.listenForTaps(),
         services.billing.onChange(() => void billing.checkEntitlement()),
-        // A lapse or a renewal, whether the store or the clock brought it.
-        store.subscribe(
-          (state, before) => void (state.access !== before.access && reminders.syncReminders()),
-        ),
+        services.scheduler.onPermissionChange(() => void reminders.syncReminders()),
+        store.subscribe(followState),
       ];
       return () => stops.forEach((stop) => stop());
     },

@@ -29,7 +29,7 @@ export interface DataActions {
   eraseAll(): Promise<Outcome>;
 }
 
-export function dataActions({ store, services, update, write }: Core, afterReplace: () => void): DataActions {
+export function dataActions({ store, services, update, write }: Core): DataActions {
   const { repository } = services;
 
   return {
@@ -62,9 +62,7 @@ export function dataActions({ store, services, update, write }: Core, afterRepla
         () => ({ clear: true, settings: restored, accounts, snapshots }),
         onProgress,
       );
-      if (outcome !== 'saved') return outcome;
-      update({ status: 'ready' });
-      afterReplace();
+      if (outcome === 'saved') update({ status: 'ready' });
       return outcome;
     },
 
@@ -93,7 +91,6 @@ export function dataActions({ store, services, update, write }: Core, afterRepla
       const outcome = await write(() => ({ clear: true }));
       if (outcome !== 'saved') return outcome;
       update({ reminderTapped: false });
-      afterReplace();
       return Promise.all([repository.discardSetAside(), services.files.clearCache()]).then(
         () => 'saved',
         () => 'failed',

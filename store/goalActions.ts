@@ -1,10 +1,9 @@
 import { activeAccounts } from '@/domain/account';
-import { newGoal, type Goal, type GoalType } from '@/domain/goal';
+import { newGoal, type GoalType } from '@/domain/goal';
 import type { Money } from '@/domain/money';
 import { totalsOf } from '@/domain/totals';
-import type { Change } from '@/services/repository/types';
 
-import type { AppState, Core, Outcome } from './core';
+import { saveSettings, type Core, type Outcome } from './core';
 
 export interface GoalActions {
   /** Replaces the goal. One that is met already is `invalid`. */
@@ -13,17 +12,15 @@ export interface GoalActions {
   markGoalAnnounced(): Promise<Outcome>;
 }
 
-const withGoal = ({ settings }: AppState, goal: Goal | null): Change => ({ settings: { ...settings, goal } });
-
-export const goalActions = ({ write }: Core): GoalActions => ({
+export const goalActions = (core: Core): GoalActions => ({
   setGoal: (type, target) =>
-    write((state) => {
-      const goal = newGoal(type, target, totalsOf(activeAccounts(state.accounts)));
-      return goal ? withGoal(state, goal) : 'invalid';
+    core.write(({ accounts, settings }) => {
+      const goal = newGoal(type, target, totalsOf(activeAccounts(accounts)));
+      return goal ? { settings: { ...settings, goal } } : 'invalid';
     }),
 
-  removeGoal: () => write((state) => withGoal(state, null)),
+  removeGoal: () => saveSettings(core, () => ({ goal: null })),
 
   markGoalAnnounced: () =>
-    write((state) => withGoal(state, state.settings.goal && { ...state.settings.goal, wasAnnounced: true })),
+    saveSettings(core, ({ settings: { goal } }) => ({ goal: goal && { ...goal, wasAnnounced: true } })),
 });

@@ -1,9 +1,11 @@
-import { ruleId, tomorrowAt } from '@/domain/reminder';
-import { ruleOf, snoozedUntil, type ReminderSchedule, type Settings } from '@/domain/settings';
+import { shiftDays } from '@/domain/day';
+import { closeSchedule, skipLast } from '@/domain/due';
+import { momentOn } from '@/domain/reminder';
+import type { ReminderSchedule, Settings } from '@/domain/settings';
 import { createQueue } from '@/utils/queue';
 
-import type { Core, Outcome, ReminderStatus } from './core';
-import { remindersWanted } from './selectors';
+import { saveSettings, type AppState, type Core, type Outcome, type ReminderStatus } from './core';
+import { createReminderSync } from './reminderSync';
 
 export type ReminderOutcome = Outcome | 'denied' | 'notScheduled';
 
@@ -12,58 +14,48 @@ export interface ReminderActions {
   syncReminders(): Promise<ReminderStatus>;
   switchReminders(on: boolean): Promise<ReminderOutcome>;
   changeSchedule(patch: Partial<ReminderSchedule>): Promise<ReminderOutcome>;
-  /** Asks again after a block. False if only the system's settings can lift it. */
+  /** Asks again after a refusal. False if only the system's settings can lift it. */
   allowReminders(): Promise<boolean>;
   snoozeReminder(): Promise<ReminderOutcome>;
+  skipReminder(): Promise<Outcome>;
   sendTestReminder(): Promise<ReminderOutcome>;
   closeReminderOffer(): Promise<Outcome>;
+  markLapseAnnounced(): Promise<Outcome>;
   /** Turns each tap into `reminderTapped`, once, until the returned function is called. */
   listenForTaps(): () => void;
   acknowledgeTap(): void;
 }
 
-export function reminderActions({ store, services, update, write }: Core): ReminderActions {
-  const syncs = createQueue();
+type Patch = (state: AppState) => Partial<Settings>;
+
+/** Switching off also lets go of a snapshot that is due. */
+const switchedOff: Patch = ({ settings, now }) => ({
+  ...skipLast(settings, now),
+  reminderEnabled: false,
+  reminderEnabledAt: null,
+});
+
+export function reminderActions(core: Core): ReminderActions {
+  const { store, services, update } = core;
+  const syncReminders = createReminderSync(core);
   const changes = createQueue();
 
-  const saveSettings = (patch: Partial<Settings>): Promise<Outcome> =>
-    write(({ settings }) => ({ settings: { ...settings, ...patch } }));
-
-  const askPermission = (): Promise<boolean> => services.scheduler.requestPermission().catch(() => false);
-
-  async function matchSystem(): Promise<ReminderStatus> {
-    const { scheduler } = services;
-    update();
-    const state = store.getState();
-    const wanted = remindersWanted(state);
-    const active = wanted && (await scheduler.hasPermission());
-    const rule = ruleOf(state.settings);
-    // Armed on every run, because Android drops its alarms on a force-stop or a new time zone without saying so.
-    if (active) await scheduler.schedule(rule);
-    // A blocked rule is armed too where the system takes it, so reminders return with the permission even if
-    // the app is not opened.
-    else if (wanted) await scheduler.schedule(rule).catch(() => undefined);
-    const id = wanted ? ruleId(rule) : null;
-    for (const other of await scheduler.scheduledIds()) if (other !== id) await scheduler.cancel(other);
-    await scheduler.snooze(active ? snoozedUntil(state.settings, state.now) : null);
-    if (store.getState().settings.scheduledNotificationId !== id)
-      await saveSettings({ scheduledNotificationId: id });
-    if (!wanted) return 'off';
-    return active ? 'active' : 'blocked';
+  async function askPermission(): Promise<boolean> {
+    const isAllowed = await services.scheduler.requestPermission().catch(() => false);
+    update({ notificationsDenied: !isAllowed });
+    return isAllowed;
   }
 
-  const syncReminders = (): Promise<ReminderStatus> =>
-    syncs(async () => {
-      const reminderStatus = await matchSystem().catch((): ReminderStatus => 'failed');
-      update({ reminderStatus });
-      return reminderStatus;
+  /** If the system refuses the new settings they are taken back, so the screen promises nothing false. */
+  async function apply(patch: Patch, fallback?: Patch): Promise<ReminderOutcome> {
+    let undo: Partial<Settings> = {};
+    const outcome = await saveSettings(core, (state) => {
+      const next = patch(state);
+      undo = Object.fromEntries(Object.entries(state.settings).filter(([name]) => name in next));
+      return next;
     });
-
-  /** If the system refuses the new settings, they give way to `fallback`, so the screen promises nothing false. */
-  async function apply(patch: Partial<Settings>, fallback: Partial<Settings>): Promise<ReminderOutcome> {
-    const outcome = await saveSettings(patch);
     if (outcome !== 'saved' || (await syncReminders()) !== 'failed') return outcome;
-    await saveSettings(fallback);
+    await saveSettings(core, fallback ?? (() => undo));
     await syncReminders();
     return 'notScheduled';
   }
@@ -71,41 +63,50 @@ export function reminderActions({ store, services, update, write }: Core): Remin
   const withAccess = (change: () => Promise<ReminderOutcome>): Promise<ReminderOutcome> =>
     changes(async () => (store.getState().access.reminders ? change() : 'locked'));
 
+  const withPermission = (change: () => Promise<ReminderOutcome>): Promise<ReminderOutcome> =>
+    withAccess(async () => ((await askPermission()) ? change() : 'denied'));
+
   return {
     syncReminders,
 
     switchReminders(on) {
-      const off = { reminderEnabled: false, reminderSnoozedUntil: null };
-      if (!on) return changes(() => apply(off, off));
-      return withAccess(async () => {
-        if (!(await askPermission())) return 'denied';
-        return apply(
-          { reminderEnabled: true, reminderEnabledAt: services.clock().toISOString(), reminderOffered: true },
-          off,
-        );
-      });
+      if (!on) return changes(() => apply(switchedOff, switchedOff));
+      const next = { reminderEnabled: true, reminderOffered: true };
+      return withPermission(() =>
+        apply(({ settings, now }) => closeSchedule(settings, now, next), switchedOff),
+      );
     },
 
-    changeSchedule: (patch) => withAccess(() => apply(patch, store.getState().settings)),
+    changeSchedule: (patch) =>
+      withAccess(() => apply(({ settings, now }) => closeSchedule(settings, now, patch))),
 
     allowReminders: async () => (await askPermission()) && (await syncReminders()) !== 'blocked',
 
     snoozeReminder: () =>
-      withAccess(() => {
-        const until = tomorrowAt(store.getState().settings.reminderTime, services.clock());
-        return apply({ reminderSnoozedUntil: until.toISOString() }, { reminderSnoozedUntil: null });
+      withAccess(async () => {
+        if ((await syncReminders()) === 'blocked') return 'denied';
+        return apply(({ settings, today }) => ({
+          reminderSnoozedUntil: momentOn(shiftDays(today, 1), settings.reminderTime).toISOString(),
+        }));
       }),
+
+    async skipReminder() {
+      const outcome = await saveSettings(core, ({ settings, now }) => skipLast(settings, now));
+      await syncReminders();
+      return outcome;
+    },
 
     sendTestReminder: () =>
-      withAccess(async () => {
-        if (!(await askPermission())) return 'denied';
-        return services.scheduler.sendTest().then(
+      withPermission(() =>
+        services.scheduler.sendTest().then(
           () => 'saved',
           () => 'notScheduled',
-        );
-      }),
+        ),
+      ),
 
-    closeReminderOffer: () => saveSettings({ reminderOffered: true }),
+    closeReminderOffer: () => saveSettings(core, () => ({ reminderOffered: true })),
+
+    markLapseAnnounced: () => saveSettings(core, () => ({ lapseAnnounced: true })),
 
     listenForTaps() {
       const seen = new Set([store.getState().settings.lastReminderTap]);
@@ -113,7 +114,7 @@ export function reminderActions({ store, services, update, write }: Core): Remin
         if (seen.has(tapId)) return;
         seen.add(tapId);
         update({ reminderTapped: true });
-        void saveSettings({ lastReminderTap: tapId });
+        void saveSettings(core, () => ({ lastReminderTap: tapId }));
       });
     },
 

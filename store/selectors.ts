@@ -1,7 +1,6 @@
 import { visibleSnapshots } from '@/domain/access';
 import { EARLIEST_DAY, type Day } from '@/domain/day';
-import { dueSince } from '@/domain/reminder';
-import { ruleOf, snoozedUntil } from '@/domain/settings';
+import { snoozeEnd, unansweredDay } from '@/domain/due';
 import type { Snapshot } from '@/domain/snapshot';
 
 import type { AppState } from './core';
@@ -20,12 +19,14 @@ export const wouldBeLocked = ({ access, snapshots }: AppState, date: Day, id?: s
 export const remindersWanted = ({ settings, access }: AppState): boolean =>
   settings.reminderEnabled && access.reminders;
 
-/** The day of the reminder that still awaits its snapshot. */
+/** The day of the reminder that awaits its snapshot, snoozed or not. */
+export const awaitedDay = (state: AppState): Day | null =>
+  remindersWanted(state) ? unansweredDay(state.settings, state.snapshots[0]?.date, state.now) : null;
+
+/** The same, unless it is snoozed. */
 export function dueDay(state: AppState): Day | null {
-  const { settings, snapshots, now } = state;
-  if (!remindersWanted(state) || settings.reminderEnabledAt === null || snoozedUntil(settings, now))
-    return null;
-  return dueSince(ruleOf(settings), settings.reminderEnabledAt, snapshots[0]?.date, now);
+  const day = awaitedDay(state);
+  return day !== null && snoozeEnd(state.settings, day, state.now) ? null : day;
 }
 
 export const offersReminders = ({ settings, snapshots }: AppState): boolean =>

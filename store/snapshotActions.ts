@@ -61,21 +61,19 @@ function snapshotChange(
     note: corrected ? typedNote : typedNote || (old?.note ?? ''),
     createdAt: now.toISOString(),
   };
-  const isNewest = date >= (snapshots[0]?.date ?? date);
   return {
     snapshots: [makeSnapshot(head, lines)],
     accounts: liveUpdates(entries, occasion, now),
     drafts: omitting(drafts, key),
     settings: {
       ...settings,
-      reminderSnoozedUntil: isNewest && !corrected ? null : settings.reminderSnoozedUntil,
       // The offer stands from the first snapshot until the second, and never again.
       reminderOffered: settings.reminderOffered || (!old && snapshots.length > 0),
     },
   };
 }
 
-export function snapshotActions({ store, write, services }: Core, afterSave: () => void): SnapshotActions {
+export function snapshotActions({ store, write, services }: Core): SnapshotActions {
   const loadSheetBase: SnapshotActions['loadSheetBase'] = async (key, base) => {
     const isNew = key === NEW_SNAPSHOT;
     const plain = plainBase(key, base);
@@ -89,14 +87,11 @@ export function snapshotActions({ store, write, services }: Core, afterSave: () 
   return {
     loadSheetBase,
 
-    async saveSnapshot(request) {
-      const outcome = await write(async (state) => {
+    saveSnapshot: (request) =>
+      write(async (state) => {
         const base = await loadSheetBase(request.key, request.draft.base);
         return base ? snapshotChange(state, request, base, services.newId) : 'stale';
-      });
-      if (outcome === 'saved') afterSave();
-      return outcome;
-    },
+      }),
 
     relabelSnapshot: (id, label) =>
       write(({ snapshots, today }) => {

@@ -43,7 +43,7 @@ export function dateFormat({ dateTag, uses24Hours }: DeviceLocale): DateFormat {
 
   return {
     day,
-    recentDay: (value, today) => day(value, daysBetween(value, today) < 300 ? 'short' : 'full'),
+    recentDay: (value, today) => day(value, Math.abs(daysBetween(value, today)) < 300 ? 'short' : 'full'),
 
     age(value, today) {
       const days = daysBetween(value, today);

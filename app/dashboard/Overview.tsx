@@ -21,7 +21,7 @@ import { dueDay } from '@/store/selectors';
 import { GoalCard, GoalReached } from '../goal/GoalCard';
 import { useStartImport } from '../import/useStartImport';
 import { useNavigator } from '../navigation/routes';
-import { DueCard, ReminderTrouble } from '../reminders/ReminderNotices';
+import { DueCard, RemindersStopped, ReminderTrouble } from '../reminders/ReminderNotices';
 import { UnfinishedCorrections, UnfinishedSnapshot } from '../snapshot/Unfinished';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 
@@ -143,6 +143,7 @@ export function Overview(): ReactElement {
     <View className="gap-3">
       <Greeting />
       <ReminderTrouble />
+      <RemindersStopped />
       {due && <DueCard due={due} />}
       <GoalReached />
       <LiveHero />

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountSentence } from '@/components/Amount';
@@ -13,6 +13,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SHADOWS } from '@/constants/theme';
 import { forecastOf, progressOf, type Goal } from '@/domain/goal';
 import { abs, fromDecimal } from '@/domain/money';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useAppState, useVisibleSnapshots } from '@/hooks/useApp';
 import { useLive } from '@/hooks/useLive';
 import { cn } from '@/utils/cn';
@@ -103,17 +104,8 @@ export function GoalReached(): ReactNode {
   const actions = useActions();
   const goal = useAppState((state) => state.settings.goal);
   const { totals } = useLive();
-  const [isShown, setShown] = useState(false);
   const isMet = goal !== null && progressOf(goal, totals).percent === 100;
-  const isNews = isMet && !goal.wasAnnounced;
-  const [wasNews, setWasNews] = useState(false);
-  if (isNews !== wasNews) {
-    setWasNews(isNews);
-    if (isNews) setShown(true);
-  }
-  useEffect(() => {
-    if (isNews) void actions.markGoalAnnounced();
-  }, [isNews, actions]);
+  const [isShown, dismiss] = useAnnouncement(isMet && !goal.wasAnnounced, actions.markGoalAnnounced);
   if (!isMet || !isShown) return null;
   return (
     <Notice
@@ -123,7 +115,7 @@ export function GoalReached(): ReactNode {
       body={t(`goal.reached.${goal.type}`, { amount: format.money(fromDecimal(goal.target)) })}
       testID="goal-reached"
     >
-      <Button small look="link" label={t('ok')} onPress={() => setShown(false)} className="-my-2 ml-auto" />
+      <Button small look="link" label={t('ok')} onPress={dismiss} className="-my-2 ml-auto" />
     </Notice>
   );
 }

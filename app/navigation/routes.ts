@@ -3,6 +3,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 
 import type { Day } from '@/domain/day';
 import type { Kind } from '@/domain/kind';
+import type { ReminderSchedule } from '@/domain/settings';
 
 export type TabRoutes = {
   Dashboard: undefined;
@@ -25,7 +26,8 @@ export type Routes = {
   SnapshotEditor: { snapshotId: string };
   /** Without `earlierId`, the snapshot is compared with its neighbour. */
   Compare: { snapshotId: string; earlierId?: string } | undefined;
-  Reminders: undefined;
+  /** Given a schedule, switches reminders on with it. */
+  Reminders: { switchOn: Partial<ReminderSchedule> } | undefined;
   Currency: undefined;
   Import: { text: string };
   Paywall: { accountLimit: true } | undefined;

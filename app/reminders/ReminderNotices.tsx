@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
@@ -7,12 +7,21 @@ import { Button } from '@/components/ui/Button';
 import { Bell, BellOff, BellRing } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { useNotify } from '@/components/ui/Snackbar';
-import type { Day } from '@/domain/day';
+import { dayOf, type Day } from '@/domain/day';
+import { habitOf } from '@/domain/habit';
+import { nextTimes } from '@/domain/reminder';
+import { ruleOf } from '@/domain/settings';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useApp, useAppState } from '@/hooks/useApp';
+import type { ReminderOutcome } from '@/store/reminderActions';
 import { remindersWanted } from '@/store/selectors';
 
 import { useNavigator } from '../navigation/routes';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
+import { sentenceOf } from './useReminderSummary';
+
+export const failureOf = (outcome: ReminderOutcome): 'reminders.notScheduled' | 'saveFailed' =>
+  outcome === 'notScheduled' ? 'reminders.notScheduled' : 'saveFailed';
 
 /** Stays on the Dashboard while a snapshot is due, so that a missed notification is not a missed month. */
 export function DueCard({ due }: { due: Day }): ReactElement {
@@ -22,13 +31,26 @@ export function DueCard({ due }: { due: Day }): ReactElement {
   const notify = useNotify();
   const today = useAppState((state) => state.today);
   const last = useAppState((state) => state.snapshots[0]?.date);
-  const time = useAppState((state) => state.settings.reminderTime);
+  const settings = useAppState((state) => state.settings);
+  const now = useAppState((state) => state.now);
+  const canSnooze = useAppState((state) => state.reminderStatus !== 'blocked');
   const date = format.recentDay(due, today);
+
   async function snooze(): Promise<void> {
     const outcome = await actions.snoozeReminder();
-    if (outcome === 'saved') notify({ text: t('reminders.snoozed', { time: format.time(time) }) });
-    else notify({ text: t(outcome === 'notScheduled' ? 'reminders.notScheduled' : 'saveFailed') });
+    if (outcome === 'saved')
+      notify({ text: t('reminders.snoozed', { time: format.time(settings.reminderTime) }) });
+    else notify({ text: t(outcome === 'denied' ? 'reminders.cannotSnooze' : failureOf(outcome)) });
   }
+
+  async function skip(): Promise<void> {
+    const next = format.recentDay(dayOf(nextTimes(ruleOf(settings), now, 1)[0] ?? now), today);
+    notify({
+      text:
+        (await actions.skipReminder()) === 'saved' ? t('reminders.skipped', { date: next }) : t('saveFailed'),
+    });
+  }
+
   return (
     <Notice
       glyph={BellRing}
@@ -44,16 +66,26 @@ export function DueCard({ due }: { due: Day }): ReactElement {
         small
         label={t('dashboard.saveSnapshot')}
         onPress={useStartSnapshot()}
-        className="grow"
+        className="w-full"
         testID="save-snapshot"
       />
+      {canSnooze && (
+        <Button
+          small
+          look="link"
+          label={t('reminders.snooze')}
+          onPress={snooze}
+          className="grow"
+          testID="reminder-snooze"
+        />
+      )}
       <Button
         small
         look="link"
-        label={t('reminders.snooze')}
-        onPress={snooze}
+        label={t('reminders.skip')}
+        onPress={skip}
         className="grow"
-        testID="reminder-snooze"
+        testID="reminder-skip"
       />
     </Notice>
   );
@@ -64,17 +96,20 @@ export function PermissionNotice({ title, onAllowed }: { title: string; onAllowe
   const { t } = useTranslation();
   const { actions, platform } = useApp();
   const inBrowser = platform.scheduler.limit === 'pageOpen';
+  const [wasChecked, setChecked] = useState(false);
   async function allow(): Promise<void> {
     // A phone that has never been asked, as after a restore, has no switch in its settings yet.
-    if (await actions.allowReminders()) onAllowed?.();
-    else if (!inBrowser) await Linking.openSettings();
+    if (await actions.allowReminders()) return onAllowed?.();
+    setChecked(true);
+    if (!inBrowser) await Linking.openSettings();
   }
+  const advice = t(inBrowser ? 'reminders.allowInBrowser' : 'reminders.allowInSystem');
   return (
     <Notice
       glyph={BellOff}
       tone="loss"
       title={title}
-      body={t(inBrowser ? 'reminders.allowInBrowser' : 'reminders.allowInSystem')}
+      body={wasChecked ? `${t('reminders.stillDenied')} ${advice}` : advice}
       testID="reminder-blocked"
     >
       <Button
@@ -108,20 +143,54 @@ export function ReminderTrouble(): ReactElement | null {
   );
 }
 
-export function ReminderOffer(): ReactElement {
+/** Says once that a lapse has stopped reminders. */
+export function RemindersStopped(): ReactElement | null {
   const { t } = useTranslation();
   const actions = useActions();
   const navigator = useNavigator();
+  const hasStopped = useAppState(({ settings, access }) => settings.reminderEnabled && !access.reminders);
+  const wasAnnounced = useAppState(({ settings }) => settings.lapseAnnounced);
+  const [isShown, dismiss] = useAnnouncement(hasStopped && !wasAnnounced, actions.markLapseAnnounced);
+  if (!hasStopped || !isShown) return null;
+  return (
+    <Notice
+      glyph={BellOff}
+      tone="muted"
+      title={t('reminders.stoppedTitle')}
+      body={t('reminders.stoppedBody')}
+      testID="reminder-stopped"
+    >
+      <Button
+        small
+        look="link"
+        label={t('locked.unlock')}
+        onPress={() => navigator.navigate('Paywall')}
+        className="grow"
+      />
+      <Button small look="link" label={t('ok')} onPress={dismiss} className="grow" />
+    </Notice>
+  );
+}
+
+/** Suggests the day on which the user has been saving. */
+export function ReminderOffer(): ReactElement {
+  const { t } = useTranslation();
+  const actions = useActions();
+  const format = useFormat();
+  const navigator = useNavigator();
   const isUnlocked = useAppState((state) => state.access.reminders);
+  const settings = useAppState((state) => state.settings);
+  const habit = habitOf(useAppState((state) => state.snapshots).map(({ date }) => date));
+  const schedule = sentenceOf(ruleOf({ ...settings, ...habit }), format, t);
   function accept(): void {
     void actions.closeReminderOffer();
-    navigator.navigate('Reminders');
+    navigator.navigate('Reminders', { switchOn: habit });
   }
   return (
     <Notice
       glyph={Bell}
       title={t('reminders.offerTitle')}
-      body={t(isUnlocked ? 'reminders.offerBody' : 'reminders.offerLockedBody')}
+      body={t(isUnlocked ? 'reminders.offerBody' : 'reminders.offerLockedBody', { schedule })}
       testID="reminder-offer"
     >
       <Button small label={t('reminders.offerYes')} onPress={accept} className="grow" />

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card, Spread } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/Choice';
 import { Icon } from '@/components/ui/Icon';
-import { Bell, Info } from '@/components/ui/icons';
+import { Bell, BellOff, Info } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { useNotify } from '@/components/ui/Snackbar';
@@ -20,9 +20,11 @@ import { useApp, useAppState } from '@/hooks/useApp';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import type { ReminderOutcome } from '@/store/reminderActions';
 import { remindersWanted } from '@/store/selectors';
+import { cn } from '@/utils/cn';
 
 import type { ScreenProps } from '../navigation/routes';
-import { PermissionNotice, ReminderTrouble } from './ReminderNotices';
+import { Record } from './Record';
+import { failureOf, PermissionNotice, ReminderTrouble } from './ReminderNotices';
 import { ScheduleCard } from './ScheduleCard';
 import { useReminderSummary } from './useReminderSummary';
 
@@ -83,63 +85,90 @@ function PlatformLimit({ rule }: { rule: ReminderRule }): ReactElement | null {
   );
 }
 
-export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): ReactElement {
+export function RemindersScreen({ navigation, route }: ScreenProps<'Reminders'>): ReactElement {
   const { t } = useTranslation();
   const { actions } = useApp();
   const notify = useNotify();
   const settings = useAppState((state) => state.settings);
   const isUnlocked = useAppState((state) => state.access.reminders);
+  const isDenied = useAppState((state) => state.notificationsDenied);
   const isOn = useAppState((state) => remindersWanted(state) && state.reminderStatus !== 'failed');
   const summary = useReminderSummary();
-  const [wasDenied, setDenied] = useState(false);
+  /** Which button was refused permission last. Its hint stands beside it. */
+  const [refused, setRefused] = useState<'switch' | 'test'>();
+  /** A wish to switch on with this schedule, which waits while the Paywall is open. */
+  const wish = useRef(route.params?.switchOn);
   const rule = ruleOf(settings);
   const unlock = (): void => navigation.navigate('Paywall');
 
-  async function report(change: Promise<ReminderOutcome>, success?: string): Promise<void> {
-    const outcome = await change;
-    setDenied(outcome === 'denied');
+  function report(outcome: ReminderOutcome, success?: string): void {
     if (outcome === 'locked') unlock();
     else if (outcome === 'saved') notify(success ? { text: success } : null);
-    else if (outcome !== 'denied')
-      notify({ text: t(outcome === 'notScheduled' ? 'reminders.notScheduled' : 'saveFailed') });
+    else if (outcome !== 'denied') notify({ text: t(failureOf(outcome)) });
   }
-  const [toggle] = useSingleFlight(() => report(actions.switchReminders(!isOn)));
 
+  const [turn] = useSingleFlight(async (on: boolean) => {
+    // The schedule is saved by itself, so that it is still there if permission is refused.
+    if (wish.current) await actions.changeSchedule(wish.current);
+    const outcome = await actions.switchReminders(on);
+    wish.current = outcome === 'locked' ? (wish.current ?? {}) : undefined;
+    setRefused('switch');
+    report(outcome);
+  });
+
+  const grantWish = useEffectEvent(() => void (wish.current && turn(true)));
+  // On arriving with a wish, and again once Full Access has been bought.
+  useEffect(() => grantWish(), [isUnlocked]);
+
+  async function sendTest(): Promise<void> {
+    report(await actions.sendTestReminder(), t('reminders.testSent'));
+    setRefused('test');
+  }
+
+  const hintAt = isDenied ? refused : undefined;
+  const ink = isOn ? 'text-accent-ink' : undefined;
   return (
     <Page title={t('reminders.title')} onBack={navigation.goBack}>
       <PageScroll>
         <SwitchRow
           on={isOn}
-          onPress={toggle}
-          className="rounded-2xl bg-accent-soft p-4"
+          onPress={() => turn(!isOn)}
+          className={cn('rounded-2xl p-4', isOn ? 'bg-accent-soft' : 'bg-field')}
           testID="reminder-toggle"
         >
-          <View className="flex-row items-center gap-3">
-            <Icon glyph={Bell} color="accent-ink" size={24} />
-            <View className="flex-1">
-              <Text variant="heading" className="text-accent-ink">
+          <View className="flex-row flex-wrap items-center gap-x-3">
+            <Icon glyph={isOn ? Bell : BellOff} color={isOn ? 'accent-ink' : 'muted'} size={24} />
+            <View className="grow basis-[7rem]">
+              <Text variant="heading" className={ink}>
                 {t('reminders.switch')}
               </Text>
-              <Text className="text-accent-ink">{summary}</Text>
+              <Text className={ink}>{summary}</Text>
             </View>
           </View>
         </SwitchRow>
-        {wasDenied && !isOn ? (
-          <PermissionNotice title={t('reminders.deniedTitle')} onAllowed={toggle} />
-        ) : (
-          <ReminderTrouble />
+        {hintAt === 'switch' && !isOn && (
+          <PermissionNotice title={t('reminders.deniedTitle')} onAllowed={() => turn(true)} />
         )}
+        {hintAt !== 'test' && <ReminderTrouble />}
         {isUnlocked ? (
           <>
-            <ScheduleCard schedule={settings} onChange={(patch) => report(actions.changeSchedule(patch))} />
+            <ScheduleCard
+              schedule={settings}
+              onChange={async (patch) => report(await actions.changeSchedule(patch))}
+            />
+            <Record rule={rule} />
             <PlatformLimit rule={rule} />
             <ComingUp rule={rule} isOn={isOn} />
-            <Button
-              look="secondary"
-              label={t('reminders.test')}
-              onPress={() => report(actions.sendTestReminder(), t('reminders.testSent'))}
-              testID="reminder-test"
-            />
+            {hintAt === 'test' ? (
+              <PermissionNotice title={t('reminders.deniedTitle')} onAllowed={sendTest} />
+            ) : (
+              <Button
+                look="secondary"
+                label={t('reminders.test')}
+                onPress={sendTest}
+                testID="reminder-test"
+              />
+            )}
           </>
         ) : (
           <LockedFeature feature="reminders" onUnlock={unlock} />

@@ -8,24 +8,29 @@ import { Field } from '@/components/ui/Field';
 import { MomentField } from '@/components/ui/MomentField';
 import { usePageWidth, useTextScale } from '@/components/ui/Display';
 import { Text } from '@/components/ui/Text';
-import { FREQUENCIES, LAST_REMINDER_DAY, quarterMonths } from '@/domain/reminder';
+import { FREQUENCIES, LATEST_FIXED_DAY, quarterMonths, type DayOfMonth } from '@/domain/reminder';
 import type { ReminderSchedule } from '@/domain/settings';
 import { cn } from '@/utils/cn';
 
-interface GridProps extends ChoiceProps<number> {
+interface GridProps<Value> extends ChoiceProps<Value> {
   columns: number;
   testIDPrefix: string;
 }
 
-function Grid({ options, columns, testIDPrefix, ...choice }: GridProps): ReactElement {
+function Grid<Value extends DayOfMonth>({
+  options,
+  columns,
+  testIDPrefix,
+  ...choice
+}: GridProps<Value>): ReactElement {
   return (
     <Field label={choice.label}>
       <Radios
         {...choice}
         options={options.map((option) => ({ testID: `${testIDPrefix}-${option.value}`, ...option }))}
-        look={({ label }, isChosen) => ({
+        look={({ label, value }, isChosen) => ({
           className: cn('items-center justify-center rounded-xl', isChosen && 'bg-accent'),
-          style: { width: `${99.9 / columns}%` },
+          style: { width: `${99.9 / (value === 'last' ? 1 : columns)}%` },
           children: (
             <Text variant="item" className={cn('text-center', isChosen && 'text-on-accent')}>
               {label}
@@ -95,9 +100,12 @@ export function ScheduleCard({ schedule, onChange }: ScheduleCardProps): ReactEl
           onChange={(reminderWeekday) => onChange({ reminderWeekday })}
         />
       ) : (
-        <Grid
+        <Grid<DayOfMonth>
           label={t('reminders.day')}
-          options={upTo(LAST_REMINDER_DAY).map((value) => ({ value, label: String(value) }))}
+          options={[
+            ...upTo(LATEST_FIXED_DAY).map((value) => ({ value, label: String(value) })),
+            { value: 'last', label: t('reminders.lastDayOption') },
+          ]}
           value={schedule.reminderDay}
           columns={columns}
           testIDPrefix="reminder-day"

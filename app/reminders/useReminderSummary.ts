@@ -16,11 +16,14 @@ const ORDINALS: Record<number, 'one' | 'two' | 'few'> = {
   23: 'few',
 };
 
-function sentenceOf(rule: ReminderRule, format: Format, t: TFunction): string {
+export function sentenceOf(rule: ReminderRule, format: Format, t: TFunction): string {
   const time = format.time(rule.time);
   if (rule.frequency === 'weekly')
     return t('reminders.weekly', { weekday: format.weekday(rule.weekday), time });
-  const day = t(`reminders.ordinal.${ORDINALS[rule.day] ?? 'other'}`, { day: rule.day });
+  const day =
+    rule.day === 'last'
+      ? t('reminders.lastDay')
+      : t(`reminders.ordinal.${ORDINALS[rule.day] ?? 'other'}`, { day: rule.day });
   if (rule.frequency === 'monthly') return t('reminders.monthly', { day, time });
   return t('reminders.quarterly', {
     day,

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
 import { dayOf, EARLIEST_DAY, noonOf, type Day } from '@/domain/day';
-import { atTime } from '@/domain/reminder';
+import { momentOn } from '@/domain/reminder';
 
 export interface MomentFieldProps {
   mode: 'date' | 'time';
@@ -35,7 +35,7 @@ export function pickerProps({ mode, value, latest, onChange }: MomentFieldProps)
   if (mode === 'time') {
     return {
       mode,
-      value: atTime(noonOf(PLAIN_DAY), value),
+      value: momentOn(PLAIN_DAY, value),
       onValueChange: (_, date) => onChange(lightFormat(date, 'HH:mm')),
     };
   }
@@ -43,7 +43,7 @@ export function pickerProps({ mode, value, latest, onChange }: MomentFieldProps)
     mode,
     value: noonOf(value),
     minimumDate: noonOf(EARLIEST_DAY),
-    maximumDate: latest ? atTime(noonOf(latest), '23:59') : undefined,
+    maximumDate: latest ? momentOn(latest, '23:59') : undefined,
     onValueChange: (_, date) => onChange(dayOf(date)),
   };
 }

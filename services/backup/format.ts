@@ -10,7 +10,12 @@ export const BACKUP_LIMIT_MB = 100;
 /** The settings less those that describe this device's state. */
 export type BackupSettings = Omit<
   Settings,
-  'onboarded' | 'lastBackupAt' | 'lastReminderTap' | 'reminderSnoozedUntil' | 'scheduledNotificationId'
+  | 'onboarded'
+  | 'lapseAnnounced'
+  | 'lastBackupAt'
+  | 'lastReminderTap'
+  | 'reminderSnoozedUntil'
+  | 'scheduledNotificationId'
 >;
 
 /** Everything but the entitlement. docs/file-formats.md describes the file. */

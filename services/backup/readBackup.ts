@@ -6,7 +6,7 @@ import { isValidFactor, PRICE_PLACES, VALUE_PLACES, type Factor } from '@/domain
 import { GOAL_TYPES, type Goal } from '@/domain/goal';
 import { KINDS, type Kind } from '@/domain/kind';
 import { fromDecimal, toDecimal, type Money } from '@/domain/money';
-import { FREQUENCIES, LAST_REMINDER_DAY } from '@/domain/reminder';
+import { FREQUENCIES, LATEST_FIXED_DAY } from '@/domain/reminder';
 import { makeSnapshot, newestFirst, type FullSnapshot } from '@/domain/snapshot';
 import { nameError, noteTooLong } from '@/domain/text';
 import { inChunks, type OnProgress } from '@/utils/chunks';
@@ -90,10 +90,11 @@ const fileSchema = z.object({
     goal: goalSchema.nullable().default(null),
     reminderEnabled: z.boolean(),
     reminderEnabledAt: instant.nullable(),
+    reminderBefore: z.object({ day, answeredFrom: day, isSkipped: z.boolean() }).nullable().default(null),
     reminderOffered: z.boolean(),
     reminderFrequency: z.enum(FREQUENCIES),
     reminderWeekday: between(1, 7),
-    reminderDay: between(1, LAST_REMINDER_DAY),
+    reminderDay: between(1, LATEST_FIXED_DAY).or(z.literal('last')),
     reminderFirstMonth: between(1, 3),
     reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   }),

@@ -12,6 +12,7 @@ const settingsJson = (settings: BackupSettings): BackupSettings => ({
   goal: settings.goal,
   reminderEnabled: settings.reminderEnabled,
   reminderEnabledAt: settings.reminderEnabledAt,
+  reminderBefore: settings.reminderBefore,
   reminderOffered: settings.reminderOffered,
   reminderFrequency: settings.reminderFrequency,
   reminderWeekday: settings.reminderWeekday,

@@ -24,6 +24,7 @@ export function createMemoryScheduler(): MemoryScheduler {
 
     hasPermission: async () => scheduler.permitted,
     requestPermission: async () => scheduler.permitted,
+    onPermissionChange: () => () => undefined,
     async schedule(rule) {
       scheduler.rules.set(ruleId(rule), rule);
       return ruleId(rule);

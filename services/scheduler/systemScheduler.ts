@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { clockOf, quarterMonths, ruleId, type ReminderRule } from '@/domain/reminder';
+import { clockOf, datesInYear, ruleId, type ReminderRule } from '@/domain/reminder';
 
 import type { ReminderText, Scheduler } from './types';
 
@@ -10,25 +10,15 @@ const SNOOZE = 'snooze';
 
 /** A rule's triggers are `rule/<id>/0`, `rule/<id>/1` and so on. */
 const triggerId = (id: string, index: number): string => `rule/${id}/${index}`;
-const ruleIdIn = (identifier: string): string | undefined => /^rule\/(.+)\/\d$/.exec(identifier)?.[1];
+const ruleIdIn = (identifier: string): string | undefined => /^rule\/(.+)\/\d+$/.exec(identifier)?.[1];
 
 /** Only triggers that both systems repeat unaided. To them Sunday is weekday 1 and January is month 0. */
 function triggersOf(rule: ReminderRule): Notifications.SchedulableNotificationTriggerInput[] {
   const { WEEKLY, MONTHLY, YEARLY } = Notifications.SchedulableTriggerInputTypes;
   const at = { channelId, ...clockOf(rule.time) };
-  switch (rule.frequency) {
-    case 'weekly':
-      return [{ ...at, type: WEEKLY, weekday: (rule.weekday % 7) + 1 }];
-    case 'monthly':
-      return [{ ...at, type: MONTHLY, day: rule.day }];
-    case 'quarterly':
-      return quarterMonths(rule.firstMonth).map((month) => ({
-        ...at,
-        type: YEARLY,
-        month: month - 1,
-        day: rule.day,
-      }));
-  }
+  if (rule.frequency === 'weekly') return [{ ...at, type: WEEKLY, weekday: (rule.weekday % 7) + 1 }];
+  if (rule.frequency === 'monthly' && rule.day !== 'last') return [{ ...at, type: MONTHLY, day: rule.day }];
+  return datesInYear(rule).map(({ month, day }) => ({ ...at, type: YEARLY, month: month - 1, day }));
 }
 
 const scheduledIdentifiers = async (): Promise<string[]> =>
@@ -60,6 +50,8 @@ export function createSystemScheduler({ title, channelName }: ReminderText): Sch
 
     requestPermission: () =>
       isAllowed(() => Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })),
+
+    onPermissionChange: () => () => undefined,
 
     async schedule(rule) {
       const id = ruleId(rule);

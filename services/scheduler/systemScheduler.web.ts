@@ -45,6 +45,14 @@ export function createSystemScheduler({ title }: ReminderText): Scheduler {
     hasPermission: async () => supported && Notification.permission === 'granted',
     requestPermission: async () => supported && (await Notification.requestPermission()) === 'granted',
 
+    onPermissionChange(handler) {
+      const status = navigator.permissions.query({ name: 'notifications' });
+      const listen = (onchange: (() => void) | null): void =>
+        void status.then((permission) => Object.assign(permission, { onchange })).catch(() => undefined);
+      listen(handler);
+      return () => listen(null);
+    },
+
     async schedule(rule) {
       const id = ruleId(rule);
       const following = (): Date | undefined => nextTimes(rule, new Date(), 1)[0];

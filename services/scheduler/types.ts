@@ -6,6 +6,8 @@ export interface Scheduler {
   hasPermission(): Promise<boolean>;
   /** Asks if the system still allows asking. False when denied. */
   requestPermission(): Promise<boolean>;
+  /** For a browser, whose settings change without the page leaving the foreground. */
+  onPermissionChange(handler: () => void): () => void;
   /** Arms the rule, again if it was armed, and returns its id: one, however many triggers it takes. */
   schedule(rule: ReminderRule): Promise<string>;
   cancel(id: string): Promise<void>;

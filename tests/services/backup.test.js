@@ -35,7 +35,8 @@ const anySettings = fc
     reminderOffered: fc.boolean(),
     reminderFrequency: fc.constantFrom(...FREQUENCIES),
     reminderWeekday: fc.integer({ min: 1, max: 7 }),
-    reminderDay: fc.integer({ min: 1, max: 28 }),
+    reminderDay: fc.oneof(fc.integer({ min: 1, max: 28 }), fc.constant('last')),
+    reminderBefore: fc.constantFrom(null, { day: '2026-12-01', answeredFrom: '2026-11-24', isSkipped: true }),
     reminderFirstMonth: fc.integer({ min: 1, max: 3 }),
     reminderTime: fc.constantFrom('00:00', '09:05', '23:59'),
   })

@@ -62,7 +62,7 @@ describe('the dates', () => {
     const now = new Date('2027-01-06T10:00');
     const rules = [
       ...upTo(7).map((weekday) => ({ frequency: 'weekly', weekday, time })),
-      ...upTo(28).flatMap((day) => [
+      ...[...upTo(28), 'last'].flatMap((day) => [
         { frequency: 'monthly', day, time },
         ...upTo(3).map((firstMonth) => ({ frequency: 'quarterly', firstMonth, day, time })),
       ]),

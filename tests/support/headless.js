@@ -28,7 +28,7 @@ const storedPart = ({ accounts, snapshots, recentLines, settings, entitlement, d
 });
 
 /** Starts the app on whatever the database file holds, as after the death of the process. */
-export async function launch({ files = createMemoryFiles(), clock = () => NOW } = {}) {
+export async function launch({ files = createMemoryFiles(), clock = () => NOW, ...services } = {}) {
   sqlite.kill();
   const saved = new Map();
   const storage = {
@@ -44,6 +44,7 @@ export async function launch({ files = createMemoryFiles(), clock = () => NOW } 
     isOnline: async () => true,
     clock,
     newId: () => `id-${String((lastId += 1)).padStart(6, '0')}`,
+    ...services,
   });
   await actions.open();
 
