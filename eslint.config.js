@@ -37,7 +37,15 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      'no-restricted-imports': ['error', { paths: barrels }],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: barrels,
+          patterns: [
+            { group: ['@/services/csv/*', '@/services/backup/*'], message: 'Use the folder’s entry point.' },
+          ],
+        },
+      ],
     },
   },
   {

@@ -53,6 +53,14 @@ export const byPosition = (a: Account, b: Account): number =>
 export const nextSortOrder = (accounts: readonly Account[]): number =>
   accounts.reduce((next, account) => Math.max(next, account.sortOrder + 1), 0);
 
+const LARGEST_SORT_ORDER = 1_000_000;
+
+/** Numbers the accounts afresh, in the same order, if a file has places that could not be counted on from. */
+export const withSoundOrder = (accounts: Account[]): Account[] =>
+  accounts.every(({ sortOrder }) => Number.isInteger(sortOrder) && Math.abs(sortOrder) <= LARGEST_SORT_ORDER)
+    ? accounts
+    : [...accounts].sort(byPosition).map((account, sortOrder) => ({ ...account, sortOrder }));
+
 const cleaned = ({ name, kind, balance, note, factor = null }: AccountFields): AccountFields => ({
   name: cleanName(name),
   kind,

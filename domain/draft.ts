@@ -56,6 +56,13 @@ export const factorField = (accountId: string): string => accountId + FACTOR;
 export const accountOfField = (id: string): string =>
   id.endsWith(FACTOR) ? id.slice(0, -FACTOR.length) : id;
 
+/** Ids are keys in a draft, so one from a file must not be a word that means something there already. */
+export const isUsableId = (id: string): boolean =>
+  /^[ -~]{1,100}$/.test(id) &&
+  !(id in {}) &&
+  !id.endsWith(FACTOR) &&
+  ![NEW_SNAPSHOT, LIVE, EMPTY].includes(id);
+
 export const withTyped = (
   draft: SnapshotDraft,
   row: Stamped,

@@ -41,9 +41,10 @@ export interface AppState extends Stored {
 
 /**
  * `locked` needs Full Access. `dateTaken` would give a date two snapshots. `invalid` breaks a rule that the
- * form shows. `stale` was typed over something that has changed, or gone, since.
+ * form shows. `stale` was typed over something that has changed, or gone, since. `tooLarge` would not fit
+ * in a backup.
  */
-export type Refusal = 'locked' | 'dateTaken' | 'invalid' | 'stale';
+export type Refusal = 'locked' | 'dateTaken' | 'invalid' | 'stale' | 'tooLarge';
 export type Outcome = 'saved' | 'failed' | Refusal;
 
 export interface Core {

@@ -9,12 +9,20 @@ import { billingActions, type BillingActions } from './billingActions';
 import { createCore, type AppState, type Services } from './core';
 import { dataActions, type DataActions } from './dataActions';
 import { goalActions, type GoalActions } from './goalActions';
+import { importActions, type ImportActions } from './importActions';
 import { reminderActions, type ReminderActions } from './reminderActions';
 import { awaitedDay, findVisible, visibleSince } from './selectors';
 import { snapshotActions, type SnapshotActions } from './snapshotActions';
 
 export interface Actions
-  extends AccountActions, SnapshotActions, ReminderActions, BillingActions, DataActions, GoalActions {
+  extends
+    AccountActions,
+    SnapshotActions,
+    ReminderActions,
+    BillingActions,
+    DataActions,
+    GoalActions,
+    ImportActions {
   /** Reads what launch needs. May be tried again after a failure. */
   open(): Promise<void>;
   /** Catches up with the clock, the system and the store: after launch and on each return to the foreground. */
@@ -63,6 +71,7 @@ export function createApp(services: Services): App {
     ...snapshotActions(core),
     ...dataActions(core),
     ...goalActions(core),
+    ...importActions(core),
     ...reminders,
     ...billing,
 

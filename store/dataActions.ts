@@ -1,15 +1,8 @@
-import { allowsActiveAccounts } from '@/domain/access';
-import { activeAccounts } from '@/domain/account';
 import { EARLIEST_DAY } from '@/domain/day';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { BACKUP_LIMIT_MB, type Backup } from '@/services/backup/format';
-import { readBackup } from '@/services/backup/readBackup';
-import { writeBackup } from '@/services/backup/writeBackup';
-import { importChange, type ImportPlan } from '@/services/csv/importChange';
-import { CSV_LIMIT_MB } from '@/services/csv/readHistory';
-import { writeCsv } from '@/services/csv/writeCsv';
-import { textWithin } from '@/services/files/fileError';
-import { applyChange } from '@/services/repository/applyChange';
+import { BACKUP_LIMIT_MB, readBackup, writeBackup, type Backup } from '@/services/backup';
+import { writeCsv } from '@/services/csv';
+import { FileError, textWithin } from '@/services/files/fileError';
 import { stage, type OnProgress } from '@/utils/chunks';
 
 import type { Core, Outcome } from './core';
@@ -24,8 +17,6 @@ export interface DataActions {
   pickBackup(onProgress?: OnProgress): Promise<Backup | null>;
   restoreBackup(backup: Backup, onProgress?: OnProgress): Promise<Outcome>;
   shareCsv(onProgress?: OnProgress): Promise<void>;
-  pickCsv(): Promise<string | null>;
-  importHistory(plan: ImportPlan, onProgress?: OnProgress): Promise<Outcome>;
   eraseAll(): Promise<Outcome>;
 }
 
@@ -42,6 +33,10 @@ export function dataActions({ store, services, update, write }: Core): DataActio
       const createdAt = now.toISOString();
       const snapshots = await repository.fullSnapshots(EARLIEST_DAY, stage(onProgress, 0, 0.5));
       const text = await writeBackup({ createdAt, settings, accounts, snapshots }, stage(onProgress, 0.5, 1));
+      // It could not be restored, so it must not count as made. A character is at most three bytes.
+      const limit = BACKUP_LIMIT_MB * 2 ** 20;
+      if (text.length * 3 > limit && new TextEncoder().encode(text).length > limit)
+        throw new FileError('backupTooBig', { megabytes: BACKUP_LIMIT_MB });
       await services.files.share({
         name: `net-worth-backup-${today}.json`,
         mimeType: 'application/json',
@@ -72,20 +67,6 @@ export function dataActions({ store, services, update, write }: Core): DataActio
       const text = await writeCsv(snapshots, state.settings.baseCurrency, stage(onProgress, 0.5, 1));
       await services.files.share({ name: `net-worth-${state.today}.csv`, mimeType: 'text/csv', text });
     },
-
-    pickCsv: () => services.files.pick((file) => textWithin(file, CSV_LIMIT_MB)),
-
-    importHistory: (plan, onProgress) =>
-      write(async (state) => {
-        const change = await importChange(plan, state, state.now, services.newId);
-        const after = applyChange(state, { accounts: change.accounts }, null).accounts;
-        const fits = allowsActiveAccounts(
-          state.access,
-          activeAccounts(state.accounts).length,
-          activeAccounts(after).length,
-        );
-        return fits ? change : 'locked';
-      }, onProgress),
 
     async eraseAll() {
       const outcome = await write(() => ({ clear: true }));

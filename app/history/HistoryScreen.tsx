@@ -16,7 +16,7 @@ import { offersReminders, unbackedCount } from '@/store/selectors';
 
 import { useNavigator, type TabRoutes } from '../navigation/routes';
 import { ReminderOffer } from '../reminders/ReminderNotices';
-import { useShareFile } from '../settings/useBackup';
+import { useShareFile } from '../files/useBackup';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 import { historyItems, type HistoryItem } from './historyItems';
 import { HistoryRow, LockedRow, MissedRow } from './HistoryRow';

@@ -1,60 +1,87 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useFormat } from '@/components/Format';
+import type { Question } from '@/components/ui/Confirm';
 import { Info, TriangleAlert } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { activeAccounts } from '@/domain/account';
-import type { Money } from '@/domain/money';
+import type { Day } from '@/domain/day';
+import { NAME_LIMIT, NOTE_LIMIT, shortened } from '@/domain/text';
 import { useAppState } from '@/hooks/useApp';
-import { mismatches, type Candidate } from '@/services/csv/proposal';
-import type { History } from '@/services/csv/readHistory';
+import { isAnswered, type ImportOutcome, type ImportPlan } from '@/services/csv';
+
+const LISTED = 8;
+
+const listOf = (names: readonly string[]): string =>
+  [
+    ...names.slice(0, LISTED).map((name) => shortened(name, NAME_LIMIT)),
+    ...(names.length > LISTED ? ['…'] : []),
+  ].join(', ');
+
+/** How the file's own total differs from our sum, in words. */
+export function useMismatch({ mismatch }: ImportOutcome): Pick<Question, 'title' | 'body'> | undefined {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!mismatch) return undefined;
+  const { count, date, name, theirs, ours, culprit } = mismatch;
+  const figures = { name, date: format.day(date), theirs: format.amount(theirs), ours: format.amount(ours) };
+  return {
+    title: t('csv.mismatchTitle', { count }),
+    body: `${t('csv.mismatchBody', figures)} ${culprit ? t('csv.culprit', { name: listOf([culprit]) }) : t('csv.noCulprit')}`,
+  };
+}
 
 interface FindingsProps {
-  history: History;
-  candidates: readonly Candidate[];
-  netWorths: readonly Money[];
+  plan: ImportPlan;
+  outcome: ImportOutcome;
+  taken: ReadonlySet<Day>;
 }
 
 /** What the user should know about this file before it is written. */
-export function Findings({ history, candidates, netWorths }: FindingsProps): ReactElement {
+export function Findings({ plan: { file, choices, replace }, outcome, taken }: FindingsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const accounts = useAppState((state) => state.accounts);
-  const faults = mismatches(history, netWorths);
-  const [fault] = faults;
+  const mismatch = useMismatch(outcome);
+  const isSettled = choices.every(isAnswered);
+  const counted = choices.filter(({ use }) => use === 'account');
   const absent = activeAccounts(accounts).filter(
-    ({ id }) => !candidates.some(({ existing }) => existing?.id === id),
+    ({ id }) => !counted.some(({ accountId }) => accountId === id),
   );
+  const rounded = file.columns.reduce(
+    (count, column, index) => count + (choices[index]?.use === 'account' ? column.roundedCount : 0),
+    0,
+  );
+  const lostNotes = replace ? 0 : [...file.notes.keys()].filter((date) => taken.has(date)).length;
   const remarks = [
-    !fault && history.totals.some(({ role }) => role === 'net') && t('csv.totalsAgree'),
-    history.skipped.length > 0 && t('csv.skipped', { names: history.skipped.join(', ') }),
-    history.roundedCount > 0 && t('csv.rounded', { count: history.roundedCount }),
+    isSettled && outcome.sumsMatch && t('csv.totalsAgree'),
+    file.isUndated && t('csv.undated'),
+    file.futureCount > 0 && t('csv.future', { count: file.futureCount }),
+    file.unread.length > 0 && t('csv.unread', { names: listOf(file.unread) }),
+    file.droppedNotes.length > 0 && t('csv.droppedNotes', { names: listOf(file.droppedNotes) }),
+    lostNotes > 0 && t('csv.keptDateNotes', { count: lostNotes }),
+    file.shortenedNoteCount > 0 &&
+      t('csv.shortenedNotes', { count: file.shortenedNoteCount, limit: NOTE_LIMIT }),
+    rounded > 0 && t('csv.rounded', { count: rounded }),
     absent.length > 0 && t('csv.absent', { count: absent.length }),
   ].filter(Boolean);
   return (
-    <>
-      {fault && (
-        <Notice
-          glyph={TriangleAlert}
-          tone="caution"
-          title={t('csv.mismatchTitle', { count: faults.length })}
-          body={t('csv.mismatchBody', {
-            date: format.day(fault.date),
-            name: fault.name,
-            theirs: format.amount(fault.theirs),
-            ours: format.amount(fault.ours),
-          })}
-        />
+    <View className="gap-2">
+      {isSettled && mismatch && (
+        <Notice glyph={TriangleAlert} tone="caution" {...mismatch} testID="import-mismatch" />
       )}
-      {!history.currencies.includes(format.currency) && (
+      {!file.currencies.includes(format.currency) && (
         <Notice
           glyph={TriangleAlert}
           tone="caution"
           body={t('csv.otherCurrency', { code: format.currency })}
         />
       )}
-      {remarks.length > 0 && <Notice glyph={Info} tone="muted" body={remarks.join(' ')} />}
-    </>
+      {remarks.length > 0 && (
+        <Notice glyph={Info} tone="muted" body={remarks.join(' ')} testID="import-remarks" />
+      )}
+    </View>
   );
 }

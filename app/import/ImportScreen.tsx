@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/components/Format';
@@ -7,45 +7,41 @@ import { EmptyState, Pending } from '@/components/ui/EmptyState';
 import { FileSpreadsheet, TriangleAlert } from '@/components/ui/icons';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { useProgress } from '@/components/ui/Progress';
-import { useApp, useAppState } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useLoaded } from '@/hooks/useLoaded';
-import { toDay, writtenDate } from '@/services/csv/dates';
-import { toMoney, writtenNumber } from '@/services/csv/numbers';
-import { readHistory, type Answers, type Question } from '@/services/csv/readHistory';
+import type { Spelling, SpellingQuestion } from '@/services/csv';
 
 import type { ScreenProps } from '../navigation/routes';
-import { fileMessage } from '../settings/fileMessage';
+import { fileMessage } from '../files/fileMessage';
 import { Preview } from './Preview';
 import { useStartImport } from './useStartImport';
 
 /** Each answer shows what the example would then mean. */
 function Ask({
-  question: { about, example },
+  question,
   onAnswer,
 }: {
-  question: Question;
-  onAnswer(answer: Answers): void;
+  question: SpellingQuestion;
+  onAnswer(answer: Spelling): void;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useAppState((state) => state.today);
-  const [date, number] = [writtenDate(example), writtenNumber(example)];
+  const { about, example } = question;
   const options =
-    about === 'dateOrder'
+    question.about === 'dateOrder'
       ? (['dayFirst', 'monthFirst'] as const).map((dateOrder) => {
-          const day = date && toDay(date, dateOrder, today);
+          const day = question.readings[dateOrder];
           return {
             answer: { dateOrder },
             label: t(`csv.${dateOrder}`, { reading: day ? format.day(day) : example }),
           };
         })
-      : (['.', ','] as const).map((decimalMark) => {
-          const reading = format.amount((number && toMoney(number, decimalMark)?.amount) ?? 0n);
-          return {
-            answer: { decimalMark },
-            label: t(decimalMark === '.' ? 'csv.point' : 'csv.comma', { reading }),
-          };
-        });
+      : (['.', ','] as const).map((decimalMark) => ({
+          answer: { decimalMark },
+          label: t(decimalMark === '.' ? 'csv.point' : 'csv.comma', {
+            reading: format.amount(question.readings[decimalMark]),
+          }),
+        }));
   return (
     <EmptyState glyph={FileSpreadsheet} title={t(`csv.${about}`, { example })} body={t('csv.unsettled')}>
       {options.map(({ answer, label }) => (
@@ -55,27 +51,24 @@ function Ask({
   );
 }
 
-function Reading({ text }: { text: string }): ReactElement {
+function Reading(): ReactElement {
   const { t } = useTranslation();
-  const { store } = useApp();
+  const actions = useActions();
   const format = useFormat();
   const withProgress = useProgress();
   const startImport = useStartImport();
-  const [answers, setAnswers] = useState<Answers>({});
+  const [answers, setAnswers] = useState<Spelling>({});
   const loaded = useLoaded(
     useCallback(
-      () =>
-        withProgress(t('csv.reading'), (onProgress) =>
-          readHistory(text, answers, store.getState().today, onProgress),
-        ),
-      [text, answers, store, withProgress, t],
+      () => withProgress(t('csv.reading'), (onProgress) => actions.readCsv(answers, onProgress)),
+      [actions, answers, withProgress, t],
     ),
   );
   const { value, error } = loaded;
   const reconsider = Object.keys(answers).length > 0 && (
     <Button small look="link" label={t('csv.changeAnswers')} onPress={() => setAnswers({})} />
   );
-  if (value && 'dates' in value) return <Preview history={value}>{reconsider}</Preview>;
+  if (value && 'dates' in value) return <Preview file={value}>{reconsider}</Preview>;
   return (
     <PageScroll>
       {value && <Ask question={value} onAnswer={(answer) => setAnswers({ ...answers, ...answer })} />}
@@ -97,10 +90,13 @@ function Reading({ text }: { text: string }): ReactElement {
 
 export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): ReactElement {
   const { t } = useTranslation();
+  const actions = useActions();
+  const { pick } = route.params;
+  useEffect(() => () => actions.dropCsv(pick), [actions, pick]);
   // Keyed on the file, so that another one starts without the last one's answers.
   return (
     <Page title={t('csv.title')} onBack={navigation.goBack}>
-      <Reading key={route.params.text} text={route.params.text} />
+      <Reading key={pick} />
     </Page>
   );
 }

@@ -1,122 +1,152 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Amount } from '@/components/Amount';
-import { useFormat } from '@/components/Format';
-import { FigureLine, SectionLabel } from '@/components/Row';
+import { SectionLabel } from '@/components/Row';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { SwitchRow } from '@/components/ui/Choice';
-import { ErrorLine } from '@/components/ui/Field';
-import { Footer, PageList } from '@/components/ui/Page';
-import { useProgress } from '@/components/ui/Progress';
-import { useNotify } from '@/components/ui/Snackbar';
-import { Text } from '@/components/ui/Text';
-import { useApp } from '@/hooks/useApp';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
-import { netWorths, propose } from '@/services/csv/proposal';
-import type { History } from '@/services/csv/readHistory';
+import { Spread } from '@/components/ui/Card';
+import { PageList } from '@/components/ui/Page';
+import { sideOf } from '@/domain/kind';
+import { useApp, useAppState } from '@/hooks/useApp';
+import {
+  answerUse,
+  isAnswered,
+  outcomeOf,
+  propose,
+  type Choice,
+  type Column,
+  type ImportFile,
+} from '@/services/csv';
 
-import { useNavigator } from '../navigation/routes';
-import { CandidateRow } from './CandidateRow';
+import { ColumnRow } from './ColumnRow';
+import { ColumnSheet } from './ColumnSheet';
+import { Dates } from './Dates';
 import { Findings } from './Findings';
+import { ImportFooter } from './ImportFooter';
+import { QuestionCard } from './QuestionCard';
 
-const FIRST_DATES = 6;
-const MORE_DATES = 60;
+interface Item {
+  type: 'use' | 'closed' | 'findings' | 'column';
+  /** The column's. */
+  index: number;
+}
 
-/** All that an import would write, before any of it is. */
-export function Preview({ history, children }: { history: History; children: ReactNode }): ReactElement {
+function itemsOf(proposed: readonly Choice[]): Item[] {
+  const questions = proposed.flatMap(({ use, isClosed }, index): Item[] => [
+    ...(use ? [] : [{ type: 'use', index } as const]),
+    ...(isClosed === undefined && use !== 'leaveOut' ? [{ type: 'closed', index } as const] : []),
+  ]);
+  return [
+    ...questions,
+    { type: 'findings', index: 0 },
+    ...proposed.map((_, index): Item => ({ type: 'column', index })),
+  ];
+}
+
+const keyOf = ({ type, index }: Item): string => `${type} ${index}`;
+
+/** All that an import would write, before any of it is. The reader proposes, and the user decides. */
+export function Preview({ file, children }: { file: ImportFile; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const { store, actions } = useApp();
-  const format = useFormat();
-  const navigator = useNavigator();
-  const notify = useNotify();
-  const withProgress = useProgress();
-  const [candidates, setCandidates] = useState(() => propose(history, store.getState().accounts));
-  const [taken] = useState(() => new Set(store.getState().snapshots.map(({ date }) => date)));
+  const { store } = useApp();
+  const accounts = useAppState((state) => state.accounts);
+  const snapshots = useAppState((state) => state.snapshots);
+  const [proposed] = useState(() => propose(file, accounts));
+  const [choices, setChoices] = useState(proposed);
   const [replace, setReplace] = useState(false);
-  const [shownDates, setShownDates] = useState(FIRST_DATES);
-  const [failed, setFailed] = useState(false);
-  const totals = useMemo(() => netWorths(history.dates, candidates), [history, candidates]);
-  const clashCount = history.dates.filter((date) => taken.has(date)).length;
-  const count = history.dates.length - (replace ? 0 : clashCount);
-  const snapshots = format.counted('snapshots', count);
+  /** The index of the column whose sheet is open. */
+  const [opened, setOpened] = useState<number>();
 
-  const [confirm, busy] = useSingleFlight(async () => {
-    if (!navigator.isFocused()) return;
-    const outcome = await withProgress(t('csv.importing'), (onProgress) =>
-      actions.importHistory({ history, candidates, replace }, onProgress),
+  const plan = useMemo(() => ({ file, choices, replace }), [file, choices, replace]);
+  const outcome = useMemo(
+    () => outcomeOf(plan, { ...store.getState(), accounts, snapshots }, store.getState().now),
+    [plan, store, accounts, snapshots],
+  );
+  const taken = useMemo(() => new Set(snapshots.map(({ date }) => date)), [snapshots]);
+  const items = useMemo(() => itemsOf(proposed), [proposed]);
+  const isSettled = choices.every(isAnswered);
+  const dates = isSettled ? outcome.netWorths.map(({ date }) => date) : file.dates;
+
+  const partsOf = (index: number) => {
+    const column = file.columns[index] as Column;
+    return {
+      column,
+      choice: choices[index] as Choice,
+      date: file.dates[column.last] ?? '',
+      onChange: (choice: Choice) =>
+        setChoices((all) => all.map((each, at) => (at === index ? choice : each))),
+    };
+  };
+
+  function renderItem({ item: { type, index } }: { item: Item }): ReactElement {
+    if (type === 'column') return <ColumnRow {...partsOf(index)} onPress={() => setOpened(index)} />;
+    if (type !== 'findings')
+      return <QuestionCard {...partsOf(index)} about={type} reason={(proposed[index] as Choice).reason} />;
+    return (
+      <>
+        <Findings plan={plan} outcome={outcome} taken={taken} />
+        <SectionLabel>{t('csv.columns')}</SectionLabel>
+      </>
     );
-    setFailed(outcome === 'failed');
-    if (outcome === 'locked') navigator.navigate('Paywall', { accountLimit: true });
-    if (outcome !== 'saved') return;
-    notify({ text: count > 0 ? t('csv.imported', { snapshots }) : t('csv.nothingNew') });
-    navigator.popTo('Tabs', { screen: 'History' });
-  });
+  }
 
-  const newestDates = history.dates
-    .map((date, index) => ({ date, netWorth: totals[index] ?? 0n }))
-    .slice(-shownDates)
-    .reverse();
-  const header = (
-    <View className="gap-2">
-      <Findings history={history} candidates={candidates} netWorths={totals} />
-      {children}
-      {clashCount > 0 && (
-        <SwitchRow
-          on={replace}
-          onPress={() => setReplace(!replace)}
-          className="rounded-2xl bg-card p-4"
-          testID="import-replace"
-        >
-          <Text className="text-ink">{t('csv.replace', { count: clashCount })}</Text>
-        </SwitchRow>
-      )}
-      <SectionLabel>{t('csv.dates')}</SectionLabel>
-      <Card className="py-2">
-        {newestDates.map(({ date, netWorth }) => (
-          <FigureLine key={date} label={format.day(date)} testID="import-date">
-            <Amount value={netWorth} variant="control" />
-            {taken.has(date) && <Text variant="caption">{t(replace ? 'csv.replaced' : 'csv.kept')}</Text>}
-          </FigureLine>
-        ))}
-        {shownDates < history.dates.length && (
+  // One whose name suggests a debt stays a question.
+  const mayBeAsset = ({ use, kind }: Choice): boolean => !use && sideOf(kind) === 'asset';
+  const questionCount = items.findIndex(({ type }) => type === 'findings');
+  const header =
+    questionCount === 0 ? null : (
+      <Spread>
+        <SectionLabel>{t('csv.questions', { count: questionCount })}</SectionLabel>
+        {proposed.filter(mayBeAsset).length > 1 && (
           <Button
             small
             look="link"
-            label={t('showOlder')}
-            onPress={() => setShownDates(shownDates + MORE_DATES)}
+            label={t('csv.restAreAssets')}
+            onPress={() =>
+              setChoices(
+                choices.map((choice, index) =>
+                  mayBeAsset(choice) ? answerUse(choice, file.columns[index] as Column, 'asset') : choice,
+                ),
+              )
+            }
+            testID="import-rest-assets"
           />
         )}
-      </Card>
-      <SectionLabel>{format.counted('accounts', candidates.length)}</SectionLabel>
-    </View>
+      </Spread>
+    );
+  const footer = (
+    <>
+      {isSettled && dates.length > 0 && (
+        <Dates netWorths={outcome.netWorths} taken={taken} replace={replace} onReplace={setReplace} />
+      )}
+      {children}
+    </>
   );
-
+  const sheet = opened === undefined ? undefined : partsOf(opened);
+  const isFree = (id: string): boolean =>
+    !choices.some(({ use, accountId }, index) => index !== opened && use === 'account' && accountId === id);
   return (
     <>
       <PageList
-        data={candidates}
+        data={items}
+        keyExtractor={keyOf}
+        getItemType={({ type }) => type}
+        renderItem={renderItem}
         ListHeaderComponent={header}
-        renderItem={({ item }) => (
-          <CandidateRow
-            candidate={item}
-            onChange={(changed) =>
-              setCandidates((all) => all.map((each) => (each.track === changed.track ? changed : each)))
-            }
-          />
-        )}
+        ListFooterComponent={footer}
       />
-      <Footer>
-        <ErrorLine message={failed ? t('saveFailed') : null} />
-        <Button
-          label={count > 0 ? t('csv.confirm', { snapshots }) : t('csv.confirmNothing')}
-          busy={busy}
-          onPress={confirm}
-          testID="import-confirm"
+      <ImportFooter
+        plan={plan}
+        outcome={outcome}
+        count={dates.filter((date) => replace || !taken.has(date)).length}
+      />
+      {sheet && (
+        <ColumnSheet
+          {...sheet}
+          stopsOn={sheet.date === file.dates.at(-1) ? undefined : sheet.date}
+          accounts={accounts.filter(({ id }) => isFree(id))}
+          onClose={() => setOpened(undefined)}
         />
-      </Footer>
+      )}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { useConfirm } from '@/components/ui/Confirm';
 import { useActions } from '@/hooks/useApp';
 
 import { useNavigator } from '../navigation/routes';
-import { fileMessage } from '../settings/fileMessage';
+import { fileMessage } from '../files/fileMessage';
 
 /** Picks a CSV file and opens its preview. */
 export function useStartImport(): () => Promise<void> {
@@ -16,8 +16,8 @@ export function useStartImport(): () => Promise<void> {
   const format = useFormat();
   return async () => {
     try {
-      const text = await actions.pickCsv();
-      if (text !== null) navigator.navigate('Import', { text });
+      const pick = await actions.pickCsv();
+      if (pick !== null) navigator.navigate('Import', { pick });
     } catch (error) {
       await confirm({
         title: t('csv.refused'),

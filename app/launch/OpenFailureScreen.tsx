@@ -9,7 +9,7 @@ import { useActions } from '@/hooks/useApp';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import type { OpenFailure } from '@/services/repository/types';
 
-import { useRestoreBackup } from '../settings/useBackup';
+import { useRestoreBackup } from '../files/useBackup';
 
 export function OpenFailureScreen({ reason }: { reason: OpenFailure }): ReactElement {
   const { t } = useTranslation();

@@ -29,7 +29,8 @@ export type Routes = {
   /** Given a schedule, switches reminders on with it. */
   Reminders: { switchOn: Partial<ReminderSchedule> } | undefined;
   Currency: undefined;
-  Import: { text: string };
+  /** The store holds the file. Its number tells one from the next. */
+  Import: { pick: number };
   Paywall: { accountLimit: true } | undefined;
   Legal: { page: 'privacy' | 'terms' };
 };

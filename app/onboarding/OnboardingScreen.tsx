@@ -16,7 +16,7 @@ import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { useActions } from '@/hooks/useApp';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 
-import { useRestoreBackup } from '../settings/useBackup';
+import { useRestoreBackup } from '../files/useBackup';
 import { regionCurrencies } from './regionCurrencies';
 
 const deviceCurrency = (): string =>

@@ -38,7 +38,7 @@ import { useStartImport } from '../import/useStartImport';
 import { useNavigator } from '../navigation/routes';
 import { useReminderSummary } from '../reminders/useReminderSummary';
 import { PlanCard } from './PlanCard';
-import { useRestoreBackup, useShareFile } from './useBackup';
+import { useRestoreBackup, useShareFile } from '../files/useBackup';
 
 interface RowProps {
   glyph: Glyph;

@@ -103,6 +103,8 @@ async function tour(app, backup, look) {
   await back();
   await app.choose('import-csv', CSV);
   await see('import', 'import-confirm');
+  await visit('import-account', 'import-column', 'import-as-new');
+  await tap('sheet-close');
   await back();
   await visit('erase-all', 'erase', 'confirm-yes');
   await tap('confirm-no');

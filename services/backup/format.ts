@@ -26,3 +26,7 @@ export interface Backup {
   /** Newest first. */
   snapshots: readonly FullSnapshot[];
 }
+
+/** Also true of one that is cut off. */
+export const looksLikeBackup = (text: string): boolean =>
+  /^\s*\{/.test(text) && text.slice(0, 200).includes(BACKUP_FORMAT);

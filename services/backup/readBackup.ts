@@ -1,26 +1,31 @@
 import { z } from 'zod/v3';
 
+import { withSoundOrder } from '@/domain/account';
 import { valuedOnFrom } from '@/domain/age';
 import { isDay, type Day } from '@/domain/day';
+import { isUsableId } from '@/domain/draft';
 import { isValidFactor, PRICE_PLACES, VALUE_PLACES, type Factor } from '@/domain/factor';
 import { GOAL_TYPES, type Goal } from '@/domain/goal';
 import { KINDS, type Kind } from '@/domain/kind';
 import { fromDecimal, toDecimal, type Money } from '@/domain/money';
 import { FREQUENCIES, LATEST_FIXED_DAY } from '@/domain/reminder';
 import { makeSnapshot, newestFirst, type FullSnapshot } from '@/domain/snapshot';
-import { nameError, noteTooLong } from '@/domain/text';
+import { cleanNote, nameError, noteTooLong, repairedName } from '@/domain/text';
 import { inChunks, type OnProgress } from '@/utils/chunks';
 
 import { FileError } from '../files/fileError';
-import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from './format';
+import { BACKUP_FORMAT, BACKUP_VERSION, looksLikeBackup, type Backup } from './format';
 
 const BALANCE = /^\d{1,12}\.\d\d$/;
 
-const id = z.string().min(1);
+const id = z.string().refine(isUsableId);
 const day = z.string().refine(isDay);
 const instant = z.string().datetime();
 const currency = z.string().regex(/^[A-Z]{3}$/);
-const note = z.string().refine((text) => !noteTooLong(text));
+const note = z
+  .string()
+  .transform(cleanNote)
+  .refine((text) => !noteTooLong(text));
 const between = (min: number, max: number): z.ZodNumber => z.number().int().min(min).max(max);
 const allDiffer = (values: unknown[]): boolean => new Set(values).size === values.length;
 
@@ -29,7 +34,6 @@ const isLine = (line: unknown): boolean =>
   Array.isArray(line) &&
   line.length === 4 &&
   line.every((part) => typeof part === 'string' && part !== '') &&
-  nameError(line[1]) === null &&
   KINDS.includes(line[2]) &&
   BALANCE.test(line[3]);
 
@@ -70,12 +74,15 @@ const goalSchema = z
 // What has a default, or is optional, is absent from version 1.
 const accountSchema = z.object({
   id,
-  name: z.string().refine((name) => nameError(name) === null),
+  name: z
+    .string()
+    .transform(repairedName)
+    .refine((name) => nameError(name) === null),
   kind: z.enum(KINDS),
   balance: z.string().regex(BALANCE).transform(fromDecimal),
   note,
   archived: z.boolean(),
-  sortOrder: z.number().int().safe(),
+  sortOrder: z.number(),
   balanceAsOf: day,
   valuedOn: day.optional(),
   factor: factorSchema.nullable().default(null),
@@ -104,8 +111,12 @@ const fileSchema = z.object({
 
 const stampSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().int().positive() });
 
-const damagedAt = (...path: (string | number)[]): FileError =>
-  new FileError('backupDamaged', { place: path.join('.') });
+/** Names the account or the snapshot at fault, by its place in the file. */
+function damagedAt([part, index]: (string | number)[]): FileError {
+  if (part === 'settings') return new FileError('backupBadSettings');
+  if (typeof index !== 'number') return new FileError('backupDamaged');
+  return new FileError(part === 'accounts' ? 'backupBadAccount' : 'backupBadSnapshot', { place: index + 1 });
+}
 
 function checked<Output>(
   schema: z.ZodType<Output, z.ZodTypeDef, unknown>,
@@ -113,22 +124,35 @@ function checked<Output>(
   ...path: (string | number)[]
 ): Output {
   const result = schema.safeParse(value);
-  if (!result.success) throw damagedAt(...path, ...(result.error.issues[0]?.path ?? []));
+  if (!result.success) throw damagedAt([...path, ...(result.error.issues[0]?.path ?? [])]);
   return result.data;
 }
 
-function toSnapshot(json: unknown, index: number): FullSnapshot {
+/** `names` remembers each id and name that has been checked, since they repeat from one snapshot to the next. */
+function toSnapshot(
+  json: unknown,
+  index: number,
+  names: Map<string, [written: string, name: string]>,
+): FullSnapshot {
   const { netWorth, lines, ...head } = checked(snapshotSchema, json, 'snapshots', index);
+  function nameOf(accountId: string, written: string): string {
+    const known = names.get(accountId);
+    if (known?.[0] === written) return known[1];
+    const name = repairedName(written);
+    if (nameError(name) || !isUsableId(accountId)) throw damagedAt(['snapshots', index]);
+    names.set(accountId, [written, name]);
+    return name;
+  }
   const snapshot = makeSnapshot(
     head,
-    lines.map(([accountId, accountName, kind, balance]) => ({
+    lines.map(([accountId, name, kind, balance]) => ({
       accountId,
-      accountName,
+      accountName: nameOf(accountId, name),
       kind,
       balance: fromDecimal(balance),
     })),
   );
-  if (toDecimal(snapshot.netWorth) !== netWorth) throw damagedAt('snapshots', index, 'netWorth');
+  if (toDecimal(snapshot.netWorth) !== netWorth) throw new FileError('backupBadSum', { date: head.date });
   return snapshot;
 }
 
@@ -146,7 +170,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new FileError(text.slice(0, 200).includes(BACKUP_FORMAT) ? 'backupCutOff' : 'notBackup');
+    throw new FileError(looksLikeBackup(text) ? 'backupCutOff' : 'notBackup');
   }
 }
 
@@ -159,14 +183,15 @@ export async function readBackup(text: string, onProgress?: OnProgress): Promise
 
   const file = checked(fileSchema, json);
   const snapshots: FullSnapshot[] = [];
+  const names = new Map<string, [string, string]>();
   await inChunks(
     file.snapshots,
     (snapshot) => snapshot.lines.length,
-    (chunk) => chunk.forEach((snapshot) => snapshots.push(toSnapshot(snapshot, snapshots.length))),
+    (chunk) => chunk.forEach((snapshot) => snapshots.push(toSnapshot(snapshot, snapshots.length, names))),
     onProgress,
   );
   if (!allDiffer(snapshots.map((each) => each.id)) || !allDiffer(snapshots.map((each) => each.date))) {
-    throw damagedAt('snapshots');
+    throw damagedAt(['snapshots']);
   }
   snapshots.sort(newestFirst);
   const accounts = file.accounts.map(({ valuedOn, ...account }) => ({
@@ -174,5 +199,5 @@ export async function readBackup(text: string, onProgress?: OnProgress): Promise
     valuedOn:
       valuedOn ?? valuedOnFrom(account.balance, account.balanceAsOf, historyOf(account.id, snapshots)),
   }));
-  return { ...file, accounts, snapshots };
+  return { ...file, accounts: withSoundOrder(accounts), snapshots };
 }

@@ -7,7 +7,8 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 /** A date as written. When `swappable`, month and day are a guess of month first, to be settled per file. */
 export interface WrittenDate {
   year: number;
-  month: number;
+  /** Absent for a whole year. */
+  month?: number;
   day?: number;
   swappable?: boolean;
 }
@@ -31,9 +32,35 @@ const MONTHS = [
 const TIME = /(?:t|,? )\d{1,2}:\d\d.*$/;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun|die|mit|don|fre|sam|son)[a-z]*\.?,? /;
 
+const folded = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|^'/g, '');
+
+/** From 1, or 0 if the text is no month's name. */
+export function monthNamed(text: string): number {
+  const name = text.length > 12 ? '' : folded(text).replace(/\.$/, '');
+  return MONTHS.findIndex((pattern) => pattern.test(name)) + 1;
+}
+
+/** A year, spelled so that it cannot be taken for an amount. */
+export const wholeYear = (year: string): string => `year ${year}`;
+
+const CLOCK = /(\d{1,2}):(\d\d)(?::(\d\d))?(?:\.\d+)?\s?(?:([ap])\.?m\.?)?/i;
+
+export const isTime = (text: string): boolean => text.length < 20 && CLOCK.exec(text)?.index === 0;
+
+/** Since midnight, by the time beside the date or within it. */
+export function secondsIn({ text, time }: { text: string; time: string }): number {
+  const [, hour = 0, minute = 0, second = 0, half] = CLOCK.exec(time || text) ?? [];
+  const hours = half ? (Number(hour) % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hour);
+  return (hours * 60 + Number(minute)) * 60 + Number(second);
+}
+
 function withMonthName(text: string): WrittenDate | null {
   const [name = '', ...otherWords] = text.match(/[a-z]+/g) ?? [];
-  const month = MONTHS.findIndex((pattern) => pattern.test(name)) + 1;
+  const month = monthNamed(name);
   const [first, second, ...otherNumbers] = text.match(/\d+/g) ?? [];
   if (month === 0 || first === undefined || otherWords.length + otherNumbers.length > 0) return null;
   // "Oct-24" is how spreadsheets write a month; "Oct 24" could as well be a day.
@@ -52,6 +79,7 @@ const NUMERIC: [RegExp, (a: number, b: number, c: number) => WrittenDate][] = [
   ],
   [/^(\d{4})[-/年](\d\d?)月?$/, (year, month) => ({ year, month })],
   [/^(\d\d?)[-/.]((?:19|20)\d\d)$/, (month, year) => ({ year, month })],
+  [/^year (\d{4})$/, (year) => ({ year })],
   [/^q([1-4])[-/ ]?(\d{4})$/, (quarter, year) => ({ year, month: quarter * 3 })],
   [/^(\d{4})[-/ ]?q([1-4])$/, (year, quarter) => ({ year, month: quarter * 3 })],
 ];
@@ -59,10 +87,7 @@ const NUMERIC: [RegExp, (a: number, b: number, c: number) => WrittenDate][] = [
 /** Null if the text is not shaped like a date. Whether that day exists is for `toDay`. */
 export function writtenDate(cell: string): WrittenDate | null {
   if (cell.length < 6 || cell.length > 50) return null;
-  const text = cell
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]|^'/g, '')
+  const text = folded(cell)
     .replace(TIME, '')
     .replace(WEEKDAY, '')
     .replace(/(\d)(?:st|nd|rd|th|er)\b/, '$1')
@@ -79,7 +104,7 @@ export const isDate = (cell = ''): boolean => writtenDate(cell) !== null;
 /** The order that most of the file's dates prove; undefined when it matters and none does. */
 export function provenOrder(dates: readonly WrittenDate[]): DateOrder | undefined {
   const unsure = dates.filter((date) => date.swappable && date.month !== date.day);
-  const dayFirst = unsure.filter(({ month }) => month > 12).length;
+  const dayFirst = unsure.filter(({ month = 0 }) => month > 12).length;
   const monthFirst = unsure.filter(({ day = 0 }) => day > 12).length;
   if (unsure.length > 0 && dayFirst + monthFirst === 0) return undefined;
   return dayFirst > monthFirst ? 'dayFirst' : 'monthFirst';
@@ -87,10 +112,11 @@ export function provenOrder(dates: readonly WrittenDate[]): DateOrder | undefine
 
 const twoDigits = (number: number): string => String(number).padStart(2, '0');
 
-/** A month alone means its last day, or today for this month. Null if there is no such day. */
+/** A month or a year alone means its last day, or today for this one. Null if there is no such day. */
 export function toDay(date: WrittenDate, order: DateOrder, today: Day): Day | null {
   const isLastCentury = 2000 + date.year > Number(yearOf(today)) + 20;
   const year = date.year >= 100 ? date.year : date.year + (isLastCentury ? 1900 : 2000);
+  if (date.month === undefined) return today.startsWith(String(year)) ? today : `${year}-12-31`;
   const [month = 0, day] =
     date.swappable && order === 'dayFirst' ? [date.day, date.month] : [date.month, date.day];
   const prefix = `${year}-${twoDigits(month)}-`;

@@ -1,17 +1,19 @@
 import { FileError } from '../files/fileError';
+import { SAMPLE_LINES, type Line } from './cells';
 import { isDate } from './dates';
 import { Grid } from './grid';
-import { datesAcross, datesDown, rowPerBalance } from './layouts';
-import { isNumber } from './numbers';
-import { SAMPLE_ROWS, type Rows } from './rows';
-import { headingRole, type Sheet } from './sheet';
+import { datesDown, linePerBalance } from './layoutsDown';
+import { datesAcross, undatedList } from './layoutsAcross';
+import { isNumber, writtenNumber } from './numbers';
+import { headingRole, type Layout } from './series';
+import { spellOutDates } from './spelledOut';
 
 const indexOfMax = (counts: number[]): number => counts.indexOf(Math.max(...counts));
 
-/** Walks up from the first good row, past faulty and empty ones. Titles lie above the header. */
-function headerAbove(rows: Rows, firstDataRow: number, dateColumn: number): number {
-  for (let index = firstDataRow - 1; index >= 0; index -= 1) {
-    const cells = rows[index] ?? [];
+/** Walks up from the first good line, past faulty ones. Titles lie above the header. */
+function headerAbove(lines: readonly Line[], firstDataLine: number, dateColumn: number): number {
+  for (let index = firstDataLine - 1; index >= 0; index -= 1) {
+    const cells = lines[index]?.cells ?? [];
     const label = cells[dateColumn] ?? '';
     const hasWords = cells.some((text, column) => column !== dateColumn && text !== '' && !isNumber(text));
     if (headingRole(label) === 'date' || (hasWords && !isDate(label))) return index;
@@ -19,40 +21,80 @@ function headerAbove(rows: Rows, firstDataRow: number, dateColumn: number): numb
   throw new FileError('noHeader');
 }
 
+/** A statement has an amount, and text that is new on most lines, where balances repeat their accounts' names. */
+function isStatement(grid: Grid, dateColumn: number): boolean {
+  const amounts = grid.columnsWith('amount');
+  const others = grid.holding.numbers.filter(
+    (index) => index !== dateColumn && grid.roles[index] !== 'derived',
+  );
+  if (amounts.length === 0 || others.length > 4 || grid.distinctIn(dateColumn) < 2) return false;
+  const isDescription = (index: number): boolean =>
+    index !== dateColumn &&
+    !grid.roles[index] &&
+    grid.distinctIn(index) > Math.max(2, grid.body.length * 0.6);
+  const hasOutgoings = grid.body
+    .slice(0, SAMPLE_LINES)
+    .some(({ cells }) => amounts.some((index) => writtenNumber(cells[index] ?? '')?.negative));
+  return (hasOutgoings || others.length > 1) && grid.holding.text.some(isDescription);
+}
+
+function layoutDown(grid: Grid, dateColumn: number, endsInNewline: boolean): Layout {
+  if (isStatement(grid, dateColumn)) throw new FileError('transactions');
+  // Leaves out footers, and lines such as "Total" or "Average". Any other line of numbers needs a date.
+  const lines = grid.body.filter(({ cells }) => {
+    const text = cells[dateColumn] ?? '';
+    if (/\d/.test(text) && cells.length > dateColumn + 1 && cells.some(isNumber)) return true;
+    return isDate(text) || (cells.some(isNumber) && !headingRole(text));
+  });
+  grid.refuseIfCutOff(lines, endsInNewline);
+
+  const texts = grid.holding.text.filter((index) => index !== dateColumn);
+  const hasAmounts = grid.columnsWith('amount').length > 0;
+  const someDates = lines.slice(0, SAMPLE_LINES).map(({ cells }) => cells[dateColumn]);
+  const repeatsDates = new Set(someDates).size < someDates.length;
+  const varied = grid.nameColumn(texts);
+  const role = grid.roles[varied ?? -1];
+  const nameColumn =
+    (role === 'name' || (role && hasAmounts) ? varied : undefined) ??
+    (hasAmounts ? grid.institutionColumns()[0] : undefined) ??
+    (repeatsDates ? varied : undefined);
+  return nameColumn === undefined
+    ? datesDown(grid, lines, dateColumn)
+    : linePerBalance(grid, lines, dateColumn, nameColumn);
+}
+
 /** Finds the dates, and from where they lie, the layout. */
-export function toSheet(rows: Rows): Sheet {
-  const start = rows.findIndex((cells) => cells.some(Boolean));
-  const sample = rows.slice(0, start + SAMPLE_ROWS).map((cells) => {
+export function layoutOf(lines: readonly Line[], endsInNewline: boolean): Layout {
+  spellOutDates(lines);
+  const sample = lines.slice(0, SAMPLE_LINES).map(({ cells }) => {
     const dates = cells.map((text) => isDate(text));
     const hasNumbers = cells.some((text, index) => !dates[index] && isNumber(text));
-    return { dates, hasNumbers, dateCount: dates.filter(Boolean).length };
+    return { cells, dates, hasNumbers, dateCount: dates.filter(Boolean).length };
   });
   const width = Math.max(0, ...sample.map(({ dates }) => dates.lastIndexOf(true) + 1));
   const perColumn = Array.from(
     { length: width },
-    (_, index) => sample.filter((row) => row.dates[index] && row.hasNumbers).length,
+    (_, index) => sample.filter((line) => line.dates[index] && line.hasNumbers).length,
   );
-  const perRow = sample.map((row) => (row.hasNumbers ? 0 : row.dateCount));
+  const perLine = sample.map((line) => (line.hasNumbers ? 0 : line.dateCount));
+  const [mostDown, mostAcross] = [Math.max(0, ...perColumn), Math.max(0, ...perLine)];
+
+  // A header with an amount and no date is that of a list, whatever date its title has.
+  const header = sample.findIndex((line) => line.hasNumbers && line.cells.length > 1) - 1;
+  const roles = sample[header]?.cells.map(headingRole) ?? [];
+  if (mostDown === 0 && perLine[header] === 0 && roles.includes('amount') && !roles.includes('date'))
+    return undatedList(new Grid(lines, header), endsInNewline);
   if (width === 0) throw new FileError('noDates');
 
-  const firstColumnDates = sample.filter((row) => row.dates[0]).length;
-  if (Math.max(...perRow) > Math.max(...perColumn, firstColumnDates)) {
+  if (mostAcross > Math.max(mostDown, sample.filter((line) => line.dates[0]).length)) {
     // With a single date, an earlier one belongs to the title.
-    const headerIndex = Math.max(...perRow) > 1 ? indexOfMax(perRow) : perRow.lastIndexOf(1);
-    return datesAcross(new Grid(rows, headerIndex), headerIndex + 1);
+    return datesAcross(
+      new Grid(lines, mostAcross > 1 ? indexOfMax(perLine) : perLine.lastIndexOf(1)),
+      endsInNewline,
+    );
   }
-
   const dateColumn = indexOfMax(perColumn);
-  const firstGoodRow = sample.findIndex((row) => row.dates[dateColumn] && row.hasNumbers);
-  const firstDataRow = firstGoodRow >= 0 ? firstGoodRow : sample.findIndex((row) => row.dates[dateColumn]);
-  const grid = new Grid(rows, headerAbove(rows, firstDataRow, dateColumn));
-  const texts = grid.columnsOf('text').filter((index) => index !== dateColumn);
-  const someDates = grid.body.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[dateColumn]);
-  const nameColumn =
-    grid.columnsWith('name').find((index) => texts.includes(index)) ??
-    (grid.columnsWith('amount').length > 0 ? grid.institutionColumns()[0] : undefined) ??
-    (new Set(someDates).size < someDates.length
-      ? texts.find((index) => !headingRole(grid.header[index] ?? ''))
-      : undefined);
-  return nameColumn === undefined ? datesDown(grid, dateColumn) : rowPerBalance(grid, dateColumn, nameColumn);
+  const firstGood = sample.findIndex((line) => line.dates[dateColumn] && line.hasNumbers);
+  const firstData = firstGood >= 0 ? firstGood : sample.findIndex((line) => line.dates[dateColumn]);
+  return layoutDown(new Grid(lines, headerAbove(lines, firstData, dateColumn)), dateColumn, endsInNewline);
 }

@@ -1,108 +1,135 @@
 import { newAccount, nextSortOrder, takesBalanceFor, type Account } from '@/domain/account';
 import { valuedOnFrom } from '@/domain/age';
 import { dayOf, type Day } from '@/domain/day';
-import { effectOf, sideOf, type Holding, type Kind } from '@/domain/kind';
+import { effectOf, sideOf, type Holding } from '@/domain/kind';
 import { abs, type Money } from '@/domain/money';
-import { makeSnapshot, newestFirst, type FullSnapshot, type SnapshotLine } from '@/domain/snapshot';
-import { NOTE_LIMIT, shortened } from '@/domain/text';
+import { makeSnapshot, type FullSnapshot, type SnapshotLine } from '@/domain/snapshot';
+import { NAME_LIMIT, NOTE_LIMIT, shortened } from '@/domain/text';
 import { inChunks } from '@/utils/chunks';
 
 import type { Stored } from '../repository/types';
-import { eachWorth, OTHER_SIDE, worthIn, type Candidate } from './proposal';
-import type { History } from './readHistory';
+import { OTHER_SIDE } from './evidence';
+import { carried } from './totals';
+import type { Choice, Column, ImportPlan } from './types';
 
-export interface ImportPlan {
-  history: History;
-  candidates: readonly Candidate[];
-  /** Whether dates that already have a snapshot take the file's. */
-  replace: boolean;
+interface Counted {
+  column: Column;
+  choice: Choice;
+}
+
+/** The columns that become accounts, and for each date whether any of them has a value of its own. */
+export function countedColumns({ file, choices }: ImportPlan): { counted: Counted[]; hasNews: boolean[] } {
+  const counted = file.columns.flatMap((column, index) => {
+    const choice = choices[index];
+    return choice?.use === 'account' ? [{ column, choice }] : [];
+  });
+  return {
+    counted,
+    hasNews: file.dates.map((_, at) => counted.some(({ column }) => column.values[at] !== undefined)),
+  };
 }
 
 /** No balance is negative, so a value against its account's side changes sides. */
-function holdingOf(kind: Kind, worth: Money): Holding {
+function holdingOf({ kind, sign }: Choice, value: Money): Holding {
   const side = sideOf(kind);
-  return { kind: effectOf(side, worth) < 0n ? OTHER_SIDE[side] : kind, balance: abs(worth) };
+  return { kind: effectOf(side, value * sign) < 0n ? OTHER_SIDE[side] : kind, balance: abs(value) };
 }
 
-const lastHolding = (candidate: Candidate): Holding =>
-  holdingOf(candidate.kind, worthIn(candidate, candidate.track.values.get(candidate.lastDate) ?? 0n));
-
-function valuedOnOf({ track, lastDate }: Candidate): Day {
-  const history = [...track.values].map(([date, balance]) => ({ date, balance })).sort(newestFirst);
-  return valuedOnFrom(track.values.get(lastDate) ?? 0n, lastDate, history);
+function* historyOf(
+  { values, last }: Column,
+  dates: readonly Day[],
+): Generator<{ date: Day; balance: Money }> {
+  for (let at = last; at >= 0; at -= 1) {
+    const balance = values[at];
+    if (balance !== undefined) yield { date: dates[at] ?? '', balance };
+  }
 }
 
-function created(candidate: Candidate, id: string, sortOrder: number, now: Date): Account {
-  const { name, track, closed, lastDate } = candidate;
-  const note = name === track.name ? '' : shortened(track.name, NOTE_LIMIT);
-  const account = newAccount(id, { name, note, factor: null, ...lastHolding(candidate) }, sortOrder, now);
-  return { ...account, archived: closed, balanceAsOf: lastDate, valuedOn: valuedOnOf(candidate) };
+function writtenDates(
+  { file, replace }: ImportPlan,
+  hasNews: readonly boolean[],
+  { snapshots }: Stored,
+): boolean[] {
+  const taken = new Set(replace ? [] : snapshots.map(({ date }) => date));
+  return file.dates.map((date, at) => hasNews[at] === true && !taken.has(date));
 }
 
-function updated(account: Account, candidate: Candidate, now: Date): Account[] {
-  if (!takesBalanceFor(account, candidate.lastDate, dayOf(now))) return [];
-  // Only a later balance is reason to bring back an account that the user archived.
-  const staysArchived =
-    account.archived && (candidate.lastDate <= account.balanceAsOf || candidate.flag !== undefined);
-  const archived = candidate.closed || staysArchived;
-  return [
-    {
-      ...account,
-      ...lastHolding(candidate),
-      archived,
-      balanceAsOf: candidate.lastDate,
-      valuedOn: lastHolding(candidate).balance === account.balance ? account.valuedOn : valuedOnOf(candidate),
-      updatedAt: now.toISOString(),
-    },
-  ];
+/** The accounts that an import adds or changes, and the account of each counted column. Kept dates change nothing. */
+export function accountChanges(
+  plan: ImportPlan,
+  stored: Stored,
+  now: Date,
+  newId: (index: number) => string,
+): { accounts: Account[]; owners: Account[] } {
+  const { dates } = plan.file;
+  const { counted, hasNews } = countedColumns(plan);
+  const isWritten = writtenDates(plan, hasNews, stored);
+  if (!isWritten.includes(true)) return { accounts: [], owners: [] };
+  const existing = new Map(stored.accounts.map((account) => [account.id, account]));
+  const firstSortOrder = nextSortOrder(stored.accounts);
+
+  const owners = counted.map(({ column, choice }, index): Account => {
+    const [value, balanceAsOf] = [column.values[column.last] ?? 0n, dates[column.last] ?? ''];
+    const holding = holdingOf(choice, value);
+    const dated = { balanceAsOf, valuedOn: valuedOnFrom(value, balanceAsOf, historyOf(column, dates)) };
+    const account = existing.get(choice.accountId ?? '');
+    const archived = choice.isArchived;
+    if (!account) {
+      const name = shortened(column.name, NAME_LIMIT);
+      const note = name === column.name ? '' : shortened(column.name, NOTE_LIMIT);
+      return {
+        ...newAccount(newId(index), { name, note, factor: null, ...holding }, firstSortOrder + index, now),
+        ...dated,
+        archived,
+      };
+    }
+    const updatedAt = now.toISOString();
+    if (!isWritten[column.last] || !takesBalanceFor(account, balanceAsOf, dayOf(now)))
+      return archived === account.archived ? account : { ...account, archived, updatedAt };
+    const { valuedOn } = holding.balance === account.balance ? account : dated;
+    return { ...account, ...holding, balanceAsOf, valuedOn, archived, updatedAt };
+  });
+  return { owners, accounts: owners.filter((account) => account !== existing.get(account.id)) };
 }
 
-/** The accounts and snapshots that an import writes. Dates that are kept change nothing. */
+/** The accounts and snapshots that an import writes. */
 export async function importChange(
-  { history, candidates, replace }: ImportPlan,
+  plan: ImportPlan,
   stored: Stored,
   now: Date,
   newId: () => string,
 ): Promise<{ accounts: Account[]; snapshots: FullSnapshot[] }> {
-  const taken = new Map(stored.snapshots.map((snapshot) => [snapshot.date, snapshot]));
-  const isWritten = (date: string): boolean => replace || !taken.has(date);
-  if (!history.dates.some(isWritten)) return { accounts: [], snapshots: [] };
-
-  const accounts: Account[] = [];
-  const firstSortOrder = nextSortOrder(stored.accounts);
-  const linesByDate = history.dates.map((): SnapshotLine[] => []);
-  const addAccount = (candidate: Candidate): void => {
-    const existing = stored.accounts.find((account) => account.id === candidate.existing?.id);
-    const accountId = existing?.id ?? newId();
-    if (!existing) accounts.push(created(candidate, accountId, firstSortOrder + accounts.length, now));
-    else if (isWritten(candidate.lastDate)) accounts.push(...updated(existing, candidate, now));
-    eachWorth(candidate, history.dates, (index, worth) =>
-      linesByDate[index]?.push({
-        accountId,
-        accountName: candidate.name,
-        ...holdingOf(candidate.kind, worth),
-      }),
-    );
+  const { dates, notes } = plan.file;
+  const { counted, hasNews } = countedColumns(plan);
+  const { accounts, owners } = accountChanges(plan, stored, now, () => newId());
+  const linesByDate = writtenDates(plan, hasNews, stored).map((isWritten): SnapshotLine[] | null =>
+    isWritten ? [] : null,
+  );
+  const addLines = ([index, { id: accountId, name: accountName }]: [number, Account]): void => {
+    const { column, choice } = counted[index] as Counted;
+    carried(column, choice.isClosed).forEach((value, at) => {
+      if (value === undefined) return;
+      const { kind, balance } = holdingOf(choice, value);
+      linesByDate[at]?.push({ accountId, accountName, kind, balance });
+    });
   };
   await inChunks(
-    candidates,
-    () => history.dates.length,
-    (chunk) => chunk.forEach(addAccount),
+    [...owners.entries()],
+    () => dates.length,
+    (chunk) => chunk.forEach(addLines),
   );
 
-  const snapshots = history.dates.flatMap((date, index) => {
-    const lines = linesByDate[index] ?? [];
-    if (!isWritten(date) || lines.length === 0) return [];
-    const old = taken.get(date);
-    const note = history.notes.get(date) ?? old?.note ?? '';
-    const head = {
-      id: old?.id ?? newId(),
-      date,
-      note,
-      currency: stored.settings.baseCurrency,
-      createdAt: now.toISOString(),
-    };
-    return [makeSnapshot(head, lines)];
+  const taken = new Map(stored.snapshots.map((snapshot) => [snapshot.date, snapshot]));
+  const [currency, createdAt] = [stored.settings.baseCurrency, now.toISOString()];
+  const snapshots = dates.flatMap((date, at) => {
+    const [lines, old] = [linesByDate[at], taken.get(date)];
+    if (!lines) return [];
+    return [
+      makeSnapshot(
+        { id: old?.id ?? newId(), date, note: notes.get(date) ?? old?.note ?? '', currency, createdAt },
+        lines,
+      ),
+    ];
   });
   return { accounts, snapshots };
 }

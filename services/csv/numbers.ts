@@ -2,6 +2,8 @@ import { canMean, CURRENCIES, findCurrency } from '@/domain/currency';
 import { divideRounded, tenTo, type Money } from '@/domain/money';
 import { bareNumber, splitDigits, type BareNumber } from '@/domain/numberText';
 
+import { PATTERN_LENGTH } from './limits';
+
 export type DecimalMark = '.' | ',';
 
 const PLAIN = /^(-?)(\d[\d.,]*)$/;
@@ -27,9 +29,11 @@ function fromExponent(cell: string): BareNumber | null {
 }
 
 export function writtenNumber(cell: string): BareNumber | null {
+  if (cell.length > PATTERN_LENGTH) return null;
   // Nearly every cell is plain, and there may be half a million of them.
   const [, sign, body] = PLAIN.exec(cell) ?? [];
   if (body !== undefined) return { negative: sign === '-', labels: [], body };
+  if (cell === '') return null;
   return fromExponent(cell) ?? bareNumber(cell.replace(/^'/, '').replace(DASH_FOR_ZERO, '$1 0 $2'));
 }
 
@@ -37,6 +41,7 @@ export const isNumber = (cell: string): boolean => writtenNumber(cell) !== null;
 
 /** The mark that this number proves, 'either' if it reads differently under each (1,234), else null. */
 export function markProvenBy(body: string): DecimalMark | 'either' | null {
+  if (/^\d+\.\d\d?$/.test(body)) return '.';
   if (!/[.,]/.test(body)) return null;
   const [dot, comma] = [splitDigits(body, '.'), splitDigits(body, ',')];
   if (dot && comma) return 'either';
@@ -59,6 +64,7 @@ export function toMoney(
 
 /** The currency in a heading such as `Savings (EUR)` or `Balance €`. Codes count in capitals only. */
 export function currencyInHeading(heading: string): { rest: string; currency: string } {
+  if (heading.length > PATTERN_LENGTH) return { rest: heading, currency: '' };
   const [, rest, code, symbol] = /^(.+?)(?: ?\(([A-Z]{3})\)| ?\(?([$€£¥₹])\)?)$/.exec(heading) ?? [];
   const currency = symbol ?? findCurrency(code ?? '')?.code;
   return rest && currency ? { rest, currency } : { rest: heading, currency: '' };

@@ -1,8 +1,11 @@
 import { KINDS, type Kind } from '@/domain/kind';
 
+import { PATTERN_LENGTH } from './limits';
+
 /** Lower case, without accents or punctuation, so that `Student_Loan` and `PRÊT` match plain patterns. */
 const plain = (text: string): string =>
   text
+    .slice(0, PATTERN_LENGTH)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .normalize('NFC')
@@ -39,16 +42,19 @@ const GROUPS =
   'cash|savings|investments?|retirement|property|real estate|vehicles?|crypto|loans?|(?:credit )?cards?';
 const summed = (what: string): string => `(?:(?:${TOTAL}) )?(?:${what})(?: (?:${TOTAL}))?`;
 
+const YEAR = 'year|jahr';
+const LABELS = `${YEAR}|quarter|age|#|no|id`;
+
 const ROLES = {
   net: whole(`${summed(NET)}|(?:grand )?totals?|sum|summe|gesamt|totaal|totale|合計`),
   assets: whole(summed(ASSETS)),
   debts: whole(summed(DEBTS)),
-  // "Total cash" is a subtotal, but "Total Stock Market" is a fund.
+  // "Total cash" is a subtotal, but "Total Stock Market" is a fund, and "Savings 4.5%" an account.
   derived: whole(
-    `sub ?totals?.*|(?:${TOTAL}) (?:${GROUPS})|.+ (?:${TOTAL})|.*%.*change.*|.*%|%.*|` +
+    `sub ?totals?.*|(?:${TOTAL}) (?:${GROUPS})|.+ (?:${TOTAL})|.*%.*change.*|\\D*%|%.*|` +
       '(?:(?:monthly|yearly|annual|net worth|net|total) )?(?:change|difference|diff|delta|growth|gain)|' +
       '(?:gain|profit) ?/ ?loss|yoy|month over month|year over year|' +
-      'veranderung|differenz|average|year|jahr|quarter|age|#|no|id|index',
+      `veranderung|differenz|average|index|${LABELS}`,
   ),
   date: whole('dates?|day|month|as of|datum|monat|fecha|data|日付'),
   note: whole('notes?|comments?|memo|remarks?|notiz(?:en)?|kommentar|bemerkung|メモ'),
@@ -64,9 +70,22 @@ const ROLES = {
 export type Role = keyof typeof ROLES;
 export const roleOf = (heading: string): Role | undefined => firstMatch(ROLES, heading);
 
+export const isTotal = (role: Role | undefined): boolean =>
+  role === 'net' || role === 'assets' || role === 'debts';
+
+const matcher =
+  (pattern: RegExp): ((heading: string) => boolean) =>
+  (heading) =>
+    pattern.test(plain(heading));
+
+/** "Total debt" claims to be a sum. "Debt" might be one account. */
+export const saysTotal = matcher(new RegExp(`(?:^| )(?:${TOTAL})(?: |$)`));
+export const namesYear = matcher(whole(YEAR));
+/** Numbers that only label a line. */
+export const namesLabel = matcher(whole(LABELS));
+
 /** Not a role, because in a table "Bank" is an account. */
-export const namesInstitution = (heading: string): boolean =>
-  /^(?:institution|bank|provider|broker|institut|banque|banco)$/.test(plain(heading));
+export const namesInstitution = matcher(whole('institution|bank|provider|broker|institut|banque|banco'));
 
 /** In order of precedence: a "car loan" is a loan. */
 const KIND_WORDS: Record<Kind, RegExp> = {
@@ -87,11 +106,34 @@ const KIND_WORDS: Record<Kind, RegExp> = {
 
 export const kindIn = (text: string): Kind | undefined => firstMatch(KIND_WORDS, text);
 
+/**
+ * The kind, if the name plainly is one: "Joint savings 2" and "Savings account" are, but "Savings goal" and
+ * "Loan to Bob" only mention one.
+ */
+export function plainKindIn(name: string): Kind | undefined {
+  const kind = kindIn(name);
+  const words = plain(name.slice(0, PATTERN_LENGTH).replace(/\([^()]*\)$/, '')).split(' ');
+  const isFiller = (word: string): boolean =>
+    /^(?:\d+|funds?)$/.test(word) || ['name', 'amount'].includes(roleOf(word) ?? '');
+  for (; words.length > 0; words.pop()) {
+    const [head, last] = [words.slice(0, -1).join(' '), words.at(-1) ?? ''];
+    if (kindIn(last) ?? (kindIn(words.join(' ')) && !kindIn(head))) return kind;
+    if (!isFiller(last)) return undefined;
+  }
+  return undefined;
+}
+
+const isGroupWord = matcher(whole(GROUPS));
+
+/** Tells a section's heading from an account that happens to have no balances. */
+export const namesGroup = (name: string): boolean =>
+  kindIn(name) !== undefined && (isGroupWord(name) || /s$/i.test(name) || name === name.toUpperCase());
+
 /** Our own export heads a column `Savings [cash]`, so that no name is mistaken for a total or a note. */
 export const taggedName = (name: string, kind: Kind): string => `${name} [${kind}]`;
 
 export function untagged(heading: string): { name: string; kind?: Kind } {
-  const [, name, tag] = /^(.+) \[(\w+)\]$/.exec(heading) ?? [];
+  const [, name, tag] = heading.endsWith(']') ? (/^(.+) \[(\w+)\]$/.exec(heading) ?? []) : [];
   const kind = KINDS.find((each) => each === tag?.toLowerCase());
   return name && kind ? { name, kind } : { name: heading };
 }

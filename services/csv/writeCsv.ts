@@ -3,12 +3,16 @@ import Papa from 'papaparse';
 import { worthOf } from '@/domain/kind';
 import { toDecimal } from '@/domain/money';
 import type { FullSnapshot } from '@/domain/snapshot';
+import { cleanNote, repairedName } from '@/domain/text';
 import { inChunks, type OnProgress } from '@/utils/chunks';
 
 import { taggedName } from './words';
 
-/** What a spreadsheet would run as a formula. Our own negative amounts are numbers. */
-const FORMULA = /^(?!-\d+\.\d\d$)[=+\-@\t\r]/;
+/**
+ * What a spreadsheet would run as a formula. Our own negative amounts are numbers. A text that already looks escaped
+ * is escaped again, so that it reads back as it was.
+ */
+const FORMULA = /^(?!-\d+\.\d\d$)'*[=+\-@\t\r]/;
 
 const toCsv = (rows: string[][]): string => `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
 
@@ -26,7 +30,12 @@ export async function writeCsv(
     for (const { accountId, accountName, kind } of lines) {
       const column = columns.get(accountId);
       if (column) column.first = date;
-      else columns.set(accountId, { heading: taggedName(accountName, kind), first: date, last: date });
+      else
+        columns.set(accountId, {
+          heading: taggedName(repairedName(accountName), kind),
+          first: date,
+          last: date,
+        });
     }
   }
   const layout = [...columns];
@@ -37,7 +46,7 @@ export async function writeCsv(
     const cells = layout.map(
       ([id, { first, last }]) => worths.get(id) ?? (first < date && date < last ? '0.00' : ''),
     );
-    return [date, ...cells, toDecimal(netWorth), currency, note];
+    return [date, ...cells, toDecimal(netWorth), currency, cleanNote(note)];
   }
 
   // The byte-order mark tells Excel that the file is UTF-8.

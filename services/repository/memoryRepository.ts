@@ -56,6 +56,13 @@ export function createMemoryRepository(): MemoryRepository {
       ),
 
     fullSnapshots: async (since) => snapshotsSince(since),
+    async measureLines(exceptIds) {
+      const lines = [...linesById].flatMap(([id, own]) => (exceptIds.includes(id) ? [] : own));
+      const text = lines
+        .map((line) => JSON.stringify(line.accountId) + JSON.stringify(line.accountName))
+        .join('');
+      return { count: lines.length, bytes: new TextEncoder().encode(text).length };
+    },
     discardSetAside: async () => undefined,
   };
 }

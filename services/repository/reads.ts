@@ -153,3 +153,14 @@ export async function readFullSnapshots(
   await inChunks(heads, () => usualLineCount, readChunk, onProgress);
   return snapshots;
 }
+
+export const measureLines = (
+  db: SQLiteDatabase,
+  exceptIds: readonly string[],
+): Promise<{ count: number; bytes: number }> =>
+  selectJson(
+    db,
+    `SELECT json_object('count', count(*), 'bytes', total(length(CAST(json_quote(account_id) || json_quote(account_name) AS BLOB))))
+     FROM snapshot_lines WHERE snapshot_id NOT IN (SELECT value FROM json_each(?))`,
+    JSON.stringify(exceptIds),
+  );

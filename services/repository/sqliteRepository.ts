@@ -6,6 +6,7 @@ import { touchesSnapshots } from './applyChange';
 import { asOpenError, inTransaction, openConnection } from './connection';
 import { databaseFile } from './databaseFile';
 import {
+  measureLines,
   readAccountHistory,
   readFullSnapshots,
   readKindHistory,
@@ -73,6 +74,7 @@ export function createSqliteRepository(): Repository {
     kindHistory: (since) => read((db) => readKindHistory(db, since)),
     accountHistory: (accountId, since) => read((db) => readAccountHistory(db, accountId, since)),
     fullSnapshots: (since, onProgress) => read((db) => readFullSnapshots(db, since, onProgress)),
+    measureLines: (exceptIds) => read((db) => measureLines(db, exceptIds)),
     discardSetAside: () => databaseFile.discardSetAside(),
   };
 }

@@ -51,6 +51,8 @@ export interface Repository {
   accountHistory(accountId: string, since: Day): Promise<(Holding & { date: Day })[]>;
   /** Newest first, from the given day on. */
   fullSnapshots(since: Day, onProgress?: OnProgress): Promise<FullSnapshot[]>;
+  /** How many lines there are outside these snapshots, and the bytes of their ids and names as JSON. */
+  measureLines(exceptIds: readonly string[]): Promise<{ count: number; bytes: number }>;
   /** Deletes the damaged databases that were set aside. */
   discardSetAside(): Promise<void>;
 }

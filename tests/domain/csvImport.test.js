@@ -1,25 +1,7 @@
-import { readFileSync } from 'node:fs';
+import { asAccount, asKind } from '@/services/csv';
 
-import { mismatches, netWorths, withKind } from '@/services/csv/proposal';
-import { readHistory } from '@/services/csv/readHistory';
-
-import { account, snapshot } from '../support/data';
-import { install } from '../support/headless';
-
-const sample = (name) => readFileSync(`${__dirname}/../fixtures/import/${name}.csv`, 'utf8');
-
-const RESULTS = {
-  'dates-down': {
-    '2024-06-12': '39679.75',
-    '2024-06-29': '41450.25',
-    '2024-07-14': '42290.00',
-    '2024-08-01': '42804.50',
-  },
-  'dates-across': { '2024-10-31': '5790.00', '2024-11-30': '6506.58', '2024-12-31': '6100.10' },
-  'row-per-balance': { '2025-01-31': '251099.77', '2025-02-28': '251700.00' },
-  'semicolons-title': { '2025-02-03': '7508.80', '2025-06-26': '7950.50' },
-  'totals-only': { '2023-06-30': '-17500.50', '2023-07-31': '-16399.75' },
-};
+import { account, NOW, snapshot } from '../support/data';
+import { install, launch } from '../support/headless';
 
 const summary = (app) =>
   app.state().accounts.map(({ name, kind, balance, archived }) => [name, kind, balance, archived]);
@@ -30,117 +12,86 @@ async function imported(text, data, options) {
   return app;
 }
 
-async function lineOn(app, date, name) {
-  const { lines } = (await app.history()).find((each) => each.date === date);
-  return lines.find((line) => line.accountName === name);
-}
-
-describe.each(Object.entries(RESULTS))('%s', (name, expected) => {
-  test('the preview shows the net worth that is then saved, and agrees with the file’s totals', async () => {
-    const app = await install();
-    const plan = await app.preview(sample(name));
-    const shown = netWorths(plan.history.dates, plan.candidates);
-    expect(mismatches(plan.history, shown)).toEqual([]);
-    expect(await app.history()).toEqual([]);
-
-    await app.actions.importHistory(plan);
-    expect(app.netWorths()).toEqual(expected);
-    expect((await app.history()).map(({ netWorth }) => netWorth).reverse()).toEqual(shown);
-  });
-
-  test.each([false, true])('importing twice changes nothing (replace: %s)', async (replace) => {
-    const app = await imported(sample(name));
-    const before = await app.everything();
-    expect(await app.importCsv(sample(name), { replace })).toBe('saved');
-    expect(await app.everything()).toEqual(before);
-  });
-});
-
-describe('the samples’ accounts', () => {
-  test('a gap carries the last balance forward', async () => {
-    const app = await imported(sample('dates-down'));
-    expect(await lineOn(app, '2024-07-14', 'Savings')).toMatchObject({ balance: 810_000n });
-    expect(summary(app)).toEqual([
-      ['Pension', 'investment', 4_300_000n, false],
-      ['Savings', 'cash', 830_000n, false],
-      ['Visa', 'credit_card', 9550n, false],
-      ['Student_Loan', 'loan', 840_000n, false],
-    ]);
-  });
-
-  test('a total is no account, a card in credit is an asset, and an emptied account is archived', async () => {
-    const app = await imported(sample('dates-across'));
-    expect(await lineOn(app, '2024-11-30', 'Rewards Card')).toMatchObject({ kind: 'cash', balance: 5618n });
-    expect(summary(app)).toEqual([
-      ['Checking', 'cash', 99_010n, false],
-      ['Old Savings', 'cash', 0n, true],
-      ['Brokerage', 'investment', 523_000n, false],
-      ['Rewards Card', 'credit_card', 12_000n, false],
-    ]);
-  });
-
-  test('with a row per balance, an account that stops early stays open unless marked closed', async () => {
-    const app = await install();
-    const plan = await app.preview(sample('row-per-balance'));
-    expect(plan.candidates[2]).toMatchObject({ name: 'House', flag: 'stopsEarly', closed: false });
-    plan.candidates[2].closed = true;
-    await app.actions.importHistory(plan);
-    expect(app.netWorths()).toEqual({ '2025-01-31': '251099.77', '2025-02-28': '1700.00' });
-    expect(app.named('House').archived).toBe(true);
-  });
-
-  test('in a table, an account that stops early is closed', async () => {
-    const app = await imported('Date,Cash,Car\n2025-01-31,1,900\n2025-02-28,2,');
-    expect(app.netWorths()).toEqual({ '2025-01-31': '901.00', '2025-02-28': '2.00' });
-    expect(app.named('Car').archived).toBe(true);
-  });
-
-  test('3.000 is three thousand beside decimal commas', async () => {
-    const app = await imported(sample('semicolons-title'));
-    expect(await lineOn(app, '2025-02-03', 'Girokonto')).toMatchObject({ balance: 300_000n });
-  });
-
-  test('two accounts stand for a file of totals', async () => {
-    expect(summary(await imported(sample('totals-only')))).toEqual([
-      ['Assets', 'other_asset', 460_025n, false],
-      ['Debts', 'other_debt', 2_100_000n, false],
-    ]);
-  });
-});
+const previewOf = async (text, options) => (await install()).preview(text, options);
 
 describe('what the file cannot settle', () => {
-  test.each([
-    ['dayFirst', { '2025-02-01': '100.00', '2025-03-01': '200.00' }],
-    ['monthFirst', { '2025-01-02': '100.00', '2025-01-03': '200.00' }],
-  ])('the order of dates is asked: %s', async (dateOrder, expected) => {
-    const text = sample('unclear-dates');
-    expect(await readHistory(text, {}, '2027-01-06')).toEqual({ about: 'dateOrder', example: '01/02/2025' });
-    expect((await imported(text, {}, { answers: { dateOrder } })).netWorths()).toEqual(expected);
-  });
-
   test.each([
     [',', '1250.00'],
     ['.', '1.25'],
   ])('the decimal mark is asked: %s', async (decimalMark, expected) => {
     const text = 'Date;Cash\n2025-01-31;1.250';
-    expect(await readHistory(text, {}, '2027-01-06')).toEqual({ about: 'decimalMark', example: '1.250' });
-    const app = await imported(text, {}, { answers: { decimalMark } });
+    expect((await previewOf(text)).question).toMatchObject({ about: 'decimalMark', example: '1.250' });
+    const app = await imported(text, {}, { spelling: { decimalMark } });
     expect(app.netWorths()).toEqual({ '2025-01-31': expected });
   });
 
-  test('a total that differs from our sum is pointed out', async () => {
-    const { history, candidates } = await (await install()).preview('Date,Cash,Car,Total\n2025-01-31,1,2,4');
-    expect(mismatches(history, netWorths(history.dates, candidates))).toEqual([
-      { date: '2025-01-31', name: 'Total', theirs: 400n, ours: 300n },
-    ]);
+  test.each([
+    ['a name that says nothing', 'Date,Cash,Dad\n2025-01-31,500,200', ['Dad']],
+    [
+      'a name that only mentions a kind',
+      'Date,Savings goal,Loan to Bob\n2025-01-31,500,200',
+      ['Savings goal', 'Loan to Bob'],
+    ],
+    ['an account that stops early', 'Date,Cash,Car\n2025-01-31,1,900\n2025-02-28,2,', ['Car ends']],
+    ['a "Debt" that sums nothing', 'Date,Cash,Visa,Debt\n2025-01-31,500,20,300', ['Debt']],
+    [
+      'a quantity and a price',
+      'Date,BTC,BTC price,Bitcoin\n2025-01-31,0.5,40000,20000\n2025-02-28,0.6,50000,30000',
+      ['BTC', 'BTC price'],
+    ],
+    [
+      'a known name that equals two others',
+      'Date,Checking,Savings,Cash\n2025-01-31,100,250,350\n2025-02-28,120,270,390',
+      ['Cash'],
+    ],
+  ])('%s is asked about, and the import waits', async (_, text, asked) => {
+    const app = await install();
+    const plan = await app.preview(text);
+    expect(plan.asked).toEqual(asked);
+    expect(await app.actions.importHistory(plan)).toBe('invalid');
   });
 
-  test('the user can call an account a debt', async () => {
-    const app = await install();
-    const plan = await app.preview('Date,Cash,Dad\n2025-01-31,500,200');
-    plan.candidates[1] = withKind(plan.candidates[1], 'loan');
+  test('the user can make a column any kind, one of their accounts, or put a left-out one back', async () => {
+    const accounts = [account('Mine', 'cash', 1, { balanceAsOf: '2025-01-01' })];
+    const app = await install({ accounts });
+    const plan = await app.preview('Date,Cash,Dad,Total\n2025-01-31,500,200,9');
+    const [cash, dad, total] = plan.file.columns;
+    plan.choices = [
+      asAccount(plan.choices[0], cash, accounts[0]),
+      asKind(plan.choices[1], dad, 'loan'),
+      asKind(plan.choices[2], total, 'crypto'),
+    ];
     await app.actions.importHistory(plan);
-    expect(app.netWorths()).toEqual({ '2025-01-31': '300.00' });
+    expect(summary(app)).toEqual([
+      ['Mine', 'cash', 50_000n, false],
+      ['Dad', 'loan', 20_000n, false],
+      ['Total', 'crypto', 900n, false],
+    ]);
+  });
+});
+
+describe('the file’s own total', () => {
+  test.each([
+    ['every date agrees', '3', '7', true],
+    ['one date has no total', '', '7', false],
+    ['one date differs', '3', '8', false],
+  ])('%s', async (_, first, second, sumsMatch) => {
+    const { outcome } = await previewOf(
+      `Date,Cash,Car,Total\n2025-01-31,1,2,${first}\n2025-02-28,3,4,${second}`,
+    );
+    expect(outcome.sumsMatch).toBe(sumsMatch);
+  });
+
+  test('a difference names the column that would explain it', async () => {
+    const { outcome } = await previewOf('Date,Cash,Car,Total\n2025-01-31,10,25,10\n2025-02-28,30,47,30');
+    expect(outcome.mismatch).toEqual({
+      count: 2,
+      date: '2025-01-31',
+      name: 'Total',
+      theirs: 1000n,
+      ours: 3500n,
+      culprit: 'Car',
+    });
   });
 });
 
@@ -169,6 +120,33 @@ describe('into a household', () => {
     expect(app.netWorths()).toEqual({ '2025-01-31': january, '2025-02-28': '200.00' });
     expect(app.state().snapshots[1]).toMatchObject({ id: '2025-01-31', note: 'Mine' });
   });
+
+  test('a history of totals leaves the Dashboard as it is', async () => {
+    const app = await install({ accounts: [account('Savings', 'cash', 100_000)] });
+    const plan = await app.preview('Date,Net worth\n2026-10-31,98000\n2026-12-31,99000');
+    expect(plan.outcome.dashboard).toEqual({ now: 10_000_000n, after: 10_000_000n });
+    await app.actions.importHistory(plan);
+    expect(app.netWorths()).toEqual({ '2026-10-31': '98000.00', '2026-12-31': '99000.00' });
+    expect(app.named('Net worth').archived).toBe(true);
+  });
+
+  test('an account whose last date is older than the user’s balances arrives archived', async () => {
+    const app = await imported('Date,Old car\n2019-01-31,4000', { accounts: [savings('2026-12-01')] });
+    expect(app.named('Old car').archived).toBe(true);
+  });
+
+  test.each([false, true])(
+    'this month again, two days later, adds nothing (replace: %s)',
+    async (replace) => {
+      const text = 'Month,Savings\nDec 2026,100\nJan 2027,200';
+      await imported(text);
+      const app = await launch({ clock: () => new Date(NOW.getTime() + 2 * 86_400_000) });
+      await app.actions.editAccount(app.named('Savings'), { balance: 25_000n });
+      expect(await app.importCsv(text, { replace })).toBe('saved');
+      expect(app.netWorths()).toEqual({ '2026-12-31': '100.00', '2027-01-06': '200.00' });
+      expect(app.named('Savings').balance).toBe(25_000n);
+    },
+  );
 
   test.each([
     ['an overdraft', 'Checking', 'cash', [100, -50, 70], ['100.00', '-50.00', '70.00']],
@@ -199,7 +177,7 @@ describe('into a household', () => {
   test('a sixth active account needs Full Access, and the same plan works after buying it', async () => {
     const app = await install({ full: false, accounts: [savings('2025-01-01')] });
     const before = await app.everything();
-    const plan = await app.preview('Date,A,B,C,D,E\n2025-01-31,1,2,3,4,5');
+    const plan = await app.preview('Date,Cash,Car,House,Pension,Visa\n2025-01-31,1,20,300,4000,50000');
     expect(await app.actions.importHistory(plan)).toBe('locked');
     expect(await app.everything()).toEqual(before);
 
@@ -209,16 +187,9 @@ describe('into a household', () => {
   });
 
   test('closed accounts do not count towards the free five', async () => {
-    const text = 'Date,A,B,C,D,E,F\n2025-01-31,1,2,3,4,5,6\n2025-02-28,1,2,3,4,5,';
-    expect((await imported(text, { full: false })).state().accounts).toHaveLength(6);
+    const text =
+      'Date,Cash,Car,House,Pension,Visa,Boat\n2025-01-31,1,20,300,4000,50000,6\n2025-02-28,1,20,300,4000,50000,';
+    const app = await imported(text, { full: false }, { answers: { Boat: 'closed' } });
+    expect(app.state().accounts).toHaveLength(6);
   });
-});
-
-test('a bad cell is named, and nothing is written', async () => {
-  const app = await install();
-  await expect(app.importCsv(sample('bad-cell'))).rejects.toMatchObject({
-    problem: 'badAmount',
-    details: { row: 3, column: 'Savings', text: '#REF!' },
-  });
-  expect(await app.everything()).toMatchObject({ accounts: [], history: [] });
 });

@@ -1,56 +1,29 @@
-import { readFileSync } from 'node:fs';
-
-import Papa from 'papaparse';
-
 import { data } from '@/constants/strings/data';
 import { shiftDays } from '@/domain/day';
 import { toDecimal } from '@/domain/money';
-import { netWorths, propose } from '@/services/csv/proposal';
-import { readHistory } from '@/services/csv/readHistory';
+import { answerUse, outcomeOf, propose, readFile } from '@/services/csv';
+import { NOTHING_STORED } from '@/services/repository/applyChange';
 
+import { NOW } from '../support/data';
 import { install } from '../support/headless';
 
 const TODAY = '2027-01-06';
-const sample = (name) => readFileSync(`${__dirname}/../fixtures/import/${name}.csv`, 'utf8');
+const read = (text) => readFile(text, {}, { today: TODAY, taken: [] });
 
+/** What is asked counts as an asset that is still held. */
 async function reading(text) {
-  const history = await readHistory(text, {}, TODAY);
-  const candidates = propose(history, []);
-  const totals = netWorths(history.dates, candidates);
+  const file = await read(text);
+  const choices = propose(file, []).map((choice, at) =>
+    choice.use ? choice : answerUse(choice, file.columns[at], 'asset'),
+  );
+  const { netWorths } = outcomeOf({ file, choices, replace: false }, NOTHING_STORED, NOW);
   return {
-    netWorths: Object.fromEntries(history.dates.map((date, index) => [date, toDecimal(totals[index])])),
-    accounts: candidates.map(({ name, kind, closed }) => [name.toLowerCase(), kind, closed]),
+    netWorths: Object.fromEntries(netWorths.map(({ date, netWorth }) => [date, toDecimal(netWorth)])),
+    accounts: choices.flatMap(({ use, kind }, at) =>
+      use === 'account' ? [[file.columns[at].name.toLowerCase(), kind]] : [],
+    ),
   };
 }
-
-const RESAVED = {
-  commas: (rows) => Papa.unparse(rows),
-  semicolons: (rows) => Papa.unparse(rows, { delimiter: ';' }),
-  tabs: (rows) => Papa.unparse(rows, { delimiter: '\t' }),
-  pipes: (rows) => Papa.unparse(rows, { delimiter: '|' }),
-  'quotes everywhere': (rows) => Papa.unparse(rows, { quotes: true }),
-  'carriage returns': (rows) => Papa.unparse(rows, { newline: '\r' }),
-  'mixed line ends': (rows) => Papa.unparse(rows).replace('\r\n', '\n'),
-  capitals: (rows) => Papa.unparse(rows).toUpperCase(),
-  'small letters': (rows) => Papa.unparse(rows).toLowerCase(),
-  'empty rows': (rows) => Papa.unparse(rows.flatMap((row) => [[''], row, row.map(() => '')])),
-  'empty columns': (rows) => Papa.unparse(rows.map((row) => ['', ...row, ''])),
-  'title rows': (rows) => `Our money\nExported on,2026-03-01\n\n${Papa.unparse(rows)}`,
-  'a footer': (rows) => `${Papa.unparse(rows)}\n\nChecked by Sam`,
-  'a separator line': (rows) => `sep=;\n${Papa.unparse(rows, { delimiter: ';' })}`,
-};
-
-describe.each(['dates-down', 'dates-across', 'row-per-balance', 'semicolons-title', 'totals-only'])(
-  '%s reads the same',
-  (name) => {
-    const delimiter = name === 'semicolons-title' ? ';' : ',';
-    const rows = Papa.parse(sample(name), { delimiter, skipEmptyLines: true }).data;
-
-    test.each(Object.keys(RESAVED))('with %s', async (way) => {
-      expect(await reading(RESAVED[way](rows))).toEqual(await reading(sample(name)));
-    });
-  },
-);
 
 test.each([
   ...[
@@ -116,8 +89,8 @@ Net worth,70,180
   expect(await reading(text)).toEqual({
     netWorths: { '2025-01-31': '70.00', '2025-02-28': '180.00' },
     accounts: [
-      ['ally', 'other_asset', false],
-      ['chase', 'other_debt', false],
+      ['ally', 'other_asset'],
+      ['chase', 'other_debt'],
     ],
   });
 });
@@ -142,9 +115,45 @@ test.each([
   ],
   ['Date,Account,Type,Balance\n2025-01-31,Ally,Checking,5\n2025-02-28,Ally,Savings,5', ['ally']],
   ['Date,Institution,Balance\n2025-01-30,Ally,1\n2025-01-31,Chase,2', ['ally', 'chase']],
-  ['Date,Bank,Gain/Loss,YoY\n2025-01-31,1,2,3', ['bank']],
+  ['Date,Bank,Change\n2025-01-31,10,\n2025-02-28,12,2\n2025-03-31,19,7', ['bank']],
+  ['Date,Asset,Value\n2025-01-31,House,9\n2025-01-31,Car,2\n2025-02-28,House,8', ['house', 'car']],
+  ['Asset,Owner,Jan 2025,Feb 2025\nHouse,Sam,9,8\nCar,Kim,2,1\nBoat,Joint,4,3', ['house', 'car', 'boat']],
+  ['Asset,Owner,Jan 2025\nPension,Sam,9\nPension,Kim,2', ['pension (sam)', 'pension (kim)']],
 ])('the accounts in %j are %j', async (text, names) => {
   expect((await reading(text)).accounts.map(([name]) => name)).toEqual(names);
+});
+
+test('a category on the first row of each group reaches the rest', async () => {
+  const text = 'Category,Account,Jan 2025\nCash,Ally,100\n,Marcus,50\nCredit cards,Sapphire,20\n,Freedom,7';
+  expect((await reading(text)).accounts.map(([, kind]) => kind)).toEqual([
+    'cash',
+    'cash',
+    'credit_card',
+    'credit_card',
+  ]);
+});
+
+test.each([
+  ['serial numbers under a date heading', 'Date,Cash\n45322,1\n45351,2'],
+  ['short months in order, down', 'Month,Cash\nJan 24,1\nFeb 24,2'],
+  ['short months in order, across', 'Account,Jan 24,Feb 24\nCash,1,2'],
+  ['a year beside only its first month', 'Year,Month,Cash\n2024,1,1\n,2,2'],
+  ['a quoted last cell before each CRLF', 'Date,Cash\r\n2024-01-31,"1"\r\n2024-02-29,"2"\r\n'],
+])('%s', async (_, text) => {
+  expect((await reading(text)).netWorths).toEqual({ '2024-01-31': '1.00', '2024-02-29': '2.00' });
+});
+
+test('what is passed over is listed', async () => {
+  const long = 'x'.repeat(201);
+  expect(
+    await read(`Date,Cash,Note,Why\n2025-01-31,1,${long},bonus\n2025-02-28,2,,sold it\n2099-01-31,0,,`),
+  ).toMatchObject({
+    notes: new Map([['2025-01-31', `${long.slice(0, 199)}…`]]),
+    shortenedNoteCount: 1,
+    droppedNotes: ['Why'],
+    futureCount: 1,
+  });
+  expect((await read('Account,Jan 2025,Notes\nCash,1,joint')).droppedNotes).toEqual(['Notes']);
 });
 
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
@@ -169,11 +178,14 @@ test.each([
   ['twoBalances', 'Date,A\n2025-01-31,1\n2025-01-31,2', { row: 3, name: 'A' }],
   ['extraCells', 'Date,A\n2025-01-31,1,200', { row: 2 }],
   ['unnamed', 'Date,A,\n2025-01-31,1,2', { row: 2, column: 'C' }],
-  ['noteTooLong', `Date,A,Note\n2025-01-31,1,${'x'.repeat(201)}`, { row: 2, limit: 200 }],
+  ['cellTooLong', `Date,A\n2025-01-31,1${' '.repeat(30_000)}1`, { row: 2, limit: 5000 }],
+  ['cellTooLong', `Date,${'%'.repeat(40_000)}\n2025-01-31,1`, { row: 1 }],
+  ['lineTooLong', `Date,A\n2025-01-31,1${','.repeat(600_000)}`, { limit: 500_000 }],
+  ['isBackup', '{"format":"net-worth-backup","version":2}', {}],
   ['badQuotes', 'Date,A\n2025-01-31,"1', { row: 2 }],
   ['noAmountColumn', 'Date,Account,X,Y\n2025-01-31,A,1,2', {}],
   ['noHeader', '2025-01-31,1\n2025-02-28,2', {}],
-  ['noDates', 'Name,Balance\nA,1', {}],
+  ['noDates', 'Name,Height\nA,1', {}],
   ['noDates', '', {}],
   ['noBalances', 'Date,A\n2025-01-31,\n2025-02-28,', {}],
   ['notUtf8', Buffer.from('Date,Vermögen\n2025-01-31,1', 'latin1').toString(), {}],
@@ -181,15 +193,31 @@ test.each([
   ['tooManyAccounts', wide(1001), { limit: 1000 }],
   [
     'tooManyBalances',
-    [wide(1000), ...times(500, (n) => `${shiftDays('2021-01-01', n)},1`)].join('\n'),
+    [
+      wide(1000),
+      ...times(499, (n) => `${shiftDays('2021-01-01', n)},1`),
+      `2026-01-01,${times(1000, () => 1)}`,
+    ].join('\n'),
     { limit: 500_000 },
   ],
 ])('refusal %#: %s, with all that its message needs', async (problem, text, details) => {
-  const error = await readHistory(text, {}, TODAY).catch((thrown) => thrown);
+  const error = await read(text).catch((thrown) => thrown);
   expect(error).toMatchObject({ problem, details });
   expect(data.fileErrors[problem].replace(/{{(\w+)}}/g, (all, key) => error.details[key] ?? all)).not.toMatch(
     '{{',
   );
+});
+
+test('closed accounts do not count towards the limit of balances', async () => {
+  const rows = times(500, (n) => `${shiftDays('2021-01-01', n)},1`);
+  expect((await read([wide(1000), ...rows].join('\n'))).dates).toHaveLength(501);
+});
+
+test('a long file reads the same wherever its pieces are cut', async () => {
+  const rows = times(9000, (n) => `${shiftDays('2000-01-01', n)},"1,00${n % 10}.50","a ""b""\r\nc ${n}"`);
+  const file = await read(['Date,Cash,Note', ...rows, ''].join('\r\n'));
+  expect(file.columns[0].values).toEqual(times(9000, (n) => 100_050n + BigInt(n % 10) * 100n));
+  expect([...file.notes.values()]).toEqual(times(9000, (n) => `a "b"\nc ${n}`));
 });
 
 test('1,000 accounts are within the limit', async () => {

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { shiftMonths } from '@/domain/day';
+import { shiftDays, shiftMonths } from '@/domain/day';
 import { KINDS } from '@/domain/kind';
 import { FREQUENCIES } from '@/domain/reminder';
+import { outgrowsBackup, readBackup } from '@/services/backup';
 import { BACKUP_VERSION } from '@/services/backup/format';
-import { readBackup } from '@/services/backup/readBackup';
 import { deviceFiles } from '@/services/files/deviceFiles';
 
 import { account, FIVE_MONTHS, HOUSEHOLD, NOW, settings, snapshot } from '../support/data';
@@ -109,6 +109,60 @@ test('the file never holds Full Access, and cannot grant it', async () => {
   expect([free.state().access.full, (await launch()).state().access.full]).toEqual([false, false]);
 });
 
+describe('what we write reads back', () => {
+  test('half an emoji is cleaned on entry, and repaired where an earlier release kept it', async () => {
+    const app = await install();
+    const name = `${'x'.repeat(39)}\ud83d`;
+    await app.actions.addAccount({ name, kind: 'cash', balance: 1n, note: '\ufffdhi', factor: null });
+    expect(app.state().accounts).toMatchObject([{ name: 'x'.repeat(39), note: 'hi' }]);
+
+    await app.saveSnapshot();
+    const stored = (await app.backUp()).replaceAll('x'.repeat(39), `${'x'.repeat(39)}\ufffd\ufffd\ufffd`);
+    expect(await app.restore(stored)).toBe('saved');
+    expect(await app.history()).toMatchObject([{ lines: [{ accountName: 'x'.repeat(39) }] }]);
+  });
+
+  test('an order that is no whole number is renumbered', async () => {
+    const app = await install(DATA);
+    const json = JSON.parse(await app.backUp());
+    [1e300, -0.5, 2 ** 53].forEach((sortOrder, index) => Object.assign(json.accounts[index], { sortOrder }));
+    await app.restore(JSON.stringify(json));
+    await app.actions.addAccount({ name: 'New', kind: 'cash', balance: 1n, note: '', factor: null });
+    expect(await app.restore(await app.backUp())).toBe('saved');
+    expect(app.state().accounts.map(({ name }) => name)).toEqual(['Car', 'Visa', 'Cash', 'New']);
+  });
+
+  test('an import that would outgrow a backup is refused', async () => {
+    const app = await install(DATA);
+    const before = await app.everything();
+    const names = Array.from({ length: 150 }, (_, n) => `${'👨‍👩‍👧‍👦'.repeat(30)}${n} [cash]`);
+    const rows = Array.from({ length: 900 }, (_, n) => `${shiftDays('2020-01-01', n)}${',1'.repeat(150)}`);
+    expect(await app.importCsv([`Date,${names}`, ...rows].join('\n'))).toBe('tooLarge');
+    expect(await app.everything()).toEqual(before);
+  });
+
+  test('the size of a backup is never underestimated', async () => {
+    await fc.assert(
+      fc.asyncProperty(anyHousehold, async (household) => {
+        const app = await install(household);
+        const snapshotBytes = Buffer.byteLength((await app.backUp()).split('"snapshots"').at(-1));
+        const kept = await app.repository.measureLines([]);
+        const room = 90 * 2 ** 20 - snapshotBytes;
+        expect(outgrowsBackup(household, [], { ...kept, bytes: kept.bytes + room })).toBe(true);
+      }),
+      { numRuns: 20 },
+    );
+  });
+
+  test('a history past the limit is not recorded as backed up', async () => {
+    const app = await install(DATA);
+    const long = snapshot('2026-12-31', [account('x'.repeat(2 ** 20), 'cash', 1, { id: 'a' })]);
+    jest.spyOn(app.repository, 'fullSnapshots').mockResolvedValue(Array(101).fill(long));
+    await expect(app.backUp()).rejects.toMatchObject({ problem: 'backupTooBig' });
+    expect([app.files.shared, app.state().settings.lastBackupAt]).toEqual([[], null]);
+  });
+});
+
 describe('a refused file changes nothing', () => {
   async function expectRefused(spoil, expected) {
     const app = await install(DATA);
@@ -133,35 +187,46 @@ describe('a refused file changes nothing', () => {
     ['newer', edited((json) => (json.version = BACKUP_VERSION + 1)), 'backupNewer'],
   ])('%s', (_, spoil, problem) => expectRefused(spoil, { problem }));
 
+  const [firstAccount, secondAccount] = [1, 2].map((place) => ({
+    problem: 'backupBadAccount',
+    details: { place },
+  }));
+  const thirdSnapshot = { problem: 'backupBadSnapshot', details: { place: 3 } };
+  const [inSettings, somewhere] = [{ problem: 'backupBadSettings' }, { problem: 'backupDamaged' }];
+
   test.each([
-    ['accounts.0.balance', ({ accounts }) => (accounts[0].balance = '-1.00')],
-    ['accounts.0.balance', ({ accounts }) => (accounts[0].balance = '1000000000000.00')],
-    ['accounts.1.kind', ({ accounts }) => (accounts[1].kind = 'gold')],
-    ['accounts.1.name', ({ accounts }) => (accounts[1].name = ' ')],
+    [firstAccount, ({ accounts }) => (accounts[0].balance = '-1.00')],
+    [firstAccount, ({ accounts }) => (accounts[0].balance = '1000000000000.00')],
+    [firstAccount, ({ accounts }) => (accounts[0].id = 'constructor')],
+    [secondAccount, ({ accounts }) => (accounts[1].kind = 'gold')],
+    [secondAccount, ({ accounts }) => (accounts[1].name = ' ')],
     [
-      'accounts.0.factor',
+      firstAccount,
       ({ accounts }) => (accounts[0].factor = { mode: 'share', value: '101.00000000', price: '1.00' }),
     ],
     [
-      'accounts.0.factor.price',
+      firstAccount,
       ({ accounts }) => (accounts[0].factor = { mode: 'units', value: '1.00000000', price: '1.00' }),
     ],
     [
-      'settings.goal',
+      inSettings,
       (json) =>
         (json.settings.goal = { type: 'netWorth', start: '5.00', target: '5.00', wasAnnounced: false }),
     ],
-    ['accounts', ({ accounts }) => accounts.push(accounts[0])],
-    ['settings.reminderDay', (json) => (json.settings.reminderDay = 31)],
-    ['snapshots', (json) => delete json.snapshots],
-    ['snapshots', ({ snapshots }) => (snapshots[1].date = snapshots[0].date)],
-    ['snapshots.2.date', ({ snapshots }) => (snapshots[2].date = '2026-02-30')],
-    ['snapshots.2.lines', ({ snapshots }) => (snapshots[2].lines = [])],
-    ['snapshots.2.lines', ({ snapshots }) => snapshots[2].lines.push(snapshots[2].lines[0])],
-    ['snapshots.3.netWorth', ({ snapshots }) => (snapshots[3].lines[0][3] = '1.00')],
-  ])('tampered at %s', (place, edit) =>
-    expectRefused(edited(edit), { problem: 'backupDamaged', details: { place } }),
-  );
+    [inSettings, (json) => (json.settings.reminderDay = 31)],
+    [somewhere, ({ accounts }) => accounts.push(accounts[0])],
+    [somewhere, (json) => delete json.snapshots],
+    [somewhere, ({ snapshots }) => (snapshots[1].date = snapshots[0].date)],
+    [thirdSnapshot, ({ snapshots }) => (snapshots[2].id = '__proto__')],
+    [thirdSnapshot, ({ snapshots }) => (snapshots[2].lines[0][0] = 'toString')],
+    [thirdSnapshot, ({ snapshots }) => (snapshots[2].date = '2026-02-30')],
+    [thirdSnapshot, ({ snapshots }) => (snapshots[2].lines = [])],
+    [thirdSnapshot, ({ snapshots }) => snapshots[2].lines.push(snapshots[2].lines[0])],
+    [
+      { problem: 'backupBadSum', details: { date: '2026-09-01' } },
+      ({ snapshots }) => (snapshots[3].lines[0][3] = '1.00'),
+    ],
+  ])('tampered, %#: %j', (expected, edit) => expectRefused(edited(edit), expected));
 
   test('cut off at any point', async () => {
     const text = (await (await install(DATA)).backUp()).trimEnd();

@@ -16,9 +16,10 @@ const times = (count, make) => Array.from({ length: count }, (_, index) => make(
 /** Enough for a snapshot to need new pages, and for 70 of them to be written in two pieces. */
 const POTS = times(60, (n) => account(`A pot with a long name, number ${n}`, 'cash', n));
 const DAYS = times(70, (n) => shiftDays('2026-10-01', n));
-const CSV = [`Date,${times(60, (n) => `P${n}`)}`, ...DAYS.map((day) => `${day},${times(60, String)}`)].join(
-  '\n',
-);
+const CSV = [
+  `Date,${times(60, (n) => `P${n} [cash]`)}`,
+  ...DAYS.map((day) => `${day},${times(60, String)}`),
+].join('\n');
 
 let start;
 let backup;

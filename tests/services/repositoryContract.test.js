@@ -57,6 +57,14 @@ describe.each([
     expect(await repository.accountHistory('Visa', '2026-02-01')).toEqual([]);
   });
 
+  test('measures the lines of the snapshots that stay', async () => {
+    expect((await repository.measureLines([])).count).toBe(4);
+    expect(await repository.measureLines([MARCH.id])).toEqual({
+      count: 2,
+      bytes: '"Visa""Visa""Cash""Cash"'.length,
+    });
+  });
+
   test('editing and deleting accounts leaves snapshots alone', async () => {
     const renamed = { ...CASH, name: '123', balance: 1n };
     expect(await repository.commit({ accounts: [renamed], deleteAccountId: 'Visa' })).toBeNull();

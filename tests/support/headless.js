@@ -4,8 +4,7 @@ import { BLANK_DRAFT, NEW_SNAPSHOT, withNote, withTyped } from '@/domain/draft';
 import { toDecimal } from '@/domain/money';
 import { sheetRows } from '@/domain/sheetRows';
 import { createSandboxBilling } from '@/services/billing/sandboxBilling';
-import { propose } from '@/services/csv/proposal';
-import { readHistory } from '@/services/csv/readHistory';
+import { answerClosed, answerUse, outcomeOf, propose } from '@/services/csv';
 import { createMemoryFiles } from '@/services/files/memoryFiles';
 import { createSqliteRepository } from '@/services/repository/sqliteRepository';
 import { createMemoryScheduler } from '@/services/scheduler/memoryScheduler';
@@ -50,10 +49,28 @@ export async function launch({ files = createMemoryFiles(), clock = () => NOW, .
 
   const history = () => repository.fullSnapshots(EARLIEST_DAY);
 
-  async function preview(text, answers = {}) {
+  /** `answers` has a word for each question, by its column's name: asset, liability, leaveOut, open or closed. */
+  async function preview(text, { spelling = {}, answers = {}, replace = false } = {}) {
     files.chosen = text;
-    const history = await readHistory(await actions.pickCsv(), answers, store.getState().today);
-    return { history, candidates: propose(history, store.getState().accounts), replace: false };
+    await actions.pickCsv();
+    const file = await actions.readCsv(spelling);
+    if (!file.dates) return { question: file };
+    const asked = [];
+    const choices = propose(file, store.getState().accounts).map((proposed, index) => {
+      const column = file.columns[index];
+      const [use, end] = [
+        ['asset', 'liability', 'leaveOut'],
+        ['open', 'closed'],
+      ].map((words) => [answers[column.name]].flat().find((word) => words.includes(word)));
+      let choice = proposed;
+      if (!choice.use) asked.push(column.name);
+      if (!choice.use && use) choice = answerUse(choice, column, use);
+      if (choice.use === 'leaveOut' || choice.isClosed !== undefined) return choice;
+      asked.push(`${column.name} ends`);
+      return end ? answerClosed(choice, end === 'closed') : choice;
+    });
+    const plan = { file, choices, replace };
+    return { ...plan, asked, outcome: outcomeOf(plan, store.getState(), clock()) };
   }
 
   return {
@@ -91,8 +108,7 @@ export async function launch({ files = createMemoryFiles(), clock = () => NOW, .
         replace,
       });
     },
-    importCsv: async (text, { answers, ...plan } = {}) =>
-      actions.importHistory({ ...(await preview(text, answers)), ...plan }),
+    importCsv: async (text, options) => actions.importHistory(await preview(text, options)),
     async backUp() {
       await actions.shareBackup();
       return files.shared.at(-1).text;

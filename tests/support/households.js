@@ -19,6 +19,9 @@ const AWKWARD_NAMES = [
   'Currency',
   '=SUM(A1)',
   '-5.00',
+  "'=x",
+  'n/a',
+  'constructor',
   '2024',
   'Jan 2024',
   'Cash (USD)',
@@ -27,9 +30,20 @@ const AWKWARD_NAMES = [
   '普通預金',
   '👨‍👩‍👧 \\u0041',
 ];
-const AWKWARD_NOTES = ['', '', 'Sold the car,\n"finally"', '=1+1', '1,200', '2024-01-31', '$5; €6'];
+const AWKWARD_NOTES = [
+  '',
+  '',
+  'n/a',
+  "'=x",
+  "''",
+  'Sold the car,\n"finally"',
+  '=1+1',
+  '1,200',
+  '2024-01-31',
+  '$5; €6',
+];
 
-const text = (maxLength) => fc.string({ unit: 'grapheme', maxLength }).filter((it) => !it.includes('\ufffd'));
+const text = (maxLength) => fc.string({ unit: 'grapheme', maxLength });
 
 export const anyName = fc.oneof(fc.constantFrom(...AWKWARD_NAMES), text(12).map(cleanName).filter(Boolean));
 export const anyNote = fc.oneof(fc.constantFrom(...AWKWARD_NOTES), text(20).map(cleanNote));

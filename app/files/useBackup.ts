@@ -10,7 +10,8 @@ import { dayOf } from '@/domain/day';
 import { totalsOf } from '@/domain/totals';
 import { useActions, useApp } from '@/hooks/useApp';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
-import type { Backup } from '@/services/backup/format';
+import type { Backup } from '@/services/backup';
+import { FileError } from '@/services/files/fileError';
 
 import { fileMessage } from './fileMessage';
 
@@ -18,10 +19,13 @@ import { fileMessage } from './fileMessage';
 export function useShareFile(action: 'shareBackup' | 'shareCsv'): () => Promise<void> {
   const { t } = useTranslation();
   const actions = useActions();
+  const format = useFormat();
   const withProgress = useProgress();
   const notify = useNotify();
   const [share] = useSingleFlight(() =>
-    withProgress(t('backup.making'), actions[action]).catch(() => notify({ text: t('backup.shareFailed') })),
+    withProgress(t('backup.making'), actions[action]).catch((error: unknown) =>
+      notify({ text: error instanceof FileError ? fileMessage(error, format) : t('backup.shareFailed') }),
+    ),
   );
   return share;
 }

@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Reason } from '@/services/csv';
+
+/** Why a column starts as it does, in words. */
+export function useReason(): (reason: Reason) => string {
+  const { t } = useTranslation();
+  return (reason) => t(`csv.reasons.${reason.by}`, { formula: '', of: '', ...reason });
+}

@@ -1,0 +1,4 @@
+export { BACKUP_LIMIT_MB, looksLikeBackup, type Backup } from './format';
+export { readBackup } from './readBackup';
+export { outgrowsBackup } from './size';
+export { writeBackup } from './writeBackup';

@@ -1,0 +1,104 @@
+// The layouts with a line for each account.
+import { FileError } from '../files/fileError';
+import { isDate } from './dates';
+import type { Grid } from './grid';
+import {
+  accountNames,
+  addCell,
+  amountColumnOf,
+  noteHeadings,
+  textIn,
+  typesOf,
+  withDebtsBetweenTotals,
+} from './layoutParts';
+import { refuseIfTooLarge } from './limits';
+import { currencyInHeading, isNumber } from './numbers';
+import { columnLetter, newSeries, type DateCell, type Layout, type Series } from './series';
+import { namesGroup } from './words';
+
+/** Follows the headings down a list: "Liabilities", and within it "Loans". A total ends its section. */
+function sectionFollower(): (series: Series) => string[] {
+  let [side, group] = ['', ''];
+  return ({ name, role, texts }) => {
+    const sections = [group, side];
+    const isHeading = texts.length === 0;
+    if (role === 'assets' || role === 'debts' || role === 'net') [side, group] = [isHeading ? name : '', ''];
+    else if (isHeading || role) group = isHeading && namesGroup(name) ? name : '';
+    return sections;
+  };
+}
+
+function linePerAccount(
+  grid: Grid,
+  dates: Map<number, DateCell>,
+  labels: number[],
+  endsInNewline: boolean,
+): Layout {
+  grid.refuseIfCutOff(
+    grid.body.filter(({ cells }) => cells.some(isNumber)),
+    endsInNewline,
+  );
+  const nameColumn = grid.columnsWith('name')[0] ?? grid.nameColumn(labels) ?? labels.at(-1) ?? 0;
+  const others = labels.filter(
+    (index) => index !== nameColumn && grid.roles[index] !== 'currency' && grid.roles[index] !== 'note',
+  );
+  const institutions = grid.institutionColumns();
+  const typeOf = typesOf(
+    grid.body,
+    others.filter((index) => !institutions.includes(index)),
+  );
+  const nameOf = accountNames(grid.body, nameColumn, others);
+  const currencyColumns = grid.columnsWith('currency');
+  const sectionsOf = sectionFollower();
+  const currencies = new Set<string>();
+  let filledCount = 0;
+  const series = grid.body.map((line) => {
+    const details = typeOf(line);
+    // A heading or a total may stand in the column of its group.
+    const each = newSeries(nameOf(line) || textIn(line, others), currencies, details);
+    currencies.add(textIn(line, currencyColumns));
+    for (let index = 0; index < line.cells.length; index += 1) {
+      const date = dates.get(index);
+      if (date) addCell(each, date, grid, line, index);
+    }
+    // Some may turn out to be totals.
+    if (each.texts.length > 0) refuseIfTooLarge((filledCount += 1) - 100, 0);
+    return { ...each, sections: [...(details.sections ?? []), ...sectionsOf(each)] };
+  });
+  const unread = grid.holding.numbers
+    .filter((index) => !dates.has(index))
+    .map((index) => grid.heading(index));
+  return { series: withDebtsBetweenTotals(series), currencies, unread, droppedNotes: noteHeadings(grid) };
+}
+
+export function datesAcross(grid: Grid, endsInNewline: boolean): Layout {
+  const first = grid.header.findIndex((heading) => isDate(heading));
+  const dates = new Map<number, DateCell>();
+  const width = grid.body.reduce((most, { cells }) => Math.max(most, cells.length), 0);
+  for (let index = first; index < width; index += 1) {
+    if (!grid.roles[index])
+      dates.set(index, {
+        text: grid.header[index] ?? '',
+        row: grid.headerRow,
+        column: columnLetter(index),
+        time: '',
+      });
+  }
+  return linePerAccount(
+    grid,
+    dates,
+    grid.holding.text.filter((index) => index < first),
+    endsInNewline,
+  );
+}
+
+/** Its one date is filled in later, with today. */
+export function undatedList(grid: Grid, endsInNewline: boolean): Layout {
+  if (grid.holding.text.length === 0) throw new FileError('noDates');
+  const index = amountColumnOf(grid);
+  const text = grid.heading(index);
+  const dates = new Map([[index, { text, row: grid.headerRow, column: columnLetter(index), time: '' }]]);
+  const layout = linePerAccount(grid, dates, grid.holding.text, endsInNewline);
+  layout.currencies.add(currencyInHeading(text).currency);
+  return { ...layout, isUndated: true };
+}

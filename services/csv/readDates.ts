@@ -1,0 +1,54 @@
+import { shiftDays, type Day } from '@/domain/day';
+
+import { FileError } from '../files/fileError';
+import { provenOrder, toDay, writtenDate, type DateOrder, type WrittenDate } from './dates';
+import type { DateCell } from './series';
+import type { SpellingQuestion } from './types';
+
+export interface Calendar {
+  today: Day;
+  /** The dates that have a snapshot, newest first. */
+  taken: readonly Day[];
+}
+
+/** The world's time zones lie up to this many dates apart. */
+const ZONE_DAYS = 2;
+
+/**
+ * Gives each cell its day, or null if that is still to come. Our own export may hold a day that the user has
+ * since flown back from.
+ */
+export function readDates(
+  cells: Iterable<DateCell>,
+  answer: DateOrder | undefined,
+  { today, taken }: Calendar,
+  isOwnExport: boolean,
+): Map<DateCell, Day | null> | SpellingQuestion {
+  const written = new Map<DateCell, WrittenDate>();
+  for (const cell of cells) {
+    const date = writtenDate(cell.text);
+    if (!date) throw new FileError('badDate', { ...cell });
+    written.set(cell, date);
+  }
+  const order = provenOrder([...written.values()]) ?? answer;
+  if (!order) {
+    const [cell, date] = [...written].find(([, each]) => each.swappable && each.month !== each.day) ?? [];
+    const reading = (as: DateOrder): Day | null => (date ? toDay(date, as, today) : null);
+    return {
+      about: 'dateOrder',
+      example: cell?.text ?? '',
+      readings: { dayFirst: reading('dayFirst'), monthFirst: reading('monthFirst') },
+    };
+  }
+  const latest = isOwnExport ? shiftDays(today, ZONE_DAYS) : today;
+  const lastInMonth = new Map([...taken].reverse().map((day) => [day.slice(0, 7), day]));
+  const days = new Map<DateCell, Day | null>();
+  for (const [cell, date] of written) {
+    const day = toDay(date, order, today);
+    if (day === null) throw new FileError('badDate', { ...cell });
+    // A month alone stands for that month's snapshot, so reading the file again adds no second one.
+    const matched = date.day === undefined ? lastInMonth.get(day.slice(0, 7)) : undefined;
+    days.set(cell, day > latest ? null : (matched ?? day));
+  }
+  return days;
+}
