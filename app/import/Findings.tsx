@@ -55,6 +55,9 @@ export function Findings({ plan: { file, choices, replace }, outcome, taken }: F
     0,
   );
   const lostNotes = replace ? 0 : [...file.notes.keys()].filter((date) => taken.has(date)).length;
+  const outdated = counted.filter(
+    ({ isArchived, isClosed, accountId }) => isArchived && !isClosed && !accountId,
+  );
   const remarks = [
     isSettled && outcome.sumsMatch && t('csv.totalsAgree'),
     file.isUndated && t('csv.undated'),
@@ -65,6 +68,7 @@ export function Findings({ plan: { file, choices, replace }, outcome, taken }: F
     file.shortenedNoteCount > 0 &&
       t('csv.shortenedNotes', { count: file.shortenedNoteCount, limit: NOTE_LIMIT }),
     rounded > 0 && t('csv.rounded', { count: rounded }),
+    accounts.length > 0 && outdated.length > 0 && t('csv.outdated', { count: outdated.length }),
     absent.length > 0 && t('csv.absent', { count: absent.length }),
   ].filter(Boolean);
   return (

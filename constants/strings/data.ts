@@ -99,7 +99,7 @@ export const data = {
       change: 'the change in {{of}}',
       factor: 'a quantity or a price behind {{of}}',
     },
-    uses: { label: 'Import as', new: 'New account', existing: 'One of mine', leaveOut: 'Leave out' },
+    uses: { label: 'Import as', new: 'New', existing: 'Existing', leaveOut: 'Leave out' },
     yourAccounts: 'Your accounts',
     closedAfter: 'Closed after {{date}}',
     counts: 'Counts on the Dashboard now',
@@ -130,6 +130,9 @@ export const data = {
     rounded_other: '{{count}} amounts were rounded to two decimals.',
     otherCurrency:
       'The file does not seem to be in {{code}}. Its amounts will be labelled {{code}}, not converted.',
+    outdated_one: '1 account arrives archived, so that nothing counts twice. Tap it to make it count.',
+    outdated_other:
+      '{{count}} accounts arrive archived, so that nothing counts twice. Tap one to make it count.',
     absent_one: '1 of your accounts is not in this file, so these snapshots will not include it.',
     absent_other:
       '{{count}} of your accounts are not in this file, so these snapshots will not include them.',

@@ -2,7 +2,13 @@ import Papa from 'papaparse';
 
 import { FileError } from '../files/fileError';
 import { isDate } from './dates';
-import { BALANCE_LIMIT, CELL_LENGTH_LIMIT, FILLED_CELL_LIMIT, LINE_LENGTH_LIMIT } from './limits';
+import {
+  BALANCE_LIMIT,
+  CELL_LENGTH_LIMIT,
+  FILLED_CELL_LIMIT,
+  FILLED_LINE_LIMIT,
+  LINE_LENGTH_LIMIT,
+} from './limits';
 import { isNumber } from './numbers';
 
 /** A line of the file that holds something. */
@@ -46,6 +52,9 @@ function refuseLongLines(text: string): void {
   }
 }
 
+/** A line of these only underlines the headings. */
+const isRule = (cell: string): boolean => /^[-–—=_%]*$/.test(cell);
+
 export function toLines(fileText: string): Line[] {
   if (/[\ufffd\0]/.test(fileText)) throw new FileError('notUtf8');
   const newline = fileText.includes('\n') ? '\n' : '\r';
@@ -67,8 +76,9 @@ export function toLines(fileText: string): Line[] {
       end = index + 1;
       filled += 1;
     }
-    if (filled > FILLED_CELL_LIMIT) throw new FileError('tooManyBalances', { limit: BALANCE_LIMIT });
-    if (end > 0) lines.push({ row, cells: raw.slice(0, end), width });
+    if (filled > FILLED_CELL_LIMIT || lines.length > FILLED_LINE_LIMIT)
+      throw new FileError('tooManyBalances', { limit: BALANCE_LIMIT });
+    if (end > 0 && !raw.every(isRule)) lines.push({ row, cells: raw.slice(0, end), width });
   }
 
   // The typings offer pieces only for files, though Papa reads a string the same way.
@@ -81,6 +91,8 @@ export function toLines(fileText: string): Line[] {
       if (error && (error.row ?? 0) < data.length)
         throw new FileError('badQuotes', { row: row + (error.row ?? 0) + 1 });
       data.forEach(take);
+      // Papa reads the next piece from within this one, which would keep every row alive.
+      data.length = 0;
     },
   } as Papa.ParseConfig<string[]>;
   Papa.parse(text, config);

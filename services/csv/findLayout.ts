@@ -44,7 +44,7 @@ function layoutDown(grid: Grid, dateColumn: number, endsInNewline: boolean): Lay
   const lines = grid.body.filter(({ cells }) => {
     const text = cells[dateColumn] ?? '';
     if (/\d/.test(text) && cells.length > dateColumn + 1 && cells.some(isNumber)) return true;
-    return isDate(text) || (cells.some(isNumber) && !headingRole(text));
+    return isDate(text) || (cells.some(isNumber) && !headingRole(text || (cells.find(Boolean) ?? '')));
   });
   grid.refuseIfCutOff(lines, endsInNewline);
 

@@ -6,6 +6,7 @@ export const BALANCE_LIMIT = 500_000;
 
 /** Counted while parsing. There is room for a date and a name beside each balance, and for headings. */
 export const FILLED_CELL_LIMIT = 3 * BALANCE_LIMIT + 10_000;
+export const FILLED_LINE_LIMIT = BALANCE_LIMIT + 10_000;
 export const CELL_LENGTH_LIMIT = 5000;
 export const LINE_LENGTH_LIMIT = 500_000;
 

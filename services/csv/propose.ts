@@ -105,16 +105,17 @@ function settledByTotal(columns: readonly Column[], uses: readonly Use[]): Use[]
 function usesOf(file: ImportFile, evidence: readonly Evidence[]): Use[] {
   const { columns } = file;
   const uses = withUnprovenTotals(columns, firstUses(file, evidence));
-  const owed = sum(
-    columns.flatMap(({ values }, index) =>
-      isDebt(uses[index] as Use) ? sum(values.map((value = 0n) => value)) : [],
-    ),
-  );
-  const likely = withDebtSign(columns, uses, owed < 0n ? 1n : -1n);
+  const owed = columns.flatMap(({ values }, index) => (isDebt(uses[index] as Use) ? [values] : []));
+  const sign = sum(owed.map((values) => sum(values.map((value = 0n) => value)))) < 0n ? 1n : -1n;
+  const likely = withDebtSign(columns, uses, sign);
   if (file.isOwnExport) return likely;
+  // Where debts have one sign throughout, a total that adds them in is wrong, and they are not all in credit.
+  const hasBothSigns = owed.some((values) => values.some((value = 0n) => value * sign > 0n));
   return (
     settledByTotal(columns, likely) ??
-    settledByTotal(columns, withDebtSign(columns, uses, owed < 0n ? -1n : 1n)) ??
+    (hasBothSigns
+      ? settledByTotal(columns, withDebtSign(columns, uses, sign === 1n ? -1n : 1n))
+      : undefined) ??
     likely
   );
 }

@@ -82,6 +82,11 @@ describe('the file’s own total', () => {
     expect(outcome.sumsMatch).toBe(sumsMatch);
   });
 
+  test('one that adds the debts in does not turn them into assets', async () => {
+    const { outcome } = await previewOf('Date,Cash,Visa,Total\n2025-01-31,100,30,130');
+    expect(outcome).toMatchObject({ netWorths: [{ netWorth: 7000n }], mismatch: { culprit: 'Visa' } });
+  });
+
   test('a difference names the column that would explain it', async () => {
     const { outcome } = await previewOf('Date,Cash,Car,Total\n2025-01-31,10,25,10\n2025-02-28,30,47,30');
     expect(outcome.mismatch).toEqual({

@@ -138,6 +138,8 @@ test.each([
   ['short months in order, down', 'Month,Cash\nJan 24,1\nFeb 24,2'],
   ['short months in order, across', 'Account,Jan 24,Feb 24\nCash,1,2'],
   ['a year beside only its first month', 'Year,Month,Cash\n2024,1,1\n,2,2'],
+  ['a total under the years', 'Year,Month,Cash\n2024,Jan,1\n2024,Feb,2\nTotal,,3'],
+  ['a rule under the headings', 'Date,Cash\n,-\n2024-01-31,1\n2024-02-29,2'],
   ['a quoted last cell before each CRLF', 'Date,Cash\r\n2024-01-31,"1"\r\n2024-02-29,"2"\r\n'],
 ])('%s', async (_, text) => {
   expect((await reading(text)).netWorths).toEqual({ '2024-01-31': '1.00', '2024-02-29': '2.00' });
@@ -181,6 +183,7 @@ test.each([
   ['cellTooLong', `Date,A\n2025-01-31,1${' '.repeat(30_000)}1`, { row: 2, limit: 5000 }],
   ['cellTooLong', `Date,${'%'.repeat(40_000)}\n2025-01-31,1`, { row: 1 }],
   ['lineTooLong', `Date,A\n2025-01-31,1${','.repeat(600_000)}`, { limit: 500_000 }],
+  ['tooManyBalances', 'a\n'.repeat(600_000), {}],
   ['isBackup', '{"format":"net-worth-backup","version":2}', {}],
   ['badQuotes', 'Date,A\n2025-01-31,"1', { row: 2 }],
   ['noAmountColumn', 'Date,Account,X,Y\n2025-01-31,A,1,2', {}],

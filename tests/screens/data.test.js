@@ -1,6 +1,6 @@
 import { Directory, Paths } from 'expo-file-system';
 
-import { all, launch, one, relaunch, shows, tap, taps, textOf, textsOf, wait } from '../support/app';
+import { all, launch, relaunch, shows, tap, taps, textOf, wait } from '../support/app';
 import { account, FIVE_MONTHS, HOUSEHOLD, snapshot } from '../support/data';
 import { device } from '../support/native/device';
 import { sqlite } from '../support/native/sqlite';
