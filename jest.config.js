@@ -31,7 +31,8 @@ const phone = (platform, folders) => ({
       '<rootDir>/node_modules/react-native-gesture-handler/src/jestUtils',
     '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src/index.ts',
     // The stand-ins for native code lie behind these packages' export maps.
-    '^(expo-file-system/mocks|expo-sqlite/build)/(.*)$': '<rootDir>/node_modules/$1/$2',
+    '^(expo-file-system/mocks|expo-sqlite/build|expo-local-authentication/build)/(.*)$':
+      '<rootDir>/node_modules/$1/$2',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
 });

@@ -6,7 +6,8 @@ import { nativeStore } from '@/modules/store-billing';
 import { createStoreBilling } from '@/services/billing/storeBilling';
 import type { Billing } from '@/services/billing/types';
 import { deviceFiles } from '@/services/files/deviceFiles';
-import { isOnline } from '@/services/network';
+import { createDeviceLock } from '@/services/lock/deviceLock';
+import { network } from '@/services/network';
 import { createSqliteRepository } from '@/services/repository/sqliteRepository';
 import { createSystemScheduler } from '@/services/scheduler/systemScheduler';
 import type { Services } from '@/store/core';
@@ -37,7 +38,8 @@ export const createServices = (): Services => ({
     channelName: i18n.t('reminders.switch'),
   }),
   files: deviceFiles,
-  isOnline: () => isOnline(),
+  lock: createDeviceLock(i18n.t('lock.prompt')),
+  network,
   clock,
   // Hermes has no global `crypto` for uuid to use.
   newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),

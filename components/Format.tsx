@@ -5,13 +5,16 @@ import { hasMinorUnits } from '@/domain/currency';
 import type { Factor } from '@/domain/factor';
 import { MAX_BALANCE, permilleChange, type Money } from '@/domain/money';
 import type { DeviceLocale } from '@/utils/deviceLocale';
-import { amountFormat, withPlus, type AmountFormat } from '@/utils/formatAmount';
+import { amountFormat, MASK, masked, withPlus, type AmountFormat } from '@/utils/formatAmount';
 import { dateFormat, type DateFormat } from '@/utils/formatDate';
 import { i18n } from '@/utils/i18n';
 
 export interface Format extends AmountFormat, DateFormat {
   locale: DeviceLocale;
   currency: string;
+  /** With amounts showing, even while they are hidden: for what is being typed, and for examples. */
+  revealed(): Format;
+  inCurrency(code: string): Format;
   /** What a typed balance is read against. */
   rules: AmountRules;
   /** `1,234.50 EUR` */
@@ -24,6 +27,8 @@ export interface Format extends AmountFormat, DateFormat {
   field(field: { text: string; rules: AmountRules }, asMoney?: boolean): string;
   /** `0.21 × 82,500.00`, or `50% of 616,000.00` */
   factor(factor: Factor): string;
+  /** Only its units, or its share. */
+  factorValue(factor: Factor): string;
   amountError(error: AmountError): string;
   /** `1,200 snapshots` */
   counted(what: 'accounts' | 'snapshots', count: number): string;
@@ -31,18 +36,24 @@ export interface Format extends AmountFormat, DateFormat {
   contents(data: { accounts: readonly unknown[]; snapshots: readonly unknown[] }): string;
 }
 
-export function createFormat(locale: DeviceLocale, currency: string): Format {
-  const amounts = amountFormat(locale, hasMinorUnits(currency));
+export function createFormat(locale: DeviceLocale, currency: string, isHidden = false): Format {
+  const plain = amountFormat(locale, hasMinorUnits(currency));
+  const amounts = isHidden ? masked(plain) : plain;
+  const factorValue: Format['factorValue'] = ({ mode, value }) =>
+    (mode === 'share' ? plain : amounts).fine(value);
   const signed = (value: Money): string => withPlus(value, amounts.amount(value));
   const counted: Format['counted'] = (what, count) =>
     i18n.t(`counts.${what}`, { count, total: amounts.count(count) });
-  return {
+  const format: Format = {
     ...amounts,
     ...dateFormat(locale),
     locale,
     currency,
     rules: { marks: locale.marks, currency, places: 2 },
+    revealed: () => (isHidden ? createFormat(locale, currency) : format),
+    inCurrency: (code) => createFormat(locale, code, isHidden),
     signed,
+    factorValue,
     money: (value) => `${amounts.amount(value)} ${currency}`,
     change(from, to) {
       const permille = permilleChange(from, to);
@@ -50,21 +61,21 @@ export function createFormat(locale: DeviceLocale, currency: string): Format {
     },
     field({ text, rules }, asMoney = true) {
       const { amount } = parseAmount(text, rules);
-      if (amount === undefined) return text;
+      if (amount === undefined) return isHidden && text !== '' ? MASK : text;
       if (rules.places === 2) return amounts.amount(amount);
-      return rules.isPercent ? `${amounts.fine(amount)}%` : amounts.fine(amount, asMoney);
+      return rules.isPercent ? `${plain.fine(amount)}%` : amounts.fine(amount, asMoney);
     },
-    factor: ({ mode, value, price }) =>
-      i18n.t(`factor.${mode}.product`, {
-        value: amounts.fine(value),
-        price: mode === 'units' ? amounts.fine(price, true) : amounts.amount(price),
+    factor: (factor) =>
+      i18n.t(`factor.${factor.mode}.product`, {
+        value: factorValue(factor),
+        price: factor.mode === 'units' ? amounts.fine(factor.price, true) : amounts.amount(factor.price),
       }),
     amountError: (error) =>
       i18n.t(`amountErrors.${error}`, {
-        example: amounts.amount(123_456n),
+        example: plain.amount(123_456n),
         currency,
         limit: LONGEST_SUM,
-        maximum: amounts.amount(MAX_BALANCE),
+        maximum: plain.amount(MAX_BALANCE),
       }),
     counted,
     contents: ({ accounts, snapshots }) =>
@@ -73,6 +84,7 @@ export function createFormat(locale: DeviceLocale, currency: string): Format {
         snapshots: counted('snapshots', snapshots.length),
       }),
   };
+  return format;
 }
 
 const FormatContext = createContext<Format | null>(null);
@@ -86,10 +98,11 @@ export function useFormat(): Format {
 interface FormatProviderProps {
   locale: DeviceLocale;
   currency: string;
+  isHidden: boolean;
   children: ReactNode;
 }
 
-export function FormatProvider({ locale, currency, children }: FormatProviderProps): ReactElement {
-  const format = useMemo(() => createFormat(locale, currency), [locale, currency]);
+export function FormatProvider({ locale, currency, isHidden, children }: FormatProviderProps): ReactElement {
+  const format = useMemo(() => createFormat(locale, currency, isHidden), [locale, currency, isHidden]);
   return <FormatContext value={format}>{children}</FormatContext>;
 }

@@ -35,9 +35,9 @@ export function compareAccounts(
   const byId = (lines: readonly SnapshotLine[]): Map<string, SnapshotLine> =>
     new Map(lines.map((line) => [line.accountId, line]));
   const [inA, inB] = [byId(a), byId(b)];
-  // A Map keeps each key where it was first set and the value that was set last: here both are the later date's.
-  const labels = byId(later === 'b' ? [...b, ...a, ...b] : [...a, ...b, ...a]);
-  const rows = [...labels.values()].map(({ accountId, accountName, kind }) => ({
+  const [newer, older, inNewer] = later === 'b' ? [b, a, inB] : [a, b, inA];
+  const goneSince = older.filter(({ accountId }) => !inNewer.has(accountId));
+  const rows = [...newer, ...goneSince].map(({ accountId, accountName, kind }) => ({
     accountId,
     name: accountName,
     kind,

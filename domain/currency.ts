@@ -3,6 +3,8 @@ import { currencies } from 'countries-list/currencies';
 export interface Currency {
   code: string;
   name: string;
+  /** In its own language. */
+  nativeName: string;
   hasMinorUnits: boolean;
   symbols: string[];
 }
@@ -16,9 +18,10 @@ const NOT_TENDER = new Set(
 
 export const CURRENCIES: readonly Currency[] = Object.entries(currencies)
   .filter(([code, currency]) => !currency.withdrawn && !NOT_TENDER.has(code))
-  .map(([code, { name, decimals, symbol, symbolNative }]) => ({
+  .map(([code, { name, native, decimals, symbol, symbolNative }]) => ({
     code,
     name,
+    nativeName: native,
     hasMinorUnits: decimals !== 0,
     symbols: [symbol, symbolNative],
   }));
@@ -51,11 +54,20 @@ export function canMean(label: string, code: string): boolean {
   return written === code || signs.some((sign) => prefixes.some((prefix) => prefix + sign === written));
 }
 
-/** Matches on code or name, with matching codes first. */
+const withoutAccents = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toUpperCase();
+
+/** Matching codes first, then symbols, then names in English or their own language. */
 export function searchCurrencies(query: string): Currency[] {
-  const wanted = query.trim().toUpperCase();
-  return [
-    ...CURRENCIES.filter(({ code }) => code.startsWith(wanted)),
-    ...CURRENCIES.filter(({ code, name }) => !code.startsWith(wanted) && name.toUpperCase().includes(wanted)),
+  const wanted = withoutAccents(query.trim());
+  if (wanted === '') return [...CURRENCIES];
+  const ways = [
+    ({ code }: Currency) => code.startsWith(wanted),
+    ({ code }: Currency) => canMean(query.trim(), code),
+    ({ name, nativeName }: Currency) => withoutAccents(`${name}\n${nativeName}`).includes(wanted),
   ];
+  return [...new Set(ways.flatMap((matches) => CURRENCIES.filter(matches)))];
 }

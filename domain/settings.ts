@@ -23,6 +23,8 @@ export interface Settings extends ReminderSchedule {
   baseCurrency: string;
   onboarded: boolean;
   goal: Goal | null;
+  amountsHidden: boolean;
+  lockEnabled: boolean;
   /** The user's wish, which outlasts a lapse or a revoked permission. */
   reminderEnabled: boolean;
   /** Since when the present schedule has been in force. Null during a lapse. */
@@ -44,6 +46,8 @@ export const DEFAULT_SETTINGS: Settings = {
   baseCurrency: 'USD',
   onboarded: false,
   goal: null,
+  amountsHidden: false,
+  lockEnabled: false,
   reminderEnabled: false,
   reminderFrequency: 'monthly',
   reminderWeekday: 7,

@@ -21,10 +21,10 @@ export interface SnapshotHead {
 export interface Snapshot extends SnapshotHead, Totals {}
 
 export interface FullSnapshot extends Snapshot {
-  lines: SnapshotLine[];
+  lines: readonly SnapshotLine[];
 }
 
-export const makeSnapshot = (head: SnapshotHead, lines: SnapshotLine[]): FullSnapshot => ({
+export const makeSnapshot = (head: SnapshotHead, lines: readonly SnapshotLine[]): FullSnapshot => ({
   ...head,
   ...totalsOf(lines),
   lines,

@@ -44,7 +44,7 @@ for (const [width, textSize] of [
   [320, 200],
   [820, 100],
 ]) {
-  test(`every screen fits ${width} wide at ${textSize}% text, with the largest balances`, async ({
+  test(`every screen fits ${width} wide at ${textSize}% text, with the largest balances and longest names`, async ({
     app,
     page,
   }) => {
@@ -55,11 +55,60 @@ for (const [width, textSize] of [
     const rich = household({ accounts: 10, snapshots: 24 });
     rich.snapshots.splice(-3, 1);
     for (const account of rich.live) account.cents = 99_999_999_999_999;
+    for (const lines of [rich.live, ...rich.snapshots.map((each) => each.lines)])
+      lines[0].name = 'W'.repeat(40);
     await tour(app, toBackup(rich), async (name) => {
       expect.soft((await page.evaluate(layoutFaults)).map((text) => `${name}: ${text}`)).toEqual([]);
     });
   });
 }
+
+test('with amounts hidden, no screen holds one in its text or labels', async ({ app, page }) => {
+  const shown = () => {
+    const spared =
+      '[data-testid=keypad-reading], [data-testid=paywall], [data-testid=range-3M], :focus:is(input)';
+    const elements = [...document.querySelectorAll('#root *')].filter((each) => !each.closest(spared));
+    const ownTexts = ({ childNodes }) => [...childNodes].map(({ nodeValue }) => nodeValue);
+    return elements.flatMap((each) => [each.getAttribute('aria-label'), each.value, ...ownTexts(each)]);
+  };
+  const AMOUNT = /\d[.,]\d\d|\d[KMB]\b|\d{5}/;
+  const PERCENTAGE = /[\d.,]+%/g;
+  const seen = [];
+  await tour(app, toBackup(household({ accounts: 10, snapshots: 24 })), async (name) => {
+    if (name === 'dashboard-empty') await app.tap('hide-amounts');
+    if (name === 'welcome' || name === 'currency') return;
+    await page.waitForFunction(() => document.body.textContent.includes('••••'));
+    const texts = (await page.evaluate(shown)).filter((text) => AMOUNT.test(text?.replace(PERCENTAGE, '')));
+    seen.push(...texts.map((text) => `${name}: ${text}`));
+  });
+  expect([...new Set(seen)]).toEqual([]);
+  await expect(app.id('settings-lock')).toHaveCount(0);
+});
+
+test('a purchase that fails says so in view on the smallest screen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.setStore({ outcome: 'failed' });
+  await app.onboard();
+  for (const id of ['tab-settings', 'settings-full-access']) await app.tap(id);
+  for (const plan of ['lifetime', 'weekly']) {
+    await app.tap(`buy-${plan}`);
+    await expect(app.id('paywall-message')).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('a sheet takes the focus, keeps it from what is beneath, and gives it back on Escape', async ({
+  app,
+  page,
+}) => {
+  await app.onboard();
+  await app.id('tab-add').press('Enter');
+  for (let tabs = 0; tabs < 8; tabs += 1) {
+    await page.keyboard.press('Tab');
+    expect(await page.evaluate(() => document.activeElement.matches('body, [role=dialog] *'))).toBe(true);
+  }
+  await app.id('sheet-close').press('Escape');
+  await expect(app.id('tab-add')).toBeFocused();
+});
 
 test('the five kinds are on the first screenful', async ({ app }) => {
   await app.restore(toBackup(household({ accounts: 10, snapshots: 3 })));

@@ -8,7 +8,7 @@ async function withHistory(app, size) {
 }
 
 async function scrollToEnd(page, last) {
-  await page.mouse.move(100, 300);
+  await page.mouse.move(100, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 1e6);
     await expect(last).toBeInViewport({ ratio: 1, timeout: 500 });
@@ -33,6 +33,24 @@ test('a snapshot saved twenty years back is scrolled into view, and stays there 
   await app.tap('back');
   await expect(row).toBeInViewport({ ratio: 1 });
   await scrollToEnd(app.page, app.text('First snapshot'));
+});
+
+test('Compare’s picker opens at the chosen snapshot, and reaches every one', async ({ app, page }) => {
+  await withHistory(app, { accounts: 2, snapshots: 120 });
+  for (const id of ['tab-charts', 'open-compare', 'compare-yearEarlier', 'compare-a']) await app.tap(id);
+  const chosen = page.getByRole('radio', { checked: true });
+  await expect(chosen).toBeInViewport({ ratio: 1 });
+  expect((await chosen.boundingBox()).x).toBe(16);
+  const oldest = household({ accounts: 2, snapshots: 120 }).snapshots[0].date.slice(0, 4);
+  await scrollToEnd(
+    page,
+    app
+      .id('compare-option')
+      .filter({ hasText: ` ${oldest}` })
+      .last(),
+  );
+  await app.id('compare-option').last().click();
+  await expect(app.id('compare-a')).toContainText(oldest);
 });
 
 test('a snackbar covers neither the end of a list nor a footer', async ({ app, page }) => {

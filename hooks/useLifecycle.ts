@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useActions } from './useApp';
+import { useActions } from './useTracker';
 
 const MINUTE_MS = 60_000;
 
@@ -10,10 +10,10 @@ export function useLifecycle(): void {
   const actions = useActions();
   useEffect(() => {
     const stopListening = actions.listen();
-    const foreground = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && void actions.resume(),
-    );
+    const foreground = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void actions.resume();
+      if (state === 'background') actions.leave();
+    });
     // On the minute, which is when a day ends or a reminder falls due.
     let timer: ReturnType<typeof setTimeout>;
     const tickNextMinute = (): void => {

@@ -3,7 +3,7 @@ import { baselineOf, type Baseline } from '@/domain/baseline';
 import { kindTotalsOf, totalsOf, type KindTotals, type Totals } from '@/domain/totals';
 import type { AppState } from '@/store/core';
 
-import { useAppState } from './useApp';
+import { useAppState } from './useTracker';
 
 /** The position now, and what its changes are measured from. */
 export interface Live {

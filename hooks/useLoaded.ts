@@ -7,13 +7,13 @@ export interface Loaded<Value> {
   retry(): void;
 }
 
-/** Runs `load` whenever it changes, so pass a memoized function. */
-export function useLoaded<Value>(load: () => Promise<Value>): Loaded<Value> {
+/** Runs `load` whenever it changes, so pass a memoized function, or null when there is nothing to load. */
+export function useLoaded<Value>(load: (() => Promise<Value>) | null): Loaded<Value> {
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState<{ load: unknown; attempt: number; value?: Value; error?: unknown }>();
   useEffect(() => {
     let current = true;
-    load().then(
+    load?.().then(
       (value) => current && setResult({ load, attempt, value }),
       (error: unknown) => current && setResult({ load, attempt, error }),
     );

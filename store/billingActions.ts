@@ -23,7 +23,7 @@ export interface BillingActions {
 export function billingActions({ store, services, update, write }: Core): BillingActions {
   // In turn, so that an older answer never lands on a newer one.
   const checks = createQueue();
-  const isOnline = (): Promise<boolean> => services.isOnline().catch(() => true);
+  const isOnline = (): Promise<boolean> => services.network.isOnline().catch(() => true);
 
   async function online<Result>(call: () => Promise<Result>): Promise<Result | StoreTrouble> {
     if (!(await isOnline())) return 'offline';
@@ -36,6 +36,7 @@ export function billingActions({ store, services, update, write }: Core): Billin
         withTimeout(services.billing.getEntitlement(), STORE_TIMEOUT_MS),
       );
       if (typeof answer === 'string') return false;
+      update({ storeAnswers: store.getState().storeAnswers + 1 });
       if (!answer.fullAccess && !store.getState().entitlement.fullAccess) return true;
       const entitlement = { ...answer, lastVerifiedAt: services.clock().toISOString() };
       // The store's answer wins even when it cannot be cached.

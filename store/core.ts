@@ -6,6 +6,8 @@ import { hasFullAccess, type Entitlement } from '@/domain/entitlement';
 import type { Settings } from '@/domain/settings';
 import type { Billing } from '@/services/billing/types';
 import type { Files } from '@/services/files/types';
+import type { DeviceLock, LockAnswer } from '@/services/lock/types';
+import type { Network } from '@/services/network';
 import { applyChange, NOTHING_STORED } from '@/services/repository/applyChange';
 import type { Change, OpenFailure, Repository, Stored } from '@/services/repository/types';
 import type { Scheduler } from '@/services/scheduler/types';
@@ -18,7 +20,9 @@ export interface Services {
   billing: Billing;
   scheduler: Scheduler;
   files: Files;
-  isOnline(): Promise<boolean>;
+  /** Null where the platform has none. */
+  lock: DeviceLock | null;
+  network: Network;
   clock(): Date;
   newId(): string;
 }
@@ -37,6 +41,12 @@ export interface AppState extends Stored {
   notificationsDenied: boolean;
   /** A tap on a reminder that navigation has not answered yet. */
   reminderTapped: boolean;
+  /** How many times the store has answered. A message that it cannot be reached ends with the next. */
+  storeAnswers: number;
+  /** `covered`: in the background, where the first frame on return must not show anything yet. */
+  lock: 'open' | 'covered' | 'locked';
+  /** How the last try to unlock ended. */
+  lockAnswer: LockAnswer | null;
 }
 
 /**
@@ -87,6 +97,9 @@ export function createCore(services: Services): Core {
     reminderStatus: null,
     notificationsDenied: false,
     reminderTapped: false,
+    storeAnswers: 0,
+    lock: 'open',
+    lockAnswer: null,
   }));
 
   const update: Core['update'] = (patch = {}) =>

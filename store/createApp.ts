@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Billing } from '@/services/billing/types';
+import type { Files } from '@/services/files/types';
 import { OpenError, type Repository } from '@/services/repository/types';
 import type { Scheduler } from '@/services/scheduler/types';
 
@@ -10,6 +11,7 @@ import { createCore, type AppState, type Services } from './core';
 import { dataActions, type DataActions } from './dataActions';
 import { goalActions, type GoalActions } from './goalActions';
 import { importActions, type ImportActions } from './importActions';
+import { privacyActions, type PrivacyActions } from './privacyActions';
 import { reminderActions, type ReminderActions } from './reminderActions';
 import { awaitedDay, findVisible, visibleSince } from './selectors';
 import { snapshotActions, type SnapshotActions } from './snapshotActions';
@@ -22,7 +24,8 @@ export interface Actions
     BillingActions,
     DataActions,
     GoalActions,
-    ImportActions {
+    ImportActions,
+    PrivacyActions {
   /** Reads what launch needs. May be tried again after a failure. */
   open(): Promise<void>;
   /** Catches up with the clock, the system and the store: after launch and on each return to the foreground. */
@@ -32,7 +35,7 @@ export interface Actions
   /** Follows reminder taps and the store's news until the returned function is called. */
   listen(): () => void;
 
-  // History is read on demand, and only as far back as the tier may see.
+  // These three read on demand, and only as far back as the tier may see.
   loadLines: Repository['lines'];
   loadKindHistory(): ReturnType<Repository['kindHistory']>;
   loadAccountHistory(accountId: string): ReturnType<Repository['accountHistory']>;
@@ -42,7 +45,12 @@ export interface App {
   store: StoreApi<AppState>;
   actions: Actions;
   /** What screens may know about the platform's services. */
-  platform: { billing: Pick<Billing, 'isSandbox' | 'manageUrl'>; scheduler: Pick<Scheduler, 'limit'> };
+  platform: {
+    billing: Pick<Billing, 'isSandbox' | 'manageUrl'>;
+    scheduler: Pick<Scheduler, 'limit'>;
+    files: Pick<Files, 'share'>;
+    lock: Services['lock'];
+  };
 }
 
 const ignore = (): void => undefined;
@@ -53,6 +61,7 @@ export function createApp(services: Services): App {
   const { repository } = services;
   const reminders = reminderActions(core);
   const billing = billingActions(core);
+  const privacy = privacyActions(core);
 
   /** Whatever changed, and however, the system is brought into step with it. */
   function followState(state: AppState, before: AppState): void {
@@ -74,16 +83,20 @@ export function createApp(services: Services): App {
     ...importActions(core),
     ...reminders,
     ...billing,
+    ...privacy,
 
     async open() {
       try {
-        update({ ...(await repository.load()), status: 'ready' });
+        const stored = await repository.load();
+        update({ ...stored, status: 'ready', lock: stored.settings.lockEnabled ? 'locked' : 'open' });
+        if (stored.settings.lockEnabled) void privacy.unlock();
       } catch (error) {
         update({ status: error instanceof OpenError ? error.reason : 'unavailable' });
       }
     },
 
     async resume() {
+      privacy.comeBack();
       update();
       await Promise.all([reminders.syncReminders(), billing.checkEntitlement()]);
     },
@@ -95,6 +108,7 @@ export function createApp(services: Services): App {
       const stops = [
         reminders.listenForTaps(),
         services.billing.onChange(() => void billing.checkEntitlement()),
+        services.network.onReconnect(() => void billing.checkEntitlement()),
         services.scheduler.onPermissionChange(() => void reminders.syncReminders()),
         store.subscribe(followState),
       ];

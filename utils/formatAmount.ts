@@ -26,6 +26,15 @@ const COMPACT_UNITS = ['thousand', 'million', 'billion', 'trillion'] as const;
 
 export const withPlus = (value: bigint, text: string): string => (value > 0n ? `+${text}` : text);
 
+/** The same length for every amount, so that its size does not show either. */
+export const MASK = '••••';
+
+/** Keeps signs, percentages and counts. */
+export function masked(format: AmountFormat): AmountFormat {
+  const mask = (value: bigint): string => (value < 0n ? MINUS : '') + MASK;
+  return { ...format, amount: mask, round: mask, fine: mask, compact: mask };
+}
+
 export function amountFormat({ marks, groupsInLakhs }: DeviceLocale, hasMinorUnits: boolean): AmountFormat {
   const boundary = groupsInLakhs ? /\B(?=(?:\d\d)*\d{3}$)/g : /\B(?=(?:\d{3})+$)/g;
   const grouped = (whole: string | number): string => String(whole).replace(boundary, marks.group);

@@ -12,7 +12,7 @@ import { FormScroll } from '@/components/ui/FormScroll';
 import { Archive, Trash } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { useAppState } from '@/hooks/useApp';
+import { useAppState } from '@/hooks/useTracker';
 import { useHeld } from '@/hooks/useHeld';
 
 import type { ScreenProps } from '../navigation/routes';

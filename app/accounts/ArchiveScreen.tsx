@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Archive } from '@/components/ui/icons';
 import { Page, PageList } from '@/components/ui/Page';
 import { Touchable } from '@/components/ui/Touchable';
-import { useAppState } from '@/hooks/useApp';
+import { useAppState } from '@/hooks/useTracker';
 
 import type { ScreenProps } from '../navigation/routes';
 import { useAccountRemoval } from './useAccountRemoval';

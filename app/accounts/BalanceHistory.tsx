@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { Pending } from '@/components/ui/EmptyState';
 import { onSameSide, type Account } from '@/domain/account';
 import { pairOf } from '@/domain/comparison';
-import { useLockedCount, useVisibleSnapshots } from '@/hooks/useApp';
+import { useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
 import type { Loaded } from '@/hooks/useLoaded';
 
 import { useNavigator } from '../navigation/routes';

@@ -15,7 +15,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Account } from '@/domain/account';
 import { factorAt } from '@/domain/factor';
 import { shares } from '@/domain/money';
-import { useActions } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useTracker';
 import { useLive } from '@/hooks/useLive';
 
 import type { ScreenProps } from '../navigation/routes';

@@ -14,7 +14,7 @@ import { KINDS_OF, sideOf, type Kind } from '@/domain/kind';
 import { shares } from '@/domain/money';
 import { isAboutAYearAgo } from '@/domain/period';
 import type { KindTotals } from '@/domain/totals';
-import { useAppState } from '@/hooks/useApp';
+import { useAppState } from '@/hooks/useTracker';
 import { useLive } from '@/hooks/useLive';
 
 import { PeriodTrend } from './PeriodTrend';

@@ -7,7 +7,7 @@ import { Trend } from '@/components/charts/Trend';
 import { useFormat } from '@/components/Format';
 import { usePageWidth } from '@/components/ui/Display';
 import { sideOf } from '@/domain/kind';
-import { useAppState } from '@/hooks/useApp';
+import { useAppState } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
 import type { Point } from './useHistory';

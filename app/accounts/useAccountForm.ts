@@ -8,7 +8,7 @@ import { plainText, type AmountRules } from '@/domain/amountText';
 import { allowsUnits } from '@/domain/factor';
 import type { Kind } from '@/domain/kind';
 import { NAME_LIMIT, nameError, NOTE_LIMIT, noteTooLong } from '@/domain/text';
-import { useApp } from '@/hooks/useApp';
+import { useTracker } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
 
 import {
@@ -48,7 +48,7 @@ export interface AccountForm extends FormikProps<AccountValues> {
 
 export function useAccountForm(account: Account | undefined, firstKind: Kind): AccountForm {
   const { t } = useTranslation();
-  const { store, actions } = useApp();
+  const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();
 

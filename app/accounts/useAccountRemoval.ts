@@ -7,7 +7,7 @@ import { useNotify } from '@/components/ui/Snackbar';
 import type { Account } from '@/domain/account';
 import { worthOf } from '@/domain/kind';
 import { abs } from '@/domain/money';
-import { useActions } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
 
 import { useNavigator } from '../navigation/routes';

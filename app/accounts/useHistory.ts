@@ -4,7 +4,7 @@ import type { Day } from '@/domain/day';
 import type { Holding, Kind } from '@/domain/kind';
 import { periodOf, yearAgo } from '@/domain/period';
 import type { KindTotals } from '@/domain/totals';
-import { useActions, useAppState, useVisibleSnapshots } from '@/hooks/useApp';
+import { useActions, useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 import { useLoaded, type Loaded } from '@/hooks/useLoaded';
 
 export type Point = Holding & { date: Day };

@@ -11,7 +11,8 @@ import { ArrowLeftRight, Camera, ChartLine } from '@/components/ui/icons';
 import { PageScroll, TabPage, TabTitle } from '@/components/ui/Page';
 import { usePalette } from '@/components/ui/Display';
 import { EARLIEST_DAY, shiftMonths } from '@/domain/day';
-import { useAppState, useVisibleSnapshots } from '@/hooks/useApp';
+import { periodOf } from '@/domain/period';
+import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 
 import { useNavigator } from '../navigation/routes';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
@@ -47,7 +48,7 @@ function Charts({ range, onRange }: { range: Range; onRange(range: Range): void 
   const today = useAppState((state) => state.today);
   const months = MONTHS[range];
   const since = months === null ? EARLIEST_DAY : shiftMonths(today, -months);
-  const snapshots = useMemo(() => all.filter(({ date }) => date >= since).reverse(), [all, since]);
+  const snapshots = useMemo(() => periodOf(all, since), [all, since]);
 
   if (all.length < 2) {
     return (

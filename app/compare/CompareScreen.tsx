@@ -3,17 +3,22 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Amount, AmountSentence } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { LockedFeature } from '@/components/Locked';
 import { SectionLabel } from '@/components/Row';
-import { IconButton } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { EmptyState, Pending } from '@/components/ui/EmptyState';
 import { ArrowLeftRight } from '@/components/ui/icons';
 import { Page, PageList, PageScroll } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { compareAccounts, compareKinds, type Pair } from '@/domain/comparison';
+import { yearOf } from '@/domain/day';
+import { permilleChange } from '@/domain/money';
+import { periodOf, yearAgo } from '@/domain/period';
 import type { FullSnapshot, Snapshot } from '@/domain/snapshot';
-import { useAppState, useVisibleSnapshots } from '@/hooks/useApp';
+import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 import { useSnapshotPair } from '@/hooks/useSnapshotPair';
 
 import type { ScreenProps } from '../navigation/routes';
@@ -34,6 +39,40 @@ const itemsOf = (a: FullSnapshot, b: FullSnapshot, t: TFunction): Item[] => [
   { name: t('netWorth'), side: 'asset', a: a.netWorth, b: b.netWorth },
 ];
 
+interface ShortcutsProps {
+  a: Snapshot;
+  b: Snapshot;
+  onPair(pair: [Snapshot, Snapshot]): void;
+}
+
+/** Each keeps the later snapshot, and measures from where its period does. */
+function Shortcuts({ a, b, onPair }: ShortcutsProps): ReactElement {
+  const { t } = useTranslation();
+  const later = a.date > b.date ? a : b;
+  const upToLater = useVisibleSnapshots().filter(({ date }) => date <= later.date);
+  const starts = { yearEarlier: yearAgo(later.date), startOfYear: `${yearOf(later.date)}-01-01` };
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {(['yearEarlier', 'startOfYear'] as const).map((name) => {
+        const [base = later] = periodOf(upToLater, starts[name]);
+        return (
+          base !== later && (
+            <Button
+              key={name}
+              small
+              look={base === a ? 'tinted' : 'secondary'}
+              label={t(`compare.${name}`)}
+              onPress={() => onPair([base, later])}
+              className="rounded-3xl"
+              testID={`compare-${name}`}
+            />
+          )
+        );
+      })}
+    </View>
+  );
+}
+
 function Table({ start }: { start: [Snapshot, Snapshot] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -41,6 +80,7 @@ function Table({ start }: { start: [Snapshot, Snapshot] }): ReactElement {
   const loaded = useSnapshotPair(a, b);
   const [fullA, fullB] = loaded.value ?? [];
   const items = useMemo(() => (fullA && fullB ? itemsOf(fullA, fullB, t) : []), [fullA, fullB, t]);
+  const permille = permilleChange(a.netWorth, b.netWorth);
   const header = (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center gap-1">
@@ -53,9 +93,14 @@ function Table({ start }: { start: [Snapshot, Snapshot] }): ReactElement {
         />
         <SnapshotPicker letter="b" value={b} onChange={(chosen) => setPair([chosen === a ? b : a, chosen])} />
       </View>
-      <Text>
-        {t('compare.legend', { change: format.change(a.netWorth, b.netWorth), code: format.currency })}
-      </Text>
+      <Shortcuts a={a} b={b} onPair={setPair} />
+      <Card className="rounded-3xl" accessible testID="compare-change">
+        <Text variant="label">{t('detail.change')}</Text>
+        <Amount value={b.netWorth - a.netWorth} changeOf="asset" withCode size={30} />
+        <AmountSentence>
+          {`${format.amount(a.netWorth)} → ${format.amount(b.netWorth)}${permille === null ? '' : ` (${format.percent(permille)})`}`}
+        </AmountSentence>
+      </Card>
       {!loaded.value && <Pending {...loaded} />}
     </View>
   );

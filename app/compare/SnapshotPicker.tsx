@@ -11,7 +11,7 @@ import { Sheet, SheetHeader } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Snapshot } from '@/domain/snapshot';
-import { useVisibleSnapshots } from '@/hooks/useApp';
+import { useVisibleSnapshots } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
 interface SnapshotPickerProps {
@@ -19,6 +19,9 @@ interface SnapshotPickerProps {
   value: Snapshot;
   onChange(snapshot: Snapshot): void;
 }
+
+/** It opens with this many newer snapshots above the chosen one. */
+const ROWS_ABOVE = 2;
 
 export function SnapshotPicker({ letter, value, onChange }: SnapshotPickerProps): ReactElement {
   const { t } = useTranslation();
@@ -44,12 +47,15 @@ export function SnapshotPicker({ letter, value, onChange }: SnapshotPickerProps)
           <View role="radiogroup" aria-label={label} className="flex-1">
             <List
               data={snapshots}
+              initialScrollIndex={Math.max(0, snapshots.indexOf(value) - ROWS_ABOVE)}
+              extraData={value}
               keyExtractor={({ id }) => id}
               contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottom + 16 }}
               renderItem={({ item }) => (
                 <Touchable
                   role="radio"
                   aria-checked={item === value}
+                  testID="compare-option"
                   onPress={() => {
                     close();
                     onChange(item);

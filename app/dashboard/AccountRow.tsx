@@ -16,7 +16,7 @@ import type { Account } from '@/domain/account';
 import { isStale } from '@/domain/age';
 import { isPaidOff, type Side } from '@/domain/kind';
 import type { Money } from '@/domain/money';
-import { useAppState } from '@/hooks/useApp';
+import { useAppState } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
 import { useAccountRemoval } from '../accounts/useAccountRemoval';

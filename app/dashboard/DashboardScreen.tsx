@@ -12,7 +12,7 @@ import { activeAccounts, type Account } from '@/domain/account';
 import { pairOf } from '@/domain/comparison';
 import { groupByKind, sideOf, type Kind, type Side } from '@/domain/kind';
 import type { Money } from '@/domain/money';
-import { useAppState } from '@/hooks/useApp';
+import { useAppState } from '@/hooks/useTracker';
 import { useLive, type Live } from '@/hooks/useLive';
 
 import { useNavigator } from '../navigation/routes';

@@ -14,7 +14,7 @@ import { SHADOWS } from '@/constants/theme';
 import { forecastOf, progressOf, type Goal } from '@/domain/goal';
 import { abs, fromDecimal } from '@/domain/money';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useActions, useAppState, useVisibleSnapshots } from '@/hooks/useApp';
+import { useActions, useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 import { useLive } from '@/hooks/useLive';
 import { cn } from '@/utils/cn';
 

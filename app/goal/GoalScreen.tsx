@@ -17,7 +17,7 @@ import { parseAmount } from '@/domain/amountText';
 import { figureText } from '@/domain/figures';
 import { GOAL_TYPES } from '@/domain/goal';
 import { fromDecimal } from '@/domain/money';
-import { useActions, useAppState } from '@/hooks/useApp';
+import { useActions, useAppState } from '@/hooks/useTracker';
 import { useLive } from '@/hooks/useLive';
 import type { Outcome } from '@/store/core';
 

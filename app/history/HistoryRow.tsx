@@ -14,7 +14,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Day } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
 import type { Snapshot } from '@/domain/snapshot';
-import { useApp } from '@/hooks/useApp';
+import { useTracker } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
 import { useNavigator } from '../navigation/routes';
@@ -67,7 +67,7 @@ export const HistoryRow = memo(function HistoryRow(
 /** Takes the last days of the months, newest first, and opens the sheet on the first of them. */
 export function MissedRow({ months }: { months: readonly Day[] }): ReactElement {
   const { t } = useTranslation();
-  const { store, actions } = useApp();
+  const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();
   const navigator = useNavigator();

@@ -11,12 +11,12 @@ import type { ListRef } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { PageList, TabPage, TabTitle } from '@/components/ui/Page';
 import type { Day } from '@/domain/day';
-import { useAppState, useVisibleSnapshots } from '@/hooks/useApp';
+import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 import { offersReminders, unbackedCount } from '@/store/selectors';
 
 import { useNavigator, type TabRoutes } from '../navigation/routes';
 import { ReminderOffer } from '../reminders/ReminderNotices';
-import { useShareFile } from '../files/useBackup';
+import { useExport, withNewPhoneWarning } from '../files/useExport';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 import { historyItems, type HistoryItem } from './historyItems';
 import { HistoryRow, LockedRow, MissedRow } from './HistoryRow';
@@ -25,12 +25,17 @@ import { YearHeading } from './YearHeading';
 function BackupHint({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Notice glyph={Download} tone="muted" body={t('history.backupHint', { count })} testID="backup-hint">
+    <Notice
+      glyph={Download}
+      tone="muted"
+      body={withNewPhoneWarning(t('history.backupHint', { count }))}
+      testID="backup-hint"
+    >
       <Button
         small
         look="link"
         label={t('backup.make')}
-        onPress={useShareFile('shareBackup')}
+        onPress={useExport('exportBackup')}
         className="-my-3 ml-6"
       />
     </Notice>

@@ -19,7 +19,7 @@ import { useNotify } from '@/components/ui/Snackbar';
 import { groupByKind } from '@/domain/kind';
 import { snapshotBefore, type FullSnapshot, type Snapshot } from '@/domain/snapshot';
 import { kindTotalsOf } from '@/domain/totals';
-import { useActions, useAppState, useLockedCount, useVisibleSnapshots } from '@/hooks/useApp';
+import { useActions, useAppState, useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useSnapshotPair } from '@/hooks/useSnapshotPair';
 

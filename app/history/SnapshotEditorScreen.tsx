@@ -12,7 +12,7 @@ import { Footer, Page } from '@/components/ui/Page';
 import { FREE } from '@/domain/access';
 import { snapshotDateError } from '@/domain/day';
 import { noteTooLong } from '@/domain/text';
-import { useApp, useAppState } from '@/hooks/useApp';
+import { useTracker, useAppState } from '@/hooks/useTracker';
 import { wouldBeLocked } from '@/store/selectors';
 
 import type { ScreenProps } from '../navigation/routes';
@@ -22,7 +22,7 @@ import { SnapshotDateField } from '../snapshot/SnapshotDateField';
 /** Edits a snapshot's date and note. Its lines stay frozen. */
 export function SnapshotEditorScreen({ navigation, route }: ScreenProps<'SnapshotEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { store, actions } = useApp();
+  const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();
   const { snapshotId } = route.params;

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { Money } from '@/domain/money';
 import { movementBetween, type Mover, type Movers } from '@/domain/movement';
 import type { FullSnapshot } from '@/domain/snapshot';
-import { useAppState } from '@/hooks/useApp';
+import { useAppState } from '@/hooks/useTracker';
 
 /** Accounts that only one of the two snapshots holds. They did not grow or shrink, so they stand apart. */
 const APART = ['added', 'closed', 'leftOut'] as const;

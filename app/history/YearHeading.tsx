@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { permilleChange } from '@/domain/money';
 import type { Snapshot } from '@/domain/snapshot';
-import { useAppState } from '@/hooks/useApp';
+import { useAppState } from '@/hooks/useTracker';
 
 import { useNavigator } from '../navigation/routes';
 

@@ -9,7 +9,7 @@ import { ChevronDown, CircleAlert, X } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { NAME_LIMIT, shortened } from '@/domain/text';
-import { useAppState } from '@/hooks/useApp';
+import { useAppState } from '@/hooks/useTracker';
 import type { Choice, Column } from '@/services/csv';
 import { cn } from '@/utils/cn';
 

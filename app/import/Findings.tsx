@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { activeAccounts } from '@/domain/account';
 import type { Day } from '@/domain/day';
 import { NAME_LIMIT, NOTE_LIMIT, shortened } from '@/domain/text';
-import { useAppState } from '@/hooks/useApp';
+import { useAppState } from '@/hooks/useTracker';
 import { isAnswered, type ImportOutcome, type ImportPlan } from '@/services/csv';
 
 const LISTED = 8;

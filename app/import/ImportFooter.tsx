@@ -9,7 +9,7 @@ import { ErrorLine } from '@/components/ui/Field';
 import { Footer } from '@/components/ui/Page';
 import { useProgress } from '@/components/ui/Progress';
 import { useNotify } from '@/components/ui/Snackbar';
-import { useActions } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useTracker';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { BALANCE_LIMIT, isAnswered, type ImportOutcome, type ImportPlan } from '@/services/csv';
 import type { Outcome } from '@/store/core';

@@ -7,7 +7,7 @@ import { EmptyState, Pending } from '@/components/ui/EmptyState';
 import { FileSpreadsheet, TriangleAlert } from '@/components/ui/icons';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { useProgress } from '@/components/ui/Progress';
-import { useActions } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useTracker';
 import { useLoaded } from '@/hooks/useLoaded';
 import type { Spelling, SpellingQuestion } from '@/services/csv';
 
@@ -25,7 +25,8 @@ function Ask({
   onAnswer(answer: Spelling): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  // Hidden, the two readings would look alike.
+  const format = useFormat().revealed();
   const { about, example } = question;
   const options =
     question.about === 'dateOrder'

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Spread } from '@/components/ui/Card';
 import { PageList } from '@/components/ui/Page';
 import { sideOf } from '@/domain/kind';
-import { useApp, useAppState } from '@/hooks/useApp';
+import { useTracker, useAppState } from '@/hooks/useTracker';
 import {
   answerUse,
   isAnswered,
@@ -47,7 +47,7 @@ const keyOf = ({ type, index }: Item): string => `${type} ${index}`;
 /** All that an import would write, before any of it is. The reader proposes, and the user decides. */
 export function Preview({ file, children }: { file: ImportFile; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const { store } = useApp();
+  const { store } = useTracker();
   const accounts = useAppState((state) => state.accounts);
   const snapshots = useAppState((state) => state.snapshots);
   const [proposed] = useState(() => propose(file, accounts));

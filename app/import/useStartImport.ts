@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/components/Format';
 import { useConfirm } from '@/components/ui/Confirm';
-import { useActions } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useTracker';
 
 import { useNavigator } from '../navigation/routes';
 import { fileMessage } from '../files/fileMessage';

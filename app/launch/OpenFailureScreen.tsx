@@ -2,18 +2,28 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { useConfirm } from '@/components/ui/Confirm';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TriangleAlert } from '@/components/ui/icons';
 import { PageScroll, TabPage } from '@/components/ui/Page';
-import { useActions } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useTracker';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import type { OpenFailure } from '@/services/repository/types';
 
-import { useRestoreBackup } from '../files/useBackup';
+import { useRestoreBackup } from '../files/useRestoreBackup';
+import { useReport } from '../feedback';
 
 export function OpenFailureScreen({ reason }: { reason: OpenFailure }): ReactElement {
   const { t } = useTranslation();
-  const [retry, isRetrying] = useSingleFlight(useActions().open);
+  const actions = useActions();
+  const confirm = useConfirm();
+  const report = useReport();
+  const [retry, isRetrying] = useSingleFlight(actions.open);
+  const [startAfresh] = useSingleFlight(async () => {
+    const { afresh, afreshTitle, afreshBody } = t('openFailure.damaged', { returnObjects: true });
+    if (await confirm({ title: afreshTitle, body: afreshBody, yes: afresh }))
+      report(await actions.startAfresh());
+  });
   const restore = useRestoreBackup();
   return (
     <TabPage>
@@ -27,7 +37,20 @@ export function OpenFailureScreen({ reason }: { reason: OpenFailure }): ReactEle
         >
           <Button label={t('retry')} busy={isRetrying} onPress={retry} testID="open-retry" />
           {reason === 'damaged' && (
-            <Button label={t('backup.restore')} look="secondary" onPress={restore} testID="restore-backup" />
+            <>
+              <Button
+                label={t('backup.restore')}
+                look="secondary"
+                onPress={restore}
+                testID="restore-backup"
+              />
+              <Button
+                label={t('openFailure.damaged.afresh')}
+                look="link"
+                onPress={startAfresh}
+                testID="start-afresh"
+              />
+            </>
           )}
         </EmptyState>
       </PageScroll>

@@ -12,10 +12,12 @@ import { FormatProvider } from '@/components/Format';
 import { ConfirmProvider } from '@/components/ui/Confirm';
 import { DisplayProvider } from '@/components/ui/Display';
 import { GestureRoot } from '@/components/ui/GestureRoot';
+import { LayersProvider } from '@/components/ui/Layers';
 import { ProgressProvider } from '@/components/ui/Progress';
 import { ShieldProvider } from '@/components/ui/Shield';
 import { SnackbarProvider } from '@/components/ui/Snackbar';
-import { AppContext, useAppState } from '@/hooks/useApp';
+import { TrackerContext, useAppState } from '@/hooks/useTracker';
+import { useHeld } from '@/hooks/useHeld';
 import { useLifecycle } from '@/hooks/useLifecycle';
 import type { App } from '@/store/createApp';
 import { describeLocale } from '@/utils/deviceLocale';
@@ -23,11 +25,17 @@ import { i18n } from '@/utils/i18n';
 
 import { Navigator } from '../navigation/Navigator';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
+import { LockGate, useLockLiftedNotice } from './LockGate';
 import { OpenFailureScreen } from './OpenFailureScreen';
 
-function Opened(): ReactElement {
+function Opened(): ReactNode {
   useLifecycle();
-  return useAppState((state) => state.settings.onboarded) ? <Navigator /> : <OnboardingScreen />;
+  useLockLiftedNotice();
+  const isOnboarded = useAppState((state) => state.settings.onboarded);
+  const isUnlocked = useAppState((state) => state.lock === 'open');
+  const hasBeenUnlocked = useHeld(isUnlocked, !isUnlocked);
+  if (!hasBeenUnlocked) return null;
+  return isOnboarded ? <Navigator /> : <OnboardingScreen />;
 }
 
 /** Nothing shows until the database has answered, so a net worth of zero is never a guess. */
@@ -48,16 +56,21 @@ function Surfaces({ children }: { children: ReactNode }): ReactElement {
   const [calendar] = useCalendars();
   const deviceLocale = useMemo(() => describeLocale(locale, calendar), [locale, calendar]);
   const currency = useAppState((state) => state.settings.baseCurrency);
+  const isHidden = useAppState((state) => state.settings.amountsHidden);
   return (
-    <FormatProvider locale={deviceLocale} currency={currency}>
+    <FormatProvider locale={deviceLocale} currency={currency} isHidden={isHidden}>
       <ShieldProvider>
-        <ProgressProvider>
-          <SnackbarProvider>
-            <ConfirmProvider>
-              <CrashBoundary>{children}</CrashBoundary>
-            </ConfirmProvider>
-          </SnackbarProvider>
-        </ProgressProvider>
+        <LockGate>
+          <ProgressProvider>
+            <LayersProvider>
+              <SnackbarProvider>
+                <ConfirmProvider>
+                  <CrashBoundary>{children}</CrashBoundary>
+                </ConfirmProvider>
+              </SnackbarProvider>
+            </LayersProvider>
+          </ProgressProvider>
+        </LockGate>
       </ShieldProvider>
     </FormatProvider>
   );
@@ -65,7 +78,7 @@ function Surfaces({ children }: { children: ReactNode }): ReactElement {
 
 export function Root({ app, fonts }: { app: App; fonts: Promise<unknown> }): ReactElement {
   return (
-    <AppContext value={app}>
+    <TrackerContext value={app}>
       <I18nextProvider i18n={i18n}>
         <GestureRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -78,6 +91,6 @@ export function Root({ app, fonts }: { app: App; fonts: Promise<unknown> }): Rea
           </SafeAreaProvider>
         </GestureRoot>
       </I18nextProvider>
-    </AppContext>
+    </TrackerContext>
   );
 }

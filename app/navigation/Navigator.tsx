@@ -7,7 +7,7 @@ import { CrashBoundary } from '@/components/Crash';
 import { usePalette } from '@/components/ui/Display';
 import { useFloor } from '@/components/ui/floor';
 import { useShield, useTapGuard } from '@/components/ui/Shield';
-import { useApp } from '@/hooks/useApp';
+import { useTracker } from '@/hooks/useTracker';
 
 import { AccountEditorScreen } from '../accounts/AccountEditorScreen';
 import { ArchiveScreen } from '../accounts/ArchiveScreen';
@@ -65,7 +65,7 @@ function StackScreen({ onBack, children }: { onBack(): void; children: ReactNode
 }
 
 export function Navigator(): ReactElement {
-  const { store } = useApp();
+  const { store } = useTracker();
   const guard = useTapGuard();
   const navigation = useNavigationContainerRef<Routes>();
   const [isReady, setReady] = useState(false);

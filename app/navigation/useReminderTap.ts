@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { isCalm, useTapGuard } from '@/components/ui/Shield';
-import { useApp, useAppState } from '@/hooks/useApp';
+import { useTracker, useAppState } from '@/hooks/useTracker';
 
 import { snapshotScreen } from '../snapshot/useStartSnapshot';
 import type { Routes } from './routes';
@@ -13,7 +13,7 @@ import type { Routes } from './routes';
  * open, so a form in progress stays as it is beneath.
  */
 export function useReminderTap(navigation: NavigationContainerRef<Routes> | null): void {
-  const { store, actions } = useApp();
+  const { store, actions } = useTracker();
   const guard = useTapGuard();
   const isTapped = useAppState((state) => state.reminderTapped);
   useEffect(() => {

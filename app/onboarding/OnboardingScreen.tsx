@@ -1,22 +1,25 @@
 import { getLocales } from 'expo-localization';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CurrencyList } from '@/components/CurrencyList';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/Field';
 import { IconTile } from '@/components/ui/Icon';
-import { Camera, Pencil, ShieldCheck, TrendingUp } from '@/components/ui/icons';
+import { ArrowLeft, Camera, Pencil, ShieldCheck, TrendingUp } from '@/components/ui/icons';
 import { AboveKeyboard, Footer, PageScroll, TabPage } from '@/components/ui/Page';
+import { takeBack } from '@/components/ui/platform';
 import { useShield } from '@/components/ui/Shield';
 import { Text } from '@/components/ui/Text';
 import { findCurrency } from '@/domain/currency';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { useActions } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useTracker';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import type { Outcome } from '@/store/core';
 
-import { useRestoreBackup } from '../files/useBackup';
+import { failureText } from '../feedback';
+import { useRestoreBackup } from '../files/useRestoreBackup';
 import { regionCurrencies } from './regionCurrencies';
 
 const deviceCurrency = (): string =>
@@ -58,17 +61,17 @@ function Welcome({ onNext }: { onNext(): void }): ReactElement {
   );
 }
 
-function ChooseCurrency(): ReactElement {
+function ChooseCurrency({ onBack }: { onBack(): void }): ReactElement {
   const { t } = useTranslation();
   const actions = useActions();
   const [code, setCode] = useState(deviceCurrency);
-  const [failed, setFailed] = useState(false);
-  const [finish, busy] = useSingleFlight(async () =>
-    setFailed((await actions.setCurrency(code)) !== 'saved'),
-  );
+  const [outcome, setOutcome] = useState<Outcome>();
+  const [finish, busy] = useSingleFlight(async () => setOutcome(await actions.finishOnboarding(code)));
+  useEffect(() => takeBack(onBack), [onBack]);
   return (
     <>
-      <View className="w-full max-w-page gap-1 self-center px-4 pb-3 pt-6">
+      <View className="w-full max-w-page gap-1 self-center px-4 pb-3 pt-2">
+        <IconButton label={t('back')} glyph={ArrowLeft} onPress={onBack} className="-ml-2.5" testID="back" />
         <Text variant="headline" level={1}>
           {t('onboarding.currencyTitle')}
         </Text>
@@ -76,7 +79,7 @@ function ChooseCurrency(): ReactElement {
       </View>
       <CurrencyList value={code} onChange={setCode} />
       <Footer>
-        <ErrorLine message={failed ? t('saveFailed') : null} />
+        <ErrorLine message={failureText(outcome)} />
         <Button
           label={t('onboarding.done', { code })}
           busy={busy}
@@ -93,7 +96,13 @@ export function OnboardingScreen(): ReactElement {
   useShield(null, 'whole', isWelcomed);
   return (
     <AboveKeyboard>
-      <TabPage>{isWelcomed ? <ChooseCurrency /> : <Welcome onNext={() => setWelcomed(true)} />}</TabPage>
+      <TabPage>
+        {isWelcomed ? (
+          <ChooseCurrency onBack={() => setWelcomed(false)} />
+        ) : (
+          <Welcome onNext={() => setWelcomed(true)} />
+        )}
+      </TabPage>
     </AboveKeyboard>
   );
 }

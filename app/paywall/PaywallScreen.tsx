@@ -1,30 +1,28 @@
 import { StatusBar } from 'expo-status-bar';
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
+import { FormScroll } from '@/components/ui/FormScroll';
 import { Icon } from '@/components/ui/Icon';
 import { Check, Crown, X } from '@/components/ui/icons';
-import { PageScroll } from '@/components/ui/Page';
 import { useNotify } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
-import type { en } from '@/constants/strings/en';
 import { FIXED } from '@/constants/theme';
 import { FREE } from '@/domain/access';
 import type { ProductId } from '@/domain/entitlement';
-import { useApp, useAppState } from '@/hooks/useApp';
+import { useTracker, useAppState } from '@/hooks/useTracker';
 import { useLoaded } from '@/hooks/useLoaded';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
 
 import type { ScreenProps } from '../navigation/routes';
+import { PlanButtons, StoreLine } from './PlanButtons';
 import { PlanOffer } from './PlanOffer';
 import { usePlan } from './usePlan';
-
-type StoreMessage = keyof typeof en.storeMessages;
+import { useStoreReply, type StoreMessage } from './useStoreReply';
 
 const FEATURES = ['accounts', 'snapshots', 'charts', 'reminders'] as const;
 
@@ -53,30 +51,35 @@ function Pitch({ subtitle }: { subtitle: string }): ReactElement {
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
-  const { store, actions, platform } = useApp();
+  const { actions, platform } = useTracker();
   const plan = usePlan();
   const confirm = useConfirm();
   const notify = useNotify();
   const products = useLoaded(actions.loadProducts);
-  const owned = useAppState((state) => state.entitlement.productId);
-  const [reply, setReply] = useState<{ message: StoreMessage | null; owned: ProductId | null } | null>(null);
-  // A message goes when the plan changes, as "pending" must once the store approves.
-  const message = reply?.owned === owned ? reply.message : null;
-  const trouble = typeof products.value === 'string' ? products.value : null;
-  const shownMessage = message ?? trouble;
+  const trouble = typeof products.value === 'string' ? products.value : undefined;
+  // Once the store answers again, so can its prices.
+  const answers = useAppState((state) => state.storeAnswers);
+  const retry = useEffectEvent(() => trouble && products.retry());
+  useEffect(() => void retry(), [answers]);
+  const reply = useStoreReply();
   // A second subscription would not cancel the first, so a subscriber is offered lifetime alone.
   const offers = (Array.isArray(products.value) ? products.value : []).filter(
     ({ id }) => !plan.isFull || (plan.isSubscription && id === 'lifetime'),
   );
 
-  const [ask, busy] = useSingleFlight(async (call: () => Promise<StoreMessage | null>) => {
-    setReply(null);
-    const outcome = await call();
-    if (outcome !== 'purchased' && outcome !== 'restored')
-      return setReply({ message: outcome, owned: store.getState().entitlement.productId });
-    notify({ text: t(`storeMessages.${outcome}`) });
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  const ask: typeof reply.ask = (button, call) =>
+    reply.ask(button, async () => {
+      const outcome = await call();
+      if (outcome !== 'purchased' && outcome !== 'restored') return outcome;
+      notify({ text: t(`storeMessages.${outcome}`) });
+      if (navigation.isFocused()) navigation.goBack();
+      return null;
+    });
+
+  function tryAgain(): void {
+    void reply.ask('restore', async () => null);
+    products.retry();
+  }
 
   async function buy(productId: ProductId): Promise<StoreMessage | null> {
     const warning = {
@@ -106,38 +109,30 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         className="ml-4 mt-3 bg-white/10"
         testID="paywall-close"
       />
-      <PageScroll>
+      <FormScroll>
         <Pitch subtitle={plan.isFull ? plan.status : pitch} />
         {platform.billing.isSandbox && <Text className="text-center text-gold">{t('paywall.sandbox')}</Text>}
-        {shownMessage && (
-          <Text
-            role="alert"
-            aria-live="polite"
-            className="overflow-hidden rounded-xl bg-white/10 p-3 text-center font-dm-bold text-white"
-            testID="paywall-message"
-          >
-            {t(`storeMessages.${shownMessage}`)}
-          </Text>
-        )}
         {!products.value && <ActivityIndicator aria-label={t('loading')} color={FIXED.white} />}
-        {trouble && <Button look="coral" label={t('retry')} onPress={products.retry} />}
+        {!reply.messageAt('restore') && <StoreLine message={trouble} testID="paywall-message" />}
+        {trouble && <Button look="coral" label={t('retry')} onPress={tryAgain} />}
         {offers.map((product) => (
-          <PlanOffer
-            key={product.id}
-            product={product}
-            busy={busy}
-            onBuy={() => ask(() => buy(product.id))}
-          />
+          <Fragment key={product.id}>
+            <PlanOffer
+              product={product}
+              busy={reply.busy}
+              onBuy={() => ask(product.id, () => buy(product.id))}
+            />
+            <StoreLine message={reply.messageAt(product.id)} testID="paywall-message" />
+          </Fragment>
         ))}
-        {plan.manage && <Button small look="whiteLink" label={t('plan.manage')} onPress={plan.manage} />}
-        <Button
-          small
-          look="whiteLink"
-          label={t('plan.restore')}
-          busy={busy}
-          onPress={() => ask(actions.restorePurchases)}
-          testID="paywall-restore"
-        />
+        <View className="flex-row flex-wrap justify-center gap-x-4">
+          <PlanButtons
+            busy={reply.busy}
+            onRestore={() => ask('restore', actions.restorePurchases)}
+            testID="paywall-restore"
+          />
+          <StoreLine message={reply.messageAt('restore')} testID="paywall-message" />
+        </View>
         <Text variant="caption" className="text-center text-mist">
           {t('paywall.renewal')}
         </Text>
@@ -152,7 +147,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
             />
           ))}
         </View>
-      </PageScroll>
+      </FormScroll>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { useFormat } from '@/components/Format';
 import { FREE } from '@/domain/access';
 import { dayOf } from '@/domain/day';
-import { useApp, useAppState } from '@/hooks/useApp';
+import { useTracker, useAppState } from '@/hooks/useTracker';
 
 interface Plan {
   isFull: boolean;
@@ -18,7 +18,7 @@ interface Plan {
 export function usePlan(): Plan {
   const { t } = useTranslation();
   const format = useFormat();
-  const { manageUrl } = useApp().platform.billing;
+  const { manageUrl } = useTracker().platform.billing;
   const isFull = useAppState((state) => state.access.full);
   const today = useAppState((state) => state.today);
   const { productId, expiresAt, willRenew, expiryIsEstimate } = useAppState((state) => state.entitlement);

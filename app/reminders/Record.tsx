@@ -10,7 +10,7 @@ import { Check, X } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { marksOf } from '@/domain/due';
 import type { ReminderRule } from '@/domain/reminder';
-import { useAppState, useVisibleSnapshots } from '@/hooks/useApp';
+import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
 const LOOKS = { kept: 'bg-green-wash', missed: 'bg-field', open: 'border border-dashed border-outline' };

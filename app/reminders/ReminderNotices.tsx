@@ -12,7 +12,7 @@ import { habitOf } from '@/domain/habit';
 import { nextTimes } from '@/domain/reminder';
 import { ruleOf } from '@/domain/settings';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useActions, useApp, useAppState } from '@/hooks/useApp';
+import { useActions, useTracker, useAppState } from '@/hooks/useTracker';
 import type { ReminderOutcome } from '@/store/reminderActions';
 import { remindersWanted } from '@/store/selectors';
 
@@ -94,7 +94,7 @@ export function DueCard({ due }: { due: Day }): ReactElement {
 /** A page cannot open its browser's settings, so there the button only checks again. */
 export function PermissionNotice({ title, onAllowed }: { title: string; onAllowed?(): void }): ReactElement {
   const { t } = useTranslation();
-  const { actions, platform } = useApp();
+  const { actions, platform } = useTracker();
   const inBrowser = platform.scheduler.limit === 'pageOpen';
   const [wasChecked, setChecked] = useState(false);
   async function allow(): Promise<void> {

@@ -16,7 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { dayOf, daysBetween } from '@/domain/day';
 import { nextTimes, type ReminderRule } from '@/domain/reminder';
 import { ruleOf } from '@/domain/settings';
-import { useApp, useAppState } from '@/hooks/useApp';
+import { useTracker, useAppState } from '@/hooks/useTracker';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import type { ReminderOutcome } from '@/store/reminderActions';
 import { remindersWanted } from '@/store/selectors';
@@ -57,7 +57,7 @@ function ComingUp({ rule, isOn }: { rule: ReminderRule; isOn: boolean }): ReactE
 
 function PlatformLimit({ rule }: { rule: ReminderRule }): ReactElement | null {
   const { t } = useTranslation();
-  const { limit } = useApp().platform.scheduler;
+  const { limit } = useTracker().platform.scheduler;
   if (limit === 'pageOpen')
     return (
       <Notice
@@ -87,7 +87,7 @@ function PlatformLimit({ rule }: { rule: ReminderRule }): ReactElement | null {
 
 export function RemindersScreen({ navigation, route }: ScreenProps<'Reminders'>): ReactElement {
   const { t } = useTranslation();
-  const { actions } = useApp();
+  const { actions } = useTracker();
   const notify = useNotify();
   const settings = useAppState((state) => state.settings);
   const isUnlocked = useAppState((state) => state.access.reminders);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat, type Format } from '@/components/Format';
 import { quarterMonths, type ReminderRule } from '@/domain/reminder';
 import { ruleOf } from '@/domain/settings';
-import { useAppState } from '@/hooks/useApp';
+import { useAppState } from '@/hooks/useTracker';
 
 /** Hermes has no ordinal rules, and a reminder's day stops at 28. */
 const ORDINALS: Record<number, 'one' | 'two' | 'few'> = {

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CurrencyList } from '@/components/CurrencyList';
-import { createFormat, useFormat } from '@/components/Format';
+import { useFormat } from '@/components/Format';
 import { useConfirm } from '@/components/ui/Confirm';
 import { Coins, Info } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useNotify } from '@/components/ui/Snackbar';
-import { useActions } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useTracker';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 
 import { useClose, type ScreenProps } from '../navigation/routes';
@@ -19,7 +19,7 @@ const EXAMPLE = 100_000n;
 export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactElement {
   const { t } = useTranslation();
   const actions = useActions();
-  const format = useFormat();
+  const format = useFormat().revealed();
   const confirm = useConfirm();
   const notify = useNotify();
   const close = useClose();
@@ -27,7 +27,7 @@ export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactEl
     if (code === format.currency) return;
     const body = t('currency.confirmBody', {
       before: format.money(EXAMPLE),
-      after: createFormat(format.locale, code).money(EXAMPLE),
+      after: format.inCurrency(code).money(EXAMPLE),
     });
     if (
       !(await confirm({

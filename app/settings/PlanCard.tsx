@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,21 +7,19 @@ import { GradientCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Crown } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
-import { useApp } from '@/hooks/useApp';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useTracker } from '@/hooks/useTracker';
 
 import { useNavigator } from '../navigation/routes';
+import { PlanButtons, StoreLine } from '../paywall/PlanButtons';
 import { usePlan } from '../paywall/usePlan';
+import { useStoreReply } from '../paywall/useStoreReply';
 
 export function PlanCard(): ReactElement {
   const { t } = useTranslation();
-  const { actions, platform } = useApp();
+  const { actions, platform } = useTracker();
   const plan = usePlan();
   const navigator = useNavigator();
-  const [message, setMessage] = useState<string | null>(null);
-  const [restore, busy] = useSingleFlight(async () =>
-    setMessage(t(`storeMessages.${await actions.restorePurchases()}`)),
-  );
+  const { ask, busy, messageAt } = useStoreReply();
   const content = (
     <View className="gap-2">
       <View className="flex-row items-center gap-2">
@@ -42,21 +40,13 @@ export function PlanCard(): ReactElement {
           onPress={() => navigator.navigate('Paywall')}
           testID="settings-full-access"
         />
-        {plan.manage && <Button small look="whiteLink" label={t('plan.manage')} onPress={plan.manage} />}
-        <Button
-          small
-          look="whiteLink"
-          label={t('plan.restore')}
+        <PlanButtons
           busy={busy}
-          onPress={restore}
+          onRestore={() => ask('restore', actions.restorePurchases)}
           testID="settings-restore"
         />
       </View>
-      {message && (
-        <Text role="alert" aria-live="polite" className="font-dm-bold text-white">
-          {message}
-        </Text>
-      )}
+      <StoreLine message={messageAt('restore')} testID="plan-message" />
     </View>
   );
   return plan.isFull ? (

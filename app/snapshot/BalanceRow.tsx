@@ -81,7 +81,7 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
               small
               look="link"
               glyph={Pencil}
-              label={t(`factor.${factor.mode}.change`, { value: format.fine(factor.value) })}
+              label={t(`factor.${factor.mode}.change`, { value: format.factorValue(factor) })}
               onPress={() => props.onUnfold?.(factorField(accountId))}
               className="shrink self-end"
               testID="snapshot-change-factor"

@@ -11,7 +11,7 @@ import { EMPTY, LIVE, type SnapshotDraft } from '@/domain/draft';
 import type { SheetRow } from '@/domain/sheetRows';
 import { snapshotBefore } from '@/domain/snapshot';
 import { isPast, reachesAccount, startsLater, type Occasion } from '@/domain/snapshotForm';
-import { useAppState, useVisibleSnapshots } from '@/hooks/useApp';
+import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 import { wouldBeLocked } from '@/store/selectors';
 
 import { SnapshotDateField } from './SnapshotDateField';

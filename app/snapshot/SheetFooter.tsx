@@ -23,7 +23,7 @@ import {
   type SheetEntry,
 } from '@/domain/snapshotForm';
 import type { Totals } from '@/domain/totals';
-import { useVisibleSnapshots } from '@/hooks/useApp';
+import { useVisibleSnapshots } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
 function Sides({ totals }: { totals: Totals }): ReactElement {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/components/Format';
 import { MomentField } from '@/components/ui/MomentField';
 import { isDay } from '@/domain/day';
-import { useAppState } from '@/hooks/useApp';
+import { useAppState } from '@/hooks/useTracker';
 
 interface SnapshotDateFieldProps {
   value: string;

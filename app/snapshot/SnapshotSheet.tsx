@@ -9,7 +9,7 @@ import type { Day } from '@/domain/day';
 import { BLANK_DRAFT, isFromEarlierDay } from '@/domain/draft';
 import type { Money } from '@/domain/money';
 import { occasionOf } from '@/domain/snapshotForm';
-import { useAppState } from '@/hooks/useApp';
+import { useAppState } from '@/hooks/useTracker';
 import { useHeld } from '@/hooks/useHeld';
 
 import { useFormExit } from '../navigation/useFormExit';
@@ -46,6 +46,7 @@ export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetPro
       other: t('discard.later'),
       yes: t('discard.yes'),
       no: t('discard.no'),
+      discards: true,
       glyph: Pencil,
     });
     if (answer === 'no') return false;

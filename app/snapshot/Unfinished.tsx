@@ -5,7 +5,7 @@ import { useFormat } from '@/components/Format';
 import { Button } from '@/components/ui/Button';
 import { Pencil } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
-import { useAppState, useVisibleSnapshots } from '@/hooks/useApp';
+import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 
 import { useNavigator } from '../navigation/routes';
 import { useStartSnapshot } from './useStartSnapshot';

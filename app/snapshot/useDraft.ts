@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import type { Day } from '@/domain/day';
 import { BLANK_DRAFT, holdsInput, NEW_SNAPSHOT, type SnapshotDraft } from '@/domain/draft';
-import { useApp } from '@/hooks/useApp';
+import { useTracker } from '@/hooks/useTracker';
 import type { App } from '@/store/createApp';
 
 export interface DraftKeeper {
@@ -62,7 +62,7 @@ function createKeeper(
  * in typing, and when the app goes to the background.
  */
 export function useDraft(key: string, firstDate?: Day): [SnapshotDraft, DraftKeeper] {
-  const app = useApp();
+  const app = useTracker();
   const [draft, setDraft] = useState(() => app.store.getState().drafts[key] ?? BLANK_DRAFT);
   const [keeper] = useState(() => createKeeper(app, key, firstDate, setDraft));
   useEffect(() => {

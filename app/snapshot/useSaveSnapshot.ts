@@ -8,7 +8,7 @@ import type { Day } from '@/domain/day';
 import type { SnapshotDraft } from '@/domain/draft';
 import { isPaidOff, sideOf } from '@/domain/kind';
 import type { Money } from '@/domain/money';
-import { useApp } from '@/hooks/useApp';
+import { useTracker } from '@/hooks/useTracker';
 import { wouldBeLocked } from '@/store/selectors';
 
 type Save = (draft: SnapshotDraft, date: Day, netWorth: Money) => Promise<'saved' | 'failed' | 'declined'>;
@@ -16,7 +16,7 @@ type Save = (draft: SnapshotDraft, date: Day, netWorth: Money) => Promise<'saved
 /** Saves, asking first if the date already has a snapshot. */
 export function useSaveSnapshot(key: string): Save {
   const { t } = useTranslation();
-  const { store, actions } = useApp();
+  const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();
   const notify = useNotify();

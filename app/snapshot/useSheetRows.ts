@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LIVE, overtakenIn, withoutOvertaken, type SnapshotDraft } from '@/domain/draft';
 import { plainBase, sheetRows, type SheetRow } from '@/domain/sheetRows';
 import type { AppState } from '@/store/core';
-import { useActions } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useTracker';
 import { useLoaded, type Loaded } from '@/hooks/useLoaded';
 
 import type { DraftKeeper } from './useDraft';

@@ -1,5 +1,5 @@
 import { activeAccounts } from '@/domain/account';
-import { useApp } from '@/hooks/useApp';
+import { useTracker } from '@/hooks/useTracker';
 import type { AppState } from '@/store/core';
 
 import { useNavigator } from '../navigation/routes';
@@ -9,7 +9,7 @@ export const snapshotScreen = ({ accounts }: AppState): 'SnapshotConfirm' | 'Acc
   activeAccounts(accounts).length > 0 ? 'SnapshotConfirm' : 'AccountEditor';
 
 export function useStartSnapshot(): () => void {
-  const { store } = useApp();
+  const { store } = useTracker();
   const navigator = useNavigator();
   return () => navigator.navigate(snapshotScreen(store.getState()));
 }

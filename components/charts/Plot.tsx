@@ -21,9 +21,9 @@ interface PlotProps {
   label: string;
   /** Oldest first, at least two. */
   dates: readonly Day[];
-  line: Series;
-  /** Areas stacked up from zero, behind the line. Each holds its running total. */
-  stack?: readonly Series[];
+  lines: readonly Series[];
+  /** Shows sizes and not only changes, for lines that are compared. */
+  fromZero?: boolean;
   size: PlotSize;
   /** With it, one date is marked, and a tap marks the nearest. */
   marker?: { index: number; onMove(index: number): void };
@@ -55,46 +55,37 @@ function Axes({ geometry, height }: { geometry: Geometry; height: number }): Rea
   );
 }
 
-export function Plot({ label, dates, line, stack, size, marker, testID }: PlotProps): ReactElement {
+export function Plot({ label, dates, lines, fromZero, size, marker, testID }: PlotProps): ReactElement {
   const format = useFormat();
   const palette = usePalette();
   const fade = useId();
   const { width, height, hasAxes } = size;
 
-  const { geometry, linePath, areas } = useMemo(() => {
-    const stacked = stack ? [0n, ...(stack.at(-1)?.values ?? [])] : [];
-    const scales = geometryOf(dates, [...line.values, ...stacked], { width, height, hasAxes }, format);
-    const { xs, y, bottom } = scales;
-    const lineOf = (values: readonly Money[]): string =>
-      `M${values.map((value, index) => `${tenths(xs[index] ?? 0)},${tenths(y(value))}`).join('L')}`;
-    const backAlongBottom = `L${xs.at(-1)},${bottom}L${xs[0]},${bottom}Z`;
-    return {
-      geometry: scales,
-      linePath: lineOf(line.values),
-      // The tallest is drawn first, and each lower one covers part of it.
-      areas: (stack ?? [line])
-        .map(({ color, values }) => ({ color, path: lineOf(values) + backAlongBottom }))
-        .reverse(),
-    };
-  }, [dates, line, stack, width, height, hasAxes, format]);
-  const { xs, y } = geometry;
+  const { geometry, paths } = useMemo(() => {
+    const amounts = [...lines.flatMap(({ values }) => values), ...(fromZero ? [0n] : [])];
+    const scales = geometryOf(dates, amounts, { width, height, hasAxes }, format);
+    const pathOf = ({ values }: Series): string =>
+      `M${values.map((value, index) => `${tenths(scales.xs[index] ?? 0)},${tenths(scales.y(value))}`).join('L')}`;
+    return { geometry: scales, paths: lines.map(pathOf) };
+  }, [dates, lines, fromZero, width, height, hasAxes, format]);
+  const { xs, y, bottom } = geometry;
 
-  const color = palette[line.color];
-  const drawing = (
-    <View accessible role="img" aria-label={label} testID={testID} collapsable={false}>
-      <Svg width={width} height={height}>
+  function draw({ color: name, values }: Series, index: number): ReactElement {
+    const color = palette[name];
+    return (
+      <Fragment key={name}>
         <Defs>
-          <LinearGradient id={fade} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={color} stopOpacity={0.24} />
+          <LinearGradient id={fade + name} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={color} stopOpacity={0.22} />
             <Stop offset={1} stopColor={color} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        <Axes geometry={geometry} height={height} />
-        {areas.map(({ color: name, path }) => (
-          <Path key={name} d={path} fill={stack ? palette[name] : `url(#${fade})`} />
-        ))}
         <Path
-          d={linePath}
+          d={`${paths[index]}L${xs.at(-1)},${bottom}L${xs[0]},${bottom}Z`}
+          fill={`url(#${fade + name})`}
+        />
+        <Path
+          d={paths[index]}
           fill="none"
           stroke={color}
           strokeWidth={2.5}
@@ -104,13 +95,22 @@ export function Plot({ label, dates, line, stack, size, marker, testID }: PlotPr
         {marker && (
           <Circle
             cx={xs[marker.index]}
-            cy={y(line.values[marker.index] ?? 0n)}
+            cy={y(values[marker.index] ?? 0n)}
             r={5}
             fill={palette.card}
             stroke={color}
             strokeWidth={2.5}
           />
         )}
+      </Fragment>
+    );
+  }
+
+  const drawing = (
+    <View accessible role="img" aria-label={label} testID={testID} collapsable={false}>
+      <Svg width={width} height={height}>
+        <Axes geometry={geometry} height={height} />
+        {lines.map(draw)}
       </Svg>
     </View>
   );

@@ -30,7 +30,7 @@ export function Trend({ title, points, width, height }: TrendProps): ReactElemen
     <Plot
       label={t('charts.plot', { title, from, to })}
       dates={dates}
-      line={{ color: 'accent', values: points.map(({ value }) => value) }}
+      lines={[{ color: 'accent', values: points.map(({ value }) => value) }]}
       size={{ width, height, hasAxes: false }}
       testID="trend"
     />

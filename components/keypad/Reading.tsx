@@ -36,7 +36,7 @@ interface ReadingProps {
 /** How the field in use reads, or why it does not. */
 export function Reading({ pad, room, whenEmpty }: ReadingProps): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
+  const format = useFormat().revealed();
   const inUse = useStore(pad.state, (state) => state.inUse);
   if (!inUse) return null;
   const { error } = parseAmount(inUse.typing.text, inUse.rules);

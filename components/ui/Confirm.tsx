@@ -19,6 +19,8 @@ export interface Question {
   permanent?: boolean;
   /** A third answer, which leads, and which `useChoice` tells apart from no. */
   other?: string;
+  /** Beside a third answer, yes throws something away. */
+  discards?: boolean;
 }
 
 type Answer = 'yes' | 'no' | 'other';
@@ -29,10 +31,10 @@ export const useChoice = (): Ask => use(ConfirmContext);
 
 export function useConfirm(): (question: Question) => Promise<boolean> {
   const ask = useChoice();
-  return async (question) => (await ask(question)) === 'yes';
+  return useCallback(async (question) => (await ask(question)) === 'yes', [ask]);
 }
 
-function ConfirmSheet({
+function QuestionSheet({
   question,
   onAnswer,
 }: {
@@ -40,7 +42,8 @@ function ConfirmSheet({
   onAnswer(answer: Answer): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { title, body, yes, no, glyph = TriangleAlert, permanent, other } = question;
+  const { title, body, yes, no, glyph = TriangleAlert, permanent, other, discards } = question;
+  const besideOther = discards ? 'dangerLink' : 'link';
   return (
     <Sheet label={title} onClose={() => onAnswer('no')}>
       <ScrollView contentContainerClassName="items-center gap-3 px-6 pt-5">
@@ -73,7 +76,7 @@ function ConfirmSheet({
           {yes && (
             <Button
               label={yes}
-              look={other ? 'dangerLink' : permanent ? 'danger' : 'primary'}
+              look={other ? besideOther : permanent ? 'danger' : 'primary'}
               onPress={() => onAnswer('yes')}
               className="grow"
               testID="confirm-yes"
@@ -106,7 +109,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
   return (
     <ConfirmContext value={ask}>
       {children}
-      {open && <ConfirmSheet question={open.question} onAnswer={answer} />}
+      {open && <QuestionSheet question={open.question} onAnswer={answer} />}
     </ConfirmContext>
   );
 }

@@ -7,7 +7,8 @@ import { hasFocus } from './platform';
 /** Room kept around the focused field, for its label above and its error or the next row below. */
 const MARGIN = 72;
 
-type Reveal = (field: TextInput | null) => void;
+type Field = TextInput | View;
+type Reveal = (field: Field | null) => void;
 const RevealContext = createContext<Reveal>(() => undefined);
 
 export const useReveal = (): Reveal => use(RevealContext);
@@ -16,7 +17,7 @@ export const useReveal = (): Reveal => use(RevealContext);
 export function FormScroll({ children }: { children: ReactNode }): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const focused = useRef<TextInput | null>(null);
+  const focused = useRef<Field | null>(null);
   const window = useRef({ top: 0, height: 0 });
 
   const reveal = useCallback<Reveal>((field) => {
@@ -38,7 +39,8 @@ export function FormScroll({ children }: { children: ReactNode }): ReactElement 
       onScroll={(event) => (window.current.top = event.nativeEvent.contentOffset.y)}
       onLayout={(event) => {
         window.current.height = event.nativeEvent.layout.height;
-        if (focused.current && hasFocus(focused.current)) reveal(focused.current);
+        const field = focused.current;
+        if (field && 'isFocused' in field && hasFocus(field)) reveal(field);
       }}
     >
       <View

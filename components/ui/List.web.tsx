@@ -71,7 +71,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   );
 
   useEffect(() => {
-    if (initialScrollIndex) list.scrollToIndex(initialScrollIndex, { align: 'center' });
+    if (initialScrollIndex) list.scrollToIndex(initialScrollIndex, { align: 'start' });
   }, [list, initialScrollIndex]);
 
   const rows = list.getVirtualItems();

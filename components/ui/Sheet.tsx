@@ -1,6 +1,6 @@
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_PAGE_WIDTH } from '@/constants/theme';
@@ -8,8 +8,9 @@ import { cn } from '@/utils/cn';
 
 import { IconButton } from './Button';
 import { X } from './icons';
+import { Cover, Layer } from './Layers';
 import { Rise } from './Rise';
-import { Shield, useShield, useTapGuard } from './Shield';
+import { useShield } from './Shield';
 import { Text } from './Text';
 
 export function SheetHandle(): ReactElement {
@@ -36,35 +37,33 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** The app's only modal. The scrim, Android's back button and Escape close it. */
+/** Rises over the whole app. The scrim, Android's back button and Escape close it. */
 export function Sheet({ label, tall, onClose, children }: SheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const guard = useTapGuard();
   useShield('whole', 'whole', label);
-  useLayoutEffect(() => guard.hold(), [guard]);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <View className="flex-1 items-center justify-end bg-black/45" style={{ paddingTop: top + 24 }}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
-        <Rise
-          style={{ width: '100%', maxWidth: MAX_PAGE_WIDTH, flexShrink: 1, height: tall ? '75%' : undefined }}
-        >
-          <View
-            className={cn('shrink rounded-t-3xl bg-card', tall && 'flex-1')}
-            style={{ paddingBottom: tall ? 0 : bottom + 16 }}
+    <Layer>
+      <Cover label={label} onBack={onClose}>
+        <View className="flex-1 items-center justify-end bg-black/45" style={{ paddingTop: top + 24 }}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+          <Rise
+            style={{
+              width: '100%',
+              maxWidth: MAX_PAGE_WIDTH,
+              flexShrink: 1,
+              height: tall ? '75%' : undefined,
+            }}
           >
-            <SheetHandle />
-            {children}
-          </View>
-        </Rise>
-        <Shield />
-      </View>
-    </Modal>
+            <View
+              className={cn('shrink rounded-t-3xl bg-card', tall && 'flex-1')}
+              style={{ paddingBottom: tall ? 0 : bottom + 16 }}
+            >
+              <SheetHandle />
+              {children}
+            </View>
+          </Rise>
+        </View>
+      </Cover>
+    </Layer>
   );
 }

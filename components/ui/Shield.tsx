@@ -69,8 +69,8 @@ export function useShield(onAppear: Reach | null, onGo: Reach | null, key?: unkn
   }, [guard, onAppear, onGo, key]);
 }
 
-/** Unseen, and unknown to keyboards and screen readers. A modal is a window of its own, so it draws one too. */
-export function Shield(): ReactNode {
+/** Unseen, and unknown to keyboards and screen readers. */
+function Shield(): ReactNode {
   const cover = useStore(useTapGuard().state, (state) => state.cover);
   if (!cover) return null;
   return (

@@ -32,7 +32,7 @@ export function Text({ variant = 'body', level, className, ...props }: TextProps
     <NativeText
       maxFontSizeMultiplier={TITLES.includes(variant) ? 1.4 : 2}
       {...heading}
-      className={cn(VARIANTS[variant], className)}
+      className={cn('web:max-w-full', VARIANTS[variant], className)}
       {...props}
     />
   );

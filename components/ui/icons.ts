@@ -27,6 +27,8 @@ export { default as CreditCard } from 'lucide-react-native/icons/credit-card';
 export { default as Crown } from 'lucide-react-native/icons/crown';
 export { default as Delete } from 'lucide-react-native/icons/delete';
 export { default as Download } from 'lucide-react-native/icons/download';
+export { default as Eye } from 'lucide-react-native/icons/eye';
+export { default as EyeOff } from 'lucide-react-native/icons/eye-off';
 export { default as FileSpreadsheet } from 'lucide-react-native/icons/file-spreadsheet';
 export { default as FileText } from 'lucide-react-native/icons/file-text';
 export { default as FileUp } from 'lucide-react-native/icons/file-up';

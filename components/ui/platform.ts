@@ -1,9 +1,11 @@
 import {
+  AccessibilityInfo,
   BackHandler,
   Keyboard,
   Platform,
   type PressableProps,
   type TextInput,
+  type View,
   type ViewProps,
 } from 'react-native';
 
@@ -35,6 +37,14 @@ export function takeBack(handler: () => void): () => void {
     return true;
   });
   return () => subscription.remove();
+}
+
+export const beneathCover: ViewProps = { 'aria-hidden': true };
+
+/** Moves a screen reader into the view. A phone takes it back by itself. */
+export function takeFocus(view: View): (() => void) | undefined {
+  AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+  return undefined;
 }
 
 /** Only a browser needs telling that Space works a switch or a radio button. */

@@ -1,5 +1,5 @@
 import type { KeyboardEvent, MouseEvent } from 'react';
-import type { TextInput } from 'react-native';
+import type { TextInput, View } from 'react-native';
 
 import type { Selection } from '@/domain/typing';
 
@@ -26,7 +26,29 @@ export const focusWithoutKeyboard = (input: TextInput): void => elementOf(input)
 /** A click would otherwise take the focus out of the field. */
 export const KEEPS_FOCUS = { onMouseDown: (event: MouseEvent): void => event.preventDefault() };
 
-export const takeBack = (): (() => void) => () => undefined;
+/** Escape stands for Back, and goes to whoever asked last. */
+const backHandlers: (() => void)[] = [];
+addEventListener('keyup', ({ key }) => key === 'Escape' && backHandlers.at(-1)?.());
+
+export function takeBack(handler: () => void): () => void {
+  backHandlers.push(handler);
+  return () => void backHandlers.splice(backHandlers.indexOf(handler), 1);
+}
+
+export const beneathCover = { 'aria-hidden': true, inert: true };
+
+export function takeFocus(view: View): () => void {
+  const [element, before] = [view as unknown as HTMLElement, document.activeElement];
+  element.tabIndex = -1;
+  element.style.outline = 'none';
+  element.focus({ preventScroll: true });
+  // Once it is no longer inert. A text field would only bring its keyboard back.
+  return () =>
+    queueMicrotask(() => {
+      const isLost = document.activeElement === document.body;
+      if (isLost && before instanceof HTMLButtonElement) before.focus({ preventScroll: true });
+    });
+}
 
 export const pressOnSpace = (onPress: () => void): object => ({
   onKeyDown(event: KeyboardEvent) {

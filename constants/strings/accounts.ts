@@ -1,5 +1,7 @@
 export const accounts = {
   dashboard: {
+    hideAmounts: 'Hide amounts',
+    showAmounts: 'Show amounts',
     morning: 'Good morning',
     afternoon: 'Good afternoon',
     evening: 'Good evening',

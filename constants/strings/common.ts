@@ -121,7 +121,11 @@ export const common = {
   openFailure: {
     damaged: {
       title: 'Your data file is damaged',
-      body: 'It could not be read, and it has not been changed. If you restore a backup, the damaged file is set aside, not deleted.',
+      body: 'It could not be read, and it has not been changed. If you restore a backup or start afresh, the damaged file is set aside, not deleted.',
+      afresh: 'Start afresh',
+      afreshTitle: 'Start with an empty app?',
+      afreshBody:
+        'The damaged file is set aside on this device, not deleted. You can still restore a backup later.',
     },
     newer: {
       title: 'Your data is from a newer version',

@@ -72,6 +72,10 @@ export const purchases = {
           body: 'A backup or CSV file goes only where you send it. It is not encrypted, so keep it somewhere private.',
         },
         {
+          heading: 'The lock',
+          body: 'If you switch it on, the app uses the permission for Face ID or biometrics to ask your phone whether it is you. It learns only yes or no, and never your face, fingerprint or passcode.',
+        },
+        {
           heading: 'Purchases',
           body: 'Apple or Google handles payment under its own privacy policy. The app learns only which plan you own and when it ends.',
         },

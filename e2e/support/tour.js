@@ -53,6 +53,9 @@ async function tour(app, backup, look) {
   await visit('tab-add', 'add', 'sheet-close');
   await tap('sheet-close');
   await visit('kind-column-cash', 'kind', 'balance-at-snapshot');
+  await app.button('Reorder').click();
+  await see('reorder', app.button('Done'));
+  await app.button('Done').click();
   await visit('kind-account', 'account', 'account-delete');
   await visit('account-kind', 'account-kind', 'side-asset');
   await visit('account-archive', 'archive-question', 'confirm-yes');

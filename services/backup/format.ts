@@ -11,6 +11,8 @@ export const BACKUP_LIMIT_MB = 100;
 export type BackupSettings = Omit<
   Settings,
   | 'onboarded'
+  | 'amountsHidden'
+  | 'lockEnabled'
   | 'lapseAnnounced'
   | 'lastBackupAt'
   | 'lastReminderTap'

@@ -15,6 +15,17 @@ function removeFromCache(name: string): void {
   if (folder.exists) folder.delete();
 }
 
+/** The codes with which iOS and Android reject when the user picks no folder. */
+const CANCELLED = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
+
+/** iOS refuses a name that is taken, and an earlier backup must never be written over. */
+function freeName(folder: Directory, name: string): string {
+  const taken = new Set(folder.list().map((entry) => entry.name));
+  let free = name;
+  for (let number = 2; taken.has(free); number += 1) free = name.replace(/\.\w+$/, `-${number}$&`);
+  return free;
+}
+
 export const deviceFiles: Files = {
   async pick(read) {
     // Any type: cloud drives and mail apps label CSV and JSON in many ways.
@@ -26,6 +37,22 @@ export const deviceFiles: Files = {
     } finally {
       removeFromCache(PICKED);
     }
+  },
+
+  async save({ name, mimeType, text }) {
+    const folder = await Directory.pickDirectoryAsync().catch((error: { code: string }) =>
+      CANCELLED.includes(error.code) ? null : Promise.reject(error),
+    );
+    if (!folder) return false;
+    const file = folder.createFile(freeName(folder, name), mimeType);
+    try {
+      file.write(text);
+    } catch (error) {
+      // Half a file would pass for a backup.
+      file.delete();
+      throw error;
+    }
+    return true;
   },
 
   async share({ name, mimeType, text }) {

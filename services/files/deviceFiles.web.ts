@@ -12,12 +12,13 @@ export const deviceFiles: Files = {
     return file ? read({ bytes: file.size, text: () => file.text() }) : null;
   },
 
-  async share({ name, mimeType, text }) {
+  async save({ name, mimeType, text }) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
     link.download = name;
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), LINK_LIFE_MS);
+    return true;
   },
 
   clearCache: async () => undefined,

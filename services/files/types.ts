@@ -13,8 +13,10 @@ export interface OutgoingFile {
 export interface Files {
   /** Lets the user choose a file and hands it to `read`. Null if they chose none. */
   pick<Result>(read: (file: PickedFile) => Promise<Result>): Promise<Result | null>;
-  /** Opens the share sheet; a browser downloads. */
-  share(file: OutgoingFile): Promise<void>;
+  /** Writes into a folder that the user picks; a browser downloads. False if they picked none. */
+  save(file: OutgoingFile): Promise<boolean>;
+  /** Opens the share sheet, which never says what became of the file. A browser has none. */
+  share?(file: OutgoingFile): Promise<void>;
   /** Deletes the copies that sharing and picking left in the cache. */
   clearCache(): Promise<void>;
   /** Asks the platform not to evict the app's data. Only a browser would. */

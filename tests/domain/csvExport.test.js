@@ -5,8 +5,8 @@ import { install } from '../support/headless';
 import { anyHousehold } from '../support/households';
 
 async function exported(app) {
-  await app.actions.shareCsv();
-  return app.files.shared.at(-1).text;
+  await app.actions.exportCsv('save');
+  return app.files.saved.at(-1).text;
 }
 
 const totals = (app) =>
@@ -30,7 +30,7 @@ test('dates go down the side, oldest first, with debts negative', async () => {
     '2026-12-31,5000.00,12000.00,-1500.00,15500.00,EUR,"New car, ""used"""',
     '',
   ]);
-  expect(app.files.shared).toMatchObject([{ name: 'net-worth-2027-01-06.csv', mimeType: 'text/csv' }]);
+  expect(app.files.saved).toMatchObject([{ name: 'net-worth-2027-01-06.csv', mimeType: 'text/csv' }]);
 });
 
 test.each(['=SUM(A1)', '+1+1', '-1+1', '@A1', "'=x"])(

@@ -44,10 +44,10 @@ describe('iOS', () => {
     expect(textOf('ios/NetWorth/NetWorth.entitlements')).toMatch(/<plist version="1.0">\s*<dict\/>/);
   });
 
-  test('asks for no permission, background mode or file sharing', () => {
+  test('asks only for Face ID, and for no background mode or file sharing', () => {
     const info = textOf('ios/NetWorth/Info.plist');
-    expect(info).toContain('CFBundleIdentifier');
-    expect(info).not.toMatch(/UsageDescription|UIBackgroundModes|UIFileSharingEnabled/);
+    expect(info.match(/\w+UsageDescription/g)).toEqual(['NSFaceIDUsageDescription']);
+    expect(info).not.toMatch(/UIBackgroundModes|UIFileSharingEnabled/);
   });
 
   test('links both local modules and the app switcher cover', () => {
@@ -72,7 +72,7 @@ describe('Android', () => {
     path: '.',
   }));
 
-  test('keeps four permissions of all that the app and its linked packages declare', async () => {
+  test('keeps six permissions of all that the app and its linked packages declare', async () => {
     const own = permissionsIn(await androidXml('AndroidManifest.xml'));
     const folders = [
       ...linked.android.flatMap(({ projects = [] }) => projects.map(({ sourceDir }) => sourceDir)),
@@ -90,6 +90,8 @@ describe('Android', () => {
       'android.permission.INTERNET',
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ]);
   });
 

@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import * as geometry from '@/components/charts/geometry';
+import { monthEnd, shiftMonths } from '@/domain/day';
 
 import { all, launch, one, returnToApp, shows, tap, taps, textOf, textsOf } from '../support/app';
 import { account, FIVE_MONTHS, snapshot } from '../support/data';
@@ -22,7 +23,7 @@ test('points are spaced by date, debts are drawn from zero, and a tap shows exac
     snapshots: ['2026-01-01', '2026-01-02', '2026-12-31'].map((date) => snapshot(date, lines)),
   });
   await tap('tab-charts');
-  const [assets, debts] = pathsIn('assets-chart').map(pointsOf);
+  const [assets, , , debts] = pathsIn('assets-chart').map(pointsOf);
   const [[first], [second], [last]] = debts;
   expect((second - first) / (last - first)).toBeCloseTo(1 / 364, 2);
   const zero = assets.at(-1)[1];
@@ -31,7 +32,9 @@ test('points are spaced by date, debts are drawn from zero, and a tap shows exac
   act(() => fireGestureHandler(getByGestureTestId('net-worth-chart'), [{ x: 0, y: 50 }]));
   expect(textOf('chart-point')).toBe('1 Jan 2026 10,000.00 EUR');
   await tap('Later snapshot');
-  expect(textOf('chart-legend')).toBe('2 Jan 2026 Cash 20,000.00 Assets 20,000.00 Liabilities 10,000.00');
+  expect(textOf('chart-legend')).toBe(
+    '2 Jan 2026 Assets 20,000.00 Cash 20,000.00 Liabilities 10,000.00 Loans 10,000.00',
+  );
   await tap('range-3M');
   expect(shows('Fewer than two snapshots in this range')).toBe(true);
   await tap('Show all');
@@ -84,6 +87,36 @@ test('1Y is twelve months, and 3M three', async () => {
   expect(one('net-worth-chart')).toHaveAccessibleName('Net worth, 6 Jan 2026 to 6 Jan 2027');
   await tap('range-3M');
   expect(one('net-worth-chart')).toHaveAccessibleName('Net worth, 6 Oct 2026 to 6 Jan 2027');
+});
+
+/** The ends of the months from December 2024 to December 2026, worth 100 more each. */
+const MONTH_ENDS = Array.from({ length: 25 }, (_, index) =>
+  snapshot(monthEnd(shiftMonths('2024-12-01', index)), [account('Cash', 'cash', 1000 + 100 * index)]),
+);
+
+test('with month-end snapshots, 1Y is still twelve months, and names its start', async () => {
+  await launch({ plan: 'lifetime', snapshots: MONTH_ENDS });
+  await taps('tab-charts', 'range-1Y');
+  expect(textOf('chart-change')).toBe('+1,200.00 (+54.5%) since 31 Dec 2025');
+  expect(one('assets-chart')).toHaveAccessibleName(/31 Dec 2025 to 31 Dec 2026/);
+  await taps('Earlier snapshot', 'Earlier snapshot', 'Earlier snapshot');
+  expect(textOf('chart-legend')).toBe('30 Sept 2026 Assets 3,100.00 Cash 3,100.00 Liabilities 0.00');
+});
+
+test('Compare leads with the change, and goes back a year or to the start of the year', async () => {
+  await launch({ plan: 'lifetime', snapshots: MONTH_ENDS });
+  await taps('tab-charts', 'open-compare');
+  expect(textOf('compare-change')).toBe('Change in net worth +100.00 EUR 3,300.00 → 3,400.00 (+3%)');
+  await taps('compare-b', /^30 Sept 2026/, 'A year earlier');
+  expect([textOf('compare-a'), textOf('compare-b')]).toEqual([
+    'Snapshot A 30 Nov 2025',
+    'Snapshot B 30 Nov 2026',
+  ]);
+  await tap('Start of year');
+  expect([textOf('compare-a'), textOf('compare-change')]).toEqual([
+    'Snapshot A 31 Dec 2025',
+    expect.stringMatching(/\+1,100.00/),
+  ]);
 });
 
 test('a crash in one tab offers a retry and spares the others', async () => {

@@ -43,7 +43,15 @@ test.each([
 
 test('a reminder waits for a restore, and then lists the restored accounts', async () => {
   await launch({ accounts: HOUSEHOLD });
-  await taps('tab-settings', 'make-backup', 'tab-dashboard', 'account-row', 'account-delete', 'confirm-yes');
+  await taps(
+    'tab-settings',
+    'make-backup',
+    'Share',
+    'tab-dashboard',
+    'account-row',
+    'account-delete',
+    'confirm-yes',
+  );
   device.chooses = device.shared[0].text;
   await taps('tab-settings', 'restore-backup');
   await tapReminder();

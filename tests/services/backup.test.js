@@ -61,7 +61,7 @@ test('and 25 accounts with 96 snapshots, whole on the free tier', async () => {
 });
 
 test('a restore replaces what was there, through the share sheet and the picker', async () => {
-  await (await install({ ...DATA, files: deviceFiles })).actions.shareBackup();
+  await (await install({ ...DATA, files: deviceFiles })).actions.exportBackup('share');
   expect(device.shared[0].uri).toMatch(/net-worth-backup-2027-01-06\.json$/);
   device.chooses = `\ufeff${device.shared[0].text}`;
 
@@ -86,9 +86,9 @@ test('reminders that were on are scheduled after a restore', async () => {
   expect(await app.actions.syncReminders()).toBe('active');
 });
 
-test('only a backup that was shared counts as the last one', async () => {
+test('only a backup that was saved counts as the last one', async () => {
   const app = await install(DATA);
-  jest.spyOn(app.files, 'share').mockRejectedValueOnce(new Error('No space'));
+  jest.spyOn(app.files, 'save').mockRejectedValueOnce(new Error('No space'));
   await expect(app.backUp()).rejects.toThrow('No space');
   expect(app.state().settings.lastBackupAt).toBeNull();
   await app.backUp();
@@ -159,7 +159,7 @@ describe('what we write reads back', () => {
     const long = snapshot('2026-12-31', [account('x'.repeat(2 ** 20), 'cash', 1, { id: 'a' })]);
     jest.spyOn(app.repository, 'fullSnapshots').mockResolvedValue(Array(101).fill(long));
     await expect(app.backUp()).rejects.toMatchObject({ problem: 'backupTooBig' });
-    expect([app.files.shared, app.state().settings.lastBackupAt]).toEqual([[], null]);
+    expect([app.files.saved, app.state().settings.lastBackupAt]).toEqual([[], null]);
   });
 });
 

@@ -118,7 +118,7 @@ test('erasing leaves no name or note in any file, even one deleted earlier', asy
     sqlite.kill();
     return [...filesUnder('document'), ...filesUnder('cache')].filter((bytes) => bytes.includes('Secret'));
   };
-  await (await install({ accounts, snapshots, files: deviceFiles })).actions.shareCsv();
+  await (await install({ accounts, snapshots, files: deviceFiles })).actions.exportCsv('share');
   expect(holdingSecrets()).toHaveLength(2);
 
   const { actions } = await launch({ files: deviceFiles });

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { Platform } from 'react-native';
 
 import { nextTimes } from '@/domain/reminder';
-import { createMemoryScheduler } from '@/services/scheduler/memoryScheduler';
+import { createMemoryScheduler } from '../support/memory/scheduler';
 import { createSystemScheduler } from '@/services/scheduler/systemScheduler';
 
 import cases from '../fixtures/reminders.json';

@@ -5,12 +5,12 @@ import { toDecimal } from '@/domain/money';
 import { sheetRows } from '@/domain/sheetRows';
 import { createSandboxBilling } from '@/services/billing/sandboxBilling';
 import { answerClosed, answerUse, outcomeOf, propose } from '@/services/csv';
-import { createMemoryFiles } from '@/services/files/memoryFiles';
 import { createSqliteRepository } from '@/services/repository/sqliteRepository';
-import { createMemoryScheduler } from '@/services/scheduler/memoryScheduler';
 import { createApp } from '@/store/createApp';
 
 import { NOW, settings } from './data';
+import { createMemoryFiles } from './memory/files';
+import { createMemoryScheduler } from './memory/scheduler';
 import { sqlite } from './native/sqlite';
 
 export const MARKS = { decimal: '.', group: ',' };
@@ -40,7 +40,8 @@ export async function launch({ files = createMemoryFiles(), clock = () => NOW, .
     billing: createSandboxBilling(storage, clock),
     scheduler: createMemoryScheduler(),
     files,
-    isOnline: async () => true,
+    lock: null,
+    network: { isOnline: async () => true, onReconnect: () => () => undefined },
     clock,
     newId: () => `id-${String((lastId += 1)).padStart(6, '0')}`,
     ...services,
@@ -110,8 +111,8 @@ export async function launch({ files = createMemoryFiles(), clock = () => NOW, .
     },
     importCsv: async (text, options) => actions.importHistory(await preview(text, options)),
     async backUp() {
-      await actions.shareBackup();
-      return files.shared.at(-1).text;
+      await actions.exportBackup('save');
+      return files.saved.at(-1).text;
     },
     async restore(text) {
       files.chosen = text;

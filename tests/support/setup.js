@@ -1,4 +1,5 @@
-// Only native code is replaced. Every library's own JavaScript runs.
+// Stands in for the phone. SQLite, notifications, files, the lock, the pickers and NetInfo are replaced at their
+// native modules, so their JavaScript runs. Crypto, localization, sharing and the document picker are replaced whole.
 import './hermes';
 import 'react-native-gesture-handler/jestSetup';
 
@@ -41,6 +42,28 @@ jest.doMock('expo-sharing', () => ({
   shareAsync: async (uri) =>
     void device.shared.push({ uri, text: new (require('expo-file-system').File)(uri).textSync() }),
 }));
+jest.doMock('expo-local-authentication/build/ExpoLocalAuthentication', () =>
+  asDefault({
+    getEnrolledLevelAsync: async () => Number(device.hasPasscode),
+    async authenticateAsync() {
+      device.timesAsked += 1;
+      const noPasscode = process.env.EXPO_OS === 'ios' ? 'passcode_not_set' : 'not_enrolled';
+      const error = device.hasPasscode ? await device.unlockError : noPasscode;
+      if (error instanceof Error) throw error;
+      return { success: !error, error };
+    },
+  }),
+);
+beforeEach(() => {
+  const { Directory } = require('expo-file-system');
+  Directory.pickDirectoryAsync = async () => {
+    const code = process.env.EXPO_OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+    if (!device.folder) throw Object.assign(new Error('Cancelled by the user'), { code });
+    const folder = new Directory(device.folder);
+    folder.create({ idempotent: true, intermediates: true });
+    return folder;
+  };
+});
 jest.doMock('expo-document-picker', () => ({
   async getDocumentAsync() {
     if (device.chooses === null) return { canceled: true, assets: null };

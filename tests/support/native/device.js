@@ -21,6 +21,12 @@ const fresh = () => ({
   chooses: null,
   /** Each file handed to the share sheet. */
   shared: [],
+  /** The folder that the user picks next, or null if they cancel. */
+  folder: 'file:///mock/picked',
+  hasPasscode: true,
+  /** What the phone's own unlock gives next: null for success, an error's code, a rejection, or a promise of one. */
+  unlockError: null,
+  timesAsked: 0,
   excludedFromBackup: [],
   /** The errors written to the system's log. */
   log: [],

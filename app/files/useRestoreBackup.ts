@@ -1,51 +1,34 @@
 import { useTranslation } from 'react-i18next';
 
-import { createFormat, useFormat } from '@/components/Format';
+import { useFormat } from '@/components/Format';
 import { useConfirm } from '@/components/ui/Confirm';
 import { Upload } from '@/components/ui/icons';
 import { useProgress } from '@/components/ui/Progress';
-import { useNotify } from '@/components/ui/Snackbar';
 import { activeAccounts } from '@/domain/account';
 import { dayOf } from '@/domain/day';
 import { totalsOf } from '@/domain/totals';
-import { useActions, useApp } from '@/hooks/useApp';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useTracker } from '@/hooks/useTracker';
 import type { Backup } from '@/services/backup';
-import { FileError } from '@/services/files/fileError';
 
+import { useReport } from '../feedback';
 import { fileMessage } from './fileMessage';
-
-/** Makes a backup or a CSV file and hands it to the share sheet. */
-export function useShareFile(action: 'shareBackup' | 'shareCsv'): () => Promise<void> {
-  const { t } = useTranslation();
-  const actions = useActions();
-  const format = useFormat();
-  const withProgress = useProgress();
-  const notify = useNotify();
-  const [share] = useSingleFlight(() =>
-    withProgress(t('backup.making'), actions[action]).catch((error: unknown) =>
-      notify({ text: error instanceof FileError ? fileMessage(error, format) : t('backup.shareFailed') }),
-    ),
-  );
-  return share;
-}
 
 /** Picks a file, checks it, shows what it holds and what it replaces, then restores all of it or none. */
 export function useRestoreBackup(): () => Promise<void> {
   const { t } = useTranslation();
-  const { store, actions } = useApp();
+  const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();
-  const notify = useNotify();
+  const report = useReport();
   const withProgress = useProgress();
 
   const hasData = (): boolean => store.getState().accounts.length + store.getState().snapshots.length > 0;
 
   function preview(backup: Backup): string {
     const state = store.getState();
-    const netWorth = createFormat(format.locale, backup.settings.baseCurrency).money(
-      totalsOf(activeAccounts(backup.accounts)).netWorth,
-    );
+    const netWorth = format
+      .inCurrency(backup.settings.baseCurrency)
+      .money(totalsOf(activeAccounts(backup.accounts)).netWorth);
     return [
       t('backup.holds', {
         date: format.day(dayOf(new Date(backup.createdAt))),
@@ -82,6 +65,6 @@ export function useRestoreBackup(): () => Promise<void> {
     const outcome = await withProgress(t('backup.restoring'), (onProgress) =>
       actions.restoreBackup(backup, onProgress),
     );
-    notify({ text: t(outcome === 'saved' ? 'backup.restored' : 'saveFailed') });
+    report(outcome, t('backup.restored'));
   };
 }

@@ -6,21 +6,21 @@ import type { Snapshot } from '@/domain/snapshot';
 import type { AppState } from '@/store/core';
 import type { Actions, App } from '@/store/createApp';
 
-export const AppContext = createContext<App | null>(null);
+export const TrackerContext = createContext<App | null>(null);
 
 /** Gives a screen its own view of the state. Without one, it reads the app's. */
 export const StateContext = createContext<App['store'] | null>(null);
 
-export function useApp(): App {
-  const app = use(AppContext);
-  if (!app) throw new Error('AppContext is missing');
+export function useTracker(): App {
+  const app = use(TrackerContext);
+  if (!app) throw new Error('TrackerContext is missing');
   return app;
 }
 
-export const useActions = (): Actions => useApp().actions;
+export const useActions = (): Actions => useTracker().actions;
 
 export const useAppState = <Value>(selector: (state: AppState) => Value): Value => {
-  const { store } = useApp();
+  const { store } = useTracker();
   return useStore(use(StateContext) ?? store, selector);
 };
 

@@ -1,20 +1,9 @@
-import { ruleId, type ReminderRule } from '@/domain/reminder';
+import { ruleId } from '@/domain/reminder';
 
-import type { Scheduler } from './types';
-
-export interface MemoryScheduler extends Scheduler {
-  permitted: boolean;
-  readonly rules: Map<string, ReminderRule>;
-  snoozedUntil: Date | null;
-  /** How many reminders are on the screen. */
-  delivered: number;
-  tap(tapId: string): void;
-}
-
-/** The stand-in for tests, which read its rules and fire its taps. */
-export function createMemoryScheduler(): MemoryScheduler {
-  const handlers = new Set<(tapId: string) => void>();
-  const scheduler: MemoryScheduler = {
+/** Tests read its rules and fire its taps. */
+export function createMemoryScheduler() {
+  const handlers = new Set();
+  const scheduler = {
     limit: 'none',
     permitted: true,
     rules: new Map(),

@@ -1,21 +1,14 @@
-import type { Day } from '@/domain/day';
-import type { FullSnapshot, SnapshotLine } from '@/domain/snapshot';
 import { kindTotalsOf } from '@/domain/totals';
 
-import { applyChange, NOTHING_STORED, touchesSnapshots } from './applyChange';
-import type { Repository } from './types';
+import { applyChange, NOTHING_STORED, touchesSnapshots } from '@/services/repository/applyChange';
 
-export interface MemoryRepository extends Repository {
-  failNextWrite(): void;
-}
-
-/** The stand-in for tests. One contract test holds it and SQLite to the same behaviour. */
-export function createMemoryRepository(): MemoryRepository {
+/** One contract test holds it and SQLite to the same behaviour. */
+export function createMemoryRepository() {
   let stored = NOTHING_STORED;
-  let linesById = new Map<string, SnapshotLine[]>();
+  let linesById = new Map();
   let failing = false;
 
-  const snapshotsSince = (since: Day): FullSnapshot[] =>
+  const snapshotsSince = (since) =>
     stored.snapshots
       .filter((snapshot) => snapshot.date >= since)
       .map((snapshot) => ({ ...snapshot, lines: linesById.get(snapshot.id) ?? [] }));

@@ -1,0 +1,50 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { useReveal } from '@/components/ui/FormScroll';
+import { Text } from '@/components/ui/Text';
+
+import { usePlan } from './usePlan';
+import type { StoreMessage } from './useStoreReply';
+
+/** What the store said, scrolled into view. */
+export function StoreLine({ message, testID }: { message?: StoreMessage; testID: string }): ReactNode {
+  const { t } = useTranslation();
+  const view = useRef<View>(null);
+  const reveal = useReveal();
+  if (!message) return null;
+  return (
+    <View ref={view} onLayout={() => reveal(view.current)} className="w-full rounded-xl bg-black/25 p-3">
+      <Text role="alert" aria-live="polite" className="text-center font-dm-bold text-white" testID={testID}>
+        {t(`storeMessages.${message}`)}
+      </Text>
+    </View>
+  );
+}
+
+interface PlanButtonsProps {
+  busy: boolean;
+  testID: string;
+  onRestore(): void;
+}
+
+/** Manage, where there is a subscription, and Restore. */
+export function PlanButtons({ busy, testID, onRestore }: PlanButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const { manage } = usePlan();
+  return (
+    <>
+      {manage && <Button small look="whiteLink" label={t('plan.manage')} onPress={manage} />}
+      <Button
+        small
+        look="whiteLink"
+        label={t('plan.restore')}
+        busy={busy}
+        onPress={onRestore}
+        testID={testID}
+      />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+/** A browser has no lock to offer. */
+export const createDeviceLock = (): null => null;
