@@ -40,7 +40,14 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
-          paths: barrels,
+          paths: [
+            ...barrels,
+            {
+              name: 'react-native',
+              importNames: ['Modal'],
+              message: 'Use `Sheet`, which is drawn in the tree.',
+            },
+          ],
           patterns: [
             { group: ['@/services/csv/*', '@/services/backup/*'], message: 'Use the folder’s entry point.' },
           ],

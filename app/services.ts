@@ -1,4 +1,5 @@
 import { getRandomValues } from 'expo-crypto';
+import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 import { v4 as uuid } from 'uuid';
 
@@ -41,6 +42,7 @@ export const createServices = (): Services => ({
   lock: createDeviceLock(i18n.t('lock.prompt')),
   network,
   clock,
+  timeZone: () => getCalendars()[0].timeZone,
   // Hermes has no global `crypto` for uuid to use.
   newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
 });

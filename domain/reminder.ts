@@ -1,7 +1,6 @@
 // When a rule's reminders come.
-import { set } from 'date-fns/set';
-
-import { dayOf, noonOf, shiftDays, weekdayOf, type Day } from './day';
+import { dayOf, shiftDays, weekdayOf, type Day } from './day';
+import { momentOfReading } from './zone';
 
 export const FREQUENCIES = ['weekly', 'monthly', 'quarterly'] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
@@ -37,10 +36,7 @@ export const clockOf = (time: string): { hour: number; minute: number } => ({
   minute: Number(time.slice(3)),
 });
 
-export function momentOn(day: Day, time: string): Date {
-  const { hour, minute } = clockOf(time);
-  return set(noonOf(day), { hours: hour, minutes: minute });
-}
+export const momentOn = (day: Day, time: string): Date => momentOfReading(`${day}T${time}`);
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 

@@ -24,6 +24,8 @@ export interface Services {
   lock: DeviceLock | null;
   network: Network;
   clock(): Date;
+  /** The name of the zone that the device is in now. */
+  timeZone(): string | null;
   newId(): string;
 }
 

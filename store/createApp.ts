@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { followZone } from '@/domain/zone';
 import type { Billing } from '@/services/billing/types';
 import type { Files } from '@/services/files/types';
 import { OpenError, type Repository } from '@/services/repository/types';
@@ -63,6 +64,19 @@ export function createApp(services: Services): App {
   const billing = billingActions(core);
   const privacy = privacyActions(core);
 
+  const firstZone = services.timeZone();
+  let zone = firstZone;
+  followZone(null);
+
+  /** Gives whether the device has changed zone. */
+  function catchUpWithClock(): boolean {
+    const last = zone;
+    zone = services.timeZone();
+    if (zone !== last) followZone(zone === firstZone ? null : zone);
+    update();
+    return zone !== last;
+  }
+
   /** Whatever changed, and however, the system is brought into step with it. */
   function followState(state: AppState, before: AppState): void {
     const isHistoryNew =
@@ -97,11 +111,11 @@ export function createApp(services: Services): App {
 
     async resume() {
       privacy.comeBack();
-      update();
+      catchUpWithClock();
       await Promise.all([reminders.syncReminders(), billing.checkEntitlement()]);
     },
 
-    tick: () => update(),
+    tick: () => void (catchUpWithClock() && reminders.syncReminders()),
 
     listen() {
       services.files.keepStorage().catch(ignore);

@@ -11,7 +11,7 @@ import { usePageWidth } from '@/components/ui/Display';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Camera, Eye, EyeOff, Plus, Wallet } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
-import { monthEnd, shiftDays } from '@/domain/day';
+import { hourOf, monthEnd, shiftDays } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
 import type { Side } from '@/domain/kind';
 import { kindTotalsOf, type Totals } from '@/domain/totals';
@@ -49,7 +49,7 @@ const ROOM_FOR_HEADLINE = 335;
 function Greeting(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const hour = useAppState((state) => state.now.getHours());
+  const hour = useAppState((state) => hourOf(state.now));
   const today = useAppState((state) => state.today);
   const later = hour < 18 ? 'afternoon' : 'evening';
   return (

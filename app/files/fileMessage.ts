@@ -1,6 +1,6 @@
-import type { Format } from '@/components/Format';
 import { shortened } from '@/domain/text';
 import { FileError } from '@/services/files/fileError';
+import type { Format } from '@/utils/format';
 import { i18n } from '@/utils/i18n';
 
 const QUOTED_LENGTH = 60;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { expo } from '@/app.json';
 import { Card } from '@/components/ui/Card';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
@@ -10,15 +11,19 @@ import type { ScreenProps } from '../navigation/routes';
 export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>): ReactElement {
   const { t } = useTranslation();
   const { page } = route.params;
+  const sections = [
+    ...t(`legal.${page}.sections`, { returnObjects: true }),
+    { heading: t('legal.publisher'), body: t('legal.contact', expo.extra) },
+  ];
   return (
     <Page title={t(`legal.${page}.title`)} onBack={navigation.goBack}>
       <PageScroll readOnly>
-        {t(`legal.${page}.sections`, { returnObjects: true }).map(({ heading, body }) => (
+        {sections.map(({ heading, body }) => (
           <Card key={heading} className="gap-1">
             <Text variant="strong" level={2}>
               {heading}
             </Text>
-            <Text>{body}</Text>
+            <Text selectable>{body}</Text>
           </Card>
         ))}
       </PageScroll>

@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat, type Format } from '@/components/Format';
+import { useFormat } from '@/components/Format';
 import { quarterMonths, type ReminderRule } from '@/domain/reminder';
 import { ruleOf } from '@/domain/settings';
 import { useAppState } from '@/hooks/useTracker';
+import type { Format } from '@/utils/format';
 
 /** Hermes has no ordinal rules, and a reminder's day stops at 28. */
 const ORDINALS: Record<number, 'one' | 'two' | 'few'> = {

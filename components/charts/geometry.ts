@@ -2,9 +2,9 @@ import { scaleLinear, scaleUtc } from 'd3-scale';
 
 import type { Day } from '@/domain/day';
 import type { Money } from '@/domain/money';
+import type { Format } from '@/utils/format';
 
 import { widthInEms } from '../Amount';
-import type { Format } from '../Format';
 
 export const LABEL_SIZE = 12;
 const MARGIN = { top: 12, right: 10, bottom: 26, gap: 8 };

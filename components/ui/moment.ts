@@ -1,7 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
-import { dayOf, EARLIEST_DAY, noonOf, type Day } from '@/domain/day';
-import { momentOn } from '@/domain/reminder';
+import { EARLIEST_DAY, type Day } from '@/domain/day';
 
 export interface MomentFieldProps {
   mode: 'date' | 'time';
@@ -22,28 +19,34 @@ export interface MomentFieldProps {
 interface PickerProps {
   mode: 'date' | 'time';
   value: Date;
+  timeZoneName: 'UTC';
   minimumDate?: Date;
   maximumDate?: Date;
   onValueChange(event: unknown, date: Date): void;
 }
 
-/** A day with no daylight-saving change anywhere, to carry a bare time. */
-const PLAIN_DAY = '2024-01-10';
+const inUtc = (day: Day, time: string): Date => new Date(`${day}T${time}:00Z`);
 
-/** What both phones' pickers take. Days go in at local noon, which no zone moves to another day. */
+/** Any day will do to carry a bare time. */
+const SOME_DAY = '2024-01-10';
+
+/**
+ * What both phones' pickers take. They work in UTC, because Hermes and the system disagree about the local time
+ * of a past date wherever a zone's offset has changed since.
+ */
 export function pickerProps({ mode, value, latest, onChange }: MomentFieldProps): PickerProps {
-  if (mode === 'time') {
+  const both = { mode, timeZoneName: 'UTC' } as const;
+  if (mode === 'time')
     return {
-      mode,
-      value: momentOn(PLAIN_DAY, value),
-      onValueChange: (_, date) => onChange(lightFormat(date, 'HH:mm')),
+      ...both,
+      value: inUtc(SOME_DAY, value),
+      onValueChange: (_, date) => onChange(date.toJSON().slice(11, 16)),
     };
-  }
   return {
-    mode,
-    value: noonOf(value),
-    minimumDate: noonOf(EARLIEST_DAY),
-    maximumDate: latest ? momentOn(latest, '23:59') : undefined,
-    onValueChange: (_, date) => onChange(dayOf(date)),
+    ...both,
+    value: inUtc(value, '12:00'),
+    minimumDate: inUtc(EARLIEST_DAY, '00:00'),
+    maximumDate: latest ? inUtc(latest, '23:59') : undefined,
+    onValueChange: (_, date) => onChange(date.toJSON().slice(0, 10)),
   };
 }

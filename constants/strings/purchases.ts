@@ -56,6 +56,9 @@ export const purchases = {
     nothingToRestore: 'This store account has no purchase to restore.',
   },
   legal: {
+    publisher: 'Who we are',
+    contact:
+      'This app is published by {{publisher}}. Write to {{contact}} with any question about it or your data.',
     privacy: {
       title: 'Privacy',
       sections: [

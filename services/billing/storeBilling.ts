@@ -27,7 +27,7 @@ function nextBoundary(productId: Subscription, purchasedAt: Date, now: Date): Da
   return periodEnd(productId, purchasedAt, periods);
 }
 
-/** Both stores list only what is in force, so a listed subscription counts even in its grace period. */
+/** A subscription that a store lists as purchased is in force, even in its grace period. */
 function ownershipOf(purchase: StorePurchase, now: Date): Ownership[] {
   const productId = productIdOf(purchase.productId);
   if (!productId || purchase.state !== 'purchased') return [];
@@ -56,15 +56,23 @@ export function createStoreBilling(native: NativeStore | null, clock: () => Date
     return native;
   }
 
+  /** Google refunds what is not acknowledged within three days, so every query tries again. Never rejects. */
+  const finishAll = (purchases: readonly StorePurchase[]): Promise<unknown> =>
+    Promise.all(
+      purchases
+        .filter(({ state, finished }) => !finished && (state === 'purchased' || state === 'ended'))
+        .map(({ token }) =>
+          store()
+            .finish(token)
+            .catch(() => undefined),
+        ),
+    );
+
   /** Longest-lasting first. */
   async function owned(): Promise<Ownership[]> {
-    const shop = store();
-    const purchases = await shop.getPurchases();
-    // Google refunds what is not acknowledged within three days, so every query tries again.
-    // The answer does not wait for it: what is paid for is owned either way.
-    for (const { state, finished, token } of purchases) {
-      if (state === 'purchased' && !finished) shop.finish(token).catch(() => undefined);
-    }
+    const purchases = await store().getPurchases();
+    // The answer does not wait: what is paid for is owned either way.
+    void finishAll(purchases);
     return purchases
       .flatMap((purchase) => ownershipOf(purchase, clock()))
       .sort((a, b) => endOf(b) - endOf(a));
@@ -85,6 +93,7 @@ export function createStoreBilling(native: NativeStore | null, clock: () => Date
 
     async purchase(productId) {
       try {
+        await finishAll((await store().getPurchases()).filter(({ state }) => state === 'ended'));
         const result = await store().purchase(STORE_IDS[productId]);
         if (result === 'unverified') return 'failed';
         return result === 'alreadyOwned' ? 'purchased' : result;

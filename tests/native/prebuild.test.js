@@ -50,6 +50,20 @@ describe('iOS', () => {
     expect(info).not.toMatch(/UIBackgroundModes|UIFileSharingEnabled/);
   });
 
+  test('adopts the scene life cycle, without which iOS 27 stops the app at launch', () => {
+    expect(textOf('ios/NetWorth/Info.plist')).toMatch(/UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+    const delegate = textOf('ios/NetWorth/AppDelegate.swift');
+    expect(delegate).toMatch(/class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+    expect(delegate).not.toMatch('UIWindow(frame');
+  });
+
+  test('under it, the cover still hears when the app stops and starts being active', () => {
+    const forwarder = textOf('node_modules/expo/ios/AppDelegates/SceneEventForwarder.swift');
+    const heard = textOf('modules/device-privacy/ios/AppSwitcherCover.swift').match(/(?<=func )\w+/g);
+    expect(heard).toHaveLength(2);
+    for (const event of heard) expect(forwarder).toContain(`.${event}(`);
+  });
+
   test('links both local modules and the app switcher cover', () => {
     expect(linkedModule('apple', 'store-billing')).toMatchObject({
       pods: [{ podName: 'StoreBilling' }],
@@ -126,6 +140,11 @@ describe('Android', () => {
         'android:value': 'false',
       });
     }
+  });
+
+  test('keeps the payment screen while the user is in their bank’s app', async () => {
+    const [{ activity }] = (await androidXml('AndroidManifest.xml')).manifest.application;
+    expect(attributes(activity)).toMatchObject([{ 'android:launchMode': 'singleTop' }]);
   });
 
   test('from 12, gives the cloud nothing and a new phone the database', async () => {

@@ -48,3 +48,8 @@ test.each(files.filter((file) => file.includes('StoreBillingModule')))(
     expect(defined.map(([, name]) => name).sort()).toEqual(declared.map(([, name]) => name).sort());
   },
 );
+
+test('Play’s connection is started without asking `isReady`, which is true from the start', () => {
+  const source = sourceOf(files.find((file) => file.endsWith('PlayStore.kt')));
+  expect([source.includes('client.startConnection('), source.includes('.isReady')]).toEqual([true, false]);
+});

@@ -48,6 +48,15 @@ describe('the real store', () => {
     expect(await billing.purchase('lifetime')).toBe('purchased');
   });
 
+  test('finishes a renewal that ended while the app was closed, so that the plan can be bought again', async () => {
+    const ended = () => purchaseOf('weekly', { state: 'ended', token: 'old' });
+    expect(await answerFor(ended())).toEqual(OWNS_NOTHING);
+    expect(appStore.purchases).toMatchObject([{ finished: true }]);
+    appStore.purchases = [ended()];
+    await billing.purchase('weekly');
+    expect(await billing.getEntitlement()).toMatchObject({ fullAccess: true, productId: 'weekly' });
+  });
+
   test('grants nothing for a product that it does not know', async () => {
     expect(await answerFor(purchaseOf('monthly'))).toEqual(OWNS_NOTHING);
   });

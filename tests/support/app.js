@@ -10,7 +10,7 @@ import { sandboxStorage } from '@/services/billing/sandboxStorage';
 import { createSqliteRepository } from '@/services/repository/sqliteRepository';
 
 import { NOW, settings } from './data';
-import { device } from './native/device';
+import { device, workPicker } from './native/device';
 import { sqlite } from './native/sqlite';
 import { focusedInput, installTextInput } from './native/textInput';
 
@@ -143,14 +143,13 @@ export async function keys(text) {
 
 export const valuesOf = (testID) => all(testID).map((input) => input.props.value);
 
-/** Works the platform's own picker. `moment` is local. */
+/** Works the platform's own picker. `moment` is what its wheels are set to. */
 export async function pick(testID, moment) {
-  device.picks = new Date(moment);
+  device.picks = moment;
   await tap(testID);
   if (Platform.OS === 'android') return;
-  fireEvent(one('moment-picker'), 'change', {
-    nativeEvent: { timestamp: device.picks.getTime(), utcOffset: 0 },
-  });
+  const { date, timeZoneName } = one('moment-picker').props;
+  fireEvent(one('moment-picker'), 'change', { nativeEvent: workPicker(date, timeZoneName) });
   await wait();
   await tap(testID);
 }

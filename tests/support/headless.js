@@ -43,6 +43,7 @@ export async function launch({ files = createMemoryFiles(), clock = () => NOW, .
     lock: null,
     network: { isOnline: async () => true, onReconnect: () => () => undefined },
     clock,
+    timeZone: () => null,
     newId: () => `id-${String((lastId += 1)).padStart(6, '0')}`,
     ...services,
   });

@@ -6,7 +6,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { __resetMockFileSystem } from 'expo-file-system/mocks/FileSystem';
 import * as fc from 'fast-check';
 
-import { device } from './native/device';
+import { device, workPicker } from './native/device';
 import { nativeModules, notifications } from './native/notifications';
 import { sqlite } from './native/sqlite';
 import { appStore } from './native/store';
@@ -36,6 +36,7 @@ jest.doMock('expo-crypto', () => ({
 jest.doMock('expo-localization', () => ({
   getLocales: () => [device.locale],
   useLocales: () => [device.locale],
+  getCalendars: () => [device.calendar],
   useCalendars: () => [device.calendar],
 }));
 jest.doMock('expo-sharing', () => ({
@@ -77,7 +78,7 @@ jest.doMock('expo-document-picker', () => ({
 
 for (const [name, action] of Object.entries({ Date: 'dateSetAction', Time: 'timeSetAction' })) {
   const dialog = {
-    open: async () => ({ action, timestamp: device.picks.getTime(), utcOffset: 0 }),
+    open: async ({ value, timeZoneName }) => ({ action, ...workPicker(value, timeZoneName) }),
     dismiss: async () => true,
   };
   for (const style of ['', 'Material']) {
@@ -101,11 +102,10 @@ jest.doMock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// There is no layout here. A tall window lets a list show up to 200 rows.
 jest.doMock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 12_000 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 12_000 }),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: device.listHeight }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: device.listHeight }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 

@@ -13,10 +13,15 @@ export const LOCALES = {
 
 const fresh = () => ({
   locale: LOCALES['en-GB'],
-  calendar: { uses24hourClock: true, firstWeekday: 2 },
+  calendar: { uses24hourClock: true, firstWeekday: 2, timeZone: 'UTC' },
   online: true,
-  /** The moment that the user picks in Android's next dialog. */
+  /** What the user sets the next picker to, as `YYYY-MM-DDTHH:mm`, and what the last one opened on. */
   picks: null,
+  pickerShowed: null,
+  /** The hours that the system's clock is ahead of UTC on a picker's date, which the engine need not agree with. */
+  pickerOffset: 0,
+  /** There is no layout here. A tall window lets a list show up to 200 rows. */
+  listHeight: 12_000,
   /** The text of the file that the user chooses next. */
   chooses: null,
   /** Each file handed to the share sheet. */
@@ -33,3 +38,10 @@ const fresh = () => ({
 });
 
 export const device = { ...fresh(), reset: () => Object.assign(device, fresh()) };
+
+/** Works a picker as the system does: in the zone that it is given, or else in the system's own. */
+export function workPicker(value, timeZoneName) {
+  const offset = timeZoneName === 'UTC' ? 0 : device.pickerOffset * 3_600_000;
+  device.pickerShowed = new Date(value + offset).toJSON().slice(0, 16);
+  return { timestamp: Date.parse(`${device.picks}:00Z`) - offset, utcOffset: offset / 60_000 };
+}

@@ -36,6 +36,8 @@ export const nativeStore = {
   ),
   purchase: reach((productId) => {
     if (appStore.result instanceof Error) throw appStore.result;
+    // As StoreKit does, it hands back an ended transaction that is unfinished, and shows no payment sheet.
+    if (appStore.purchases.some(({ state, finished }) => state === 'ended' && !finished)) return 'purchased';
     if (appStore.result !== 'cancelled') {
       appStore.purchases.push(purchaseOf(productId.replace('full_access_', ''), { state: appStore.result }));
     }

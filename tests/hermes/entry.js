@@ -1,0 +1,168 @@
+/** Prints what the logic gives, line by line. `run.js` compares Hermes' lines with Node's. */
+import { parseAmount } from '@/domain/amountText';
+import { dayOf, shiftDays, shiftMonths } from '@/domain/day';
+import { BLANK_DRAFT, NEW_SNAPSHOT, withTyped } from '@/domain/draft';
+import { marksOf } from '@/domain/due';
+import { forecastOf, progressOf } from '@/domain/goal';
+import { periodOf, yearAgo } from '@/domain/period';
+import { momentOn, nextTimes } from '@/domain/reminder';
+import { ruleOf } from '@/domain/settings';
+import { plainBase, sheetRows } from '@/domain/sheetRows';
+import { beginTyping, pressKey } from '@/domain/typing';
+import { createSandboxBilling } from '@/services/billing/sandboxBilling';
+import { answerUse, outcomeOf, propose } from '@/services/csv';
+import { createApp } from '@/store/createApp';
+import { dueDay } from '@/store/selectors';
+import { createFormat } from '@/utils/format';
+
+import amounts from '../fixtures/amounts.json';
+import sums from '../fixtures/sums.json';
+import { createMemoryFiles } from '../support/memory/files';
+import { createMemoryRepository } from '../support/memory/repository';
+import { createMemoryScheduler } from '../support/memory/scheduler';
+
+const plain = (_key, value) =>
+  typeof value === 'bigint' ? `${value}n` : value instanceof Map ? [...value] : value;
+// In ASCII, so that the two consoles cannot differ.
+const escaped = (text) => text.replace(/[^ -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16)}`);
+const say = (...values) => print(escaped(JSON.stringify(values, plain)));
+
+const MARKS = [
+  { decimal: '.', group: ',' },
+  { decimal: ',', group: '.' },
+  { decimal: ',', group: '\u00a0' },
+];
+
+function typing() {
+  for (const marks of MARKS) {
+    for (const { keys, was = '', typed, pasted, currency = 'USD' } of [...sums, ...amounts]) {
+      const rules = { marks, currency, places: 2 };
+      const pressed = (keys?.split(' ') ?? []).map(
+        (key) => ({ '.': 'decimal', '⌫': 'backspace' })[key] ?? key,
+      );
+      const { text } = pressed.reduce((now, key) => pressKey(now, key, rules), beginTyping(was, rules));
+      const reading = parseAmount(typed ?? pasted ?? text, rules);
+      const format = createFormat({ marks, groupsInLakhs: currency === 'INR' }, currency);
+      const { amount = 0n } = reading;
+      say('typing', text, reading, format.compact(amount), format.change(-12_345n, amount * 100n));
+    }
+  }
+}
+
+async function newApp(clock, timeZone = () => null) {
+  let lastId = 0;
+  const saved = new Map();
+  const storage = {
+    getItem: (key) => saved.get(key) ?? null,
+    setItem: (key, value) => saved.set(key, value),
+  };
+  const services = {
+    repository: createMemoryRepository(),
+    billing: createSandboxBilling(storage, clock),
+    scheduler: createMemoryScheduler(),
+    files: createMemoryFiles(),
+    lock: null,
+    network: { isOnline: async () => true },
+    clock,
+    timeZone,
+    newId: () => `id-${(lastId += 1)}`,
+  };
+  const { store, actions } = createApp(services);
+  await actions.open();
+  await actions.finishOnboarding('EUR');
+  await actions.buy('lifetime');
+  return { ...services, actions, state: store.getState };
+}
+
+/** Two years of a household, with a leap day, the clock changes and a stay abroad. */
+async function years() {
+  let now = momentOn('2027-01-06', '23:30');
+  let zone = null;
+  const { actions, state, scheduler, files, repository } = await newApp(
+    () => now,
+    () => zone,
+  );
+  const [marks] = MARKS;
+  for (const [name, kind] of [
+    ['Giro 👨‍👩‍👧', 'cash'],
+    ['=Pension', 'investment'],
+    ['Prêt', 'loan'],
+  ])
+    await actions.addAccount({
+      name,
+      kind,
+      balance: 99_999_999_999_999n / BigInt(name.length),
+      note: '',
+      factor: null,
+    });
+  say('goal', await actions.setGoal('netWorth', 10n ** 14n), await actions.switchReminders(true));
+  for (let step = 0; step < 73; step += 1) {
+    now = momentOn(shiftDays(dayOf(now), 10), ['00:10', '02:30', '09:00', '23:50'][step % 4]);
+    zone = step >= 40 && step < 55 ? 'Pacific/Auckland' : null;
+    await actions.resume();
+    const reminderFrequency = ['monthly', 'weekly', 'quarterly'][step % 3];
+    if (step % 8 === 0)
+      await actions.changeSchedule({
+        reminderFrequency,
+        reminderDay: step % 16 ? 'last' : 14,
+        reminderTime: '02:30',
+      });
+    const due = dueDay(state());
+    if (due && step % 5 === 0) await actions.snoozeReminder();
+    else if (due && step % 7 === 0) await actions.skipReminder();
+    else if (step % 3 === 0) {
+      const [row] = sheetRows(state().accounts, plainBase(NEW_SNAPSHOT, BLANK_DRAFT.base));
+      const draft = withTyped(BLANK_DRAFT, row, `${step + 1} × 9999999999.99 ÷ 3`);
+      say('save', await actions.saveSnapshot({ key: NEW_SNAPSHOT, draft, marks, replace: false }));
+    }
+    const { settings, snapshots, today } = state();
+    const [rule, dates] = [ruleOf(settings), snapshots.map(({ date }) => date)];
+    say(
+      'reminders',
+      now,
+      today,
+      due,
+      scheduler.snoozedUntil,
+      nextTimes(rule, now, 3),
+      marksOf(rule, dates, now),
+    );
+    say('periods', ...[yearAgo(today), shiftMonths(today, -3)].map((start) => periodOf(snapshots, start)[0]));
+    say(
+      'goal',
+      progressOf(settings.goal, snapshots[0]),
+      forecastOf(settings.goal, snapshots, snapshots[0], today),
+    );
+  }
+  await actions.exportCsv('save');
+  await actions.exportBackup('save');
+  say('files', files.saved);
+  files.chosen = files.saved[1].text;
+  say('restore', await actions.restoreBackup(await actions.pickBackup()), await repository.load());
+  return files.saved.map(({ text }) => text);
+}
+
+async function reading(text) {
+  const now = momentOn('2029-01-06', '12:00');
+  const { actions, state, files, repository } = await newApp(() => now);
+  files.chosen = text;
+  say('backup', await actions.pickBackup().catch(({ message }) => message));
+  await actions.pickCsv();
+  const file = await actions.readCsv({}).catch(({ message }) => ({ message }));
+  if (!file.dates) return say('import', file);
+  const proposed = propose(file, []);
+  const choices = proposed.map((choice, at) => ({
+    ...(choice.use ? choice : answerUse(choice, file.columns[at], 'asset')),
+    isClosed: choice.isClosed ?? false,
+  }));
+  const plan = { file, choices, replace: false };
+  say('import', proposed, outcomeOf(plan, state(), now), await actions.importHistory(plan));
+  say('imported', state().accounts, await repository.fullSnapshots(''));
+}
+
+async function main() {
+  typing();
+  for (const text of [...(await years()), ...globalThis.SAMPLE_FILES]) await reading(text);
+  print('The end');
+}
+
+main().catch((error) => print(`Failed: ${error.stack}`));
