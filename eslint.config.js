@@ -71,5 +71,5 @@ module.exports = defineConfig([
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },
-  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  { files: ['e2e/**', 'bench/**', 'browser/**'], languageOptions: { globals: globals.browser } },
 ]);

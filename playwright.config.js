@@ -1,6 +1,6 @@
 const { defineConfig } = require('@playwright/test');
 
-const { launchOptions } = require('./scripts/chromium');
+const { launchOptions } = require('./browser/chromium');
 
 module.exports = defineConfig({
   testDir: 'e2e',

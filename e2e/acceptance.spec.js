@@ -1,5 +1,5 @@
-const { LIFETIME } = require('./support/driver');
-const { household, toBackup } = require('./support/household');
+const { LIFETIME } = require('../browser/driver');
+const { household, toBackup } = require('../browser/household');
 const { expect, test } = require('./support/test');
 
 async function withFullAccess(app, size) {

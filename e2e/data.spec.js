@@ -1,5 +1,5 @@
-const { drive } = require('./support/driver');
-const { household, toBackup, toCsv } = require('./support/household');
+const { drive } = require('../browser/driver');
+const { household, toBackup, toCsv } = require('../browser/household');
 const { expect, test } = require('./support/test');
 
 const contents = (backup) => ({ ...JSON.parse(backup), createdAt: null });

@@ -1,4 +1,4 @@
-const { household, toBackup } = require('./support/household');
+const { household, toBackup } = require('../browser/household');
 const { expect, test } = require('./support/test');
 
 for (const hasTouch of [true, false]) {

@@ -1,8 +1,8 @@
 const { AxeBuilder } = require('@axe-core/playwright');
 
-const { household, toBackup } = require('./support/household');
+const { household, toBackup } = require('../browser/household');
 const { expect, test } = require('./support/test');
-const { tour } = require('./support/tour');
+const { tour } = require('../browser/tour');
 
 test.use({ permissions: ['notifications'], reducedMotion: 'reduce' });
 

@@ -1,4 +1,4 @@
-const { household, toBackup } = require('./support/household');
+const { household, toBackup } = require('../browser/household');
 const { expect, test } = require('./support/test');
 
 test('a year of 25 accounts is kept with Enter alone, and typing survives a reload', async ({

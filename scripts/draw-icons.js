@@ -1,7 +1,7 @@
 // Draws the icon and the splash image into assets/.
 const { chromium } = require('@playwright/test');
 
-const { launchOptions } = require('./chromium');
+const { launchOptions } = require('../browser/chromium');
 
 /** Three rising bars under a dot: the snapshots, and today's figure. */
 const mark = (scale) => `<g fill="#fff" transform="translate(50 50) scale(${scale}) translate(-50 -50)">

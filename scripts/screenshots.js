@@ -1,11 +1,11 @@
 // Takes the README's pictures from the browser build.
 const { chromium } = require('@playwright/test');
 
-const { drive } = require('../e2e/support/driver');
-const { household, toBackup } = require('../e2e/support/household');
-const { tour } = require('../e2e/support/tour');
-const { launchOptions } = require('./chromium');
-const { serve } = require('./serve');
+const { drive } = require('../browser/driver');
+const { household, toBackup } = require('../browser/household');
+const { tour } = require('../browser/tour');
+const { launchOptions } = require('../browser/chromium');
+const { serve } = require('../browser/serve');
 
 const SCREENS = ['dashboard', 'snapshot', 'detail', 'charts', 'reminders'];
 

@@ -1,4 +1,4 @@
-const { serve } = require('../../scripts/serve');
+const { serve } = require('../../browser/serve');
 
 module.exports = async () => {
   const { url, close } = await serve();

@@ -1,6 +1,6 @@
 const playwright = require('@playwright/test');
 
-const { drive } = require('./driver');
+const { drive } = require('../../browser/driver');
 
 /** Gives each test a fresh install, and fails it on any uncaught error in the page. */
 const test = playwright.test.extend({
