@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 /** What each folder may import. `app/` may import everything. */
@@ -28,8 +28,18 @@ module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'ios', 'android', 'test-results'] },
   expo,
   {
-    settings: { 'import/resolver': { typescript: true } },
-    rules: { 'import/no-restricted-paths': ['error', { zones }] },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],
@@ -44,6 +54,12 @@ module.exports = defineConfig([
             ...barrels,
             {
               name: 'react-native',
+              importNames: ['View', 'Text', 'TextInput'],
+              allowTypeImports: true,
+              message: 'Use `components/ui/host`, or class names do nothing in a browser.',
+            },
+            {
+              name: 'react-native',
               importNames: ['Modal'],
               message: 'Use `Sheet`, which is drawn in the tree.',
             },
@@ -55,6 +71,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['components/ui/host.*'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['domain/**'],
     rules: {

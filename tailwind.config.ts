@@ -17,11 +17,12 @@ export default {
   // Colours follow the system through the variables below. In a browser, NativeWind's development runtime
   // throws under 'media'.
   darkMode: ['ios', 'android', 'native'].includes(process.env.NATIVEWIND_OS ?? '') ? 'media' : 'class',
+  // Its reset, and its fifty variables on every element, would double a browser's work on styles.
+  corePlugins: { preflight: false },
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: 'transparent',
-      // Tailwind's reset gives this colour to placeholders.
-      gray: { 400: 'var(--color-muted)' },
       ...FIXED,
       ...Object.fromEntries(Object.keys(LIGHT).map((name) => [name, `var(--color-${name})`])),
     },

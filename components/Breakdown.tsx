@@ -1,6 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { KINDS_OF, type Kind, type Side } from '@/domain/kind';
 import { shares, type Money } from '@/domain/money';
@@ -11,8 +9,10 @@ import { useFormat } from './Format';
 import { KIND_LOOKS, KindTile } from './kinds';
 import { Card, Spread } from './ui/Card';
 import { usePageWidth, usePalette, useTextScale } from './ui/Display';
+import { View } from './ui/host';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
+import { useWords } from './Words';
 
 interface Slice {
   kind: Kind;
@@ -32,7 +32,7 @@ const FULL_NAME_WIDTH = 68;
 const SHORT_NAME_WIDTH = 52;
 
 function Figures({ slice, room, small }: { slice: Slice; room?: number; small?: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const variant = small ? 'control' : 'strong';
   return (
     <>
@@ -51,7 +51,7 @@ function Figures({ slice, room, small }: { slice: Slice; room?: number; small?: 
 }
 
 function Column({ slice, largest, width }: { slice: Slice; largest: number; width: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const palette = usePalette();
   const scale = useTextScale();
@@ -87,7 +87,7 @@ function Column({ slice, largest, width }: { slice: Slice; largest: number; widt
 }
 
 function Line({ slice }: { slice: Slice }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   return (
     <View className="min-h-11 flex-row items-center gap-3 px-3 py-1.5">
@@ -129,7 +129,7 @@ export function Breakdown({
   onPress,
   testIDPrefix,
 }: BreakdownProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const kinds = KINDS_OF[side];
   const percents = shares(kinds.map((kind) => now[kind] ?? 0n));

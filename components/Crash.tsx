@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from './ui/Button';
 import { EmptyState } from './ui/EmptyState';
+import { View } from './ui/host';
 import { TriangleAlert } from './ui/icons';
+import { useWords } from './Words';
 
 function Crash({ resetErrorBoundary, onBack }: FallbackProps & { onBack?(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View className="flex-1 justify-center bg-page px-4">
       <EmptyState glyph={TriangleAlert} hue="loss" level={1} title={t('crash.title')} body={t('crash.body')}>

@@ -1,17 +1,17 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { searchCurrencies } from '@/domain/currency';
 import { cn } from '@/utils/cn';
 
 import { Input } from './ui/Field';
+import { View } from './ui/host';
 import { Icon } from './ui/Icon';
 import { Check } from './ui/icons';
 import { PageList } from './ui/Page';
 import { NO_TAB_STOP } from './ui/platform';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
+import { useWords } from './Words';
 
 /** Listed first, after the current one, since most people need one of them. */
 const WIDELY_USED = ['USD', 'EUR', 'GBP', 'JPY'];
@@ -23,7 +23,7 @@ export function CurrencyList({
   value: string;
   onChange(code: string): void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const [query, setQuery] = useState('');
   const [first] = useState([value, ...WIDELY_USED]);
   const found = useMemo(() => {

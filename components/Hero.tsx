@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Money } from '@/domain/money';
 import type { Totals } from '@/domain/totals';
@@ -8,10 +6,12 @@ import { cn } from '@/utils/cn';
 
 import { Amount, AmountSentence } from './Amount';
 import { Card, GradientCard } from './ui/Card';
+import { usePageWidth } from './ui/Display';
+import { View } from './ui/host';
 import { Icon, type IconColor } from './ui/Icon';
 import { TrendingDown, TrendingUp } from './ui/icons';
 import { Text } from './ui/Text';
-import { usePageWidth } from './ui/Display';
+import { useWords } from './Words';
 
 export interface HeroNote {
   text: string;
@@ -57,7 +57,7 @@ interface HeroProps {
 
 /** The net worth. A negative one is red, which coral would swallow, so it gets a plain card. */
 export function Hero({ totals, pill, quiet, testIDPrefix = '' }: HeroProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const room = usePageWidth() - 2 * PADDING;
   const onGradient = totals.netWorth >= 0n;
   const ink = onGradient ? 'text-white' : 'text-ink';

@@ -1,10 +1,10 @@
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { NOTE_LIMIT, noteTooLong } from '@/domain/text';
 
 import { Field, Input } from './ui/Field';
+import { useWords } from './Words';
 
 interface NoteFieldProps {
   ref?: Ref<TextInput>;
@@ -14,7 +14,7 @@ interface NoteFieldProps {
 }
 
 export function NoteField({ ref, value, testID, onChange }: NoteFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const error = noteTooLong(value) ? t('fields.noteTooLong', { limit: NOTE_LIMIT }) : null;
   return (
     <Field label={t('fields.note')} error={error} errorTestID={`${testID}-error`}>

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { cn } from '@/utils/cn';
 
 import { Spread } from './ui/Card';
+import { View } from './ui/host';
 import { Text } from './ui/Text';
 
 export const ROW_CARD = 'min-h-16 flex-row items-center gap-3 rounded-2xl bg-card px-4 py-3';

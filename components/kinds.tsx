@@ -1,6 +1,4 @@
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Hue } from '@/constants/theme';
 import { KINDS_OF, sideOf, type Kind, type Side } from '@/domain/kind';
@@ -11,6 +9,7 @@ import { Amount } from './Amount';
 import { Spread } from './ui/Card';
 import { Radios, Segmented } from './ui/Choice';
 import { Field } from './ui/Field';
+import { View } from './ui/host';
 import { Icon, IconTile } from './ui/Icon';
 import {
   Banknote,
@@ -26,6 +25,7 @@ import {
   type Glyph,
 } from './ui/icons';
 import { Text } from './ui/Text';
+import { useWords } from './Words';
 
 export const KIND_LOOKS: Record<Kind, { glyph: Glyph; hue: Hue }> = {
   cash: { glyph: Banknote, hue: 'green' },
@@ -52,7 +52,7 @@ export const KindHeading = memo(function KindHeading({
   kind: Kind;
   total: Money;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Spread className="pb-2 pt-3">
       <Text variant="label" level={2} className="text-sm">
@@ -65,7 +65,7 @@ export const KindHeading = memo(function KindHeading({
 
 /** The side, then the kinds of that side. Going back to a side gives the kind that it was left at. */
 export function KindPicker({ value, onChange }: { value: Kind; onChange(kind: Kind): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const side = sideOf(value);
   const [leftAt, setLeftAt] = useState<Kind>();
   function changeSide(chosen: Side): void {

@@ -1,3 +1,7 @@
+import { addMonths } from 'date-fns/addMonths';
+import { isExists } from 'date-fns/isExists';
+import { lightFormat } from 'date-fns/lightFormat';
+
 import { localReading } from './zone';
 
 /** A local calendar day, `YYYY-MM-DD`, never an instant. Days compare as strings. */
@@ -12,25 +16,16 @@ export const dayOf = (moment: Date): Day => localReading(moment).slice(0, 10);
 
 export const hourOf = (moment: Date): number => Number(localReading(moment).slice(11, 13));
 
-/** The day of these numbers, where a month or a date past its end runs on into the next. */
-const dayAt = (year: number, month: number, date: number): Day =>
-  new Date(Date.UTC(year, month - 1, date)).toJSON().slice(0, 10);
-
-const numbersOf = (day: Day): [year: number, month: number, date: number] => [
-  Number(day.slice(0, 4)),
-  Number(day.slice(5, 7)),
-  Number(day.slice(8)),
-];
-
-export const isDay = (text: string): boolean =>
-  /^\d{4}-\d\d-\d\d$/.test(text) && text >= EARLIEST_DAY && dayAt(...numbersOf(text)) === text;
-
-/** Stops at the end of a shorter month. */
-export function shiftMonths(day: Day, months: number): Day {
-  const [year, month, date] = numbersOf(day);
-  const [same, last] = [dayAt(year, month + months, date), dayAt(year, month + months + 1, 0)];
-  return same < last ? same : last;
+export function isDay(text: string): boolean {
+  const [, year, month, date] = /^(\d{4})-(\d{2})-(\d{2})$/.exec(text) ?? [];
+  return (
+    year !== undefined && text >= EARLIEST_DAY && isExists(Number(year), Number(month) - 1, Number(date))
+  );
 }
+
+/** In and out at noon by the engine's own clock, so the zone does not matter. */
+export const shiftMonths = (day: Day, months: number): Day =>
+  lightFormat(addMonths(new Date(`${day}T12:00:00`), months), 'yyyy-MM-dd');
 
 const DAY_MS = 86_400_000;
 

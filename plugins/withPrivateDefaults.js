@@ -1,12 +1,12 @@
 // @ts-check
-const { mkdirSync, writeFileSync } = require('node:fs');
-const { dirname, join } = require('node:path');
 const {
   AndroidConfig,
   withAndroidManifest,
   withDangerousMod,
   withEntitlementsPlist,
 } = require('expo/config-plugins');
+const { mkdirSync, writeFileSync } = require('node:fs');
+const { dirname, join } = require('node:path');
 
 /** @typedef {import('expo/config-plugins').ConfigPlugin} ConfigPlugin */
 

@@ -1,11 +1,11 @@
 // Takes the README's pictures from the browser build.
 const { chromium } = require('@playwright/test');
 
+const { launchOptions } = require('../browser/chromium');
 const { drive } = require('../browser/driver');
 const { household, toBackup } = require('../browser/household');
-const { tour } = require('../browser/tour');
-const { launchOptions } = require('../browser/chromium');
 const { serve } = require('../browser/serve');
+const { tour } = require('../browser/tour');
 
 const SCREENS = ['dashboard', 'snapshot', 'detail', 'charts', 'reminders'];
 

@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { KeypadFooter } from '@/components/keypad/KeypadFooter';
 import { usePad } from '@/components/keypad/pad';
@@ -9,22 +8,24 @@ import { NoteField } from '@/components/NoteField';
 import { Button } from '@/components/ui/Button';
 import { usePageWidth } from '@/components/ui/Display';
 import { FormScroll } from '@/components/ui/FormScroll';
+import { View } from '@/components/ui/host';
 import { Archive, Trash } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { useAppState } from '@/hooks/useTracker';
+import { useWords } from '@/components/Words';
 import { useHeld } from '@/hooks/useHeld';
+import { useAppState } from '@/hooks/useTracker';
 
-import type { ScreenProps } from '../navigation/routes';
-import { useFormExit } from '../navigation/useFormExit';
 import { BalanceCard } from './BalanceCard';
 import { AccountHistory } from './BalanceHistory';
 import { NameAndKind } from './NameAndKind';
 import { useAccountForm } from './useAccountForm';
 import { useAccountRemoval } from './useAccountRemoval';
+import type { ScreenProps } from '../navigation/routes';
+import { useFormExit } from '../navigation/useFormExit';
 
 export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountEditor'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const removal = useAccountRemoval();
   const { accountId, kind = 'cash' } = route.params ?? {};
   const [failed, setFailed] = useState(false);

@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount } from '@/components/Amount';
 import { KindTile } from '@/components/kinds';
 import { RowBody } from '@/components/Row';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { View } from '@/components/ui/host';
 import { Archive } from '@/components/ui/icons';
 import { Page, PageList } from '@/components/ui/Page';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWords } from '@/components/Words';
 import { useAppState } from '@/hooks/useTracker';
 
-import type { ScreenProps } from '../navigation/routes';
 import { useAccountRemoval } from './useAccountRemoval';
+import type { ScreenProps } from '../navigation/routes';
 
 export function ArchiveScreen({ navigation }: ScreenProps<'Archive'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const { bringBack } = useAccountRemoval();
   const archived = useAppState((state) => state.accounts).filter((account) => account.archived);
   return (

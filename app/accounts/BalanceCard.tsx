@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount, AmountSentence, toneOf } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
@@ -10,7 +8,9 @@ import { Card } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Choice';
 import { useIsCramped, usePageWidth, useTextScale } from '@/components/ui/Display';
 import { ErrorLine, Field } from '@/components/ui/Field';
+import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import { allowsUnits, type FactorMode } from '@/domain/factor';
 import type { Figure } from '@/domain/figures';
@@ -41,7 +41,7 @@ function useError(form: AccountForm): (id: BalanceField) => string | undefined {
 }
 
 function Figures({ mode, form, pad, onSubmit }: BalanceCardProps & { mode: FactorMode }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const errorOf = useError(form);
   const isCramped = useIsCramped();
@@ -79,7 +79,7 @@ function Figures({ mode, form, pad, onSubmit }: BalanceCardProps & { mode: Facto
 /** The editor's large amount: typed as it is, or the product of two figures. */
 export function BalanceCard(props: BalanceCardProps): ReactElement {
   const { account, form, pad, onSubmit } = props;
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const error = useError(form)('amount');
   const room = usePageWidth() - 2 * CARD_PADDING;

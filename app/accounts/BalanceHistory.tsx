@@ -1,6 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
@@ -9,14 +7,16 @@ import { FigureLine, SectionLabel } from '@/components/Row';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Pending } from '@/components/ui/EmptyState';
+import { View } from '@/components/ui/host';
+import { useWords } from '@/components/Words';
 import { onSameSide, type Account } from '@/domain/account';
 import { pairOf } from '@/domain/comparison';
-import { useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
 import type { Loaded } from '@/hooks/useLoaded';
+import { useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
 
-import { useNavigator } from '../navigation/routes';
 import { PeriodTrend } from './PeriodTrend';
 import { useAccountHistory, usePeriod, type Point } from './useHistory';
+import { useNavigator } from '../navigation/routes';
 
 const FIRST_PAGE = 12;
 const PAGE = 60;
@@ -39,7 +39,7 @@ export function BalanceHistory({
   title: string;
   loaded: Loaded<readonly Point[]>;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigator = useNavigator();
   const snapshots = useVisibleSnapshots();
   const lockedCount = useLockedCount();
@@ -68,7 +68,7 @@ export function BalanceHistory({
 }
 
 export function AccountHistory({ account }: { account: Account }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const history = useAccountHistory(account.id);
   const period = usePeriod(
     history.value?.filter((point) => onSameSide(point, account)),

@@ -1,27 +1,28 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { ROW_CARD, RowBody, SectionLabel } from '@/components/Row';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Spread } from '@/components/ui/Card';
+import { View } from '@/components/ui/host';
 import { ChevronDown, ChevronUp } from '@/components/ui/icons';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { useNotify } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import { factorAt } from '@/domain/factor';
 import { shares } from '@/domain/money';
-import { useActions } from '@/hooks/useTracker';
 import { useLive } from '@/hooks/useLive';
+import { useActions } from '@/hooks/useTracker';
 
-import type { ScreenProps } from '../navigation/routes';
 import { BalanceHistory } from './BalanceHistory';
 import { Equity, KindSummary } from './KindSummary';
 import { useKindHistory } from './useHistory';
+import type { ScreenProps } from '../navigation/routes';
 
 /** Buttons rather than dragging, so that a screen reader or a keyboard can reorder too. */
 function ReorderRow({
@@ -33,7 +34,7 @@ function ReorderRow({
   index: number;
   total: number;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const notify = useNotify();
   const { id, name } = account;
@@ -67,7 +68,7 @@ function ReorderRow({
 }
 
 export function KindScreen({ navigation, route }: ScreenProps<'Kind'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const { kind } = route.params;
   const [isReordering, setReordering] = useState(false);
   const format = useFormat();

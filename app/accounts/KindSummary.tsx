@@ -1,6 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
@@ -9,13 +7,15 @@ import { FigureLine } from '@/components/Row';
 import { Bar } from '@/components/ui/Bar';
 import { Card } from '@/components/ui/Card';
 import { usePageWidth } from '@/components/ui/Display';
+import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import { KINDS_OF, sideOf, type Kind } from '@/domain/kind';
 import { shares } from '@/domain/money';
 import { isAboutAYearAgo } from '@/domain/period';
 import type { KindTotals } from '@/domain/totals';
-import { useAppState } from '@/hooks/useTracker';
 import { useLive } from '@/hooks/useLive';
+import { useAppState } from '@/hooks/useTracker';
 
 import { PeriodTrend } from './PeriodTrend';
 import { usePeriod, type KindPoint } from './useHistory';
@@ -25,7 +25,7 @@ const TILE_INSET = 92;
 
 /** A kind's total, its share of its side now and then, and its last twelve months. */
 export function KindSummary({ kind, history }: { kind: Kind; history?: readonly KindPoint[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const today = useAppState((state) => state.today);
   const { byKind } = useLive();
@@ -63,7 +63,7 @@ export function KindSummary({ kind, history }: { kind: Kind; history?: readonly 
 
 /** What is left of the real estate after the mortgages. */
 export function Equity(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { real_estate: value = 0n, mortgage = 0n } = useLive().byKind;
   if (mortgage === 0n) return null;

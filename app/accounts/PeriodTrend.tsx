@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AmountSentence, toneOf } from '@/components/Amount';
 import { Trend } from '@/components/charts/Trend';
 import { useFormat } from '@/components/Format';
 import { usePageWidth } from '@/components/ui/Display';
+import { View } from '@/components/ui/host';
+import { useWords } from '@/components/Words';
 import { sideOf } from '@/domain/kind';
 import { useAppState } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
@@ -16,7 +16,7 @@ const CARD_PADDING = 16;
 
 /** A balance's change over a period and, where the tier has charts, its line. */
 export function PeriodTrend({ title, period }: { title: string; period: readonly Point[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const width = usePageWidth() - 2 * CARD_PADDING;
   const hasCharts = useAppState((state) => state.access.charts);

@@ -1,8 +1,8 @@
 import { useFormik, type FormikErrors, type FormikProps } from 'formik';
-import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/components/Format';
 import { useConfirm } from '@/components/ui/Confirm';
+import { useWords } from '@/components/Words';
 import type { Account, AccountEdit } from '@/domain/account';
 import { plainText, type AmountRules } from '@/domain/amountText';
 import { allowsUnits } from '@/domain/factor';
@@ -47,7 +47,7 @@ export interface AccountForm extends FormikProps<AccountValues> {
 }
 
 export function useAccountForm(account: Account | undefined, firstKind: Kind): AccountForm {
-  const { t } = useTranslation();
+  const t = useWords();
   const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();

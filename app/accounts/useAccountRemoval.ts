@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormat } from '@/components/Format';
 import { useConfirm } from '@/components/ui/Confirm';
 import { Archive, Trash } from '@/components/ui/icons';
 import { useNotify } from '@/components/ui/Snackbar';
+import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import { worthOf } from '@/domain/kind';
 import { abs } from '@/domain/money';
@@ -23,7 +22,7 @@ interface AccountRemoval {
 }
 
 export function useAccountRemoval(): AccountRemoval {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const format = useFormat();
   const confirm = useConfirm();

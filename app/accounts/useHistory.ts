@@ -4,8 +4,8 @@ import type { Day } from '@/domain/day';
 import type { Holding, Kind } from '@/domain/kind';
 import { periodOf, yearAgo } from '@/domain/period';
 import type { KindTotals } from '@/domain/totals';
-import { useActions, useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 import { useLoaded, type Loaded } from '@/hooks/useLoaded';
+import { useActions, useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 
 export type Point = Holding & { date: Day };
 export type KindPoint = Point & { byKind: KindTotals };

@@ -1,6 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Amount, AmountSentence, toneOf } from '@/components/Amount';
 import { Plot, type Series } from '@/components/charts/Plot';
@@ -8,8 +7,10 @@ import { useFormat } from '@/components/Format';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { usePageWidth } from '@/components/ui/Display';
+import { View } from '@/components/ui/host';
 import { ChevronLeft, ChevronRight } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import type { Snapshot } from '@/domain/snapshot';
 
@@ -19,7 +20,7 @@ const CARD_PADDING = 16;
 
 /** Takes at least two snapshots, oldest first. Both charts mark the same one. */
 export function ChartCards({ snapshots }: { snapshots: readonly Snapshot[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const width = usePageWidth() - 2 * CARD_PADDING;
   const [chosenDate, setChosenDate] = useState<Day>();

@@ -1,22 +1,22 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { LockedFeature } from '@/components/Locked';
 import { Button } from '@/components/ui/Button';
 import { Segmented } from '@/components/ui/Choice';
+import { usePalette } from '@/components/ui/Display';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { View } from '@/components/ui/host';
 import { ArrowLeftRight, Camera, ChartLine } from '@/components/ui/icons';
 import { PageScroll, TabPage, TabTitle } from '@/components/ui/Page';
-import { usePalette } from '@/components/ui/Display';
+import { Path, Svg } from '@/components/ui/svg';
+import { useWords } from '@/components/Words';
 import { EARLIEST_DAY, shiftMonths } from '@/domain/day';
 import { periodOf } from '@/domain/period';
 import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 
+import { ChartCards } from './ChartCards';
 import { useNavigator } from '../navigation/routes';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
-import { ChartCards } from './ChartCards';
 
 const RANGES = ['3M', '1Y', 'All'] as const;
 type Range = (typeof RANGES)[number];
@@ -41,7 +41,7 @@ function LockedPreview(): ReactElement {
 }
 
 function Charts({ range, onRange }: { range: Range; onRange(range: Range): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigator = useNavigator();
   const startSnapshot = useStartSnapshot();
   const all = useVisibleSnapshots();
@@ -88,7 +88,7 @@ function Charts({ range, onRange }: { range: Range; onRange(range: Range): void 
 }
 
 export function ChartsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const isUnlocked = useAppState((state) => state.access.charts);
   const [range, setRange] = useState<Range>('All');
   return (

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount, toneOf } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { Spread } from '@/components/ui/Card';
+import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import type { Pair } from '@/domain/comparison';
 import { permilleChange } from '@/domain/money';
 import { cn } from '@/utils/cn';
@@ -17,7 +17,7 @@ interface CompareRowProps extends Pair {
 
 /** Two lines in place of five columns, which a narrow phone cannot hold. */
 export function CompareRow({ name, a, b, side, changedSide }: CompareRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const permille = permilleChange(a, b);
   return (

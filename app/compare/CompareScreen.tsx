@@ -1,7 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount, AmountSentence } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
@@ -10,20 +8,22 @@ import { SectionLabel } from '@/components/Row';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState, Pending } from '@/components/ui/EmptyState';
+import { View } from '@/components/ui/host';
 import { ArrowLeftRight } from '@/components/ui/icons';
 import { Page, PageList, PageScroll } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import { compareAccounts, compareKinds, type Pair } from '@/domain/comparison';
 import { yearOf } from '@/domain/day';
 import { permilleChange } from '@/domain/money';
 import { periodOf, yearAgo } from '@/domain/period';
 import type { FullSnapshot, Snapshot } from '@/domain/snapshot';
-import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 import { useSnapshotPair } from '@/hooks/useSnapshotPair';
+import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 
-import type { ScreenProps } from '../navigation/routes';
 import { CompareRow } from './CompareRow';
 import { SnapshotPicker } from './SnapshotPicker';
+import type { ScreenProps } from '../navigation/routes';
 
 /** A heading, or a row. */
 type Item = string | (Pair & { name: string });
@@ -47,7 +47,7 @@ interface ShortcutsProps {
 
 /** Each keeps the later snapshot, and measures from where its period does. */
 function Shortcuts({ a, b, onPair }: ShortcutsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const later = a.date > b.date ? a : b;
   const upToLater = useVisibleSnapshots().filter(({ date }) => date <= later.date);
   const starts = { yearEarlier: yearAgo(later.date), startOfYear: `${yearOf(later.date)}-01-01` };
@@ -74,7 +74,7 @@ function Shortcuts({ a, b, onPair }: ShortcutsProps): ReactElement {
 }
 
 function Table({ start }: { start: [Snapshot, Snapshot] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const [[a, b], setPair] = useState(start);
   const loaded = useSnapshotPair(a, b);
@@ -117,7 +117,7 @@ function Table({ start }: { start: [Snapshot, Snapshot] }): ReactElement {
 }
 
 export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const isUnlocked = useAppState((state) => state.access.compare);
   const snapshots = useVisibleSnapshots();
   // The given snapshot and the one before it or, for the oldest, the one after. A is the earlier.

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { ROW_CARD, RowBody } from '@/components/Row';
+import { View } from '@/components/ui/host';
 import { List } from '@/components/ui/List';
 import { Sheet, SheetHeader } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWords } from '@/components/Words';
 import type { Snapshot } from '@/domain/snapshot';
 import { useVisibleSnapshots } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
@@ -24,7 +24,7 @@ interface SnapshotPickerProps {
 const ROWS_ABOVE = 2;
 
 export function SnapshotPicker({ letter, value, onChange }: SnapshotPickerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const snapshots = useVisibleSnapshots();
   const { bottom } = useSafeAreaInsets();
@@ -50,7 +50,7 @@ export function SnapshotPicker({ letter, value, onChange }: SnapshotPickerProps)
               initialScrollIndex={Math.max(0, snapshots.indexOf(value) - ROWS_ABOVE)}
               extraData={value}
               keyExtractor={({ id }) => id}
-              contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottom + 16 }}
+              contentContainerStyle={{ paddingLeft: 16, paddingRight: 16, paddingBottom: bottom + 16 }}
               renderItem={({ item }) => (
                 <Touchable
                   role="radio"

@@ -1,17 +1,17 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { KindTile } from '@/components/kinds';
 import { ROW_CARD, RowBody } from '@/components/Row';
 import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Archive, ClockAlert, Trash } from '@/components/ui/icons';
 import { SwipeRow, type RowAction } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import { isStale } from '@/domain/age';
 import { isPaidOff, type Side } from '@/domain/kind';
@@ -23,7 +23,7 @@ import { useAccountRemoval } from '../accounts/useAccountRemoval';
 import { useNavigator } from '../navigation/routes';
 
 function Age({ account }: { account: Account }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const today = useAppState((state) => state.today);
   const stale = isStale(account, account.valuedOn, today);
@@ -57,7 +57,7 @@ export interface AccountRowProps {
 }
 
 export const AccountRow = memo(function AccountRow({ account, change, side }: AccountRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigator = useNavigator();
   const removal = useAccountRemoval();
   const archive = (): void => void removal.archive(account);

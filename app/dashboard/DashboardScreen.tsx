@@ -1,23 +1,23 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { KindHeading } from '@/components/kinds';
 import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/host';
 import { Archive } from '@/components/ui/icons';
 import type { ListRef } from '@/components/ui/List';
 import { PageList, TabPage } from '@/components/ui/Page';
+import { useWords } from '@/components/Words';
 import { activeAccounts, type Account } from '@/domain/account';
 import { pairOf } from '@/domain/comparison';
 import { groupByKind, sideOf, type Kind, type Side } from '@/domain/kind';
 import type { Money } from '@/domain/money';
-import { useAppState } from '@/hooks/useTracker';
 import { useLive, type Live } from '@/hooks/useLive';
+import { useAppState } from '@/hooks/useTracker';
 
-import { useNavigator } from '../navigation/routes';
 import { AccountRow, type AccountRowProps } from './AccountRow';
 import { LiveBreakdown, Overview, sidesInOrder } from './Overview';
+import { useNavigator } from '../navigation/routes';
 
 type Item = { key: string } & (
   | { type: 'heading'; kind: Kind; total: Money }
@@ -61,7 +61,7 @@ function renderItem({ item }: { item: Item }): ReactElement {
 const keyOf = (item: Item): string => item.key;
 
 function ArchiveLink(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigator = useNavigator();
   const total = useAppState(({ accounts }) => accounts.length - activeAccounts(accounts).length);
   if (total === 0) return null;

@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Breakdown } from '@/components/Breakdown';
 import { useFormat } from '@/components/Format';
@@ -9,26 +7,28 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Card, Spread } from '@/components/ui/Card';
 import { usePageWidth } from '@/components/ui/Display';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { View } from '@/components/ui/host';
 import { Camera, Eye, EyeOff, Plus, Wallet } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import { hourOf, monthEnd, shiftDays } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
 import type { Side } from '@/domain/kind';
 import { kindTotalsOf, type Totals } from '@/domain/totals';
-import { useActions, useAppState } from '@/hooks/useTracker';
 import { useLive } from '@/hooks/useLive';
+import { useActions, useAppState } from '@/hooks/useTracker';
 import { dueDay } from '@/store/selectors';
 
+import { useReport } from '../feedback';
 import { GoalCard, GoalReached } from '../goal/GoalCard';
 import { useStartImport } from '../import/useStartImport';
 import { useNavigator } from '../navigation/routes';
 import { DueCard, RemindersStopped, ReminderTrouble } from '../reminders/ReminderNotices';
-import { useReport } from '../feedback';
 import { UnfinishedCorrections, UnfinishedSnapshot } from '../snapshot/Unfinished';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 
 function HideAmounts(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const report = useReport();
   const isHidden = useAppState((state) => state.settings.amountsHidden);
@@ -47,7 +47,7 @@ function HideAmounts(): ReactElement {
 const ROOM_FOR_HEADLINE = 335;
 
 function Greeting(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigator = useNavigator();
   const hour = useAppState((state) => hourOf(state.now));
   const today = useAppState((state) => state.today);
@@ -85,7 +85,7 @@ export const sidesInOrder = ({ netWorth }: Totals): [Side, Side] =>
 
 /** The change since the last snapshot or, while nothing differs from it, the change that led up to it. */
 function LiveHero(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const today = useAppState((state) => state.today);
   const { totals, baseline } = useLive();
@@ -109,7 +109,7 @@ function LiveHero(): ReactElement {
 }
 
 export function LiveBreakdown({ side }: { side: Side }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const navigator = useNavigator();
   const today = useAppState((state) => state.today);
@@ -141,7 +141,7 @@ export function LiveBreakdown({ side }: { side: Side }): ReactElement {
 }
 
 function FirstAccount(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigator = useNavigator();
   return (
     <Card className="rounded-3xl py-0">
@@ -160,7 +160,7 @@ function FirstAccount(): ReactElement {
 
 /** All that stands above the accounts. */
 export function Overview(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const startSnapshot = useStartSnapshot();
   const { active, totals } = useLive();
   const due = useAppState(dueDay);

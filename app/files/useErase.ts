@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormat } from '@/components/Format';
 import { useConfirm } from '@/components/ui/Confirm';
 import { Trash } from '@/components/ui/icons';
+import { useWords } from '@/components/Words';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTracker } from '@/hooks/useTracker';
 
@@ -10,7 +9,7 @@ import { useReport } from '../feedback';
 
 /** Asks twice, then erases all data. */
 export function useErase(): () => Promise<void> {
-  const { t } = useTranslation();
+  const t = useWords();
   const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormat } from '@/components/Format';
 import { useConfirm } from '@/components/ui/Confirm';
 import { Upload } from '@/components/ui/icons';
 import { useProgress } from '@/components/ui/Progress';
+import { useWords } from '@/components/Words';
 import { activeAccounts } from '@/domain/account';
 import { dayOf } from '@/domain/day';
 import { totalsOf } from '@/domain/totals';
@@ -15,7 +14,7 @@ import { fileMessage } from './fileMessage';
 
 /** Picks a file, checks it, shows what it holds and what it replaces, then restores all of it or none. */
 export function useRestoreBackup(): () => Promise<void> {
-  const { t } = useTranslation();
+  const t = useWords();
   const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();

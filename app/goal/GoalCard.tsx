@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AmountSentence } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
@@ -10,19 +9,20 @@ import { Target } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWords } from '@/components/Words';
 import { SHADOWS } from '@/constants/theme';
 import { forecastOf, progressOf, type Goal } from '@/domain/goal';
 import { abs, fromDecimal } from '@/domain/money';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useActions, useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 import { useLive } from '@/hooks/useLive';
+import { useActions, useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
 import { useNavigator } from '../navigation/routes';
 
 /** `500,000`, or `debt-free`. */
 export function useGoalName(): string | undefined {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const goal = useAppState((state) => state.settings.goal);
   if (!goal) return undefined;
@@ -30,7 +30,7 @@ export function useGoalName(): string | undefined {
 }
 
 function Outlook({ goal }: { goal: Goal }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const today = useAppState((state) => state.today);
   const { totals, baseline } = useLive();
@@ -57,7 +57,7 @@ function Outlook({ goal }: { goal: Goal }): ReactElement {
 
 /** The goal's progress or, without a goal, one small link. */
 export function GoalCard(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const navigator = useNavigator();
   const goal = useAppState((state) => state.settings.goal);
@@ -99,7 +99,7 @@ export function GoalCard(): ReactElement {
 
 /** Shown when the goal is first seen to be met, until it is dismissed or the app ends. */
 export function GoalReached(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const actions = useActions();
   const goal = useAppState((state) => state.settings.goal);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AmountSentence } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
@@ -13,12 +12,13 @@ import { usePageWidth } from '@/components/ui/Display';
 import { ErrorLine, Field } from '@/components/ui/Field';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { Page } from '@/components/ui/Page';
+import { useWords } from '@/components/Words';
 import { parseAmount } from '@/domain/amountText';
 import { figureText } from '@/domain/figures';
 import { GOAL_TYPES } from '@/domain/goal';
 import { fromDecimal } from '@/domain/money';
-import { useActions, useAppState } from '@/hooks/useTracker';
 import { useLive } from '@/hooks/useLive';
+import { useActions, useAppState } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
 
 import type { ScreenProps } from '../navigation/routes';
@@ -27,7 +27,7 @@ import { useFormExit } from '../navigation/useFormExit';
 const FIELDS = ['target'];
 
 export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const format = useFormat();
   const width = usePageWidth();

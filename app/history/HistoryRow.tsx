@@ -1,16 +1,17 @@
 import { BlurView } from 'expo-blur';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Amount, Change } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { ROW_CARD, RowBody } from '@/components/Row';
 import { useConfirm } from '@/components/ui/Confirm';
+import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Lock } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
 import type { Snapshot } from '@/domain/snapshot';
@@ -29,7 +30,7 @@ export const HistoryRow = memo(function HistoryRow(
   props: HistoryRowProps & { isJustSaved: boolean },
 ): ReactElement {
   const { snapshot, before, isHighest, isJustSaved } = props;
-  const { t } = useTranslation();
+  const t = useWords();
   const navigator = useNavigator();
   const remarks = (
     <>
@@ -66,7 +67,7 @@ export const HistoryRow = memo(function HistoryRow(
 
 /** Takes the last days of the months, newest first, and opens the sheet on the first of them. */
 export function MissedRow({ months }: { months: readonly Day[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();
@@ -109,12 +110,12 @@ export function MissedRow({ months }: { months: readonly Day[] }): ReactElement 
 
 /** Holds only grey bars: on Android the blur is a tint, and a screen reader sees through any blur. */
 export function LockedRow({ onPress }: { onPress(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Touchable
       aria-label={t('history.lockedRow')}
       onPress={onPress}
-      className={cn(ROW_CARD, 'justify-between overflow-hidden')}
+      className={cn(ROW_CARD, 'relative justify-between overflow-hidden')}
       testID="history-row-locked"
     >
       <View className="h-3 w-20 rounded-full bg-outline opacity-50" />

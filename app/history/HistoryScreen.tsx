@@ -1,29 +1,29 @@
 import { useRoute, useScrollToTop, type RouteProp } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { LockedHistory } from '@/components/Locked';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { View } from '@/components/ui/host';
 import { Camera, Download, History } from '@/components/ui/icons';
 import type { ListRef } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { PageList, TabPage, TabTitle } from '@/components/ui/Page';
+import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 import { offersReminders, unbackedCount } from '@/store/selectors';
 
-import { useNavigator, type TabRoutes } from '../navigation/routes';
-import { ReminderOffer } from '../reminders/ReminderNotices';
-import { useExport, withNewPhoneWarning } from '../files/useExport';
-import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 import { historyItems, type HistoryItem } from './historyItems';
 import { HistoryRow, LockedRow, MissedRow } from './HistoryRow';
 import { YearHeading } from './YearHeading';
+import { useExport, withNewPhoneWarning } from '../files/useExport';
+import { useNavigator, type TabRoutes } from '../navigation/routes';
+import { ReminderOffer } from '../reminders/ReminderNotices';
+import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 
 function BackupHint({ count }: { count: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Notice
       glyph={Download}
@@ -43,7 +43,7 @@ function BackupHint({ count }: { count: number }): ReactElement {
 }
 
 function Header(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const offers = useAppState(offersReminders);
   const unbacked = useAppState(unbackedCount);
   return (
@@ -56,7 +56,7 @@ function Header(): ReactElement {
 }
 
 function Empty(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <EmptyState glyph={History} title={t('history.emptyTitle')} body={t('history.emptyBody')}>
       <Button label={t('dashboard.saveSnapshot')} glyph={Camera} onPress={useStartSnapshot()} />

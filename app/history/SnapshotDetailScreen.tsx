@@ -1,6 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount } from '@/components/Amount';
 import { Breakdown } from '@/components/Breakdown';
@@ -12,23 +10,25 @@ import { ROW_CARD, RowBody } from '@/components/Row';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { Pending } from '@/components/ui/EmptyState';
+import { View } from '@/components/ui/host';
 import { FileText, Info, Trash } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageList, PageScroll } from '@/components/ui/Page';
 import { useNotify } from '@/components/ui/Snackbar';
+import { useWords } from '@/components/Words';
 import { groupByKind } from '@/domain/kind';
 import { snapshotBefore, type FullSnapshot, type Snapshot } from '@/domain/snapshot';
 import { kindTotalsOf } from '@/domain/totals';
-import { useActions, useAppState, useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useSnapshotPair } from '@/hooks/useSnapshotPair';
+import { useActions, useAppState, useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
 
+import { WhatMoved } from './WhatMoved';
 import { useClose, useNavigator, type ScreenProps } from '../navigation/routes';
 import { UnfinishedCorrections } from '../snapshot/Unfinished';
-import { WhatMoved } from './WhatMoved';
 
 function Actions({ snapshot }: { snapshot: Snapshot }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const navigator = useNavigator();
   const confirm = useConfirm();
@@ -100,7 +100,7 @@ function Analysis({ snapshot, before }: { snapshot: FullSnapshot; before?: FullS
 }
 
 function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const loaded = useSnapshotPair(snapshot, before);
   const [full, fullBefore] = loaded.value ?? [];
@@ -152,7 +152,7 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
 }
 
 export function SnapshotDetailScreen({ navigation, route }: ScreenProps<'SnapshotDetail'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const snapshots = useVisibleSnapshots();
   const lockedCount = useLockedCount();

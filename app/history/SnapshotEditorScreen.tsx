@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/components/Format';
 import { NoteField } from '@/components/NoteField';
@@ -9,6 +8,7 @@ import { ErrorLine, Field } from '@/components/ui/Field';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { Lock } from '@/components/ui/icons';
 import { Footer, Page } from '@/components/ui/Page';
+import { useWords } from '@/components/Words';
 import { FREE } from '@/domain/access';
 import { snapshotDateError } from '@/domain/day';
 import { noteTooLong } from '@/domain/text';
@@ -21,7 +21,7 @@ import { SnapshotDateField } from '../snapshot/SnapshotDateField';
 
 /** Edits a snapshot's date and note. Its lines stay frozen. */
 export function SnapshotEditorScreen({ navigation, route }: ScreenProps<'SnapshotEditor'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();

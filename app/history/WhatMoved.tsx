@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { FigureLine } from '@/components/Row';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import type { Money } from '@/domain/money';
 import { movementBetween, type Mover, type Movers } from '@/domain/movement';
 import type { FullSnapshot } from '@/domain/snapshot';
@@ -40,7 +40,7 @@ const bySign = <Label,>(effect: Money, up: Label, down: Label, same: Label): Lab
 };
 
 function Group({ name, movers }: { name: 'kept' | (typeof APART)[number]; movers: Movers }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { named, otherCount, otherEffect } = movers;
   const isApart = name !== 'kept';
   const labelOf = (mover: Mover): string =>
@@ -65,7 +65,7 @@ function Group({ name, movers }: { name: 'kept' | (typeof APART)[number]; movers
 
 /** Splits the change in net worth twice, in sum and by account. Each figure is an effect, so each split adds up. */
 export function WhatMoved({ before, after }: { before: FullSnapshot; after: FullSnapshot }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const accounts = useAppState((state) => state.accounts);
   const movement = movementBetween(before.lines, after.lines, after.date, accounts);
   const { assets, debts } = movement;

@@ -1,16 +1,16 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount } from '@/components/Amount';
 import { Trend } from '@/components/charts/Trend';
 import { useFormat } from '@/components/Format';
 import { SectionLabel } from '@/components/Row';
 import { useIsCramped, usePageWidth } from '@/components/ui/Display';
+import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { ChevronRight } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWords } from '@/components/Words';
 import { permilleChange } from '@/domain/money';
 import type { Snapshot } from '@/domain/snapshot';
 import { useAppState } from '@/hooks/useTracker';
@@ -28,7 +28,7 @@ interface YearHeadingProps {
 
 /** A year's result, which leads to Compare on its two dates. Without two snapshots it is a plain heading. */
 export const YearHeading = memo(function YearHeading({ year, period }: YearHeadingProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const navigator = useNavigator();
   const access = useAppState((state) => state.access);

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { KindTile } from '@/components/kinds';
 import { ROW_CARD } from '@/components/Row';
+import { View } from '@/components/ui/host';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { ChevronDown, CircleAlert, X } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWords } from '@/components/Words';
 import { NAME_LIMIT, shortened } from '@/domain/text';
 import { useAppState } from '@/hooks/useTracker';
 import type { Choice, Column } from '@/services/csv';
@@ -23,7 +23,7 @@ interface ColumnRowProps {
 
 /** What a column will become, and why. */
 export function ColumnRow({ column, choice, onPress }: ColumnRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const why = useReason()(choice.reason);
   const { use, kind, accountId, isArchived } = choice;
   const name = useAppState(({ accounts }) => accounts.find(({ id }) => id === accountId)?.name);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { useFormat } from '@/components/Format';
@@ -8,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Pills, Segmented, SwitchRow } from '@/components/ui/Choice';
 import { Sheet, SheetHeader } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import type { Day } from '@/domain/day';
 import { NAME_LIMIT, shortened } from '@/domain/text';
@@ -35,7 +35,7 @@ export function ColumnSheet({
   onChange,
   onClose,
 }: ColumnSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const name = shortened(column.name, NAME_LIMIT);
   const [use, setUse] = useState<Use | undefined>(
@@ -52,7 +52,7 @@ export function ColumnSheet({
   return (
     <Sheet tall label={name} onClose={onClose}>
       <SheetHeader title={name} onClose={onClose} />
-      <ScrollView contentContainerClassName="gap-4 px-4 pb-10">
+      <ScrollView contentContainerStyle={{ gap: 16, paddingHorizontal: 16, paddingBottom: 40 }}>
         <Segmented
           label={t('csv.uses.label')}
           options={uses.map((value) => ({

@@ -1,6 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
@@ -8,7 +6,9 @@ import { FigureLine, SectionLabel } from '@/components/Row';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/Choice';
+import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import type { ImportOutcome } from '@/services/csv';
 
@@ -24,7 +24,7 @@ interface DatesProps {
 
 /** The snapshots that the file gives, newest first. */
 export function Dates({ netWorths, taken, replace, onReplace }: DatesProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const [shown, setShown] = useState(FIRST_DATES);
   const clashCount = netWorths.filter(({ date }) => taken.has(date)).length;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFormat } from '@/components/Format';
 import type { Question } from '@/components/ui/Confirm';
+import { View } from '@/components/ui/host';
 import { Info, TriangleAlert } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
+import { useWords } from '@/components/Words';
 import { activeAccounts } from '@/domain/account';
 import type { Day } from '@/domain/day';
 import { NAME_LIMIT, NOTE_LIMIT, shortened } from '@/domain/text';
@@ -22,7 +22,7 @@ const listOf = (names: readonly string[]): string =>
 
 /** How the file's own total differs from our sum, in words. */
 export function useMismatch({ mismatch }: ImportOutcome): Pick<Question, 'title' | 'body'> | undefined {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   if (!mismatch) return undefined;
   const { count, date, name, theirs, ours, culprit } = mismatch;
@@ -41,7 +41,7 @@ interface FindingsProps {
 
 /** What the user should know about this file before it is written. */
 export function Findings({ plan: { file, choices, replace }, outcome, taken }: FindingsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const accounts = useAppState((state) => state.accounts);
   const mismatch = useMismatch(outcome);

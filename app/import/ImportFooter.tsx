@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/components/Format';
 import { PadCaption } from '@/components/keypad/Reading';
@@ -9,13 +8,14 @@ import { ErrorLine } from '@/components/ui/Field';
 import { Footer } from '@/components/ui/Page';
 import { useProgress } from '@/components/ui/Progress';
 import { useNotify } from '@/components/ui/Snackbar';
-import { useActions } from '@/hooks/useTracker';
+import { useWords } from '@/components/Words';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useActions } from '@/hooks/useTracker';
 import { BALANCE_LIMIT, isAnswered, type ImportOutcome, type ImportPlan } from '@/services/csv';
 import type { Outcome } from '@/store/core';
 
-import { useNavigator } from '../navigation/routes';
 import { useMismatch } from './Findings';
+import { useNavigator } from '../navigation/routes';
 
 interface ImportFooterProps {
   plan: ImportPlan;
@@ -26,7 +26,7 @@ interface ImportFooterProps {
 
 /** What the Dashboard will read, and the button, which waits for every answer. */
 export function ImportFooter({ plan, outcome, count }: ImportFooterProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const format = useFormat();
   const navigator = useNavigator();

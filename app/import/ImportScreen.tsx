@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/components/Format';
 import { Button } from '@/components/ui/Button';
@@ -7,14 +6,15 @@ import { EmptyState, Pending } from '@/components/ui/EmptyState';
 import { FileSpreadsheet, TriangleAlert } from '@/components/ui/icons';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { useProgress } from '@/components/ui/Progress';
-import { useActions } from '@/hooks/useTracker';
+import { useWords } from '@/components/Words';
 import { useLoaded } from '@/hooks/useLoaded';
+import { useActions } from '@/hooks/useTracker';
 import type { Spelling, SpellingQuestion } from '@/services/csv';
 
-import type { ScreenProps } from '../navigation/routes';
-import { fileMessage } from '../files/fileMessage';
 import { Preview } from './Preview';
 import { useStartImport } from './useStartImport';
+import { fileMessage } from '../files/fileMessage';
+import type { ScreenProps } from '../navigation/routes';
 
 /** Each answer shows what the example would then mean. */
 function Ask({
@@ -24,7 +24,7 @@ function Ask({
   question: SpellingQuestion;
   onAnswer(answer: Spelling): void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   // Hidden, the two readings would look alike.
   const format = useFormat().revealed();
   const { about, example } = question;
@@ -53,7 +53,7 @@ function Ask({
 }
 
 function Reading(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const format = useFormat();
   const withProgress = useProgress();
@@ -90,7 +90,7 @@ function Reading(): ReactElement {
 }
 
 export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const { pick } = route.params;
   useEffect(() => () => actions.dropCsv(pick), [actions, pick]);

@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SectionLabel } from '@/components/Row';
 import { Button } from '@/components/ui/Button';
 import { Spread } from '@/components/ui/Card';
 import { PageList } from '@/components/ui/Page';
+import { useWords } from '@/components/Words';
 import { sideOf } from '@/domain/kind';
 import { useTracker, useAppState } from '@/hooks/useTracker';
 import {
@@ -46,7 +46,7 @@ const keyOf = ({ type, index }: Item): string => `${type} ${index}`;
 
 /** All that an import would write, before any of it is. The reader proposes, and the user decides. */
 export function Preview({ file, children }: { file: ImportFile; children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const { store } = useTracker();
   const accounts = useAppState((state) => state.accounts);
   const snapshots = useAppState((state) => state.snapshots);

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AmountSentence } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { Pills } from '@/components/ui/Choice';
+import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { sideOf, type Side } from '@/domain/kind';
 import { NAME_LIMIT, shortened } from '@/domain/text';
@@ -40,7 +40,7 @@ export function QuestionCard({
   choice,
   onChange,
 }: QuestionCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const why = useReason()(reason);
   const name = shortened(column.name, NAME_LIMIT);

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
+import { useWords } from '@/components/Words';
 import type { Reason } from '@/services/csv';
 
 /** Why a column starts as it does, in words. */
 export function useReason(): (reason: Reason) => string {
-  const { t } = useTranslation();
+  const t = useWords();
   return (reason) => t(`csv.reasons.${reason.by}`, { formula: '', of: '', ...reason });
 }

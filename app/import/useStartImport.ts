@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormat } from '@/components/Format';
 import { useConfirm } from '@/components/ui/Confirm';
+import { useWords } from '@/components/Words';
 import { useActions } from '@/hooks/useTracker';
 
-import { useNavigator } from '../navigation/routes';
 import { fileMessage } from '../files/fileMessage';
+import { useNavigator } from '../navigation/routes';
 
 /** Picks a CSV file and opens its preview. */
 export function useStartImport(): () => Promise<void> {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const navigator = useNavigator();
   const confirm = useConfirm();

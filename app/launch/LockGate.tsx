@@ -1,18 +1,19 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { View } from '@/components/ui/host';
 import { Lock } from '@/components/ui/icons';
 import { Cover, Coverable } from '@/components/ui/Layers';
 import { PageScroll } from '@/components/ui/Page';
 import { useShield, useTapGuard } from '@/components/ui/Shield';
+import { useWords } from '@/components/Words';
 import { useActions, useAppState } from '@/hooks/useTracker';
 
 function LockScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const answer = useAppState((state) => state.lockAnswer);
   const isTrouble = answer === 'unconfirmed' || answer === 'lockedOut';
@@ -54,7 +55,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
 
 /** Says so when the lock has gone with the phone's passcode. */
 export function useLockLiftedNotice(): void {
-  const { t } = useTranslation();
+  const t = useWords();
   const confirm = useConfirm();
   const isLifted = useAppState((state) => state.lockAnswer === 'noPasscode');
   useEffect(() => {

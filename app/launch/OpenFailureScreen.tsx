@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TriangleAlert } from '@/components/ui/icons';
 import { PageScroll, TabPage } from '@/components/ui/Page';
-import { useActions } from '@/hooks/useTracker';
+import { useWords } from '@/components/Words';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useActions } from '@/hooks/useTracker';
 import type { OpenFailure } from '@/services/repository/types';
 
-import { useRestoreBackup } from '../files/useRestoreBackup';
 import { useReport } from '../feedback';
+import { useRestoreBackup } from '../files/useRestoreBackup';
 
 export function OpenFailureScreen({ reason }: { reason: OpenFailure }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const confirm = useConfirm();
   const report = useReport();

@@ -4,7 +4,6 @@ import { useCalendars, useLocales } from 'expo-localization';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary } from '@/components/Crash';
@@ -16,17 +15,17 @@ import { LayersProvider } from '@/components/ui/Layers';
 import { ProgressProvider } from '@/components/ui/Progress';
 import { ShieldProvider } from '@/components/ui/Shield';
 import { SnackbarProvider } from '@/components/ui/Snackbar';
-import { TrackerContext, useAppState } from '@/hooks/useTracker';
+import { WordsProvider } from '@/components/Words';
 import { useHeld } from '@/hooks/useHeld';
 import { useLifecycle } from '@/hooks/useLifecycle';
+import { TrackerContext, useAppState } from '@/hooks/useTracker';
 import type { App } from '@/store/createApp';
 import { describeLocale } from '@/utils/deviceLocale';
-import { i18n } from '@/utils/i18n';
 
-import { Navigator } from '../navigation/Navigator';
-import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { LockGate, useLockLiftedNotice } from './LockGate';
 import { OpenFailureScreen } from './OpenFailureScreen';
+import { Navigator } from '../navigation/Navigator';
+import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 
 function Opened(): ReactNode {
   useLifecycle();
@@ -79,7 +78,7 @@ function Surfaces({ children }: { children: ReactNode }): ReactElement {
 export function Root({ app, fonts }: { app: App; fonts: Promise<unknown> }): ReactElement {
   return (
     <TrackerContext value={app}>
-      <I18nextProvider i18n={i18n}>
+      <WordsProvider>
         <GestureRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar style="auto" />
@@ -90,7 +89,7 @@ export function Root({ app, fonts }: { app: App; fonts: Promise<unknown> }): Rea
             </DisplayProvider>
           </SafeAreaProvider>
         </GestureRoot>
-      </I18nextProvider>
+      </WordsProvider>
     </TrackerContext>
   );
 }

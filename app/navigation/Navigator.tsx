@@ -9,6 +9,10 @@ import { useFloor } from '@/components/ui/floor';
 import { useShield, useTapGuard } from '@/components/ui/Shield';
 import { useTracker } from '@/hooks/useTracker';
 
+import type { Routes, TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+import { useReminderTap } from './useReminderTap';
+import { WhileFocused } from './WhileFocused';
 import { AccountEditorScreen } from '../accounts/AccountEditorScreen';
 import { ArchiveScreen } from '../accounts/ArchiveScreen';
 import { KindScreen } from '../accounts/KindScreen';
@@ -26,10 +30,6 @@ import { RemindersScreen } from '../reminders/RemindersScreen';
 import { CurrencyScreen } from '../settings/CurrencyScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { CorrectSnapshotScreen, SnapshotConfirmScreen } from '../snapshot/SnapshotConfirmScreen';
-import type { Routes, TabRoutes } from './routes';
-import { TabBar } from './TabBar';
-import { useReminderTap } from './useReminderTap';
-import { WhileFocused } from './WhileFocused';
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();

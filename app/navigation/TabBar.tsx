@@ -1,11 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
 import { usePalette } from '@/components/ui/Display';
+import { Gradient, View } from '@/components/ui/host';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import {
   Camera,
@@ -21,11 +19,12 @@ import { useTabBarBottom } from '@/components/ui/Page';
 import { Sheet, SheetHeader } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWords } from '@/components/Words';
 import { SHADOWS, type Hue } from '@/constants/theme';
 import { cn } from '@/utils/cn';
 
-import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 import { useNavigator, type TabRoutes } from './routes';
+import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 
 const GLYPHS: Record<keyof TabRoutes, Glyph> = {
   Dashboard: LayoutDashboard,
@@ -35,7 +34,7 @@ const GLYPHS: Record<keyof TabRoutes, Glyph> = {
 };
 
 function AddSheet({ onClose }: { onClose(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigator = useNavigator();
   const startSnapshot = useStartSnapshot();
   const choice = (label: string, glyph: Glyph, hue: Hue, go: () => void): ReactElement => (
@@ -65,7 +64,7 @@ function AddSheet({ onClose }: { onClose(): void }): ReactElement {
 
 /** Floats over the content. The centre button is no tab, so it lies over a gap in the list. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const [isAdding, setAdding] = useState(false);
   const bottom = useTabBarBottom();
   const { page } = usePalette();
@@ -110,7 +109,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       className="absolute inset-x-0 bottom-0 items-center px-2 pt-2"
       style={{ paddingBottom: bottom }}
     >
-      <LinearGradient
+      <Gradient
         pointerEvents="none"
         colors={[`${page}00`, page]}
         locations={[0, 0.55]}
@@ -118,7 +117,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       />
       <View
         role="tablist"
-        className="h-16 w-full max-w-[366px] flex-row gap-14 rounded-full border border-edge bg-card px-1.5"
+        className="relative h-16 w-full max-w-[366px] flex-row gap-14 rounded-full border border-edge bg-card px-1.5"
         style={SHADOWS.floating}
       >
         <View className="flex-1 flex-row">{tabs.slice(0, 2)}</View>

@@ -1,8 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/ui/Confirm';
+import { useWords } from '@/components/Words';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 
 import { useClose, useNavigator } from './routes';
@@ -18,7 +18,7 @@ export function useFormExit(
   isDirty: boolean,
   mayLeave?: () => Promise<boolean>,
 ): [finish: Finish, busy: boolean] {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigator = useNavigator();
   const close = useClose();
   const confirm = useConfirm();

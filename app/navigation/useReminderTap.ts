@@ -5,8 +5,8 @@ import { Keyboard } from 'react-native';
 import { isCalm, useTapGuard } from '@/components/ui/Shield';
 import { useTracker, useAppState } from '@/hooks/useTracker';
 
-import { snapshotScreen } from '../snapshot/useStartSnapshot';
 import type { Routes } from './routes';
+import { snapshotScreen } from '../snapshot/useStartSnapshot';
 
 /**
  * Answers a tap on a reminder once any question or long job is over. Its screen opens on top of whatever is

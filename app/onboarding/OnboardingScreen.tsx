@@ -1,26 +1,26 @@
 import { getLocales } from 'expo-localization';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CurrencyList } from '@/components/CurrencyList';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/Field';
+import { View } from '@/components/ui/host';
 import { IconTile } from '@/components/ui/Icon';
 import { ArrowLeft, Camera, Pencil, ShieldCheck, TrendingUp } from '@/components/ui/icons';
 import { AboveKeyboard, Footer, PageScroll, TabPage } from '@/components/ui/Page';
 import { takeBack } from '@/components/ui/platform';
 import { useShield } from '@/components/ui/Shield';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import { findCurrency } from '@/domain/currency';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { useActions } from '@/hooks/useTracker';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useActions } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
 
 import { failureText } from '../feedback';
-import { useRestoreBackup } from '../files/useRestoreBackup';
 import { regionCurrencies } from './regionCurrencies';
+import { useRestoreBackup } from '../files/useRestoreBackup';
 
 const deviceCurrency = (): string =>
   regionCurrencies(getLocales()[0]).find(findCurrency) ?? DEFAULT_SETTINGS.baseCurrency;
@@ -32,7 +32,7 @@ const POINTS = [
 ] as const;
 
 function Welcome({ onNext }: { onNext(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const restore = useRestoreBackup();
   return (
     <>
@@ -62,7 +62,7 @@ function Welcome({ onNext }: { onNext(): void }): ReactElement {
 }
 
 function ChooseCurrency({ onBack }: { onBack(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const [code, setCode] = useState(deviceCurrency);
   const [outcome, setOutcome] = useState<Outcome>();

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { expo } from '@/app.json';
 import { Card } from '@/components/ui/Card';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 
 import type { ScreenProps } from '../navigation/routes';
 
 export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const { page } = route.params;
   const sections = [
     ...t(`legal.${page}.sections`, { returnObjects: true }),

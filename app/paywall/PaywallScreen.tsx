@@ -1,33 +1,34 @@
-import { StatusBar } from 'expo-status-bar';
 import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { Fragment, useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { FormScroll } from '@/components/ui/FormScroll';
+import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Check, Crown, X } from '@/components/ui/icons';
 import { useNotify } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import { FIXED } from '@/constants/theme';
 import { FREE } from '@/domain/access';
 import type { ProductId } from '@/domain/entitlement';
-import { useTracker, useAppState } from '@/hooks/useTracker';
 import { useLoaded } from '@/hooks/useLoaded';
+import { useTracker, useAppState } from '@/hooks/useTracker';
 
-import type { ScreenProps } from '../navigation/routes';
 import { PlanButtons, StoreLine } from './PlanButtons';
 import { PlanOffer } from './PlanOffer';
 import { usePlan } from './usePlan';
 import { useStoreReply, type StoreMessage } from './useStoreReply';
+import type { ScreenProps } from '../navigation/routes';
 
 const FEATURES = ['accounts', 'snapshots', 'charts', 'reminders'] as const;
 
 function Pitch({ subtitle }: { subtitle: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View className="items-center gap-2 pb-2">
       <Icon glyph={Crown} color="gold" size={44} />
@@ -50,7 +51,7 @@ function Pitch({ subtitle }: { subtitle: string }): ReactElement {
 }
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const { actions, platform } = useTracker();
   const plan = usePlan();
   const confirm = useConfirm();
@@ -95,7 +96,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     : t('paywall.subtitle');
   return (
     <View
-      className="flex-1 overflow-hidden bg-navy"
+      className="relative flex-1 overflow-hidden bg-navy"
       style={{ paddingTop: useSafeAreaInsets().top }}
       testID="paywall"
     >

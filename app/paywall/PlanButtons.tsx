@@ -1,17 +1,17 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { useReveal } from '@/components/ui/FormScroll';
+import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 
 import { usePlan } from './usePlan';
 import type { StoreMessage } from './useStoreReply';
 
 /** What the store said, scrolled into view. */
 export function StoreLine({ message, testID }: { message?: StoreMessage; testID: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const view = useRef<View>(null);
   const reveal = useReveal();
   if (!message) return null;
@@ -32,7 +32,7 @@ interface PlanButtonsProps {
 
 /** Manage, where there is a subscription, and Restore. */
 export function PlanButtons({ busy, testID, onRestore }: PlanButtonsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const { manage } = usePlan();
   return (
     <>

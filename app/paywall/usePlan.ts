@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { useFormat } from '@/components/Format';
+import { useWords } from '@/components/Words';
 import { FREE } from '@/domain/access';
 import { dayOf } from '@/domain/day';
 import { useTracker, useAppState } from '@/hooks/useTracker';
@@ -16,7 +16,7 @@ interface Plan {
 }
 
 export function usePlan(): Plan {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { manageUrl } = useTracker().platform.billing;
   const isFull = useAppState((state) => state.access.full);

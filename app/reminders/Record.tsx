@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFormat } from '@/components/Format';
 import { Card, Spread } from '@/components/ui/Card';
 import { usePageWidth } from '@/components/ui/Display';
+import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Check, X } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import { marksOf } from '@/domain/due';
 import type { ReminderRule } from '@/domain/reminder';
 import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
@@ -18,7 +18,7 @@ const CARD_PADDING = 16;
 
 /** Which of the last twelve periods have their snapshot. */
 export function Record({ rule }: { rule: ReminderRule }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const now = useAppState((state) => state.now);
   const dates = useVisibleSnapshots().map(({ date }) => date);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { useFormat } from '@/components/Format';
@@ -7,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Bell, BellOff, BellRing } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { useNotify } from '@/components/ui/Snackbar';
+import { useWords } from '@/components/Words';
 import { dayOf, type Day } from '@/domain/day';
 import { habitOf } from '@/domain/habit';
 import { nextTimes } from '@/domain/reminder';
@@ -16,16 +16,16 @@ import { useActions, useTracker, useAppState } from '@/hooks/useTracker';
 import type { ReminderOutcome } from '@/store/reminderActions';
 import { remindersWanted } from '@/store/selectors';
 
+import { sentenceOf } from './useReminderSummary';
 import { useNavigator } from '../navigation/routes';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
-import { sentenceOf } from './useReminderSummary';
 
 export const failureOf = (outcome: ReminderOutcome): 'reminders.notScheduled' | 'saveFailed' =>
   outcome === 'notScheduled' ? 'reminders.notScheduled' : 'saveFailed';
 
 /** Stays on the Dashboard while a snapshot is due, so that a missed notification is not a missed month. */
 export function DueCard({ due }: { due: Day }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const format = useFormat();
   const notify = useNotify();
@@ -93,7 +93,7 @@ export function DueCard({ due }: { due: Day }): ReactElement {
 
 /** A page cannot open its browser's settings, so there the button only checks again. */
 export function PermissionNotice({ title, onAllowed }: { title: string; onAllowed?(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const { actions, platform } = useTracker();
   const inBrowser = platform.scheduler.limit === 'pageOpen';
   const [wasChecked, setChecked] = useState(false);
@@ -125,7 +125,7 @@ export function PermissionNotice({ title, onAllowed }: { title: string; onAllowe
 
 /** Says so when reminders that the user wants cannot come. */
 export function ReminderTrouble(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const status = useAppState((state) => (remindersWanted(state) ? state.reminderStatus : null));
   if (status === 'blocked') return <PermissionNotice title={t('reminders.blockedTitle')} />;
@@ -145,7 +145,7 @@ export function ReminderTrouble(): ReactElement | null {
 
 /** Says once that a lapse has stopped reminders. */
 export function RemindersStopped(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const navigator = useNavigator();
   const hasStopped = useAppState(({ settings, access }) => settings.reminderEnabled && !access.reminders);
@@ -174,7 +174,7 @@ export function RemindersStopped(): ReactElement | null {
 
 /** Suggests the day on which the user has been saving. */
 export function ReminderOffer(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const format = useFormat();
   const navigator = useNavigator();

@@ -1,35 +1,36 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 
 import { useFormat } from '@/components/Format';
 import { LockedFeature } from '@/components/Locked';
 import { Button } from '@/components/ui/Button';
 import { Card, Spread } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/Choice';
+import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Bell, BellOff, Info } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { useNotify } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import { dayOf, daysBetween } from '@/domain/day';
 import { nextTimes, type ReminderRule } from '@/domain/reminder';
 import { ruleOf } from '@/domain/settings';
-import { useTracker, useAppState } from '@/hooks/useTracker';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useTracker, useAppState } from '@/hooks/useTracker';
 import type { ReminderOutcome } from '@/store/reminderActions';
 import { remindersWanted } from '@/store/selectors';
 import { cn } from '@/utils/cn';
 
-import type { ScreenProps } from '../navigation/routes';
 import { Record } from './Record';
 import { failureOf, PermissionNotice, ReminderTrouble } from './ReminderNotices';
 import { ScheduleCard } from './ScheduleCard';
 import { useReminderSummary } from './useReminderSummary';
+import type { ScreenProps } from '../navigation/routes';
 
 function ComingUp({ rule, isOn }: { rule: ReminderRule; isOn: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const now = useAppState((state) => state.now);
   const days = nextTimes(rule, now, 3).map(dayOf);
@@ -56,7 +57,7 @@ function ComingUp({ rule, isOn }: { rule: ReminderRule; isOn: boolean }): ReactE
 }
 
 function PlatformLimit({ rule }: { rule: ReminderRule }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useWords();
   const { limit } = useTracker().platform.scheduler;
   if (limit === 'pageOpen')
     return (
@@ -86,7 +87,7 @@ function PlatformLimit({ rule }: { rule: ReminderRule }): ReactElement | null {
 }
 
 export function RemindersScreen({ navigation, route }: ScreenProps<'Reminders'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const { actions } = useTracker();
   const notify = useNotify();
   const settings = useAppState((state) => state.settings);

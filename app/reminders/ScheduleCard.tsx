@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/components/Format';
 import { Card } from '@/components/ui/Card';
 import { Radios, Segmented, type ChoiceProps } from '@/components/ui/Choice';
+import { usePageWidth, useTextScale } from '@/components/ui/Display';
 import { Field } from '@/components/ui/Field';
 import { MomentField } from '@/components/ui/MomentField';
-import { usePageWidth, useTextScale } from '@/components/ui/Display';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import { FREQUENCIES, LATEST_FIXED_DAY, quarterMonths, type DayOfMonth } from '@/domain/reminder';
 import type { ReminderSchedule } from '@/domain/settings';
 import { cn } from '@/utils/cn';
@@ -51,7 +51,7 @@ interface ScheduleCardProps {
 }
 
 export function ScheduleCard({ schedule, onChange }: ScheduleCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { firstWeekday, uses24Hours } = format.locale;
   const { reminderFrequency: frequency, reminderTime: time } = schedule;

@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CurrencyList } from '@/components/CurrencyList';
 import { useFormat } from '@/components/Format';
 import { useConfirm } from '@/components/ui/Confirm';
+import { View } from '@/components/ui/host';
 import { Coins, Info } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useNotify } from '@/components/ui/Snackbar';
-import { useActions } from '@/hooks/useTracker';
+import { useWords } from '@/components/Words';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useActions } from '@/hooks/useTracker';
 
 import { useClose, type ScreenProps } from '../navigation/routes';
 
 const EXAMPLE = 100_000n;
 
 export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const format = useFormat().revealed();
   const confirm = useConfirm();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { expo } from '@/app.json';
 import { useFormat } from '@/components/Format';
 import {
   Archive,
@@ -18,11 +18,13 @@ import {
 import { PageScroll, TabPage, TabTitle } from '@/components/ui/Page';
 import { useNotify } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import { findCurrency } from '@/domain/currency';
 import { dayOf } from '@/domain/day';
 import { useTracker, useAppState, useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
-import { expo } from '@/app.json';
 
+import { PlanCard } from './PlanCard';
+import { Group, LockRow, Row } from './rows';
 import { useErase } from '../files/useErase';
 import { useExport } from '../files/useExport';
 import { useRestoreBackup } from '../files/useRestoreBackup';
@@ -30,11 +32,9 @@ import { useGoalName } from '../goal/GoalCard';
 import { useStartImport } from '../import/useStartImport';
 import { useNavigator } from '../navigation/routes';
 import { useReminderSummary } from '../reminders/useReminderSummary';
-import { PlanCard } from './PlanCard';
-import { Group, LockRow, Row } from './rows';
 
 function DataGroup(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const notify = useNotify();
   const lastBackupAt = useAppState((state) => state.settings.lastBackupAt);
@@ -83,7 +83,7 @@ function DataGroup(): ReactElement {
 }
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const { navigate } = useNavigator();
   const { currency } = useFormat();
   const currencyName = [currency, findCurrency(currency)?.name].filter(Boolean).join(' · ');

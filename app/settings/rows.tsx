@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/Choice';
+import { View } from '@/components/ui/host';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { ChevronRight, Lock, type Glyph } from '@/components/ui/icons';
 import { useNotify } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWords } from '@/components/Words';
 import type { Hue } from '@/constants/theme';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useActions, useAppState } from '@/hooks/useTracker';
@@ -53,7 +53,7 @@ export function Row({
 }
 
 export function LockRow(): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useActions();
   const notify = useNotify();
   const report = useReport();

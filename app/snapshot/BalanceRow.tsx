@@ -1,6 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Amount, widthInEms } from '@/components/Amount';
@@ -10,8 +8,10 @@ import type { Pad } from '@/components/keypad/pad';
 import { Button } from '@/components/ui/Button';
 import { usePageWidth, useTextScale } from '@/components/ui/Display';
 import { ErrorLine } from '@/components/ui/Field';
+import { View } from '@/components/ui/host';
 import { Pencil } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import { accountOfField, factorField } from '@/domain/draft';
 import { fieldOf } from '@/domain/snapshotForm';
 import { useHeld } from '@/hooks/useHeld';
@@ -36,7 +36,7 @@ const NARROWEST_NAME = 110;
 export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): ReactElement {
   const { row, typed, typedFactor, amount, error, isFactorError, pad, insists } = props;
   const { accountId, accountName: name, factor } = row;
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const scale = useTextScale();
   const pageWidth = usePageWidth();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/components/Format';
 import { Button } from '@/components/ui/Button';
@@ -7,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Pencil } from '@/components/ui/icons';
 import { PageScroll } from '@/components/ui/Page';
 import { useShield } from '@/components/ui/Shield';
+import { useWords } from '@/components/Words';
 import { isDay } from '@/domain/day';
 import { BLANK_DRAFT, type SnapshotDraft } from '@/domain/draft';
 
@@ -21,7 +21,7 @@ interface DraftQuestionProps {
 
 /** Stands in for the form while its draft is from an earlier day. */
 export function DraftQuestion({ draft, date, keeper }: DraftQuestionProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   useShield('whole', 'whole');
   const body = [

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { toneOf } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import { isStale } from '@/domain/age';
 import { sideOf } from '@/domain/kind';
 import { startsLater, type Occasion, type SheetEntry } from '@/domain/snapshotForm';
@@ -25,7 +25,7 @@ export function RowCaption({
   occasion,
   isDoubtful,
 }: RowCaptionProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { start, kind, account } = row;
   const isLater = startsLater(row, occasion);

@@ -1,11 +1,11 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFormat } from '@/components/Format';
 import { Pills } from '@/components/ui/Choice';
 import { ErrorLine, Field } from '@/components/ui/Field';
+import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import { recentMonthEnd, snapshotDateError } from '@/domain/day';
 import { EMPTY, LIVE, type SnapshotDraft } from '@/domain/draft';
 import type { SheetRow } from '@/domain/sheetRows';
@@ -26,7 +26,7 @@ interface SheetDateProps {
 
 /** Says whether amounts typed for this date will reach the Dashboard. */
 function Reach({ rows, occasion }: SheetDateProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const live = rows.filter(({ account }) => account && !account.archived);
   const count = live.filter((row) => !reachesAccount(row, occasion)).length;
@@ -41,7 +41,7 @@ function Reach({ rows, occasion }: SheetDateProps): ReactElement {
 }
 
 function Taken({ date }: { date: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const old = useAppState((state) => state.snapshots.find((snapshot) => snapshot.date === date));
   const isLocked = useAppState((state) => wouldBeLocked(state, date));
@@ -56,7 +56,7 @@ function Taken({ date }: { date: string }): ReactNode {
 
 /** Offered on a past date, where today's balances may be the wrong start. What has been typed stays. */
 function StartFrom({ rows, occasion, base, keeper }: SheetDateProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const snapshots = useVisibleSnapshots();
   const before = snapshotBefore(snapshots, occasion.date);
@@ -93,7 +93,7 @@ function choose(keeper: DraftKeeper, choice: Partial<SnapshotDraft>): void {
 
 /** The date, and all that follows from it. Changing it never changes an amount. */
 export const SheetDate = memo(function SheetDate(props: SheetDateProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { date, today, correction } = props.occasion;
   const onChange = (chosen: string): void => choose(props.keeper, { date: chosen });

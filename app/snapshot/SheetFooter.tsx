@@ -1,6 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount, Change, toneOf, widthInEms } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
@@ -9,8 +7,10 @@ import { useFieldInUse, type Pad } from '@/components/keypad/pad';
 import { PadCaption, Reading } from '@/components/keypad/Reading';
 import { Spread } from '@/components/ui/Card';
 import { useIsCramped, usePageWidth, useTextScale } from '@/components/ui/Display';
+import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWords } from '@/components/Words';
 import { accountOfField } from '@/domain/draft';
 import type { Money } from '@/domain/money';
 import { snapshotBefore } from '@/domain/snapshot';
@@ -27,7 +27,7 @@ import { useVisibleSnapshots } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
 function Sides({ totals }: { totals: Totals }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const side = (name: 'assets' | 'liabilities', value: Money): ReactElement => (
     <Text variant="caption">
       {`${t(name)} `}
@@ -63,7 +63,7 @@ interface SheetFooterProps {
 /** The running net worth and a count of the rows. A tap on it goes to the next row that needs a look. */
 export function SheetFooter(props: SheetFooterProps): ReactElement {
   const { pad, fields, entries, toCheck, totals, occasion } = props;
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const id = useFieldInUse(pad);
   const isCramped = useIsCramped();

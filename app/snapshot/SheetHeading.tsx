@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount } from '@/components/Amount';
 import { useIsCramped, usePageWidth, useTextScale } from '@/components/ui/Display';
+import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
+import { useWords } from '@/components/Words';
 import type { Kind } from '@/domain/kind';
 import type { Money } from '@/domain/money';
 import { cn } from '@/utils/cn';
@@ -17,7 +17,7 @@ export const SheetHeading = memo(function SheetHeading({
   kind: Kind;
   total: Money;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const isCramped = useIsCramped();
   const pageWidth = usePageWidth();
   return (

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { View } from '@/components/ui/host';
 import { AboveKeyboard } from '@/components/ui/Page';
 import { SheetHandle, SheetHeader } from '@/components/ui/Sheet';
+import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
 
-import { useNavigator, type Routes, type ScreenProps } from '../navigation/routes';
 import { SnapshotSheet } from './SnapshotSheet';
+import { useNavigator, type Routes, type ScreenProps } from '../navigation/routes';
 
 function SheetFrame({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const navigator = useNavigator();
@@ -30,7 +30,7 @@ function SheetFrame({ title, children }: { title: string; children: ReactNode })
 const FORMS: (keyof Routes)[] = ['AccountEditor', 'CorrectSnapshot', 'SnapshotEditor', 'Goal', 'Import'];
 
 export function SnapshotConfirmScreen({ navigation, route }: ScreenProps<'SnapshotConfirm'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   function onSaved(date: Day): void {
     if (navigation.getState().routes.some((route) => FORMS.includes(route.name))) navigation.goBack();
     else navigation.popTo('Tabs', { screen: 'History', params: { saved: { date } } });
@@ -44,7 +44,7 @@ export function SnapshotConfirmScreen({ navigation, route }: ScreenProps<'Snapsh
 
 /** The same sheet, on a saved snapshot's own lines, date and note. */
 export function CorrectSnapshotScreen({ route }: ScreenProps<'CorrectSnapshot'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <SheetFrame title={t('confirm.correctTitle')}>
       <SnapshotSheet draftKey={route.params.snapshotId} />

@@ -1,6 +1,5 @@
-import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useFormat } from '@/components/Format';
@@ -8,8 +7,11 @@ import { usePad } from '@/components/keypad/pad';
 import { NoteField } from '@/components/NoteField';
 import { Button } from '@/components/ui/Button';
 import { FormScroll } from '@/components/ui/FormScroll';
+import { View } from '@/components/ui/host';
 import { Info } from '@/components/ui/icons';
+import { useHasShown } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
+import { useWords } from '@/components/Words';
 import { snapshotDateError } from '@/domain/day';
 import { accountOfField, factorField, withNote, withTyped, type SnapshotDraft } from '@/domain/draft';
 import type { Money } from '@/domain/money';
@@ -26,13 +28,13 @@ import {
 import { noteTooLong } from '@/domain/text';
 import { kindTotalsOf, totalsOf } from '@/domain/totals';
 
-import { useNavigator } from '../navigation/routes';
 import { BalanceRow } from './BalanceRow';
 import { SheetDate } from './SheetDate';
 import { SheetFooter, SideTotals } from './SheetFooter';
 import { SheetHeading } from './SheetHeading';
 import type { DraftKeeper } from './useDraft';
 import { useOvertaken } from './useSheetRows';
+import { useNavigator } from '../navigation/routes';
 
 /** Drawn with the sheet. The rest follow at once, below the fold, and before Next can need them. */
 const FIRST_ROWS = 8;
@@ -50,7 +52,7 @@ interface SnapshotFormProps {
 export function SnapshotForm(props: SnapshotFormProps): ReactElement {
   const { draft, keeper, occasion } = props;
   const savedNote = occasion.correction?.note ?? '';
-  const { t } = useTranslation();
+  const t = useWords();
   const { rules } = useFormat();
   const navigator = useNavigator();
   const dropped = useOvertaken(draft, keeper, props.rows, savedNote);
@@ -95,7 +97,7 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
     [pad],
   );
   const isInUse = useStore(pad.state, ({ inUse }) => inUse !== null);
-  const drawnCount = useDeferredValue(true, false) || isInUse || draft.day ? Infinity : FIRST_ROWS;
+  const drawnCount = useHasShown() || isInUse || draft.day ? Infinity : FIRST_ROWS;
 
   const invalid = entries.find((entry) => entry.error);
   function refusal(): string | null {

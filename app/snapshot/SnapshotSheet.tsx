@@ -1,23 +1,23 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useChoice } from '@/components/ui/Confirm';
 import { Pending } from '@/components/ui/EmptyState';
 import { Pencil } from '@/components/ui/icons';
 import { useNotify } from '@/components/ui/Snackbar';
+import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { BLANK_DRAFT, isFromEarlierDay } from '@/domain/draft';
 import type { Money } from '@/domain/money';
 import { occasionOf } from '@/domain/snapshotForm';
-import { useAppState } from '@/hooks/useTracker';
 import { useHeld } from '@/hooks/useHeld';
+import { useAppState } from '@/hooks/useTracker';
 
-import { useFormExit } from '../navigation/useFormExit';
 import { DraftQuestion } from './DraftQuestion';
 import { SnapshotForm } from './SnapshotForm';
 import { useDraft } from './useDraft';
 import { useSaveSnapshot } from './useSaveSnapshot';
 import { useSheetRows } from './useSheetRows';
+import { useFormExit } from '../navigation/useFormExit';
 
 interface SnapshotSheetProps {
   /** The id of the snapshot being corrected, or `NEW_SNAPSHOT`. */
@@ -30,7 +30,7 @@ interface SnapshotSheetProps {
 
 /** A draft's life: continued or started again, then saved, kept for later or discarded. */
 export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const choose = useChoice();
   const notify = useNotify();
   const saveSnapshot = useSaveSnapshot(draftKey);

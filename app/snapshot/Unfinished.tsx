@@ -1,17 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/components/Format';
 import { Button } from '@/components/ui/Button';
 import { Pencil } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
+import { useWords } from '@/components/Words';
 import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 
-import { useNavigator } from '../navigation/routes';
 import { useStartSnapshot } from './useStartSnapshot';
+import { useNavigator } from '../navigation/routes';
 
 export function UnfinishedSnapshot({ testID }: { testID?: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Notice glyph={Pencil} title={t('draft.newTitle')} body={t('draft.body')} testID="snapshot-draft">
       <Button
@@ -27,7 +27,7 @@ export function UnfinishedSnapshot({ testID }: { testID?: string }): ReactElemen
 
 /** One notice for each, or only for the snapshot given. */
 export function UnfinishedCorrections({ of }: { of?: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const navigator = useNavigator();
   const drafts = useAppState((state) => state.drafts);

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormat } from '@/components/Format';
 import { useConfirm } from '@/components/ui/Confirm';
 import { Camera } from '@/components/ui/icons';
 import { useNotify } from '@/components/ui/Snackbar';
+import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import type { SnapshotDraft } from '@/domain/draft';
 import { isPaidOff, sideOf } from '@/domain/kind';
@@ -15,7 +14,7 @@ type Save = (draft: SnapshotDraft, date: Day, netWorth: Money) => Promise<'saved
 
 /** Saves, asking first if the date already has a snapshot. */
 export function useSaveSnapshot(key: string): Save {
-  const { t } = useTranslation();
+  const t = useWords();
   const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();

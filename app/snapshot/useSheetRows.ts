@@ -1,11 +1,11 @@
 import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWords } from '@/components/Words';
 import { LIVE, overtakenIn, withoutOvertaken, type SnapshotDraft } from '@/domain/draft';
 import { plainBase, sheetRows, type SheetRow } from '@/domain/sheetRows';
-import type { AppState } from '@/store/core';
-import { useActions } from '@/hooks/useTracker';
 import { useLoaded, type Loaded } from '@/hooks/useLoaded';
+import { useActions } from '@/hooks/useTracker';
+import type { AppState } from '@/store/core';
 
 import type { DraftKeeper } from './useDraft';
 
@@ -40,7 +40,7 @@ export function useOvertaken(
   rows: readonly SheetRow[],
   savedNote: string,
 ): readonly string[] {
-  const { t } = useTranslation();
+  const t = useWords();
   const [dropped, setDropped] = useState<readonly string[]>([]);
   const overtaken = overtakenIn(draft, rows, savedNote);
   const names = [

@@ -1,15 +1,15 @@
 import { Fragment, useId, useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
 
 import { FONTS, type ColorName } from '@/constants/theme';
 import type { Day } from '@/domain/day';
 import type { Money } from '@/domain/money';
 
 import { useFormat } from '../Format';
-import { usePalette } from '../ui/Display';
 import { geometryOf, LABEL_SIZE, type Geometry, type PlotSize } from './geometry';
+import { usePalette } from '../ui/Display';
+import { View } from '../ui/host';
+import { Circle, Defs, Line, LinearGradient, Path, Stop, Svg, SvgText } from '../ui/svg';
 
 /** One value per date. */
 export interface Series {
@@ -41,15 +41,15 @@ function Axes({ geometry, height }: { geometry: Geometry; height: number }): Rea
       {yTicks.map(({ at, label, isZero }) => (
         <Fragment key={at}>
           <Line x1={left} x2={right} y1={at} y2={at} stroke={isZero ? palette.outline : palette.line} />
-          <Text {...font} x={left - 6} y={at + 4} textAnchor="end">
+          <SvgText {...font} x={left - 6} y={at + 4} textAnchor="end">
             {label}
-          </Text>
+          </SvgText>
         </Fragment>
       ))}
       {xTicks.map(({ at, label }) => (
-        <Text key={at} {...font} x={at} y={height - 5} textAnchor="middle">
+        <SvgText key={at} {...font} x={at} y={height - 5} textAnchor="middle">
           {label}
-        </Text>
+        </SvgText>
       ))}
     </>
   );

@@ -1,16 +1,16 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
-import { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { cn } from '@/utils/cn';
 
 import { widthInEms } from '../Amount';
+import type { Pad } from './pad';
 import { useTextScale } from '../ui/Display';
 import { FIELD_BOX, useInputProps } from '../ui/Field';
 import { useReveal } from '../ui/FormScroll';
+import { TextInput } from '../ui/host';
 import { focusWithoutKeyboard, hasFocus, onRetyped, select } from '../ui/platform';
 import { useTapGuard } from '../ui/Shield';
-import type { Pad } from './pad';
 
 /** The box's padding and border, both sides together. */
 export const FIELD_INSET = 30;

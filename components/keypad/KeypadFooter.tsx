@@ -1,15 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
+import { Keys } from './Keys';
+import { useFieldInUse, type Pad } from './pad';
 import { Button, IconButton, type ButtonProps } from '../ui/Button';
 import { ErrorLine } from '../ui/Field';
+import { View } from '../ui/host';
 import { ArrowUp, ChevronDown } from '../ui/icons';
 import { Footer } from '../ui/Page';
 import { KEEPS_FOCUS, NO_TAB_STOP } from '../ui/platform';
 import { useShield } from '../ui/Shield';
-import { Keys } from './Keys';
-import { useFieldInUse, type Pad } from './pad';
+import { useWords } from '../Words';
 
 /** On a screen shorter than this, the keys are as low as a thumb allows. */
 const TALL_SCREEN = 700;
@@ -26,7 +27,7 @@ interface KeypadFooterProps {
 
 /** A form's Save button, which the keypad unfolds around while an amount field is in use. */
 export function KeypadFooter({ pad, fields, children, error, save }: KeypadFooterProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const id = useFieldInUse(pad);
   const height = useWindowDimensions().height < TALL_SCREEN ? 44 : 52;
   const isOpen = id !== undefined;

@@ -1,17 +1,17 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Key } from '@/domain/typing';
 import { cn } from '@/utils/cn';
 
 import { useFormat } from '../Format';
+import type { Pad } from './pad';
+import { View } from '../ui/host';
 import { Icon } from '../ui/Icon';
 import { Delete } from '../ui/icons';
 import { NO_TAB_STOP } from '../ui/platform';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import type { Pad } from './pad';
+import { useWords } from '../Words';
 
 const ROWS: readonly (readonly Key[])[] = [
   ['7', '8', '9', '÷'],
@@ -29,7 +29,7 @@ const OPERATORS: Partial<Record<Key, 'plus' | 'minus' | 'times' | 'divide'>> = {
 
 /** Digits and operators in a calculator's order. As on the systems' keyboards, the keys keep their size. */
 export const Keys = memo(function Keys({ pad, height }: { pad: Pad; height: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const { decimal } = useFormat().locale.marks;
 
   function face(key: Key): ReactNode {

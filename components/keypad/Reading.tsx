@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { parseAmount } from '@/domain/amountText';
@@ -7,9 +6,10 @@ import { cn } from '@/utils/cn';
 
 import { widthInEms } from '../Amount';
 import { useFormat } from '../Format';
+import type { Pad } from './pad';
 import { useTextScale } from '../ui/Display';
 import { Text, type TextProps } from '../ui/Text';
-import type { Pad } from './pad';
+import { useWords } from '../Words';
 
 /** Above the keys, text grows only this much, so that the field in use keeps some room on a small screen. */
 const LARGEST_SCALE = 1.2;
@@ -35,7 +35,7 @@ interface ReadingProps {
 
 /** How the field in use reads, or why it does not. */
 export function Reading({ pad, room, whenEmpty }: ReadingProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat().revealed();
   const inUse = useStore(pad.state, (state) => state.inUse);
   if (!inUse) return null;

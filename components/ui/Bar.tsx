@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { cn } from '@/utils/cn';
+
+import { View } from './host';
 
 /** Draws a percentage. The text beside it says the same, so it is hidden from screen readers. */
 export function Bar({ percent, isGain }: { percent: number; isGain?: boolean }): ReactElement {

@@ -1,9 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { HERO_GRADIENT, SHADOWS } from '@/constants/theme';
 import { cn } from '@/utils/cn';
+
+import { Gradient, View } from './host';
 
 export function Card({ className, ...props }: ViewProps): ReactElement {
   return <View className={cn('rounded-2xl bg-card p-4', className)} style={SHADOWS.resting} {...props} />;
@@ -12,8 +13,8 @@ export function Card({ className, ...props }: ViewProps): ReactElement {
 /** The one saturated card of a screen. White text passes AA on all of it. */
 export function GradientCard({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View className="overflow-hidden rounded-3xl p-5" style={{ backgroundColor: HERO_GRADIENT[0] }}>
-      <LinearGradient
+    <View className="relative overflow-hidden rounded-3xl p-5" style={{ backgroundColor: HERO_GRADIENT[0] }}>
+      <Gradient
         colors={HERO_GRADIENT}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { cn } from '@/utils/cn';
 
+import { View } from './host';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 

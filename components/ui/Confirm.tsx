@@ -1,12 +1,13 @@
 import { createContext, use, useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 
 import { Button } from './Button';
 import { IconTile } from './Icon';
 import { TriangleAlert, type Glyph } from './icons';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { useWords } from '../Words';
+import { View } from './host';
 
 export interface Question {
   title: string;
@@ -41,12 +42,14 @@ function QuestionSheet({
   question: Question;
   onAnswer(answer: Answer): void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const { title, body, yes, no, glyph = TriangleAlert, permanent, other, discards } = question;
   const besideOther = discards ? 'dangerLink' : 'link';
   return (
     <Sheet label={title} onClose={() => onAnswer('no')}>
-      <ScrollView contentContainerClassName="items-center gap-3 px-6 pt-5">
+      <ScrollView
+        contentContainerStyle={{ alignItems: 'center', gap: 12, paddingHorizontal: 24, paddingTop: 20 }}
+      >
         <IconTile glyph={glyph} hue={permanent ? 'loss' : 'caution'} size={64} />
         <Text variant="title" level={1} className="text-center">
           {title}

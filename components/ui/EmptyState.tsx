@@ -1,15 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import type { Hue } from '@/constants/theme';
 
 import { Button } from './Button';
+import { usePalette } from './Display';
 import { IconTile } from './Icon';
 import { TriangleAlert, type Glyph } from './icons';
 import { Notice } from './Notice';
 import { Text } from './Text';
-import { usePalette } from './Display';
+import { useWords } from '../Words';
+import { View } from './host';
 
 interface EmptyStateProps {
   glyph: Glyph;
@@ -44,9 +45,10 @@ export function EmptyState({
 
 /** Stands where loaded content will be: a spinner, or the failure with a retry. */
 export function Pending({ error, retry }: { error?: unknown; retry(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   const { accent } = usePalette();
-  if (!error) return <ActivityIndicator aria-label={t('loading')} color={accent} className="py-6" />;
+  if (!error)
+    return <ActivityIndicator aria-label={t('loading')} color={accent} style={{ paddingVertical: 24 }} />;
   return (
     <Notice glyph={TriangleAlert} tone="loss" body={t('loadFailed')}>
       <Button small label={t('retry')} onPress={retry} />

@@ -1,13 +1,14 @@
 import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 
 import { cn } from '@/utils/cn';
 
+import { usePalette } from './Display';
 import { useReveal } from './FormScroll';
+import { TextInput, View } from './host';
 import { Icon } from './Icon';
 import { CircleAlert } from './icons';
 import { Text } from './Text';
-import { usePalette } from './Display';
 
 export const FIELD_BOX = 'min-h-12 rounded-xl border border-line bg-field px-3.5';
 

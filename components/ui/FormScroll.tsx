@@ -1,7 +1,8 @@
 import { createContext, use, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View, type TextInput } from 'react-native';
+import { ScrollView, type TextInput } from 'react-native';
 
 import { useSnackbarRoom } from './floor';
+import { View } from './host';
 import { hasFocus } from './platform';
 
 /** Room kept around the focused field, for its label above and its error or the next row below. */

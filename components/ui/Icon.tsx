@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { createElement, memo, type ReactElement } from 'react';
 
 import { FIXED, type ColorName, type Hue } from '@/constants/theme';
 
-import type { Glyph } from './icons';
 import { usePalette } from './Display';
+import { View } from './host';
+import type { Glyph } from './icons';
+import { Circle, Line, Path, Rect, Svg } from './svg';
 
 export type IconColor = ColorName | keyof typeof FIXED;
 
@@ -15,15 +16,32 @@ interface IconProps {
   strokeWidth?: number;
 }
 
+const SHAPES = { path: Path, circle: Circle, rect: Rect, line: Line };
+
 /** Decoration: the control around it carries the name. */
-export function Icon({ glyph: Shape, color = 'ink', size = 20, strokeWidth }: IconProps): ReactElement {
-  const colors = { ...FIXED, ...usePalette() };
+export const Icon = memo(function Icon({
+  glyph,
+  color = 'ink',
+  size = 20,
+  strokeWidth = 2,
+}: IconProps): ReactElement {
+  const palette = usePalette();
   return (
-    <View aria-hidden>
-      <Shape color={colors[color]} size={size} strokeWidth={strokeWidth} />
-    </View>
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      fill="none"
+      stroke={color in palette ? palette[color as ColorName] : FIXED[color as keyof typeof FIXED]}
+      strokeWidth={strokeWidth}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      {glyph.node.map(([name, attributes]) => createElement(SHAPES[name as 'path'], attributes as object))}
+    </Svg>
   );
-}
+});
 
 export function IconTile({ glyph, hue, size = 40 }: { glyph: Glyph; hue: Hue; size?: number }): ReactElement {
   const backgroundColor = usePalette()[`${hue}-wash`];

@@ -8,10 +8,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { View } from './host';
 import { beneathCover, takeBack, takeFocus } from './platform';
 import { useTapGuard } from './Shield';
 

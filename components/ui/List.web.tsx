@@ -4,7 +4,6 @@ import {
   isValidElement,
   memo,
   useCallback,
-  useDeferredValue,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -13,8 +12,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
 
+import { View } from './host';
+import { useHasShown } from './Later';
 import type { ListProps } from './List';
 
 const ROW_ESTIMATE = 74;
@@ -51,7 +51,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
     getScrollElement: () => scroll.current,
     estimateSize: () => ROW_ESTIMATE,
     initialRect: { width: innerWidth, height: innerHeight },
-    overscan: useDeferredValue(SPARE_ROWS, 0),
+    overscan: useHasShown() ? SPARE_ROWS : 0,
     scrollMargin: headerHeight,
     // A screen beneath another is not displayed, and everything in it measures zero.
     observeElementRect: (instance, report) =>

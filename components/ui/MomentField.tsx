@@ -1,17 +1,18 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { cn } from '@/utils/cn';
 
 import { pillBox } from './Choice';
+import { usePalette } from './Display';
 import { FIELD_BOX } from './Field';
+import { View } from './host';
 import { Icon } from './Icon';
 import { Calendar, Clock } from './icons';
 import { pickerProps, type MomentFieldProps } from './moment';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { usePalette } from './Display';
 
 /** A date or a time. Android opens its dialog; iOS unfolds its wheels beneath the field. */
 export function MomentField(props: MomentFieldProps): ReactElement {

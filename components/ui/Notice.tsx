@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { cn } from '@/utils/cn';
 
+import { View } from './host';
 import { Icon } from './Icon';
 import type { Glyph } from './icons';
 import { useShield } from './Shield';

@@ -1,17 +1,18 @@
 import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHADOWS } from '@/constants/theme';
 import { cn } from '@/utils/cn';
 
 import { IconButton } from './Button';
+import { usePageWidth, useWindowWidth } from './Display';
 import { useFloor, useSnackbarRoom } from './floor';
 import { ArrowLeft } from './icons';
 import { List, type ListProps } from './List';
 import { Text } from './Text';
-import { usePageWidth, useWindowWidth } from './Display';
+import { useWords } from '../Words';
+import { View } from './host';
 
 const ClearanceContext = createContext<number | null>(null);
 
@@ -73,7 +74,7 @@ interface PageProps {
 
 /** A pushed screen. */
 export function Page({ title, onBack, children }: PageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <AboveKeyboard>
       <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
@@ -91,8 +92,10 @@ export function Page({ title, onBack, children }: PageProps): ReactElement {
 
 function useContentPadding(): ViewStyle {
   const { bottom } = useSafeAreaInsets();
+  const side = (useWindowWidth() - usePageWidth()) / 2;
   return {
-    paddingHorizontal: (useWindowWidth() - usePageWidth()) / 2,
+    paddingLeft: side,
+    paddingRight: side,
     paddingBottom: (use(ClearanceContext) ?? bottom) + useSnackbarRoom(),
   };
 }

@@ -1,10 +1,10 @@
 import { createContext, use, useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { OnProgress } from '@/utils/chunks';
 
 import { Bar } from './Bar';
 import { Card } from './Card';
+import { View } from './host';
 import { useTapGuard } from './Shield';
 import { Text } from './Text';
 

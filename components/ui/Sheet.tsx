@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_PAGE_WIDTH } from '@/constants/theme';
@@ -12,13 +11,15 @@ import { Cover, Layer } from './Layers';
 import { Rise } from './Rise';
 import { useShield } from './Shield';
 import { Text } from './Text';
+import { useWords } from '../Words';
+import { View } from './host';
 
 export function SheetHandle(): ReactElement {
   return <View className="mt-2 h-1 w-9 self-center rounded-full bg-line" />;
 }
 
 export function SheetHeader({ title, onClose }: { title: string; onClose(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View className="w-full max-w-page flex-row items-center gap-3 self-center px-4 py-2">
       <Text variant="title" level={1} className="flex-1">
@@ -45,7 +46,7 @@ export function Sheet({ label, tall, onClose, children }: SheetProps): ReactElem
     <Layer>
       <Cover label={label} onBack={onClose}>
         <View className="flex-1 items-center justify-end bg-black/45" style={{ paddingTop: top + 24 }}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <Rise
             style={{
               width: '100%',

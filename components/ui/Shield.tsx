@@ -1,8 +1,9 @@
 import { createContext, use, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { View } from './host';
 import { KEEPS_FOCUS } from './platform';
 
 /** The second tap of a double tap comes within this time, and this many points of the first. */

@@ -1,10 +1,11 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_PAGE_WIDTH } from '@/constants/theme';
 
 import { reportSnackbarHeight, useFloorHeight } from './floor';
+import { View } from './host';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

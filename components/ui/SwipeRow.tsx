@@ -1,11 +1,13 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { Animated, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Animated } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { cn } from '@/utils/cn';
 
+import { View } from './host';
 import { Icon } from './Icon';
 import type { Glyph } from './icons';
+import { useHasShown } from './Later';
 import { slide } from './motion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -73,7 +75,7 @@ function SlidingRow({ actions, id, children }: SwipeRowProps): ReactElement {
   );
 
   return (
-    <View className="overflow-hidden rounded-2xl">
+    <View className="relative overflow-hidden rounded-2xl">
       {isMoved && <View className="absolute inset-y-0 right-0 flex-row">{actions.map(button)}</View>}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={{ transform: [{ translateX: row.x }] }}>{children(isMoved)}</Animated.View>
@@ -85,5 +87,5 @@ function SlidingRow({ actions, id, children }: SwipeRowProps): ReactElement {
 /** Swiping left uncovers actions. They must also be reachable some other way. */
 export function SwipeRow(props: SwipeRowProps): ReactElement {
   // The row is drawn first and learns to swipe just after, so launch does not wait for the gesture library.
-  return useDeferredValue(true, false) ? <SlidingRow {...props} /> : props.children(false);
+  return useHasShown() ? <SlidingRow {...props} /> : props.children(false);
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
 
 import { cn } from '@/utils/cn';
+
+import { HostText } from './host';
 
 const VARIANTS = {
   display: 'font-dm-bold text-3xl text-ink web:text-[length:min(2rem,45px)] web:leading-tight',
@@ -29,10 +31,10 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', level, className, ...props }: TextProps): ReactElement {
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
   return (
-    <NativeText
+    <HostText
       maxFontSizeMultiplier={TITLES.includes(variant) ? 1.4 : 2}
       {...heading}
-      className={cn('web:max-w-full', VARIANTS[variant], className)}
+      className={className ? cn(VARIANTS[variant], className) : VARIANTS[variant]}
       {...props}
     />
   );

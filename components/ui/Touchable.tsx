@@ -1,14 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
 
 import { cn } from '@/utils/cn';
 
-import { pressOnSpace } from './platform';
-
-export interface TouchableProps extends PressableProps {
+export interface TouchableProps extends Omit<PressableProps, 'children'> {
+  children?: ReactNode;
   role?: 'button' | 'radio' | 'switch' | 'tab';
   style?: ViewStyle;
   onPress(): void;
+  onLongPress?(): void;
 }
 
 const PRESSED: ViewStyle = { transform: [{ scale: 0.98 }] };
@@ -26,7 +26,6 @@ export function Touchable({
     <Pressable
       role={role}
       onPress={() => onPress()}
-      {...(role !== 'button' && pressOnSpace(onPress))}
       className={cn('min-h-11 min-w-11 active:opacity-70', className)}
       style={isPressed ? { ...style, ...PRESSED } : style}
       onPressIn={() => setPressed(true)}

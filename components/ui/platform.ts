@@ -47,9 +47,6 @@ export function takeFocus(view: View): (() => void) | undefined {
   return undefined;
 }
 
-/** Only a browser needs telling that Space works a switch or a radio button. */
-export const pressOnSpace = (_onPress: () => void): PressableProps => ({});
-
 /** On Android, a view that cannot take focus would also lose its click action. */
 export const NO_TAB_STOP: Pick<PressableProps, 'tabIndex'> = {};
 

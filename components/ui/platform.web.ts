@@ -1,4 +1,4 @@
-import type { KeyboardEvent, MouseEvent } from 'react';
+import type { MouseEvent } from 'react';
 import type { TextInput, View } from 'react-native';
 
 import type { Selection } from '@/domain/typing';
@@ -49,14 +49,6 @@ export function takeFocus(view: View): () => void {
       if (isLost && before instanceof HTMLButtonElement) before.focus({ preventScroll: true });
     });
 }
-
-export const pressOnSpace = (onPress: () => void): object => ({
-  onKeyDown(event: KeyboardEvent) {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    onPress();
-  },
-});
 
 export const NO_TAB_STOP = { tabIndex: -1 };
 

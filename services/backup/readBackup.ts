@@ -13,8 +13,8 @@ import { makeSnapshot, newestFirst, type FullSnapshot } from '@/domain/snapshot'
 import { cleanNote, nameError, noteTooLong, repairedName } from '@/domain/text';
 import { inChunks, type OnProgress } from '@/utils/chunks';
 
-import { FileError } from '../files/fileError';
 import { BACKUP_FORMAT, BACKUP_VERSION, looksLikeBackup, type Backup } from './format';
+import { FileError } from '../files/fileError';
 
 const BALANCE = /^\d{1,12}\.\d\d$/;
 

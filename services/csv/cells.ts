@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
 
-import { FileError } from '../files/fileError';
 import { isDate } from './dates';
 import {
   BALANCE_LIMIT,
@@ -10,6 +9,7 @@ import {
   LINE_LENGTH_LIMIT,
 } from './limits';
 import { isNumber } from './numbers';
+import { FileError } from '../files/fileError';
 
 /** A line of the file that holds something. */
 export interface Line {

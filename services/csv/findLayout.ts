@@ -1,12 +1,12 @@
-import { FileError } from '../files/fileError';
 import { SAMPLE_LINES, type Line } from './cells';
 import { isDate } from './dates';
 import { Grid } from './grid';
-import { datesDown, linePerBalance } from './layoutsDown';
 import { datesAcross, undatedList } from './layoutsAcross';
+import { datesDown, linePerBalance } from './layoutsDown';
 import { isNumber, writtenNumber } from './numbers';
 import { headingRole, type Layout } from './series';
 import { spellOutDates } from './spelledOut';
+import { FileError } from '../files/fileError';
 
 const indexOfMax = (counts: number[]): number => counts.indexOf(Math.max(...counts));
 

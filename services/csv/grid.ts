@@ -1,9 +1,9 @@
-import { FileError } from '../files/fileError';
 import { SAMPLE_LINES, type Line } from './cells';
 import { isTime } from './dates';
 import { isGap, isNumber } from './numbers';
 import { columnLetter, headingRole, type Cell, type DateCell } from './series';
 import { namesInstitution, untagged, type Role } from './words';
+import { FileError } from '../files/fileError';
 
 /** A header and the lines under it. */
 export class Grid {

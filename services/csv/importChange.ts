@@ -7,10 +7,10 @@ import { makeSnapshot, type FullSnapshot, type SnapshotLine } from '@/domain/sna
 import { NAME_LIMIT, NOTE_LIMIT, shortened } from '@/domain/text';
 import { inChunks } from '@/utils/chunks';
 
-import type { Stored } from '../repository/types';
 import { OTHER_SIDE } from './evidence';
 import { carried } from './totals';
 import type { Choice, Column, ImportPlan } from './types';
+import type { Stored } from '../repository/types';
 
 interface Counted {
   column: Column;

@@ -1,10 +1,10 @@
 // What the layouts share.
-import { FileError } from '../files/fileError';
 import type { Line } from './cells';
 import type { Grid } from './grid';
 import { isGap, isNumber } from './numbers';
 import type { DateCell, Series } from './series';
 import { nameKey, type Role } from './words';
+import { FileError } from '../files/fileError';
 
 export const textIn = ({ cells }: Line, columns: readonly number[]): string =>
   columns

@@ -1,5 +1,4 @@
 // The layouts with a line for each account.
-import { FileError } from '../files/fileError';
 import { isDate } from './dates';
 import type { Grid } from './grid';
 import {
@@ -15,6 +14,7 @@ import { refuseIfTooLarge } from './limits';
 import { currencyInHeading, isNumber } from './numbers';
 import { columnLetter, newSeries, type DateCell, type Layout, type Series } from './series';
 import { namesGroup } from './words';
+import { FileError } from '../files/fileError';
 
 /** Follows the headings down a list: "Liabilities", and within it "Loans". A total ends its section. */
 function sectionFollower(): (series: Series) => string[] {

@@ -3,11 +3,11 @@ import type { Day } from '@/domain/day';
 import { abs, type Money } from '@/domain/money';
 import { totalsOf } from '@/domain/totals';
 
-import { applyChange } from '../repository/applyChange';
-import type { Stored } from '../repository/types';
 import { accountChanges, countedColumns } from './importChange';
 import { carried, ownTotal } from './totals';
 import type { ImportPlan } from './types';
+import { applyChange } from '../repository/applyChange';
+import type { Stored } from '../repository/types';
 
 /** The file's own total differs from our sum on `count` dates, of which this is the first. */
 interface Mismatch {

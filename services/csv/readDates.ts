@@ -1,9 +1,9 @@
 import { shiftDays, type Day } from '@/domain/day';
 
-import { FileError } from '../files/fileError';
 import { provenOrder, toDay, writtenDate, type DateOrder, type WrittenDate } from './dates';
 import type { DateCell } from './series';
 import type { SpellingQuestion } from './types';
+import { FileError } from '../files/fileError';
 
 export interface Calendar {
   today: Day;

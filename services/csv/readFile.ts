@@ -3,7 +3,6 @@ import { cleanNote, NOTE_LIMIT, noteTooLong, shortened } from '@/domain/text';
 import { stage, type OnProgress } from '@/utils/chunks';
 
 import { looksLikeBackup } from '../backup';
-import { FileError } from '../files/fileError';
 import { toLines } from './cells';
 import { layoutOf } from './findLayout';
 import { refuseIfTooLarge } from './limits';
@@ -13,6 +12,7 @@ import { decimalMarkOf, toColumns, type Positions } from './readNumbers';
 import { unescaped, type DateCell, type Layout, type Series } from './series';
 import type { ImportFile, Spelling, SpellingQuestion } from './types';
 import { isTotal, saysTotal } from './words';
+import { FileError } from '../files/fileError';
 
 /** A column of remarks under a heading that we do not know. One stray word is a bad cell instead. */
 const isProse = ({ texts }: Series): boolean =>

@@ -1,11 +1,11 @@
 import { abs, MAX_BALANCE, type Money } from '@/domain/money';
 import { inChunks, type OnProgress } from '@/utils/chunks';
 
-import { FileError } from '../files/fileError';
 import { secondsIn } from './dates';
 import { markProvenBy, toMoney, writtenNumber, type DecimalMark } from './numbers';
 import { cellOf, type DateCell, type Series } from './series';
 import type { Column, SpellingQuestion } from './types';
+import { FileError } from '../files/fileError';
 
 /** The index of each cell's date. A cell of a date that is not imported has none. */
 export type Positions = Map<DateCell, number>;

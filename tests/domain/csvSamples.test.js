@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-
 import Papa from 'papaparse';
 
 import { install } from '../support/headless';

@@ -1,9 +1,9 @@
 /** What Expo generates and links for a phone build. It is all text, so no SDK is needed. */
+const { XML } = require('expo/config-plugins');
 const { execFileSync } = require('node:child_process');
 const { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } = require('node:fs');
 const { tmpdir } = require('node:os');
 const { join } = require('node:path');
-const { XML } = require('expo/config-plugins');
 
 const root = join(__dirname, '../..');
 let copy;

@@ -1,9 +1,9 @@
 /** The local modules are parsed, not compiled: this finds broken syntax, but no wrong type or call. */
-const { readdirSync, readFileSync } = require('node:fs');
-const { extname, join } = require('node:path');
 const kotlin = require('@ast-grep/lang-kotlin');
 const swift = require('@ast-grep/lang-swift');
 const { parse, registerDynamicLanguage } = require('@ast-grep/napi');
+const { readdirSync, readFileSync } = require('node:fs');
+const { extname, join } = require('node:path');
 
 registerDynamicLanguage({ kotlin, swift });
 

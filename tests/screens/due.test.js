@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { readFileSync } from 'node:fs';
+import { StyleSheet } from 'react-native';
 
 import { LIGHT } from '@/constants/theme';
 

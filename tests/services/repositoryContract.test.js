@@ -3,10 +3,10 @@ import { NEVER_VERIFIED } from '@/domain/entitlement';
 import { MAX_BALANCE, toDecimal } from '@/domain/money';
 import { withoutLines } from '@/domain/snapshot';
 import { NOTHING_STORED } from '@/services/repository/applyChange';
-import { createMemoryRepository } from '../support/memory/repository';
 import { createSqliteRepository } from '@/services/repository/sqliteRepository';
 
 import { account, HOUSEHOLD, settings, snapshot } from '../support/data';
+import { createMemoryRepository } from '../support/memory/repository';
 import { sqlite } from '../support/native/sqlite';
 
 const [CASH, CAR, VISA] = HOUSEHOLD;

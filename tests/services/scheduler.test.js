@@ -2,10 +2,10 @@ import { format } from 'date-fns/format';
 import { Platform } from 'react-native';
 
 import { nextTimes } from '@/domain/reminder';
-import { createMemoryScheduler } from '../support/memory/scheduler';
 import { createSystemScheduler } from '@/services/scheduler/systemScheduler';
 
 import cases from '../fixtures/reminders.json';
+import { createMemoryScheduler } from '../support/memory/scheduler';
 import { notifications } from '../support/native/notifications';
 
 const TEXT = { title: 'Time to record your net worth', channelName: 'Snapshot reminders' };

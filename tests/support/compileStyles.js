@@ -1,5 +1,5 @@
-const { mkdirSync, readFileSync, writeFileSync } = require('node:fs');
 const { cssToReactNativeRuntimeOptions } = require('nativewind/dist/metro/common');
+const { mkdirSync, readFileSync, writeFileSync } = require('node:fs');
 const postcss = require('postcss');
 const { cssToReactNativeRuntime } = require('react-native-css-interop/dist/css-to-rn');
 const tailwind = require('tailwindcss');

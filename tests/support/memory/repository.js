@@ -1,5 +1,4 @@
 import { kindTotalsOf } from '@/domain/totals';
-
 import { applyChange, NOTHING_STORED, touchesSnapshots } from '@/services/repository/applyChange';
 
 /** One contract test holds it and SQLite to the same behaviour. */

@@ -1,0 +1,20 @@
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
+
+/** False until the component's first frame is on screen. What it then adds is drawn without holding up a tap. */
+export function useHasShown(): boolean {
+  const [hasShown, setShown] = useState(false);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const frame = requestAnimationFrame(
+      () => (timer = setTimeout(() => startTransition(() => setShown(true)))),
+    );
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, []);
+  return hasShown;
+}
+
+/** For what lies below the fold. */
+export const Later = ({ children }: { children: ReactNode }): ReactNode => useHasShown() && children;
