@@ -1,19 +1,22 @@
 // How a write's outcome reaches the user.
-import { useNotify } from '@/components/ui/Snackbar';
+import { useNotify, type Message } from '@/components/ui/Snackbar';
 import type { Outcome } from '@/store/core';
+import type { ReminderOutcome } from '@/store/reminderActions';
 import { i18n } from '@/utils/i18n';
+
+const FAILURES = { notScheduled: 'reminders.notScheduled', denied: 'reminders.cannotSnooze' } as const;
+const whyNot = (outcome: ReminderOutcome): string =>
+  i18n.t(outcome === 'notScheduled' || outcome === 'denied' ? FAILURES[outcome] : 'saveFailed');
 
 /** For beside a form's Save button, where a refusal has a message or a screen of its own. */
 export const failureText = (outcome: Outcome | undefined): string | null =>
-  outcome === 'failed' || outcome === 'stale' ? i18n.t('saveFailed') : null;
+  outcome === 'failed' || outcome === 'stale' ? whyNot(outcome) : null;
 
-type Message = Parameters<ReturnType<typeof useNotify>>[0];
-
-/** Says that a write failed or, with `saved`, that it did not. Gives whether it was saved. */
-export function useReport(): (outcome: Outcome, saved?: Message | string) => boolean {
+/** Says that a write failed or, with `saved`, that it did not. Null takes the last message away. Gives which it was. */
+export function useReport(): (outcome: ReminderOutcome, saved?: Message | string | null) => boolean {
   const notify = useNotify();
   return (outcome, saved) => {
-    if (outcome !== 'saved') notify({ text: i18n.t('saveFailed') });
+    if (outcome !== 'saved') notify({ text: whyNot(outcome) });
     else if (saved !== undefined) notify(typeof saved === 'string' ? { text: saved } : saved);
     return outcome === 'saved';
   };

@@ -102,13 +102,13 @@ export function Amount({
   );
 }
 
-interface ChangeProps {
+interface WorthChangeProps {
   from: Money;
   to: Money;
 }
 
 /** A change in net worth, with its percentage. */
-export function Change({ from, to }: ChangeProps): ReactElement {
+export function WorthChange({ from, to }: WorthChangeProps): ReactElement {
   return (
     <AmountSentence variant="caption" className={toneOf(to - from)}>
       {useFormat().change(from, to)}

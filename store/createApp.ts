@@ -38,7 +38,7 @@ export interface Actions
 
   // These three read on demand, and only as far back as the tier may see.
   loadLines: Repository['lines'];
-  loadKindHistory(): ReturnType<Repository['kindHistory']>;
+  loadKindHistory: Repository['kindHistory'];
   loadAccountHistory(accountId: string): ReturnType<Repository['accountHistory']>;
 }
 
@@ -130,7 +130,10 @@ export function createApp(services: Services): App {
     },
 
     loadLines: async (id) => (findVisible(store.getState(), id) ? repository.lines(id) : []),
-    loadKindHistory: () => repository.kindHistory(visibleSince(store.getState())),
+    loadKindHistory(since) {
+      const earliest = visibleSince(store.getState());
+      return repository.kindHistory(since > earliest ? since : earliest);
+    },
     loadAccountHistory: (accountId) => repository.accountHistory(accountId, visibleSince(store.getState())),
   };
 

@@ -10,17 +10,20 @@ import { usePageWidth } from '@/components/ui/Display';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { View } from '@/components/ui/host';
 import { Archive, Trash } from '@/components/ui/icons';
+import { Later } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useWords } from '@/components/Words';
 import { useHeld } from '@/hooks/useHeld';
 import { useAppState } from '@/hooks/useTracker';
+import type { Outcome } from '@/store/core';
 
 import { BalanceCard } from './BalanceCard';
 import { AccountHistory } from './BalanceHistory';
 import { NameAndKind } from './NameAndKind';
 import { useAccountForm } from './useAccountForm';
 import { useAccountRemoval } from './useAccountRemoval';
+import { failureText } from '../feedback';
 import type { ScreenProps } from '../navigation/routes';
 import { useFormExit } from '../navigation/useFormExit';
 
@@ -28,7 +31,7 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
   const t = useWords();
   const removal = useAccountRemoval();
   const { accountId, kind = 'cash' } = route.params ?? {};
-  const [failed, setFailed] = useState(false);
+  const [outcome, setOutcome] = useState<Outcome>();
   const nameInput = useRef<TextInput>(null);
   const noteInput = useRef<TextInput>(null);
 
@@ -37,6 +40,8 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
   const account = useHeld(live, live === undefined);
   const form = useAccountForm(account, kind);
   const [finish, busy] = useFormExit(form.dirty);
+  // Its own save would only redraw the history as the editor closes.
+  const shown = useHeld(account, busy);
   const pad = usePad({ fields: form.fields, read: form.field, write: form.type });
 
   function isValid(): boolean {
@@ -50,10 +55,10 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
   const save = (): Promise<void> =>
     finish(async () => {
       if (!isValid()) return false;
-      const outcome = await form.submit();
-      setFailed(outcome !== 'saved' && outcome !== 'locked');
-      if (outcome === 'locked') navigation.navigate('Paywall', { accountLimit: true });
-      return outcome === 'saved';
+      const result = await form.submit();
+      setOutcome(result);
+      if (result === 'locked') navigation.navigate('Paywall', { accountLimit: true });
+      return result === 'saved';
     });
 
   return (
@@ -104,12 +109,12 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
             />
           </View>
         )}
-        {account && <AccountHistory account={account} />}
+        <Later>{shown && <AccountHistory account={shown} />}</Later>
       </FormScroll>
       <KeypadFooter
         pad={pad}
         fields={form.fields}
-        error={failed ? t('saveFailed') : null}
+        error={failureText(outcome)}
         save={{ onPress: save, busy, testID: 'account-save' }}
       >
         <Reading pad={pad} room={usePageWidth()} />

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
@@ -15,13 +15,18 @@ import type { Loaded } from '@/hooks/useLoaded';
 import { useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
 
 import { PeriodTrend } from './PeriodTrend';
-import { useAccountHistory, usePeriod, type Point } from './useHistory';
+import { FIRST_PAGE, useAccountHistory, usePeriod, type Point } from './useHistory';
 import { useNavigator } from '../navigation/routes';
 
-const FIRST_PAGE = 12;
 const PAGE = 60;
 
-function Line({ point, before }: { point: Point; before?: Point }): ReactElement {
+/** How many rows show, and the way to more. */
+export function usePaging(): { shown: number; onMore(): void } {
+  const [shown, setShown] = useState(FIRST_PAGE);
+  return { shown, onMore: () => setShown(shown + PAGE) };
+}
+
+const Line = memo(function Line({ point, before }: { point: Point; before?: Point }): ReactElement {
   const { a, b, side } = pairOf(before, point);
   return (
     <FigureLine label={useFormat().day(point.date)} testID="balance-at-snapshot">
@@ -29,21 +34,20 @@ function Line({ point, before }: { point: Point; before?: Point }): ReactElement
       {before && a !== b && <Amount value={b - a} changeOf={side} variant="caption" />}
     </FigureLine>
   );
+});
+
+interface BalanceHistoryProps extends ReturnType<typeof usePaging> {
+  title: string;
+  /** One more than are shown, if there are more. */
+  loaded: Loaded<readonly Point[]>;
 }
 
 /** A balance at each snapshot that the tier may see, newest first. */
-export function BalanceHistory({
-  title,
-  loaded,
-}: {
-  title: string;
-  loaded: Loaded<readonly Point[]>;
-}): ReactNode {
+export function BalanceHistory({ title, loaded, shown, onMore }: BalanceHistoryProps): ReactNode {
   const t = useWords();
   const navigator = useNavigator();
   const snapshots = useVisibleSnapshots();
   const lockedCount = useLockedCount();
-  const [shown, setShown] = useState(FIRST_PAGE);
   const points = loaded.value;
   if (snapshots.length === 0 || (points?.length === 0 && lockedCount === 0)) return null;
   return (
@@ -55,9 +59,7 @@ export function BalanceHistory({
           {points.slice(0, shown).map((point, index) => (
             <Line key={point.date} point={point} before={points[index + 1]} />
           ))}
-          {points.length > shown && (
-            <Button small look="link" label={t('showOlder')} onPress={() => setShown(shown + PAGE)} />
-          )}
+          {points.length > shown && <Button small look="link" label={t('showOlder')} onPress={onMore} />}
         </Card>
       )}
       {lockedCount > 0 && (
@@ -67,13 +69,14 @@ export function BalanceHistory({
   );
 }
 
-export function AccountHistory({ account }: { account: Account }): ReactElement {
+export const AccountHistory = memo(function AccountHistory({ account }: { account: Account }): ReactElement {
   const t = useWords();
   const history = useAccountHistory(account.id);
-  const period = usePeriod(
-    history.value?.filter((point) => onSameSide(point, account)),
-    account,
+  const onItsSide = useMemo(
+    () => history.value?.filter((point) => onSameSide(point, account)),
+    [history.value, account],
   );
+  const period = usePeriod(onItsSide, account);
   return (
     <>
       {period.length > 1 && (
@@ -81,7 +84,7 @@ export function AccountHistory({ account }: { account: Account }): ReactElement 
           <PeriodTrend title={account.name} period={period} />
         </Card>
       )}
-      <BalanceHistory title={t('account.history')} loaded={history} />
+      <BalanceHistory title={t('account.history')} loaded={history} {...usePaging()} />
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { Amount } from '@/components/Amount';
@@ -9,7 +9,6 @@ import { Spread } from '@/components/ui/Card';
 import { View } from '@/components/ui/host';
 import { ChevronDown, ChevronUp } from '@/components/ui/icons';
 import { Page, PageScroll } from '@/components/ui/Page';
-import { useNotify } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useWords } from '@/components/Words';
@@ -19,9 +18,10 @@ import { shares } from '@/domain/money';
 import { useLive } from '@/hooks/useLive';
 import { useActions } from '@/hooks/useTracker';
 
-import { BalanceHistory } from './BalanceHistory';
+import { BalanceHistory, usePaging } from './BalanceHistory';
 import { Equity, KindSummary } from './KindSummary';
-import { useKindHistory } from './useHistory';
+import { useKindTotals } from './useHistory';
+import { useReport } from '../feedback';
 import type { ScreenProps } from '../navigation/routes';
 
 /** Buttons rather than dragging, so that a screen reader or a keyboard can reorder too. */
@@ -36,10 +36,10 @@ function ReorderRow({
 }): ReactElement {
   const t = useWords();
   const actions = useActions();
-  const notify = useNotify();
+  const report = useReport();
   const { id, name } = account;
   async function move(step: -1 | 1): Promise<void> {
-    if ((await actions.moveAccount(id, step)) !== 'saved') return notify({ text: t('saveFailed') });
+    if (!report(await actions.moveAccount(id, step))) return;
     AccessibilityInfo.announceForAccessibility(
       t('kindScreen.moved', { name, position: index + step + 1, total }),
     );
@@ -74,12 +74,17 @@ export function KindScreen({ navigation, route }: ScreenProps<'Kind'>): ReactEle
   const format = useFormat();
   const accounts = useLive().active.filter((account) => account.kind === kind);
   const accountShares = shares(accounts.map((account) => account.balance));
-  const history = useKindHistory(kind);
+  const paging = usePaging();
+  const loaded = useKindTotals(paging.shown + 1);
+  const history = useMemo(
+    () => loaded.value?.map((point) => ({ ...point, kind, balance: point.byKind[kind] ?? 0n })),
+    [loaded.value, kind],
+  );
 
   return (
     <Page title={t(`kinds.${kind}`)} onBack={navigation.goBack}>
       <PageScroll>
-        <KindSummary kind={kind} history={history.value} />
+        <KindSummary kind={kind} history={history} />
         {kind === 'real_estate' && <Equity />}
         <View className="gap-2">
           <Spread>
@@ -121,7 +126,7 @@ export function KindScreen({ navigation, route }: ScreenProps<'Kind'>): ReactEle
             className="self-center"
           />
         </View>
-        <BalanceHistory title={t('kindScreen.history')} loaded={history} />
+        <BalanceHistory title={t('kindScreen.history')} loaded={{ ...loaded, value: history }} {...paging} />
       </PageScroll>
     </Page>
   );

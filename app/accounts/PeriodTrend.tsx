@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { AmountSentence, toneOf } from '@/components/Amount';
 import { Trend } from '@/components/charts/Trend';
@@ -15,7 +15,13 @@ import type { Point } from './useHistory';
 const CARD_PADDING = 16;
 
 /** A balance's change over a period and, where the tier has charts, its line. */
-export function PeriodTrend({ title, period }: { title: string; period: readonly Point[] }): ReactNode {
+export const PeriodTrend = memo(function PeriodTrend({
+  title,
+  period,
+}: {
+  title: string;
+  period: readonly Point[];
+}): ReactNode {
   const t = useWords();
   const format = useFormat();
   const width = usePageWidth() - 2 * CARD_PADDING;
@@ -45,4 +51,4 @@ export function PeriodTrend({ title, period }: { title: string; period: readonly
       </AmountSentence>
     </View>
   );
-}
+});

@@ -115,9 +115,10 @@ export function useAccountForm(account: Account | undefined, firstKind: Kind): A
     },
 
     check() {
-      void form.setTouched({ name: true, mode: true, note: true });
       const errors = { ...validate(form.values), ...balance.errors };
-      return (['name', ...fields, 'note'] as const).find((id) => errors[id]);
+      const first = (['name', ...fields, 'note'] as const).find((id) => errors[id]);
+      if (first) void form.setTouched({ name: true, mode: true, note: true });
+      return first;
     },
   };
 }

@@ -1,7 +1,6 @@
 import { useFormat } from '@/components/Format';
 import { useConfirm } from '@/components/ui/Confirm';
 import { Archive, Trash } from '@/components/ui/icons';
-import { useNotify } from '@/components/ui/Snackbar';
 import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import { worthOf } from '@/domain/kind';
@@ -9,6 +8,7 @@ import { abs } from '@/domain/money';
 import { useActions } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
 
+import { useReport } from '../feedback';
 import { useNavigator } from '../navigation/routes';
 
 /** Stands in for the plain write, so that the editor can save what was typed along with it. */
@@ -26,7 +26,7 @@ export function useAccountRemoval(): AccountRemoval {
   const actions = useActions();
   const format = useFormat();
   const confirm = useConfirm();
-  const notify = useNotify();
+  const tell = useReport();
   const navigator = useNavigator();
 
   function withEffect(account: Account, body: string): string {
@@ -36,10 +36,10 @@ export function useAccountRemoval(): AccountRemoval {
   }
 
   function report(outcome: Outcome, text: string, undo?: () => void): boolean {
-    if (outcome === 'saved') notify({ text, action: undo && { label: t('undo'), onPress: undo } });
-    else if (outcome === 'locked') navigator.navigate('Paywall', { accountLimit: true });
-    else notify({ text: t('saveFailed') });
-    return outcome === 'saved';
+    if (outcome !== 'locked')
+      return tell(outcome, { text, action: undo && { label: t('undo'), onPress: undo } });
+    navigator.navigate('Paywall', { accountLimit: true });
+    return false;
   }
 
   const plainWrite =

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Amount, toneOf } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
@@ -16,7 +16,13 @@ interface CompareRowProps extends Pair {
 }
 
 /** Two lines in place of five columns, which a narrow phone cannot hold. */
-export function CompareRow({ name, a, b, side, changedSide }: CompareRowProps): ReactElement {
+export const CompareRow = memo(function CompareRow({
+  name,
+  a,
+  b,
+  side,
+  changedSide,
+}: CompareRowProps): ReactElement {
   const t = useWords();
   const format = useFormat();
   const permille = permilleChange(a, b);
@@ -41,4 +47,4 @@ export function CompareRow({ name, a, b, side, changedSide }: CompareRowProps): 
       )}
     </View>
   );
-}
+});

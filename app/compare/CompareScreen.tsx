@@ -106,6 +106,7 @@ function Table({ start }: { start: [Snapshot, Snapshot] }): ReactElement {
   );
   return (
     <PageList
+      headerEstimate={280}
       data={items}
       getItemType={(item) => typeof item}
       ListHeaderComponent={header}

@@ -84,7 +84,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <TabPage>
       <PageList
-        tallHeader
+        headerEstimate={650}
         ref={list}
         data={items}
         keyExtractor={keyOf}

@@ -9,6 +9,7 @@ import { usePageWidth } from '@/components/ui/Display';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { Camera, Eye, EyeOff, Plus, Wallet } from '@/components/ui/icons';
+import { Later } from '@/components/ui/Later';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { hourOf, monthEnd, shiftDays } from '@/domain/day';
@@ -19,6 +20,7 @@ import { useLive } from '@/hooks/useLive';
 import { useActions, useAppState } from '@/hooks/useTracker';
 import { dueDay } from '@/store/selectors';
 
+import { useKindTotals } from '../accounts/useHistory';
 import { useReport } from '../feedback';
 import { GoalCard, GoalReached } from '../goal/GoalCard';
 import { useStartImport } from '../import/useStartImport';
@@ -140,6 +142,12 @@ export function LiveBreakdown({ side }: { side: Side }): ReactElement {
   );
 }
 
+/** Reads ahead what a kind's page shows, so that it opens whole. */
+function KindsAhead(): null {
+  useKindTotals();
+  return null;
+}
+
 function FirstAccount(): ReactElement {
   const t = useWords();
   const navigator = useNavigator();
@@ -189,6 +197,9 @@ export function Overview(): ReactElement {
       {side === 'liability' && <GoalCard />}
       <LiveBreakdown side={side} />
       {side === 'asset' && hasAccounts && <GoalCard />}
+      <Later>
+        <KindsAhead />
+      </Later>
     </View>
   );
 }

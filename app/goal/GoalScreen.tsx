@@ -21,6 +21,7 @@ import { useLive } from '@/hooks/useLive';
 import { useActions, useAppState } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
 
+import { failureText } from '../feedback';
 import type { ScreenProps } from '../navigation/routes';
 import { useFormExit } from '../navigation/useFormExit';
 
@@ -117,7 +118,7 @@ export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
       <KeypadFooter
         pad={pad}
         fields={FIELDS}
-        error={outcome === 'failed' ? t('saveFailed') : null}
+        error={failureText(outcome)}
         save={{ onPress: save, busy, testID: 'goal-save' }}
       >
         <Reading pad={pad} room={width} />

@@ -2,7 +2,7 @@ import { BlurView } from 'expo-blur';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Amount, Change } from '@/components/Amount';
+import { Amount, WorthChange } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { ROW_CARD, RowBody } from '@/components/Row';
 import { useConfirm } from '@/components/ui/Confirm';
@@ -56,7 +56,7 @@ export const HistoryRow = memo(function HistoryRow(
       <RowBody title={useFormat().day(snapshot.date)} subtitle={remarks}>
         <Amount value={snapshot.netWorth} withCode />
         {before ? (
-          <Change from={before.netWorth} to={snapshot.netWorth} />
+          <WorthChange from={before.netWorth} to={snapshot.netWorth} />
         ) : (
           <Text variant="caption">{t('history.first')}</Text>
         )}

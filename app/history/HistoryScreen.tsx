@@ -111,6 +111,7 @@ export function HistoryScreen(): ReactElement {
   return (
     <TabPage>
       <PageList
+        headerEstimate={100}
         ref={list}
         data={items}
         keyExtractor={keyOf}

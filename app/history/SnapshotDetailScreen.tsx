@@ -12,9 +12,9 @@ import { useConfirm } from '@/components/ui/Confirm';
 import { Pending } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { FileText, Info, Trash } from '@/components/ui/icons';
+import { Later, useHasShown } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageList, PageScroll } from '@/components/ui/Page';
-import { useNotify } from '@/components/ui/Snackbar';
 import { useWords } from '@/components/Words';
 import { groupByKind } from '@/domain/kind';
 import { snapshotBefore, type FullSnapshot, type Snapshot } from '@/domain/snapshot';
@@ -24,6 +24,7 @@ import { useSnapshotPair } from '@/hooks/useSnapshotPair';
 import { useActions, useAppState, useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
 
 import { WhatMoved } from './WhatMoved';
+import { useReport } from '../feedback';
 import { useClose, useNavigator, type ScreenProps } from '../navigation/routes';
 import { UnfinishedCorrections } from '../snapshot/Unfinished';
 
@@ -32,7 +33,7 @@ function Actions({ snapshot }: { snapshot: Snapshot }): ReactElement {
   const actions = useActions();
   const navigator = useNavigator();
   const confirm = useConfirm();
-  const notify = useNotify();
+  const report = useReport();
   const close = useClose();
   const format = useFormat();
   const canCompare = useAppState((state) => state.access.compare);
@@ -49,9 +50,7 @@ function Actions({ snapshot }: { snapshot: Snapshot }): ReactElement {
       }))
     )
       return;
-    const isDeleted = (await actions.deleteSnapshot(snapshot.id)) === 'saved';
-    notify({ text: t(isDeleted ? 'detail.deleted' : 'saveFailed') });
-    if (isDeleted) close();
+    if (report(await actions.deleteSnapshot(snapshot.id), t('detail.deleted'))) close();
   });
   const look = { small: true, look: 'secondary', className: 'grow basis-[8rem] px-2' } as const;
   return (
@@ -94,10 +93,13 @@ function Analysis({ snapshot, before }: { snapshot: FullSnapshot; before?: FullS
   return (
     <>
       <Breakdown side="asset" {...kinds} />
-      {snapshot.totalLiabilities > 0n && <Breakdown side="liability" {...kinds} />}
+      <Later>{snapshot.totalLiabilities > 0n && <Breakdown side="liability" {...kinds} />}</Later>
     </>
   );
 }
+
+/** The accounts lie below the fold, and wait for the first frame. */
+const NO_LINES: FullSnapshot['lines'] = [];
 
 function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot }): ReactElement {
   const t = useWords();
@@ -132,8 +134,7 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
   );
   return (
     <PageList
-      tallHeader
-      data={lines}
+      data={useHasShown() ? lines : NO_LINES}
       keyExtractor={(line) => line.accountId}
       ListHeaderComponent={header}
       renderItem={({ item: { kind, accountName, balance }, index }) => (

@@ -13,8 +13,10 @@ import { FREE } from '@/domain/access';
 import { snapshotDateError } from '@/domain/day';
 import { noteTooLong } from '@/domain/text';
 import { useTracker, useAppState } from '@/hooks/useTracker';
+import type { Outcome } from '@/store/core';
 import { wouldBeLocked } from '@/store/selectors';
 
+import { failureText } from '../feedback';
 import type { ScreenProps } from '../navigation/routes';
 import { useFormExit } from '../navigation/useFormExit';
 import { SnapshotDateField } from '../snapshot/SnapshotDateField';
@@ -32,7 +34,7 @@ export function SnapshotEditorScreen({ navigation, route }: ScreenProps<'Snapsho
   // Only what is changed here is saved, so nothing newer is put back as it was.
   const [label, setLabel] = useState<{ date?: string; note?: string }>({});
   const { date = saved?.date ?? today, note = saved?.note ?? '' } = label;
-  const [failed, setFailed] = useState(false);
+  const [outcome, setOutcome] = useState<Outcome>();
   const [finish, busy] = useFormExit(date !== saved?.date || note !== saved.note);
 
   function dateError(): string | null {
@@ -55,9 +57,9 @@ export function SnapshotEditorScreen({ navigation, route }: ScreenProps<'Snapsho
     finish(async () => {
       if (dateError() || noteTooLong(note)) return false;
       if (wouldBeLocked(store.getState(), date, snapshotId) && !(await mayLock())) return false;
-      const isSaved = (await actions.relabelSnapshot(snapshotId, label)) === 'saved';
-      setFailed(!isSaved);
-      return isSaved;
+      const result = await actions.relabelSnapshot(snapshotId, label);
+      setOutcome(result);
+      return result === 'saved';
     });
 
   return (
@@ -73,7 +75,7 @@ export function SnapshotEditorScreen({ navigation, route }: ScreenProps<'Snapsho
         />
       </FormScroll>
       <Footer>
-        <ErrorLine message={failed ? t('saveFailed') : null} />
+        <ErrorLine message={failureText(outcome)} />
         <Button label={t('save')} busy={busy} onPress={save} testID="snapshot-save" />
       </Footer>
     </Page>

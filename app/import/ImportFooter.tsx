@@ -15,6 +15,7 @@ import { BALANCE_LIMIT, isAnswered, type ImportOutcome, type ImportPlan } from '
 import type { Outcome } from '@/store/core';
 
 import { useMismatch } from './Findings';
+import { failureText } from '../feedback';
 import { useNavigator } from '../navigation/routes';
 
 interface ImportFooterProps {
@@ -55,10 +56,7 @@ export function ImportFooter({ plan, outcome, count }: ImportFooterProps): React
     (isSettled && outcome.balanceCount === 0 && t('csv.nothingCounted')) ||
     (outcome.balanceCount > BALANCE_LIMIT &&
       t('csv.tooManyBalances', { limit: format.count(BALANCE_LIMIT) }));
-  const failures: Partial<Record<Outcome, string>> = {
-    failed: t('saveFailed'),
-    tooLarge: t('csv.outgrowsBackup'),
-  };
+  const failure = result === 'tooLarge' ? t('csv.outgrowsBackup') : failureText(result);
   const { now, after } = outcome.dashboard;
   const figures = { now: format.amount(now), after: format.amount(after) };
   const isBlocked = !isSettled || obstacle !== false;
@@ -70,7 +68,7 @@ export function ImportFooter({ plan, outcome, count }: ImportFooterProps): React
           figures,
         )}
       </PadCaption>
-      <ErrorLine message={obstacle || (result && failures[result])} />
+      <ErrorLine message={obstacle || failure} />
       <Button
         label={count > 0 || isBlocked ? t('csv.confirm', { snapshots }) : t('csv.confirmNothing')}
         busy={busy}

@@ -1,18 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
-import { CrashBoundary } from '@/components/Crash';
 import { usePalette } from '@/components/ui/Display';
-import { useFloor } from '@/components/ui/floor';
-import { useShield, useTapGuard } from '@/components/ui/Shield';
+import { STACK_PRESENTATION } from '@/components/ui/platform';
+import { useTapGuard } from '@/components/ui/Shield';
 import { useTracker } from '@/hooks/useTracker';
 
 import type { Routes, TabRoutes } from './routes';
+import { StackScene, TabScene } from './Scene';
 import { TabBar } from './TabBar';
 import { useReminderTap } from './useReminderTap';
-import { WhileFocused } from './WhileFocused';
+import { warmUp } from './warmUp';
 import { AccountEditorScreen } from '../accounts/AccountEditorScreen';
 import { ArchiveScreen } from '../accounts/ArchiveScreen';
 import { KindScreen } from '../accounts/KindScreen';
@@ -43,11 +43,7 @@ function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => (
-        <CrashBoundary>
-          <WhileFocused>{children}</WhileFocused>
-        </CrashBoundary>
-      )}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="History" getComponent={() => HistoryScreen} />
@@ -55,13 +51,6 @@ function Tabs(): ReactElement {
       <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
-}
-
-/** A screen comes up under the finger, and when it goes another is revealed. */
-function StackScreen({ onBack, children }: { onBack(): void; children: ReactNode }): ReactElement {
-  useShield('finger', 'whole');
-  useFloor(0);
-  return <CrashBoundary onBack={onBack}>{children}</CrashBoundary>;
 }
 
 export function Navigator(): ReactElement {
@@ -75,6 +64,8 @@ export function Navigator(): ReactElement {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page],
   );
+
+  useEffect(() => warmUp(), []);
 
   // Rows move when an account is added, archived, brought back or reordered.
   useEffect(
@@ -91,9 +82,9 @@ export function Navigator(): ReactElement {
       onReady={() => setReady(true)}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
         screenLayout={({ children, navigation: screen }) => (
-          <StackScreen onBack={() => screen.goBack()}>{children}</StackScreen>
+          <StackScene onBack={() => screen.goBack()}>{children}</StackScene>
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/Button';
 import { usePalette } from '@/components/ui/Display';
@@ -62,47 +62,77 @@ function AddSheet({ onClose }: { onClose(): void }): ReactElement {
   );
 }
 
-/** Floats over the content. The centre button is no tab, so it lies over a gap in the list. */
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+interface TabProps {
+  name: keyof TabRoutes;
+  routeKey: string;
+  isSelected: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const Tab = memo(function Tab({ name, routeKey, isSelected, navigation }: TabProps): ReactElement {
+  const t = useWords();
+  function press(): void {
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      testID={`tab-${name.toLowerCase()}`}
+      onPress={press}
+      className="grow items-center justify-center gap-0.5"
+    >
+      <Icon
+        glyph={GLYPHS[name]}
+        color={isSelected ? 'accent' : 'muted'}
+        size={22}
+        strokeWidth={isSelected ? 2.6 : 2}
+      />
+      {/* As in the systems' own tab bars, the labels keep their size. */}
+      <Text
+        variant="caption"
+        allowFontScaling={false}
+        className={cn('text-[12px] leading-[16px]', isSelected && 'text-accent')}
+      >
+        {t(`tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
+
+const AddButton = memo(function AddButton(): ReactElement {
   const t = useWords();
   const [isAdding, setAdding] = useState(false);
+  return (
+    <>
+      <IconButton
+        label={t('tabs.add')}
+        glyph={Plus}
+        color="navy"
+        onPress={() => setAdding(true)}
+        className="absolute top-0 h-14 w-14 bg-coral"
+        style={SHADOWS.glow}
+        testID="tab-add"
+      />
+      {isAdding && <AddSheet onClose={() => setAdding(false)} />}
+    </>
+  );
+});
+
+/** Floats over the content. The centre button is no tab, so it lies over a gap in the list. */
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const bottom = useTabBarBottom();
   const { page } = usePalette();
-
-  const tabs = state.routes.map((route, index) => {
-    const name = route.name as keyof TabRoutes;
-    const selected = index === state.index;
-    function press(): void {
-      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-      navigation.navigate(name);
-    }
-    return (
-      <Touchable
-        key={name}
-        role="tab"
-        aria-selected={selected}
-        testID={`tab-${name.toLowerCase()}`}
-        onPress={press}
-        className="grow items-center justify-center gap-0.5"
-      >
-        <Icon
-          glyph={GLYPHS[name]}
-          color={selected ? 'accent' : 'muted'}
-          size={22}
-          strokeWidth={selected ? 2.6 : 2}
-        />
-        {/* As in the systems' own tab bars, the labels keep their size. */}
-        <Text
-          variant="caption"
-          allowFontScaling={false}
-          className={cn('text-[12px] leading-[16px]', selected && 'text-accent')}
-        >
-          {t(`tabs.${name}`)}
-        </Text>
-      </Touchable>
-    );
-  });
-
+  const tabs = state.routes.map(({ name, key }, index) => (
+    <Tab
+      key={key}
+      name={name as keyof TabRoutes}
+      routeKey={key}
+      isSelected={index === state.index}
+      navigation={navigation}
+    />
+  ));
   return (
     <View
       pointerEvents="box-none"
@@ -123,16 +153,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
         <View className="flex-1 flex-row">{tabs.slice(0, 2)}</View>
         <View className="flex-1 flex-row">{tabs.slice(2)}</View>
       </View>
-      <IconButton
-        label={t('tabs.add')}
-        glyph={Plus}
-        color="navy"
-        onPress={() => setAdding(true)}
-        className="absolute top-0 h-14 w-14 bg-coral"
-        style={SHADOWS.glow}
-        testID="tab-add"
-      />
-      {isAdding && <AddSheet onClose={() => setAdding(false)} />}
+      <AddButton />
     </View>
   );
 }

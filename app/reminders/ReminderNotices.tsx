@@ -5,7 +5,6 @@ import { useFormat } from '@/components/Format';
 import { Button } from '@/components/ui/Button';
 import { Bell, BellOff, BellRing } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
-import { useNotify } from '@/components/ui/Snackbar';
 import { useWords } from '@/components/Words';
 import { dayOf, type Day } from '@/domain/day';
 import { habitOf } from '@/domain/habit';
@@ -13,22 +12,19 @@ import { nextTimes } from '@/domain/reminder';
 import { ruleOf } from '@/domain/settings';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useTracker, useAppState } from '@/hooks/useTracker';
-import type { ReminderOutcome } from '@/store/reminderActions';
 import { remindersWanted } from '@/store/selectors';
 
 import { sentenceOf } from './useReminderSummary';
+import { useReport } from '../feedback';
 import { useNavigator } from '../navigation/routes';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
-
-export const failureOf = (outcome: ReminderOutcome): 'reminders.notScheduled' | 'saveFailed' =>
-  outcome === 'notScheduled' ? 'reminders.notScheduled' : 'saveFailed';
 
 /** Stays on the Dashboard while a snapshot is due, so that a missed notification is not a missed month. */
 export function DueCard({ due }: { due: Day }): ReactElement {
   const t = useWords();
   const actions = useActions();
   const format = useFormat();
-  const notify = useNotify();
+  const report = useReport();
   const today = useAppState((state) => state.today);
   const last = useAppState((state) => state.snapshots[0]?.date);
   const settings = useAppState((state) => state.settings);
@@ -37,18 +33,15 @@ export function DueCard({ due }: { due: Day }): ReactElement {
   const date = format.recentDay(due, today);
 
   async function snooze(): Promise<void> {
-    const outcome = await actions.snoozeReminder();
-    if (outcome === 'saved')
-      notify({ text: t('reminders.snoozed', { time: format.time(settings.reminderTime) }) });
-    else notify({ text: t(outcome === 'denied' ? 'reminders.cannotSnooze' : failureOf(outcome)) });
+    report(
+      await actions.snoozeReminder(),
+      t('reminders.snoozed', { time: format.time(settings.reminderTime) }),
+    );
   }
 
   async function skip(): Promise<void> {
     const next = format.recentDay(dayOf(nextTimes(ruleOf(settings), now, 1)[0] ?? now), today);
-    notify({
-      text:
-        (await actions.skipReminder()) === 'saved' ? t('reminders.skipped', { date: next }) : t('saveFailed'),
-    });
+    report(await actions.skipReminder(), t('reminders.skipped', { date: next }));
   }
 
   return (

@@ -11,7 +11,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Bell, BellOff, Info } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScroll } from '@/components/ui/Page';
-import { useNotify } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { dayOf, daysBetween } from '@/domain/day';
@@ -24,9 +23,10 @@ import { remindersWanted } from '@/store/selectors';
 import { cn } from '@/utils/cn';
 
 import { Record } from './Record';
-import { failureOf, PermissionNotice, ReminderTrouble } from './ReminderNotices';
+import { PermissionNotice, ReminderTrouble } from './ReminderNotices';
 import { ScheduleCard } from './ScheduleCard';
 import { useReminderSummary } from './useReminderSummary';
+import { useReport } from '../feedback';
 import type { ScreenProps } from '../navigation/routes';
 
 function ComingUp({ rule, isOn }: { rule: ReminderRule; isOn: boolean }): ReactElement {
@@ -89,7 +89,7 @@ function PlatformLimit({ rule }: { rule: ReminderRule }): ReactElement | null {
 export function RemindersScreen({ navigation, route }: ScreenProps<'Reminders'>): ReactElement {
   const t = useWords();
   const { actions } = useTracker();
-  const notify = useNotify();
+  const tell = useReport();
   const settings = useAppState((state) => state.settings);
   const isUnlocked = useAppState((state) => state.access.reminders);
   const isDenied = useAppState((state) => state.notificationsDenied);
@@ -104,8 +104,7 @@ export function RemindersScreen({ navigation, route }: ScreenProps<'Reminders'>)
 
   function report(outcome: ReminderOutcome, success?: string): void {
     if (outcome === 'locked') unlock();
-    else if (outcome === 'saved') notify(success ? { text: success } : null);
-    else if (outcome !== 'denied') notify({ text: t(failureOf(outcome)) });
+    else if (outcome !== 'denied') tell(outcome, success ?? null);
   }
 
   const [turn] = useSingleFlight(async (on: boolean) => {

@@ -7,11 +7,11 @@ import { View } from '@/components/ui/host';
 import { Coins, Info } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { useNotify } from '@/components/ui/Snackbar';
 import { useWords } from '@/components/Words';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useActions } from '@/hooks/useTracker';
 
+import { useReport } from '../feedback';
 import { useClose, type ScreenProps } from '../navigation/routes';
 
 const EXAMPLE = 100_000n;
@@ -21,7 +21,7 @@ export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactEl
   const actions = useActions();
   const format = useFormat().revealed();
   const confirm = useConfirm();
-  const notify = useNotify();
+  const report = useReport();
   const close = useClose();
   const [choose] = useSingleFlight(async (code: string) => {
     if (code === format.currency) return;
@@ -38,8 +38,7 @@ export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactEl
       }))
     )
       return;
-    if ((await actions.setCurrency(code)) === 'saved') close();
-    else notify({ text: t('saveFailed') });
+    if (report(await actions.setCurrency(code))) close();
   });
   return (
     <Page title={t('currency.title')} onBack={navigation.goBack}>

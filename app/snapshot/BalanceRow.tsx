@@ -13,16 +13,17 @@ import { Pencil } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { accountOfField, factorField } from '@/domain/draft';
-import { fieldOf } from '@/domain/snapshotForm';
+import { fieldOf, type SheetEntry } from '@/domain/snapshotForm';
 import { useHeld } from '@/hooks/useHeld';
 import { cn } from '@/utils/cn';
 
-import { RowCaption, type RowCaptionProps } from './RowCaption';
+import { RowCaption } from './RowCaption';
+import { useReading, type SheetReader } from './useReading';
 
-interface BalanceRowProps extends RowCaptionProps {
+interface BalanceRowProps {
+  reader: SheetReader;
+  index: number;
   pad: Pad;
-  typed: string | undefined;
-  typedFactor: string | undefined;
   /** Asks for a field for the units or the share. Absent once there is one. */
   onUnfold?(id: string): void;
   /** Until Save is tried, an error waits for the field to be left. */
@@ -34,7 +35,20 @@ const NARROWEST_NAME = 110;
 
 /** The field is beside the name or, where that leaves too little room, above the caption: never below it. */
 export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): ReactElement {
-  const { row, typed, typedFactor, amount, error, isFactorError, pad, insists } = props;
+  const { reader, index, pad, insists } = props;
+  const { typed, typedFactor, ...entry } = useReading(reader, ({ entries, toCheck, typed: all }) => {
+    const own = entries[index] as SheetEntry;
+    const id = own.row.accountId;
+    // Without its `factor`, which is a new object each time.
+    return {
+      ...own,
+      factor: undefined,
+      isDoubtful: toCheck.includes(own),
+      typed: all[id],
+      typedFactor: all[factorField(id)],
+    };
+  });
+  const { row, amount, error, isFactorError } = entry;
   const { accountId, accountName: name, factor } = row;
   const t = useWords();
   const format = useFormat();
@@ -48,7 +62,7 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
   const isStacked = pageWidth - ems * 16 * scale - FIELD_INSET < NARROWEST_NAME * scale;
   const width = isStacked ? pageWidth : ems * 16 * scale + FIELD_INSET;
   const message = error && (insists || !isInUse) ? format.amountError(error) : null;
-  const caption = <RowCaption {...props} />;
+  const caption = <RowCaption {...entry} occasion={reader.occasion} />;
   const line = isStacked ? 'gap-1' : 'flex-row items-start justify-between gap-3';
   return (
     <View className="gap-1 border-t border-line py-2 web:[contain:layout]" testID="snapshot-row">

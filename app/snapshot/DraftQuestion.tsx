@@ -8,24 +8,24 @@ import { PageScroll } from '@/components/ui/Page';
 import { useShield } from '@/components/ui/Shield';
 import { useWords } from '@/components/Words';
 import { isDay } from '@/domain/day';
-import { BLANK_DRAFT, type SnapshotDraft } from '@/domain/draft';
+import { BLANK_DRAFT } from '@/domain/draft';
 
-import type { DraftKeeper } from './useDraft';
+import { useDraft, type DraftKeeper } from './useDraft';
 
 interface DraftQuestionProps {
-  draft: SnapshotDraft;
   /** The date that the snapshot would get. */
   date: string;
   keeper: DraftKeeper;
 }
 
 /** Stands in for the form while its draft is from an earlier day. */
-export function DraftQuestion({ draft, date, keeper }: DraftQuestionProps): ReactElement {
+export function DraftQuestion({ date, keeper }: DraftQuestionProps): ReactElement {
   const t = useWords();
   const format = useFormat();
   useShield('whole', 'whole');
+  const day = useDraft(keeper, (draft) => draft.day);
   const body = [
-    draft.day ? t('draft.typedOn', { date: format.day(draft.day) }) : t('draft.typedEarlier'),
+    day ? t('draft.typedOn', { date: format.day(day) }) : t('draft.typedEarlier'),
     isDay(date) ? t('draft.dated', { date: format.day(date) }) : '',
   ];
   return (

@@ -9,7 +9,7 @@ import { sideOf } from '@/domain/kind';
 import { startsLater, type Occasion, type SheetEntry } from '@/domain/snapshotForm';
 import { shortened } from '@/domain/text';
 
-export interface RowCaptionProps extends SheetEntry {
+interface RowCaptionProps extends SheetEntry {
   occasion: Occasion;
   isDoubtful: boolean;
 }

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 
-import { Amount, Change, toneOf, widthInEms } from '@/components/Amount';
+import { Amount, WorthChange, toneOf, widthInEms } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { KeypadFooter } from '@/components/keypad/KeypadFooter';
 import { useFieldInUse, type Pad } from '@/components/keypad/pad';
@@ -14,20 +14,15 @@ import { useWords } from '@/components/Words';
 import { accountOfField } from '@/domain/draft';
 import type { Money } from '@/domain/money';
 import { snapshotBefore } from '@/domain/snapshot';
-import {
-  fieldToFix,
-  isChanged,
-  isPast,
-  startsLater,
-  type Occasion,
-  type SheetEntry,
-} from '@/domain/snapshotForm';
-import type { Totals } from '@/domain/totals';
+import { fieldToFix, isChanged, isPast, startsLater } from '@/domain/snapshotForm';
 import { useVisibleSnapshots } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
-function Sides({ totals }: { totals: Totals }): ReactElement {
+import { useReading, type SheetReader } from './useReading';
+
+const Sides = memo(function Sides({ reader }: { reader: SheetReader }): ReactElement {
   const t = useWords();
+  const totals = useReading(reader, (reading) => reading.totals);
   const side = (name: 'assets' | 'liabilities', value: Money): ReactElement => (
     <Text variant="caption">
       {`${t(name)} `}
@@ -40,29 +35,18 @@ function Sides({ totals }: { totals: Totals }): ReactElement {
       {side('liabilities', totals.totalLiabilities)}
     </View>
   );
-}
+});
 
 /** Ends the list with the two totals while the footer has no room for them. */
-export function SideTotals({ pad, totals }: { pad: Pad; totals: Totals }): ReactNode {
+export function SideTotals({ pad, reader }: { pad: Pad; reader: SheetReader }): ReactNode {
   const [isCramped, id] = [useIsCramped(), useFieldInUse(pad)];
-  return (isCramped || id !== undefined) && <Sides totals={totals} />;
-}
-
-interface SheetFooterProps {
-  pad: Pad;
-  fields: readonly string[];
-  entries: readonly SheetEntry[];
-  toCheck: readonly SheetEntry[];
-  totals: Totals;
-  occasion: Occasion;
-  error: string | null;
-  busy: boolean;
-  onSave(): void;
+  return (isCramped || id !== undefined) && <Sides reader={reader} />;
 }
 
 /** The running net worth and a count of the rows. A tap on it goes to the next row that needs a look. */
-export function SheetFooter(props: SheetFooterProps): ReactElement {
-  const { pad, fields, entries, toCheck, totals, occasion } = props;
+const Summary = memo(function Summary({ pad, reader }: { pad: Pad; reader: SheetReader }): ReactElement {
+  const { occasion } = reader;
+  const { entries, toCheck, totals } = useReading(reader, (reading) => reading);
   const t = useWords();
   const format = useFormat();
   const id = useFieldInUse(pad);
@@ -101,9 +85,9 @@ export function SheetFooter(props: SheetFooterProps): ReactElement {
         <Spread>
           <View className="max-w-full">
             <Amount value={totals.netWorth} withCode size={22} testID="snapshot-net-worth" />
-            {!isCramped && before && <Change from={before.netWorth} to={totals.netWorth} />}
+            {!isCramped && before && <WorthChange from={before.netWorth} to={totals.netWorth} />}
           </View>
-          {!isCramped && <Sides totals={totals} />}
+          {!isCramped && <Sides reader={reader} />}
         </Spread>
       </>
     ) : (
@@ -138,18 +122,31 @@ export function SheetFooter(props: SheetFooterProps): ReactElement {
       </>
     );
 
+  return target ? (
+    <Touchable onPress={() => pad.enter(fieldToFix(target))}>{summary}</Touchable>
+  ) : (
+    <View className="min-h-11">{summary}</View>
+  );
+});
+
+interface SheetFooterProps {
+  pad: Pad;
+  fields: readonly string[];
+  reader: SheetReader;
+  error: string | null;
+  busy: boolean;
+  onSave(): void;
+}
+
+export function SheetFooter({ pad, fields, reader, error, busy, onSave }: SheetFooterProps): ReactElement {
   return (
     <KeypadFooter
       pad={pad}
       fields={fields}
-      error={props.error}
-      save={{ onPress: props.onSave, busy: props.busy, testID: 'snapshot-save' }}
+      error={error}
+      save={{ onPress: onSave, busy, testID: 'snapshot-save' }}
     >
-      {target ? (
-        <Touchable onPress={() => pad.enter(fieldToFix(target))}>{summary}</Touchable>
-      ) : (
-        <View className="min-h-11">{summary}</View>
-      )}
+      <Summary pad={pad} reader={reader} />
     </KeypadFooter>
   );
 }

@@ -6,18 +6,20 @@ import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import type { Kind } from '@/domain/kind';
-import type { Money } from '@/domain/money';
 import { cn } from '@/utils/cn';
+
+import { useReading, type SheetReader } from './useReading';
 
 /** A kind and its subtotal. Its height never changes, or a keystroke would move the fields below. */
 export const SheetHeading = memo(function SheetHeading({
   kind,
-  total,
+  reader,
 }: {
   kind: Kind;
-  total: Money;
+  reader: SheetReader;
 }): ReactElement {
   const t = useWords();
+  const total = useReading(reader, ({ byKind }) => byKind[kind] ?? 0n);
   const isCramped = useIsCramped();
   const pageWidth = usePageWidth();
   return (

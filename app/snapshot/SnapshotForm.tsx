@@ -13,67 +13,59 @@ import { useHasShown } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
 import { useWords } from '@/components/Words';
 import { snapshotDateError } from '@/domain/day';
-import { accountOfField, factorField, withNote, withTyped, type SnapshotDraft } from '@/domain/draft';
+import { accountOfField, factorField, withNote, withTyped } from '@/domain/draft';
 import type { Money } from '@/domain/money';
 import type { SheetRow } from '@/domain/sheetRows';
-import {
-  doubtful,
-  fieldOf,
-  fieldToFix,
-  linesOf,
-  readEntry,
-  rowsFor,
-  type Occasion,
-} from '@/domain/snapshotForm';
+import { fieldOf, fieldToFix, rowsFor, type Occasion } from '@/domain/snapshotForm';
 import { noteTooLong } from '@/domain/text';
-import { kindTotalsOf, totalsOf } from '@/domain/totals';
+import type { Outcome } from '@/store/core';
 
 import { BalanceRow } from './BalanceRow';
 import { SheetDate } from './SheetDate';
 import { SheetFooter, SideTotals } from './SheetFooter';
 import { SheetHeading } from './SheetHeading';
-import type { DraftKeeper } from './useDraft';
+import { useDraft, type DraftKeeper } from './useDraft';
+import { createReader, useReading, type SheetReading } from './useReading';
+import { failureText } from '../feedback';
 import { useOvertaken } from './useSheetRows';
 import { useNavigator } from '../navigation/routes';
 
-/** Drawn with the sheet. The rest follow at once, below the fold, and before Next can need them. */
+/** Drawn with the sheet. The rest follow after its first frame, or as soon as Next needs them. */
 const FIRST_ROWS = 8;
 
 interface SnapshotFormProps {
   rows: readonly SheetRow[];
-  draft: SnapshotDraft;
+  base: string;
   keeper: DraftKeeper;
   occasion: Occasion;
   busy: boolean;
-  hasFailed: boolean;
+  outcome?: Outcome;
   onSave(netWorth: Money): void;
 }
 
 export function SnapshotForm(props: SnapshotFormProps): ReactElement {
-  const { draft, keeper, occasion } = props;
+  const { keeper, occasion } = props;
   const savedNote = occasion.correction?.note ?? '';
   const t = useWords();
   const { rules } = useFormat();
   const navigator = useNavigator();
-  const dropped = useOvertaken(draft, keeper, props.rows, savedNote);
+  const dropped = useOvertaken(keeper, props.rows, savedNote);
+  const [firstDraft] = useState(keeper.state.getState);
   const [showsExtra, setShowsExtra] = useState(() =>
-    props.rows.some((row) => row.isExtra && row.accountId in draft.stamps),
+    props.rows.some((row) => row.isExtra && row.accountId in firstDraft.stamps),
   );
   /** A row's units or share get a field only on request. */
-  const [unfolded, setUnfolded] = useState(() => Object.keys(draft.typed));
+  const [unfolded, setUnfolded] = useState(() => Object.keys(firstDraft.typed));
   const [wasRefused, setRefused] = useState(false);
   const noteInput = useRef<TextInput>(null);
 
   const allowed = useMemo(() => rowsFor(props.rows, occasion), [props.rows, occasion]);
   const rows = useMemo(() => allowed.filter((row) => showsExtra || !row.isExtra), [allowed, showsExtra]);
+  const reader = useMemo(() => createReader(keeper, rows, rules, occasion), [keeper, rows, rules, occasion]);
   const fields = rows.flatMap(({ accountId }) =>
     unfolded.includes(factorField(accountId)) ? [accountId, factorField(accountId)] : [accountId],
   );
-  const entries = rows.map((row) => readEntry(row, draft.typed, rules, occasion));
-  const toCheck = doubtful(entries, occasion);
-  const lines = linesOf(entries);
-  const [byKind, totals] = [kindTotalsOf(lines), totalsOf(lines)];
-  const note = draft.note ?? savedNote;
+  const note = useDraft(keeper, (draft) => draft.note ?? savedNote);
 
   const rowOf = (id: string): SheetRow | undefined =>
     rows.find((row) => row.accountId === accountOfField(id));
@@ -81,7 +73,7 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
     fields,
     read(id) {
       const row = rowOf(id);
-      return row ? fieldOf(row, id, draft.typed, rules) : { rules, text: '' };
+      return row ? fieldOf(row, id, reader.read().typed, rules) : { rules, text: '' };
     },
     write(id, text) {
       const row = rowOf(id);
@@ -96,22 +88,29 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
     },
     [pad],
   );
-  const isInUse = useStore(pad.state, ({ inUse }) => inUse !== null);
-  const drawnCount = useHasShown() || isInUse || draft.day ? Infinity : FIRST_ROWS;
+  const isWhole = useHasShown() || firstDraft.day !== null;
+  const isPastFirstRows = useStore(
+    pad.state,
+    ({ inUse }) => !isWhole && fields.indexOf(inUse?.id ?? '') >= FIRST_ROWS,
+  );
+  const drawnCount = isWhole || isPastFirstRows ? Infinity : FIRST_ROWS;
 
-  const invalid = entries.find((entry) => entry.error);
-  function refusal(): string | null {
+  function refusalOf({ entries, isEmpty }: SheetReading): string | null {
     const dateError = !occasion.correction && snapshotDateError(occasion.date, occasion.today);
     if (dateError) return t(`dateErrors.${dateError}`);
-    if (invalid || noteTooLong(note)) return t('confirm.fixErrors');
-    return lines.length === 0 ? t('confirm.needsLine') : null;
+    if (entries.some(({ error }) => error) || noteTooLong(note)) return t('confirm.fixErrors');
+    return isEmpty ? t('confirm.needsLine') : null;
   }
+  const refusal = useReading(reader, (reading) => wasRefused && refusalOf(reading));
 
   function save(): void {
-    setRefused(refusal() !== null);
+    const reading = reader.read();
+    const invalid = reading.entries.find(({ error }) => error);
+    const isRefused = refusalOf(reading) !== null;
+    setRefused(isRefused);
     if (invalid) pad.enter(fieldToFix(invalid));
     else if (noteTooLong(note)) noteInput.current?.focus();
-    else if (!refusal()) props.onSave(totals.netWorth);
+    else if (!isRefused) props.onSave(reading.totals.netWorth);
   }
 
   function addAccount(): void {
@@ -130,26 +129,19 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
             testID="draft-dropped"
           />
         )}
-        <SheetDate rows={rows} occasion={occasion} base={draft.base} keeper={keeper} />
-        <View className="-mt-3">
-          {entries.slice(0, drawnCount).flatMap((entry, index) => {
-            const { accountId, kind } = entry.row;
-            return [
-              kind !== rows[index - 1]?.kind && (
-                <SheetHeading key={kind} kind={kind} total={byKind[kind] ?? 0n} />
-              ),
+        <SheetDate rows={rows} occasion={occasion} base={props.base} keeper={keeper} />
+        <View className="-mt-3 web:block">
+          {rows
+            .slice(0, drawnCount)
+            .flatMap(({ accountId, kind }, index) => [
+              kind !== rows[index - 1]?.kind && <SheetHeading key={kind} kind={kind} reader={reader} />,
               <BalanceRow
                 key={accountId}
-                {...entry}
-                {...{ pad, occasion }}
-                typed={draft.typed[accountId]}
-                typedFactor={draft.typed[factorField(accountId)]}
+                {...{ reader, index, pad }}
                 onUnfold={unfolded.includes(factorField(accountId)) ? undefined : unfold}
-                isDoubtful={toCheck.includes(entry)}
-                insists={wasRefused && entry.error !== undefined}
+                insists={wasRefused}
               />,
-            ];
-          })}
+            ])}
         </View>
         <View className="-mt-2 flex-row flex-wrap justify-center gap-2">
           <Button
@@ -174,11 +166,11 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
           onChange={(text) => keeper.edit((kept) => withNote(kept, text, savedNote))}
           testID="snapshot-note"
         />
-        <SideTotals pad={pad} totals={totals} />
+        <SideTotals pad={pad} reader={reader} />
       </FormScroll>
       <SheetFooter
-        {...{ pad, fields, entries, toCheck, totals, occasion }}
-        error={(wasRefused && refusal()) || (props.hasFailed ? t('saveFailed') : null)}
+        {...{ pad, fields, reader }}
+        error={refusal || failureText(props.outcome)}
         busy={props.busy}
         onSave={save}
       />

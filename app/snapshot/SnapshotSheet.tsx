@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useChoice } from '@/components/ui/Confirm';
 import { Pending } from '@/components/ui/EmptyState';
 import { Pencil } from '@/components/ui/icons';
-import { useNotify } from '@/components/ui/Snackbar';
 import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { BLANK_DRAFT, isFromEarlierDay } from '@/domain/draft';
@@ -11,12 +10,14 @@ import type { Money } from '@/domain/money';
 import { occasionOf } from '@/domain/snapshotForm';
 import { useHeld } from '@/hooks/useHeld';
 import { useAppState } from '@/hooks/useTracker';
+import type { Outcome } from '@/store/core';
 
 import { DraftQuestion } from './DraftQuestion';
 import { SnapshotForm } from './SnapshotForm';
-import { useDraft } from './useDraft';
+import { useDraft, useDraftKeeper } from './useDraft';
 import { useSaveSnapshot } from './useSaveSnapshot';
 import { useSheetRows } from './useSheetRows';
+import { useReport } from '../feedback';
 import { useFormExit } from '../navigation/useFormExit';
 
 interface SnapshotSheetProps {
@@ -32,14 +33,19 @@ interface SnapshotSheetProps {
 export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetProps): ReactElement {
   const t = useWords();
   const choose = useChoice();
-  const notify = useNotify();
+  const report = useReport();
   const saveSnapshot = useSaveSnapshot(draftKey);
-  const [draft, keeper] = useDraft(draftKey, firstDate);
-  const [hasFailed, setFailed] = useState(false);
+  const keeper = useDraftKeeper(draftKey, firstDate);
+  const [outcome, setOutcome] = useState<Outcome>();
   const today = useAppState((state) => state.today);
-  const asksFirst = isFromEarlierDay(draft, today);
+  const { base, draftDate, isBlank, asksFirst } = useDraft(keeper, (draft) => ({
+    base: draft.base,
+    draftDate: draft.date,
+    isBlank: draft === BLANK_DRAFT,
+    asksFirst: isFromEarlierDay(draft, today),
+  }));
 
-  const [finish, busy] = useFormExit(draft !== BLANK_DRAFT && !asksFirst, async () => {
+  const [finish, busy] = useFormExit(!isBlank && !asksFirst, async () => {
     const answer = await choose({
       title: t('discard.laterTitle'),
       body: t('discard.laterBody'),
@@ -52,7 +58,7 @@ export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetPro
     if (answer === 'no') return false;
     if (answer === 'yes') keeper.edit(() => BLANK_DRAFT);
     const isKept = await keeper.flush();
-    if (!isKept) notify({ text: t('saveFailed') });
+    if (!isKept) report('failed');
     return isKept || answer === 'yes';
   });
 
@@ -61,10 +67,10 @@ export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetPro
       async () => {
         // First, or a write still waiting for its pause would bring the draft back after the save.
         void keeper.flush();
-        const outcome = await saveSnapshot(draft, date, netWorth);
-        setFailed(outcome === 'failed');
-        if (outcome === 'saved') keeper.stop();
-        return outcome === 'saved';
+        const result = await saveSnapshot(keeper.state.getState(), date, netWorth);
+        setOutcome(result === 'failed' ? result : undefined);
+        if (result === 'saved') keeper.stop();
+        return result === 'saved';
       },
       onSaved && (() => onSaved(date)),
     );
@@ -78,18 +84,18 @@ export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetPro
     useAppState((state) => state.snapshots),
     busy,
   );
-  const rows = useSheetRows(draftKey, draft, keeper, { accounts, snapshots });
-  const chosenDate = draft.date ?? firstDate ?? null;
+  const rows = useSheetRows(draftKey, base, keeper, { accounts, snapshots });
+  const chosenDate = draftDate ?? firstDate ?? null;
   const occasion = useMemo(
     () => occasionOf(snapshots, draftKey, chosenDate, today),
     [snapshots, draftKey, chosenDate, today],
   );
 
-  if (asksFirst) return <DraftQuestion draft={draft} date={occasion.date} keeper={keeper} />;
+  if (asksFirst) return <DraftQuestion date={occasion.date} keeper={keeper} />;
   if (!rows.value) return <Pending {...rows} />;
   return (
     <SnapshotForm
-      {...{ draft, keeper, occasion, busy, hasFailed }}
+      {...{ base, keeper, occasion, busy, outcome }}
       rows={rows.value}
       onSave={(netWorth) => void save(occasion.date, netWorth)}
     />

@@ -1,5 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Day } from '@/domain/day';
 import { BLANK_DRAFT, holdsInput, NEW_SNAPSHOT, type SnapshotDraft } from '@/domain/draft';
@@ -7,6 +10,7 @@ import { useTracker } from '@/hooks/useTracker';
 import type { App } from '@/store/createApp';
 
 export interface DraftKeeper {
+  state: StoreApi<SnapshotDraft>;
   /** Dates the draft today. One that holds nothing any more is forgotten. */
   edit(change: (draft: SnapshotDraft) => SnapshotDraft): void;
   /** Writes what is unwritten. False if that failed. */
@@ -17,13 +21,9 @@ export interface DraftKeeper {
 
 const PAUSE_MS = 300;
 
-function createKeeper(
-  { store, actions }: App,
-  key: string,
-  firstDate: Day | undefined,
-  show: (draft: SnapshotDraft) => void,
-): DraftKeeper {
+function createKeeper({ store, actions }: App, key: string, firstDate?: Day): DraftKeeper {
   let latest = store.getState().drafts[key] ?? BLANK_DRAFT;
+  const state = createStore(() => latest);
   let written = latest;
   let isStopped = false;
   let writing = Promise.resolve(true);
@@ -42,6 +42,7 @@ function createKeeper(
   }
 
   return {
+    state,
     flush,
     stop: () => void (isStopped = true),
     edit(change) {
@@ -50,7 +51,7 @@ function createKeeper(
       const next = change(latest);
       const date = key === NEW_SNAPSHOT ? (next.date ?? opensOn) : null;
       latest = holdsInput(next, opensOn) ? { ...next, day: today, date } : BLANK_DRAFT;
-      show(latest);
+      state.setState(latest, true);
       clearTimeout(timer);
       timer = setTimeout(flush, PAUSE_MS);
     },
@@ -61,13 +62,16 @@ function createKeeper(
  * What is entered in the sheet. The system may end the app at any time, so it goes to disk after each pause
  * in typing, and when the app goes to the background.
  */
-export function useDraft(key: string, firstDate?: Day): [SnapshotDraft, DraftKeeper] {
+export function useDraftKeeper(key: string, firstDate?: Day): DraftKeeper {
   const app = useTracker();
-  const [draft, setDraft] = useState(() => app.store.getState().drafts[key] ?? BLANK_DRAFT);
-  const [keeper] = useState(() => createKeeper(app, key, firstDate, setDraft));
+  const [keeper] = useState(() => createKeeper(app, key, firstDate));
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => void keeper.flush());
     return () => subscription.remove();
   }, [keeper]);
-  return [draft, keeper];
+  return keeper;
 }
+
+/** Redraws only when this part of the draft changes, so that a keystroke leaves the rest of the sheet alone. */
+export const useDraft = <Part>({ state }: DraftKeeper, partOf: (draft: SnapshotDraft) => Part): Part =>
+  useStore(state, useShallow(partOf));

@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 
 import { useWords } from '@/components/Words';
-import { LIVE, overtakenIn, withoutOvertaken, type SnapshotDraft } from '@/domain/draft';
+import { LIVE, overtakenIn, withoutOvertaken } from '@/domain/draft';
 import { plainBase, sheetRows, type SheetRow } from '@/domain/sheetRows';
 import { useLoaded, type Loaded } from '@/hooks/useLoaded';
 import { useActions } from '@/hooks/useTracker';
@@ -12,18 +12,17 @@ import type { DraftKeeper } from './useDraft';
 /** The rows that the draft starts from. They follow the store, so an account added meanwhile is among them. */
 export function useSheetRows(
   key: string,
-  draft: SnapshotDraft,
+  baseId: string,
   keeper: DraftKeeper,
   { accounts, snapshots }: Pick<AppState, 'accounts' | 'snapshots'>,
 ): Loaded<readonly SheetRow[]> {
   const actions = useActions();
-  const plain = plainBase(key, draft.base);
-  const loaded = useLoaded(
-    useCallback(
-      async () => (snapshots.length > 0 ? actions.loadSheetBase(key, draft.base) : null),
-      [actions, key, draft.base, snapshots],
-    ),
+  const plain = plainBase(key, baseId);
+  const load = useCallback(
+    async () => (snapshots.length > 0 ? actions.loadSheetBase(key, baseId) : null),
+    [actions, key, baseId, snapshots],
   );
+  const loaded = useLoaded(plain ? null : load);
   const base = plain ?? loaded.value;
   const isGone = base === null;
   useLayoutEffect(() => {
@@ -35,14 +34,17 @@ export function useSheetRows(
 
 /** Drops from the draft what newer data has overtaken, and gives its names for as long as the sheet is open. */
 export function useOvertaken(
-  draft: SnapshotDraft,
   keeper: DraftKeeper,
   rows: readonly SheetRow[],
   savedNote: string,
 ): readonly string[] {
   const t = useWords();
   const [dropped, setDropped] = useState<readonly string[]>([]);
-  const overtaken = overtakenIn(draft, rows, savedNote);
+  // Typing is stamped with the rows as they are, so only a change in them can overtake it.
+  const overtaken = useMemo(
+    () => overtakenIn(keeper.state.getState(), rows, savedNote),
+    [keeper, rows, savedNote],
+  );
   const names = [
     ...(overtaken?.accountIds ?? []).map(
       (id) => rows.find((row) => row.accountId === id)?.accountName ?? t('draft.deletedAccount'),

@@ -140,7 +140,17 @@ export const useFieldInUse = (pad: Pad): string | undefined => useStore(pad.stat
 export function usePad(form: PadForm): Pad {
   const [pad] = useState(() => createPad(form));
   useLayoutEffect(() => pad.serve(form));
-  const isOpen = useStore(pad.state, ({ inUse }) => inUse !== null);
-  useEffect(() => (isOpen ? takeBack(pad.leave) : undefined), [isOpen, pad]);
+  useEffect(() => {
+    let giveBack: (() => void) | undefined;
+    const stop = pad.state.subscribe(({ inUse }) => {
+      if (inUse) return void (giveBack ??= takeBack(pad.leave));
+      giveBack?.();
+      giveBack = undefined;
+    });
+    return () => {
+      stop();
+      giveBack?.();
+    };
+  }, [pad]);
   return pad;
 }

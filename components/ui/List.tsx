@@ -18,11 +18,11 @@ export interface ListProps<Item> extends Pick<
 > {
   data: readonly Item[];
   ref?: Ref<ListRef>;
-  /** The header fills most of the first screenful, so few rows are needed at first. */
-  tallHeader?: boolean;
+  /** About how tall the header is, so that the first frame holds no more rows than show. */
+  headerEstimate?: number;
 }
 
-export function List<Item>({ ref, tallHeader: _tallHeader, ...props }: ListProps<Item>): ReactElement {
+export function List<Item>({ ref, headerEstimate: _, ...props }: ListProps<Item>): ReactElement {
   return (
     <FlashList
       ref={ref as Ref<FlashListRef<Item>>}

@@ -38,9 +38,9 @@ const Row = memo(function Row(props: {
  * than the one on screen. FlatList cannot reach a far row whose neighbours it has not measured. This does both.
  */
 export function List<Item>(props: ListProps<Item>): ReactElement {
-  const { ref, data, renderItem, keyExtractor, extraData, initialScrollIndex, tallHeader } = props;
+  const { ref, data, renderItem, keyExtractor, extraData, initialScrollIndex, headerEstimate = 0 } = props;
   const scroll = useRef<HTMLDivElement>(null);
-  const [headerHeight, setHeaderHeight] = useState(tallHeader ? 600 : 0);
+  const [headerHeight, setHeaderHeight] = useState(headerEstimate);
   // eslint-disable-next-line react-hooks/incompatible-library -- nothing that it returns is memoized
   const list = useVirtualizer({
     count: data.length,

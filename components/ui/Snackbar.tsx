@@ -9,7 +9,7 @@ import { View } from './host';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface Message {
+export interface Message {
   text: string;
   action?: { label: string; onPress(): void };
 }

@@ -7,6 +7,7 @@ import {
   type TextInput,
   type View,
   type ViewProps,
+  type ViewStyle,
 } from 'react-native';
 
 import type { Selection } from '@/domain/typing';
@@ -55,3 +56,7 @@ export const HAS_NATIVE_DRIVER = true;
 /** Only React's browser inputs keep quiet when text is replaced by the same text. */
 export const onRetyped = (_input: TextInput, _text: string, _handler: () => void): (() => void) | undefined =>
   undefined;
+
+/** A phone's navigator takes a screen that is out of sight off the display by itself. */
+export const OUT_OF_SIGHT: ViewStyle | undefined = undefined;
+export const STACK_PRESENTATION: 'card' | 'transparentModal' = 'card';

@@ -60,3 +60,9 @@ export function onRetyped(input: TextInput, text: string, handler: () => void): 
   element.addEventListener('input', listener);
   return () => element.removeEventListener('input', listener);
 }
+
+/** Keeps a screen's styles and layout for its return, and keeps it from the Tab key meanwhile. */
+export const OUT_OF_SIGHT = { contentVisibility: 'hidden' };
+
+/** Under any other, the navigator hides the screen beneath with `display: none`, which throws its layout away. */
+export const STACK_PRESENTATION = 'transparentModal';
