@@ -10,6 +10,22 @@ const variables = (palette: Palette): Record<string, string> =>
 const rem = (points: number): string => `${points / 16}rem`;
 const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 16, 18, 20, 28];
 
+/** The reset, and whatever puts variables on every element, which doubles a browser's work on styles. */
+const UNUSED = [
+  'preflight',
+  'borderSpacing',
+  'transform',
+  'touchAction',
+  'scrollSnapType',
+  'gradientColorStops',
+  'fontVariantNumeric',
+  'ringWidth',
+  'boxShadow',
+  'filter',
+  'backdropFilter',
+  'contain',
+];
+
 export default {
   content: ['./app/**/*.tsx', './components/**/*.tsx'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module typings
@@ -17,9 +33,7 @@ export default {
   // Colours follow the system through the variables below. In a browser, NativeWind's development runtime
   // throws under 'media'.
   darkMode: ['ios', 'android', 'native'].includes(process.env.NATIVEWIND_OS ?? '') ? 'media' : 'class',
-  // Its reset, and its fifty variables on every element, would double a browser's work on styles.
-  corePlugins: { preflight: false },
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: Object.fromEntries(UNUSED.map((name) => [name, false])),
   theme: {
     colors: {
       transparent: 'transparent',

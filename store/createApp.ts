@@ -64,14 +64,16 @@ export function createApp(services: Services): App {
   const billing = billingActions(core);
   const privacy = privacyActions(core);
 
-  const firstZone = services.timeZone();
-  let zone = firstZone;
+  let firstZone: string | null = null;
+  let zone: string | null = null;
   followZone(null);
 
   /** Gives whether the device has changed zone. */
   function catchUpWithClock(): boolean {
-    const last = zone;
-    zone = services.timeZone();
+    const current = services.timeZone();
+    const last = zone ?? current;
+    zone = current;
+    firstZone ??= current;
     if (zone !== last) followZone(zone === firstZone ? null : zone);
     update();
     return zone !== last;

@@ -24,6 +24,7 @@ import { describeLocale } from '@/utils/deviceLocale';
 
 import { LockGate, useLockLiftedNotice } from './LockGate';
 import { OpenFailureScreen } from './OpenFailureScreen';
+import { warmUpDashboard } from './warmUp';
 import { Navigator } from '../navigation/Navigator';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 
@@ -38,14 +39,10 @@ function Opened(): ReactNode {
 }
 
 /** Nothing shows until the database has answered, so a net worth of zero is never a guess. */
-function Gate({ fonts }: { fonts: Promise<unknown> }): ReactNode {
+function Gate(): ReactNode {
   const status = useAppState((state) => state.status);
-  const [hasFonts, setHasFonts] = useState(false);
-  useEffect(() => void fonts.then(() => setHasFonts(true)), [fonts]);
-  const isWaiting = status === 'opening' || !hasFonts;
-  useEffect(() => {
-    if (!isWaiting) hideSplash();
-  }, [isWaiting]);
+  const isWaiting = status === 'opening';
+  useEffect(() => (isWaiting ? warmUpDashboard() : hideSplash()), [isWaiting]);
   if (isWaiting) return null;
   return status === 'ready' ? <Opened /> : <OpenFailureScreen reason={status} />;
 }
@@ -75,7 +72,10 @@ function Surfaces({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function Root({ app, fonts }: { app: App; fonts: Promise<unknown> }): ReactElement {
+export function Root({ app, fonts }: { app: App; fonts: Promise<unknown> }): ReactNode {
+  const [hasFonts, setHasFonts] = useState(false);
+  useEffect(() => void fonts.then(() => setHasFonts(true)), [fonts]);
+  if (!hasFonts) return null;
   return (
     <TrackerContext value={app}>
       <WordsProvider>
@@ -84,7 +84,7 @@ export function Root({ app, fonts }: { app: App; fonts: Promise<unknown> }): Rea
             <StatusBar style="auto" />
             <DisplayProvider>
               <Surfaces>
-                <Gate fonts={fonts} />
+                <Gate />
               </Surfaces>
             </DisplayProvider>
           </SafeAreaProvider>

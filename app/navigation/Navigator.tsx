@@ -12,7 +12,6 @@ import type { Routes, TabRoutes } from './routes';
 import { StackScene, TabScene } from './Scene';
 import { TabBar } from './TabBar';
 import { useReminderTap } from './useReminderTap';
-import { warmUp } from './warmUp';
 import { AccountEditorScreen } from '../accounts/AccountEditorScreen';
 import { ArchiveScreen } from '../accounts/ArchiveScreen';
 import { KindScreen } from '../accounts/KindScreen';
@@ -24,6 +23,7 @@ import { HistoryScreen } from '../history/HistoryScreen';
 import { SnapshotDetailScreen } from '../history/SnapshotDetailScreen';
 import { SnapshotEditorScreen } from '../history/SnapshotEditorScreen';
 import { ImportScreen } from '../import/ImportScreen';
+import { warmUpOtherScreens } from '../launch/warmUp';
 import { LegalScreen } from '../paywall/LegalScreen';
 import { PaywallScreen } from '../paywall/PaywallScreen';
 import { RemindersScreen } from '../reminders/RemindersScreen';
@@ -65,7 +65,7 @@ export function Navigator(): ReactElement {
     [page],
   );
 
-  useEffect(() => warmUp(), []);
+  useEffect(() => warmUpOtherScreens(), []);
 
   // Rows move when an account is added, archived, brought back or reordered.
   useEffect(

@@ -9,6 +9,7 @@ import { SwitchRow } from '@/components/ui/Choice';
 import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Bell, BellOff, Info } from '@/components/ui/icons';
+import { Later } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
@@ -156,9 +157,11 @@ export function RemindersScreen({ navigation, route }: ScreenProps<'Reminders'>)
               schedule={settings}
               onChange={async (patch) => report(await actions.changeSchedule(patch))}
             />
-            <Record rule={rule} />
-            <PlatformLimit rule={rule} />
             <ComingUp rule={rule} isOn={isOn} />
+            <Later>
+              <Record rule={rule} />
+              <PlatformLimit rule={rule} />
+            </Later>
             {hintAt === 'test' ? (
               <PermissionNotice title={t('reminders.deniedTitle')} onAllowed={sendTest} />
             ) : (

@@ -18,6 +18,7 @@ import type { Money } from '@/domain/money';
 import type { SheetRow } from '@/domain/sheetRows';
 import { fieldOf, fieldToFix, rowsFor, type Occasion } from '@/domain/snapshotForm';
 import { noteTooLong } from '@/domain/text';
+import { useHeld } from '@/hooks/useHeld';
 import type { Outcome } from '@/store/core';
 
 import { BalanceRow } from './BalanceRow';
@@ -88,12 +89,12 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
     },
     [pad],
   );
-  const isWhole = useHasShown() || firstDraft.day !== null;
-  const isPastFirstRows = useStore(
+  const hasShown = useHasShown();
+  const isNeeded = useStore(
     pad.state,
-    ({ inUse }) => !isWhole && fields.indexOf(inUse?.id ?? '') >= FIRST_ROWS,
+    ({ inUse }) => hasShown || fields.indexOf(inUse?.id ?? '') >= FIRST_ROWS,
   );
-  const drawnCount = isWhole || isPastFirstRows ? Infinity : FIRST_ROWS;
+  const drawnCount = useHeld(isNeeded, !isNeeded) || firstDraft.day ? Infinity : FIRST_ROWS;
 
   function refusalOf({ entries, isEmpty }: SheetReading): string | null {
     const dateError = !occasion.correction && snapshotDateError(occasion.date, occasion.today);

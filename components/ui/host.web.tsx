@@ -40,8 +40,11 @@ export function HostText(props: TextProps & { 'aria-level'?: 1 | 2 }): ReactElem
   );
 }
 
+/** In a form of its own. Otherwise, at each keystroke, Chromium's autofill measures every input on the page. */
 export const TextInput = (props: TextInputProps): ReactElement => (
-  <LibraryTextInput {...props} style={[asStyle(props.className), props.style]} />
+  <form style={{ display: 'contents' }} onSubmit={(event) => event.preventDefault()}>
+    <LibraryTextInput {...props} style={[asStyle(props.className), props.style]} />
+  </form>
 );
 
 /** Downwards or, given an `end`, towards the lower right corner. */

@@ -77,7 +77,7 @@ async function newApp(clock, timeZone = () => null) {
 /** Two years of a household, with a leap day, the clock changes and a stay abroad. */
 async function years() {
   let now = momentOn('2027-01-06', '23:30');
-  let zone = null;
+  let zone = 'home';
   const { actions, state, scheduler, files, repository } = await newApp(
     () => now,
     () => zone,
@@ -98,7 +98,7 @@ async function years() {
   say('goal', await actions.setGoal('netWorth', 10n ** 14n), await actions.switchReminders(true));
   for (let step = 0; step < 73; step += 1) {
     now = momentOn(shiftDays(dayOf(now), 10), ['00:10', '02:30', '09:00', '23:50'][step % 4]);
-    zone = step >= 40 && step < 55 ? 'Pacific/Auckland' : null;
+    zone = step >= 40 && step < 55 ? 'Pacific/Auckland' : 'home';
     await actions.resume();
     const reminderFrequency = ['monthly', 'weekly', 'quarterly'][step % 3];
     if (step % 8 === 0)
