@@ -2,9 +2,8 @@ import type { Money } from './money';
 
 export type Side = 'asset' | 'liability';
 
-/** The five kinds that always stand side by side. */
-export const MAIN_ASSET_KINDS = ['cash', 'investment', 'real_estate', 'vehicle', 'crypto'] as const;
-const ASSET_KINDS = [...MAIN_ASSET_KINDS, 'other_asset'] as const;
+/** Each side ends with its "other". */
+const ASSET_KINDS = ['cash', 'investment', 'real_estate', 'vehicle', 'crypto', 'other_asset'] as const;
 const DEBT_KINDS = ['mortgage', 'loan', 'credit_card', 'other_debt'] as const;
 
 /** In display order. */

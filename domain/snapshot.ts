@@ -1,4 +1,3 @@
-import type { Account } from './account';
 import type { Day, Instant } from './day';
 import type { Holding } from './kind';
 import { totalsOf, type Totals } from './totals';
@@ -31,13 +30,6 @@ export const makeSnapshot = (head: SnapshotHead, lines: readonly SnapshotLine[])
 });
 
 export const withoutLines = ({ lines: _lines, ...snapshot }: FullSnapshot): Snapshot => snapshot;
-
-export const lineOf = ({ id, name, kind, balance }: Account): SnapshotLine => ({
-  accountId: id,
-  accountName: name,
-  kind,
-  balance,
-});
 
 /** "Newest" means by date, never by creation. */
 export const newestFirst = (a: { date: Day }, b: { date: Day }): number => (a.date < b.date ? 1 : -1);

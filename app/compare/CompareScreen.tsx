@@ -5,7 +5,7 @@ import { Amount, AmountSentence } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { LockedFeature } from '@/components/Locked';
 import { SectionLabel } from '@/components/Row';
-import { Button, IconButton } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState, Pending } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
@@ -13,15 +13,14 @@ import { ArrowLeftRight } from '@/components/ui/icons';
 import { Page, PageList, PageScroll } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
-import { compareAccounts, compareKinds, type Pair } from '@/domain/comparison';
-import { yearOf } from '@/domain/day';
+import { type Pair } from '@/domain/comparison';
 import { permilleChange } from '@/domain/money';
-import { periodOf, yearAgo } from '@/domain/period';
 import type { FullSnapshot, Snapshot } from '@/domain/snapshot';
 import { useSnapshotPair } from '@/hooks/useSnapshotPair';
 import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
 
 import { CompareRow } from './CompareRow';
+import { Shortcuts } from './Shortcuts';
 import { SnapshotPicker } from './SnapshotPicker';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -38,40 +37,6 @@ const itemsOf = (a: FullSnapshot, b: FullSnapshot, t: TFunction): Item[] => [
   { name: t('liabilities'), side: 'liability', a: a.totalLiabilities, b: b.totalLiabilities },
   { name: t('netWorth'), side: 'asset', a: a.netWorth, b: b.netWorth },
 ];
-
-interface ShortcutsProps {
-  a: Snapshot;
-  b: Snapshot;
-  onPair(pair: [Snapshot, Snapshot]): void;
-}
-
-/** Each keeps the later snapshot, and measures from where its period does. */
-function Shortcuts({ a, b, onPair }: ShortcutsProps): ReactElement {
-  const t = useWords();
-  const later = a.date > b.date ? a : b;
-  const upToLater = useVisibleSnapshots().filter(({ date }) => date <= later.date);
-  const starts = { yearEarlier: yearAgo(later.date), startOfYear: `${yearOf(later.date)}-01-01` };
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      {(['yearEarlier', 'startOfYear'] as const).map((name) => {
-        const [base = later] = periodOf(upToLater, starts[name]);
-        return (
-          base !== later && (
-            <Button
-              key={name}
-              small
-              look={base === a ? 'tinted' : 'secondary'}
-              label={t(`compare.${name}`)}
-              onPress={() => onPair([base, later])}
-              className="rounded-3xl"
-              testID={`compare-${name}`}
-            />
-          )
-        );
-      })}
-    </View>
-  );
-}
 
 function Table({ start }: { start: [Snapshot, Snapshot] }): ReactElement {
   const t = useWords();

@@ -3,83 +3,30 @@ import type { ReactElement } from 'react';
 import { Breakdown } from '@/components/Breakdown';
 import { useFormat } from '@/components/Format';
 import { Hero } from '@/components/Hero';
-import { Button, IconButton } from '@/components/ui/Button';
-import { Card, Spread } from '@/components/ui/Card';
-import { usePageWidth } from '@/components/ui/Display';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
-import { Camera, Eye, EyeOff, Plus, Wallet } from '@/components/ui/icons';
+import { Camera, Plus, Wallet } from '@/components/ui/icons';
 import { Later } from '@/components/ui/Later';
-import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
-import { hourOf, monthEnd, shiftDays } from '@/domain/day';
+import { monthEnd, shiftDays } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
 import type { Side } from '@/domain/kind';
 import { kindTotalsOf, type Totals } from '@/domain/totals';
 import { useLive } from '@/hooks/useLive';
-import { useActions, useAppState } from '@/hooks/useTracker';
+import { useAppState } from '@/hooks/useTracker';
 import { dueDay } from '@/store/selectors';
 
+import { Greeting } from './Greeting';
 import { useKindTotals } from '../accounts/useHistory';
-import { useReport } from '../feedback';
 import { GoalCard, GoalReached } from '../goal/GoalCard';
 import { useStartImport } from '../import/useStartImport';
 import { useNavigator } from '../navigation/routes';
-import { DueCard, RemindersStopped, ReminderTrouble } from '../reminders/ReminderNotices';
+import { DueCard } from '../reminders/DueCard';
+import { RemindersStopped, ReminderTrouble } from '../reminders/ReminderNotices';
 import { UnfinishedCorrections, UnfinishedSnapshot } from '../snapshot/Unfinished';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
-
-function HideAmounts(): ReactElement {
-  const t = useWords();
-  const actions = useActions();
-  const report = useReport();
-  const isHidden = useAppState((state) => state.settings.amountsHidden);
-  return (
-    <IconButton
-      label={t(isHidden ? 'dashboard.showAmounts' : 'dashboard.hideAmounts')}
-      glyph={isHidden ? EyeOff : Eye}
-      onPress={async () => report(await actions.hideAmounts(!isHidden))}
-      className="bg-field"
-      testID="hide-amounts"
-    />
-  );
-}
-
-/** With less, the greeting would push its buttons onto a line of their own. */
-const ROOM_FOR_HEADLINE = 335;
-
-function Greeting(): ReactElement {
-  const t = useWords();
-  const navigator = useNavigator();
-  const hour = useAppState((state) => hourOf(state.now));
-  const today = useAppState((state) => state.today);
-  const later = hour < 18 ? 'afternoon' : 'evening';
-  return (
-    <Spread className="gap-x-2 gap-y-2 pt-4">
-      <View className="max-w-full">
-        <Text
-          variant={usePageWidth() < ROOM_FOR_HEADLINE ? 'heading' : 'headline'}
-          level={1}
-          className="tracking-[-0.5px]"
-        >
-          {t(`dashboard.${hour < 12 ? 'morning' : later}`)}
-        </Text>
-        <Text className="text-muted">{useFormat().day(today, 'greeting')}</Text>
-      </View>
-      <View className="max-w-full flex-row flex-wrap gap-1.5">
-        <HideAmounts />
-        <Button
-          small
-          look="soft"
-          label={t('dashboard.addAccount')}
-          onPress={() => navigator.navigate('AccountEditor')}
-          className="px-3"
-          testID="add-account"
-        />
-      </View>
-    </Spread>
-  );
-}
 
 /** Someone who owes more than they own sees their debts first. */
 export const sidesInOrder = ({ netWorth }: Totals): [Side, Side] =>

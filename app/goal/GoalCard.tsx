@@ -86,7 +86,7 @@ export function GoalCard(): ReactElement {
           {t('goal.named', { goal: name })}
         </AmountSentence>
         <AmountSentence className={cn('font-dm-bold text-ink', isDebt && covered > 0n && 'text-gain')}>
-          {isDebt
+          {isDebt && covered !== 0n
             ? t(covered < 0n ? 'goal.moreOwed' : 'goal.paidOff', { amount: format.amount(abs(covered)) })
             : `${percent}%`}
         </AmountSentence>

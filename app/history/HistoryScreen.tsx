@@ -19,7 +19,7 @@ import { HistoryRow, LockedRow, MissedRow } from './HistoryRow';
 import { YearHeading } from './YearHeading';
 import { useExport, withNewPhoneWarning } from '../files/useExport';
 import { useNavigator, type TabRoutes } from '../navigation/routes';
-import { ReminderOffer } from '../reminders/ReminderNotices';
+import { ReminderOffer } from '../reminders/ReminderOffer';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 
 function BackupHint({ count }: { count: number }): ReactElement {

@@ -7,11 +7,9 @@ import { Hero } from '@/components/Hero';
 import { KindHeading, KindTile } from '@/components/kinds';
 import { LockedHistory } from '@/components/Locked';
 import { ROW_CARD, RowBody } from '@/components/Row';
-import { Button } from '@/components/ui/Button';
-import { useConfirm } from '@/components/ui/Confirm';
 import { Pending } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
-import { FileText, Info, Trash } from '@/components/ui/icons';
+import { FileText, Info } from '@/components/ui/icons';
 import { Later, useHasShown } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageList, PageScroll } from '@/components/ui/Page';
@@ -19,70 +17,13 @@ import { useWords } from '@/components/Words';
 import { groupByKind } from '@/domain/kind';
 import { snapshotBefore, type FullSnapshot, type Snapshot } from '@/domain/snapshot';
 import { kindTotalsOf } from '@/domain/totals';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useSnapshotPair } from '@/hooks/useSnapshotPair';
-import { useActions, useAppState, useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
+import { useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
 
+import { SnapshotActions } from './SnapshotActions';
 import { WhatMoved } from './WhatMoved';
-import { useReport } from '../feedback';
-import { useClose, useNavigator, type ScreenProps } from '../navigation/routes';
+import { type ScreenProps } from '../navigation/routes';
 import { UnfinishedCorrections } from '../snapshot/Unfinished';
-
-function Actions({ snapshot }: { snapshot: Snapshot }): ReactElement {
-  const t = useWords();
-  const actions = useActions();
-  const navigator = useNavigator();
-  const confirm = useConfirm();
-  const report = useReport();
-  const close = useClose();
-  const format = useFormat();
-  const canCompare = useAppState((state) => state.access.compare);
-  const params = { snapshotId: snapshot.id };
-  const [remove] = useSingleFlight(async () => {
-    const body = t('detail.deleteBody', { date: format.day(snapshot.date) });
-    if (
-      !(await confirm({
-        title: t('detail.deleteTitle'),
-        body,
-        yes: t('delete'),
-        glyph: Trash,
-        permanent: true,
-      }))
-    )
-      return;
-    if (report(await actions.deleteSnapshot(snapshot.id), t('detail.deleted'))) close();
-  });
-  const look = { small: true, look: 'secondary', className: 'grow basis-[8rem] px-2' } as const;
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        {...look}
-        label={t('detail.compare')}
-        onPress={() => (canCompare ? navigator.navigate('Compare', params) : navigator.navigate('Paywall'))}
-        testID="snapshot-compare"
-      />
-      <Button
-        {...look}
-        label={t('detail.correct')}
-        onPress={() => navigator.navigate('CorrectSnapshot', params)}
-        testID="snapshot-correct"
-      />
-      <Button
-        {...look}
-        label={t('detail.edit')}
-        onPress={() => navigator.navigate('SnapshotEditor', params)}
-        testID="snapshot-edit"
-      />
-      <Button
-        {...look}
-        look="dangerLink"
-        label={t('detail.deleteLabel')}
-        onPress={remove}
-        testID="snapshot-delete"
-      />
-    </View>
-  );
-}
 
 function Analysis({ snapshot, before }: { snapshot: FullSnapshot; before?: FullSnapshot }): ReactElement {
   const kinds = {
@@ -128,7 +69,7 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
       <UnfinishedCorrections of={snapshot.id} />
       {full && fullBefore && <WhatMoved before={fullBefore} after={full} />}
       {!full && <Pending {...loaded} />}
-      {(full || loaded.error !== undefined) && <Actions snapshot={snapshot} />}
+      {(full || loaded.error !== undefined) && <SnapshotActions snapshot={snapshot} />}
       {full && <Analysis snapshot={full} before={fullBefore} />}
     </View>
   );

@@ -1,30 +1,19 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
-import { IconButton } from '@/components/ui/Button';
 import { usePalette } from '@/components/ui/Display';
 import { Gradient, View } from '@/components/ui/host';
-import { Icon, IconTile } from '@/components/ui/Icon';
-import {
-  Camera,
-  ChartPie,
-  History,
-  LayoutDashboard,
-  Plus,
-  Settings,
-  Wallet,
-  type Glyph,
-} from '@/components/ui/icons';
+import { Icon } from '@/components/ui/Icon';
+import { ChartPie, History, LayoutDashboard, Settings, type Glyph } from '@/components/ui/icons';
 import { useTabBarBottom } from '@/components/ui/Page';
-import { Sheet, SheetHeader } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useWords } from '@/components/Words';
-import { SHADOWS, type Hue } from '@/constants/theme';
+import { SHADOWS } from '@/constants/theme';
 import { cn } from '@/utils/cn';
 
-import { useNavigator, type TabRoutes } from './routes';
-import { useStartSnapshot } from '../snapshot/useStartSnapshot';
+import { AddButton } from './AddButton';
+import { type TabRoutes } from './routes';
 
 const GLYPHS: Record<keyof TabRoutes, Glyph> = {
   Dashboard: LayoutDashboard,
@@ -32,35 +21,6 @@ const GLYPHS: Record<keyof TabRoutes, Glyph> = {
   Charts: ChartPie,
   Settings,
 };
-
-function AddSheet({ onClose }: { onClose(): void }): ReactElement {
-  const t = useWords();
-  const navigator = useNavigator();
-  const startSnapshot = useStartSnapshot();
-  const choice = (label: string, glyph: Glyph, hue: Hue, go: () => void): ReactElement => (
-    <Touchable
-      onPress={() => {
-        onClose();
-        go();
-      }}
-      className="flex-1 items-center gap-2 py-3"
-    >
-      <IconTile glyph={glyph} hue={hue} size={64} />
-      <Text variant="item" className="text-center">
-        {label}
-      </Text>
-    </Touchable>
-  );
-  return (
-    <Sheet label={t('tabs.add')} onClose={onClose}>
-      <SheetHeader title={t('tabs.add')} onClose={onClose} />
-      <View className="flex-row px-4">
-        {choice(t('dashboard.addAccount'), Wallet, 'green', () => navigator.navigate('AccountEditor'))}
-        {choice(t('dashboard.saveSnapshot'), Camera, 'brick', startSnapshot)}
-      </View>
-    </Sheet>
-  );
-}
 
 interface TabProps {
   name: keyof TabRoutes;
@@ -98,25 +58,6 @@ const Tab = memo(function Tab({ name, routeKey, isSelected, navigation }: TabPro
         {t(`tabs.${name}`)}
       </Text>
     </Touchable>
-  );
-});
-
-const AddButton = memo(function AddButton(): ReactElement {
-  const t = useWords();
-  const [isAdding, setAdding] = useState(false);
-  return (
-    <>
-      <IconButton
-        label={t('tabs.add')}
-        glyph={Plus}
-        color="navy"
-        onPress={() => setAdding(true)}
-        className="absolute top-0 h-14 w-14 bg-coral"
-        style={SHADOWS.glow}
-        testID="tab-add"
-      />
-      {isAdding && <AddSheet onClose={() => setAdding(false)} />}
-    </>
   );
 });
 

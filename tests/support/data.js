@@ -1,6 +1,6 @@
 import { newAccount } from '@/domain/account';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { lineOf, makeSnapshot } from '@/domain/snapshot';
+import { makeSnapshot } from '@/domain/snapshot';
 
 /** Wednesday morning. */
 export const NOW = new Date('2027-01-06T10:00:00Z');
@@ -16,6 +16,8 @@ export const account = (name, kind, balance, details = {}) => ({
   valuedOn: details.balanceAsOf ?? '2026-12-01',
   ...details,
 });
+
+const lineOf = ({ id, name, kind, balance }) => ({ accountId: id, accountName: name, kind, balance });
 
 export const snapshot = (date, accounts, details = {}) =>
   makeSnapshot(

@@ -1,0 +1,43 @@
+import { type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/host';
+import { useWords } from '@/components/Words';
+import { yearOf } from '@/domain/day';
+import { periodOf, yearAgo } from '@/domain/period';
+import type { Snapshot } from '@/domain/snapshot';
+import { useVisibleSnapshots } from '@/hooks/useTracker';
+
+interface ShortcutsProps {
+  a: Snapshot;
+  b: Snapshot;
+  onPair(pair: [Snapshot, Snapshot]): void;
+}
+
+/** Each keeps the later snapshot, and measures from where its period does. */
+export function Shortcuts({ a, b, onPair }: ShortcutsProps): ReactElement {
+  const t = useWords();
+  const later = a.date > b.date ? a : b;
+  const upToLater = useVisibleSnapshots().filter(({ date }) => date <= later.date);
+  const starts = { yearEarlier: yearAgo(later.date), startOfYear: `${yearOf(later.date)}-01-01` };
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {(['yearEarlier', 'startOfYear'] as const).map((name) => {
+        const [base = later] = periodOf(upToLater, starts[name]);
+        return (
+          base !== later && (
+            <Button
+              key={name}
+              small
+              look={base === a ? 'tinted' : 'secondary'}
+              label={t(`compare.${name}`)}
+              onPress={() => onPair([base, later])}
+              className="rounded-3xl"
+              testID={`compare-${name}`}
+            />
+          )
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { type ReactElement } from 'react';
+
+import { useFormat } from '@/components/Format';
+import { Button } from '@/components/ui/Button';
+import { useConfirm } from '@/components/ui/Confirm';
+import { View } from '@/components/ui/host';
+import { Trash } from '@/components/ui/icons';
+import { useWords } from '@/components/Words';
+import { type Snapshot } from '@/domain/snapshot';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useActions, useAppState } from '@/hooks/useTracker';
+
+import { useReport } from '../feedback';
+import { useClose, useNavigator } from '../navigation/routes';
+
+export function SnapshotActions({ snapshot }: { snapshot: Snapshot }): ReactElement {
+  const t = useWords();
+  const actions = useActions();
+  const navigator = useNavigator();
+  const confirm = useConfirm();
+  const report = useReport();
+  const close = useClose();
+  const format = useFormat();
+  const canCompare = useAppState((state) => state.access.compare);
+  const params = { snapshotId: snapshot.id };
+  const [remove] = useSingleFlight(async () => {
+    const body = t('detail.deleteBody', { date: format.day(snapshot.date) });
+    if (
+      !(await confirm({
+        title: t('detail.deleteTitle'),
+        body,
+        yes: t('delete'),
+        glyph: Trash,
+        permanent: true,
+      }))
+    )
+      return;
+    if (report(await actions.deleteSnapshot(snapshot.id), t('detail.deleted'))) close();
+  });
+  const look = { small: true, look: 'secondary', className: 'grow basis-[8rem] px-2' } as const;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        {...look}
+        label={t('detail.compare')}
+        onPress={() => (canCompare ? navigator.navigate('Compare', params) : navigator.navigate('Paywall'))}
+        testID="snapshot-compare"
+      />
+      <Button
+        {...look}
+        label={t('detail.correct')}
+        onPress={() => navigator.navigate('CorrectSnapshot', params)}
+        testID="snapshot-correct"
+      />
+      <Button
+        {...look}
+        label={t('detail.edit')}
+        onPress={() => navigator.navigate('SnapshotEditor', params)}
+        testID="snapshot-edit"
+      />
+      <Button
+        {...look}
+        look="dangerLink"
+        label={t('detail.deleteLabel')}
+        onPress={remove}
+        testID="snapshot-delete"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { type ReactElement } from 'react';
+
+import { useFormat } from '@/components/Format';
+import { Button } from '@/components/ui/Button';
+import { BellRing } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
+import { useWords } from '@/components/Words';
+import { dayOf, type Day } from '@/domain/day';
+import { nextTimes } from '@/domain/reminder';
+import { ruleOf } from '@/domain/settings';
+import { useActions, useAppState } from '@/hooks/useTracker';
+
+import { useReport } from '../feedback';
+import { useStartSnapshot } from '../snapshot/useStartSnapshot';
+
+/** Stays on the Dashboard while a snapshot is due, so that a missed notification is not a missed month. */
+export function DueCard({ due }: { due: Day }): ReactElement {
+  const t = useWords();
+  const actions = useActions();
+  const format = useFormat();
+  const report = useReport();
+  const today = useAppState((state) => state.today);
+  const last = useAppState((state) => state.snapshots[0]?.date);
+  const settings = useAppState((state) => state.settings);
+  const now = useAppState((state) => state.now);
+  const canSnooze = useAppState((state) => state.reminderStatus !== 'blocked');
+  const date = format.recentDay(due, today);
+
+  async function snooze(): Promise<void> {
+    report(
+      await actions.snoozeReminder(),
+      t('reminders.snoozed', { time: format.time(settings.reminderTime) }),
+    );
+  }
+
+  async function skip(): Promise<void> {
+    const next = format.recentDay(dayOf(nextTimes(ruleOf(settings), now, 1)[0] ?? now), today);
+    report(await actions.skipReminder(), t('reminders.skipped', { date: next }));
+  }
+
+  return (
+    <Notice
+      glyph={BellRing}
+      title={t('reminders.notification')}
+      body={
+        last
+          ? t('reminders.dueWithLast', { date, age: format.age(last, today) })
+          : t('reminders.due', { date })
+      }
+      testID="reminder-due"
+    >
+      <Button
+        small
+        label={t('dashboard.saveSnapshot')}
+        onPress={useStartSnapshot()}
+        className="w-full"
+        testID="save-snapshot"
+      />
+      {canSnooze && (
+        <Button
+          small
+          look="link"
+          label={t('reminders.snooze')}
+          onPress={snooze}
+          className="grow"
+          testID="reminder-snooze"
+        />
+      )}
+      <Button
+        small
+        look="link"
+        label={t('reminders.skip')}
+        onPress={skip}
+        className="grow"
+        testID="reminder-skip"
+      />
+    </Notice>
+  );
+}
