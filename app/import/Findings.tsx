@@ -67,14 +67,22 @@ export function Findings({ plan: { file, choices, replace }, outcome, taken }: F
     lostNotes > 0 && t('csv.keptDateNotes', { count: lostNotes }),
     file.shortenedNoteCount > 0 &&
       t('csv.shortenedNotes', { count: file.shortenedNoteCount, limit: NOTE_LIMIT }),
+    outcome.gapCount > 0 && t('csv.gaps', { count: outcome.gapCount }),
     rounded > 0 && t('csv.rounded', { count: rounded }),
     accounts.length > 0 && outdated.length > 0 && t('csv.outdated', { count: outdated.length }),
-    absent.length > 0 && t('csv.absent', { count: absent.length }),
+    absent.length > 0 && t('csv.absent', { names: listOf(absent.map(({ name }) => name)) }),
   ].filter(Boolean);
   return (
     <View className="gap-2">
       {isSettled && mismatch && (
         <Notice glyph={TriangleAlert} tone="caution" {...mismatch} testID="import-mismatch" />
+      )}
+      {outcome.crossing.length > 0 && !file.isOwnExport && !outcome.sumsMatch && (
+        <Notice
+          glyph={TriangleAlert}
+          tone="caution"
+          body={t('csv.crossing', { names: listOf(outcome.crossing) })}
+        />
       )}
       {!file.currencies.includes(format.currency) && (
         <Notice

@@ -117,6 +117,8 @@ export const data = {
       unknown: 'the file does not say',
       unprovenTotal: 'it sounds like a total, but nothing adds up to it',
       equals: 'equals {{formula}}',
+      nearly: 'nearly equals {{formula}}',
+      view: 'it may be another view of the same thing',
       change: 'the change in {{of}}',
       factor: 'a quantity or a price behind {{of}}',
     },
@@ -154,9 +156,11 @@ export const data = {
     outdated_one: '1 account arrives archived, so that nothing counts twice. Tap it to make it count.',
     outdated_other:
       '{{count}} accounts arrive archived, so that nothing counts twice. Tap one to make it count.',
-    absent_one: '1 of your accounts is not in this file, so these snapshots will not include it.',
-    absent_other:
-      '{{count}} of your accounts are not in this file, so these snapshots will not include them.',
+    absent:
+      'Your accounts that are not in this file still count on the Dashboard, but not in these snapshots: {{names}}.',
+    gaps_one: '1 empty cell takes the balance before it.',
+    gaps_other: '{{count}} empty cells take the balance before them.',
+    crossing: 'The sign changes in {{names}}, which makes it an asset on some dates and a debt on others.',
     confirm: 'Import {{snapshots}}',
     nothingNew: 'Every date already has a snapshot, so nothing was changed',
     confirmNothing: 'Done',
@@ -184,10 +188,13 @@ export const data = {
     lineTooLong: 'The file has a row of over {{limit}} characters.',
     notUtf8: 'The file is not UTF-8 text. Save it from your spreadsheet as “CSV UTF-8”.',
     badQuotes: 'Row {{row}} has a quotation mark that is not closed properly.',
-    noDates: 'No dates were found. Put dates such as 2025-01-31 down the side or across the top.',
+    noDates:
+      'No dates were found. Put dates with their year, such as 2025-01-31 or Jan 2025, down the side or across the top.',
     noHeader: 'No row of headings was found. Add one above the balances that names each column.',
     noBalances: 'The file has dates but no balances.',
-    noAmountColumn: 'It is unclear which column holds the balances. Head that column “Balance”.',
+    noAmountColumn:
+      'It is unclear which column holds the balances: {{names}}. Head one “Balance”, and give each debt a row of its own.',
+    sideBySide: 'Assets and debts stand side by side. Move the debts below the assets, in the same columns.',
     extraCells:
       'Row {{row}} has more cells than there are headings. An amount with a comma needs quotation marks.',
     unnamed: 'Row {{row}}, column {{column}}: “{{text}}” has no account name.',

@@ -10,7 +10,7 @@ export type Terms = [index: number, sign: 1 | -1][];
 /** Sums of three are tried up to this many columns, and of two up to the next. */
 const MOST_FOR_TRIPLES = 40;
 const MOST_FOR_PAIRS = 200;
-const LONGEST_RUN = 200;
+export const LONGEST_RUN = 200;
 
 export const varies = ({ values }: Column): boolean => {
   const first = values.find(Boolean);

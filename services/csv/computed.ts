@@ -3,6 +3,7 @@ import { sideOf } from '@/domain/kind';
 
 import { changesAmong, factorsAmong, sumFinder, varies, withoutGaps, type Terms } from './arithmetic';
 import { isAllNegative, type Evidence } from './evidence';
+import { nearSum, severalViews } from './nearly';
 import type { Column, Reason } from './types';
 import { isTotal, namesLabel, saysTotal } from './words';
 
@@ -78,11 +79,16 @@ export function computedColumns(
   }
 
   const sumsFor = sumFinder(columns);
+  /** With one value to go by, round figures add up by chance, and two accounts may well hold the same. */
+  const isNoChance = (target: number, way: Terms): boolean =>
+    claimsSum(target) ||
+    varies(at(target)) ||
+    (way.length > 1 &&
+      (!known(target) ||
+        isOnlyNegative(target) ||
+        way.every(([index]) => (known(index) ?? known(target))?.kind === known(target)?.kind)));
   const reading = (target: number, among: readonly number[], find = sumsFor): Terms | undefined =>
-    find(target, among, groups).find(
-      // Two accounts may well hold the same amount for a while.
-      (way) => makesSense(target, way) && (way.length > 1 || claimsSum(target) || varies(at(target))),
-    );
+    find(target, among, groups).find((way) => makesSense(target, way) && isNoChance(target, way));
   const explain = (target: number, terms: Terms, isSure: boolean): unknown =>
     findings.set(target, { reason: { by: 'equals', formula: formulaOf(terms, columns) }, isSure });
   const targets = open.filter(
@@ -118,5 +124,14 @@ export function computedColumns(
     const hasRival = terms.some(([index]) => !known(index) || (isOnlyNegative(index) && readings.has(index)));
     explain(target, terms, !known(target) && !hasRival && varies(at(target)));
   }
+
+  const unexplained = targets.filter((index) => !claimsSum(index) && !findings.has(index) && known(index));
+  for (const target of unexplained) {
+    const terms = nearSum(columns, target, members);
+    if (terms && makesSense(target, terms) && isNoChance(target, terms))
+      findings.set(target, { reason: { by: 'nearly', formula: formulaOf(terms, columns) }, isSure: false });
+  }
+  for (const index of severalViews(columns).flat())
+    if (unexplained.includes(index)) findings.set(index, { reason: { by: 'view' }, isSure: false });
   return findings;
 }

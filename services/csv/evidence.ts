@@ -30,13 +30,22 @@ export function kindOn(side: Side, { name }: Column): Kind {
   return side === 'asset' ? 'other_asset' : 'other_debt';
 }
 
+const FEW_COINS = 10_000n;
+
+const mayBeCoins = ({ values }: Column): boolean =>
+  values.some(Boolean) && values.every((value = 0n) => value < FEW_COINS);
+
 function fromFile(column: Column): Evidence {
   if (column.tag) return { kind: column.tag, by: 'tag' };
   const exact = (kind: Kind): Kind => (kind.startsWith('other_') ? kindOn(sideOf(kind), column) : kind);
-  const typed = kindIn(column.type ?? '');
-  if (typed && !column.role) return { kind: exact(typed), by: 'type' };
+  const plain = column.role ? undefined : plainKindIn(column.name);
+  const named = plain === 'crypto' && mayBeCoins(column) ? undefined : plain;
+  const typed = column.role ? undefined : kindIn(column.type ?? '');
+  // "Asset" settles the side. "Property" may well group a house with its mortgage.
+  if (typed && named && !typed.startsWith('other_') && sideOf(typed) !== sideOf(named))
+    return { kind: named };
+  if (typed) return { kind: exact(typed), by: 'type' };
 
-  const named = column.role ? undefined : plainKindIn(column.name);
   const sections = column.role ? [] : (column.sections ?? []).flatMap((text) => kindIn(text) ?? []);
   const [section] = sections;
   const isNegative = isAllNegative(column);

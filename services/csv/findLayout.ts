@@ -58,6 +58,16 @@ function layoutDown(grid: Grid, dateColumn: number, endsInNewline: boolean): Lay
     (role === 'name' || (role && hasAmounts) ? varied : undefined) ??
     (hasAmounts ? grid.institutionColumns()[0] : undefined) ??
     (repeatsDates ? varied : undefined);
+  // A list that has each account once, beside a day such as that on which it was opened.
+  const isList =
+    nameColumn !== undefined &&
+    hasAmounts &&
+    grid.header[dateColumn] &&
+    grid.roles[dateColumn] !== 'date' &&
+    dateColumn > nameColumn &&
+    grid.distinctIn(dateColumn) > 1 &&
+    grid.distinctIn(nameColumn) >= lines.length;
+  if (isList) return undatedList(grid, endsInNewline, dateColumn);
   return nameColumn === undefined
     ? datesDown(grid, lines, dateColumn)
     : linePerBalance(grid, lines, dateColumn, nameColumn);

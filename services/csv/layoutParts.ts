@@ -1,9 +1,11 @@
 // What the layouts share.
+import { sideOf } from '@/domain/kind';
+
 import type { Line } from './cells';
 import type { Grid } from './grid';
 import { isGap, isNumber } from './numbers';
 import type { DateCell, Series } from './series';
-import { nameKey, type Role } from './words';
+import { kindIn, nameKey, type Role } from './words';
 import { FileError } from '../files/fileError';
 
 export const textIn = ({ cells }: Line, columns: readonly number[]): string =>
@@ -52,8 +54,12 @@ export function typesOf(
   };
 }
 
-/** Names each line's account. A name that comes twice under different labels, such as two owners, is two accounts. */
+/**
+ * Names each line's account. One name is two accounts if it comes under two labels on one date, under labels that
+ * take turns, or at two banks.
+ */
 export function accountNames(
+  grid: Grid,
   lines: readonly Line[],
   nameColumn: number,
   labelColumns: readonly number[],
@@ -61,13 +67,24 @@ export function accountNames(
 ): (line: Line) => string {
   const nameOf = ({ cells }: Line): string => cells[nameColumn] ?? '';
   if (labelColumns.length === 0) return nameOf;
-  const labels = new Map<string, string>();
+  const banks = grid.institutionColumns().filter((index) => labelColumns.includes(index));
+  const seen = new Map<
+    string,
+    { labels: Set<string>; label: string; bank: string; byDate: Map<string | undefined, string> }
+  >();
   const shared = new Set<string>();
   for (const line of lines) {
-    const [key, label] = [nameKey(nameOf(line)), nameKey(textIn(line, labelColumns))];
-    const balance = `${line.cells[dateColumn]}\n${key}`;
-    if ((labels.get(balance) ?? label) !== label) shared.add(key);
-    labels.set(balance, label);
+    const [key, label, bank] = [
+      nameKey(nameOf(line)),
+      nameKey(textIn(line, labelColumns)),
+      nameKey(textIn(line, banks)),
+    ];
+    const last = seen.get(key) ?? { labels: new Set(), label, bank, byDate: new Map() };
+    const date = line.cells[dateColumn];
+    const comesBack = label !== '' && last.label !== '' && label !== last.label && last.labels.has(label);
+    if ((last.byDate.get(date) ?? label) !== label || comesBack || (bank && last.bank && bank !== last.bank))
+      shared.add(key);
+    seen.set(key, { labels: last.labels.add(label), label, bank, byDate: last.byDate.set(date, label) });
   }
   return (line) => {
     const [name, label] = [nameOf(line), textIn(line, labelColumns)];
@@ -77,11 +94,28 @@ export function accountNames(
 
 /** The one column of balances among a line's numbers. */
 export function amountColumnOf(grid: Grid, dateColumn = -1): number {
-  const named = grid.columnsWith('amount');
-  const numeric = grid.holding.numbers.filter((index) => index !== dateColumn && !grid.roles[index]);
-  const balances = named.filter((index) => /balance|saldo|solde/i.test(grid.header[index] ?? ''));
-  const [column] = [balances, named, numeric].find((columns) => columns.length === 1) ?? [];
-  if (column === undefined) throw new FileError('noAmountColumn');
+  const holdsNames = (role: Role): boolean => grid.holding.text.some((index) => grid.roles[index] === role);
+  if (holdsNames('assets') && holdsNames('debts')) throw new FileError('sideBySide');
+  const all = grid.holding.numbers.filter((index) => index !== dateColumn && grid.roles[index] !== 'derived');
+  const headed = (pattern: RegExp): number[] =>
+    grid.columnsWith('amount').filter((index) => pattern.test(grid.heading(index)));
+  const isOwed = (index: number): boolean => sideOf(kindIn(grid.heading(index)) ?? 'cash') === 'liability';
+  // A value may have a debt beside it, and an amount may be a quantity.
+  const [column] =
+    [
+      headed(/balance|saldo|solde/i),
+      all.some(isOwed) ? [] : headed(/value|wert|stand|残高/i),
+      all.length > 1
+        ? []
+        : [...new Set([...all.filter((index) => !grid.roles[index]), ...grid.columnsWith('amount')])],
+    ].find((columns) => columns.length === 1) ?? [];
+  if (column === undefined)
+    throw new FileError('noAmountColumn', {
+      names: all
+        .slice(0, 5)
+        .map((index) => grid.heading(index))
+        .join(', '),
+    });
   return column;
 }
 

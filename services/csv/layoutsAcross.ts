@@ -1,4 +1,5 @@
 // The layouts with a line for each account.
+import type { Line } from './cells';
 import { isDate } from './dates';
 import type { Grid } from './grid';
 import {
@@ -16,10 +17,19 @@ import { columnLetter, newSeries, type DateCell, type Layout, type Series } from
 import { namesGroup } from './words';
 import { FileError } from '../files/fileError';
 
-/** Follows the headings down a list: "Liabilities", and within it "Loans". A total ends its section. */
-function sectionFollower(): (series: Series) => string[] {
+/**
+ * Follows the headings down a list: "Liabilities", and within it "Loans". A total ends its section, and so does an
+ * empty row, unless a kind's heading follows it.
+ */
+function sectionFollower(lines: readonly Line[]): (series: Series, line: Line) => string[] {
+  const spacing = lines
+    .slice(1)
+    .reduce((least, { row }, index) => Math.min(least, row - (lines[index]?.row ?? 0)), Infinity);
   let [side, group] = ['', ''];
-  return ({ name, role, texts }) => {
+  let lastFilledRow = Infinity;
+  return ({ name, role, texts }, { row }) => {
+    if (row - lastFilledRow > spacing && !(texts.length === 0 && namesGroup(name))) [side, group] = ['', ''];
+    lastFilledRow = texts.length > 0 ? row : Infinity;
     const sections = [group, side];
     const isHeading = texts.length === 0;
     if (role === 'assets' || role === 'debts' || role === 'net') [side, group] = [isHeading ? name : '', ''];
@@ -47,9 +57,9 @@ function linePerAccount(
     grid.body,
     others.filter((index) => !institutions.includes(index)),
   );
-  const nameOf = accountNames(grid.body, nameColumn, others);
+  const nameOf = accountNames(grid, grid.body, nameColumn, others);
   const currencyColumns = grid.columnsWith('currency');
-  const sectionsOf = sectionFollower();
+  const sectionsOf = sectionFollower(grid.body);
   const currencies = new Set<string>();
   let filledCount = 0;
   const series = grid.body.map((line) => {
@@ -63,7 +73,7 @@ function linePerAccount(
     }
     // Some may turn out to be totals.
     if (each.texts.length > 0) refuseIfTooLarge((filledCount += 1) - 100, 0);
-    return { ...each, sections: [...(details.sections ?? []), ...sectionsOf(each)] };
+    return { ...each, sections: [...(details.sections ?? []), ...sectionsOf(each, line)] };
   });
   const unread = grid.holding.numbers
     .filter((index) => !dates.has(index))
@@ -93,12 +103,17 @@ export function datesAcross(grid: Grid, endsInNewline: boolean): Layout {
 }
 
 /** Its one date is filled in later, with today. */
-export function undatedList(grid: Grid, endsInNewline: boolean): Layout {
+export function undatedList(grid: Grid, endsInNewline: boolean, ignored = -1): Layout {
   if (grid.holding.text.length === 0) throw new FileError('noDates');
   const index = amountColumnOf(grid);
   const text = grid.heading(index);
   const dates = new Map([[index, { text, row: grid.headerRow, column: columnLetter(index), time: '' }]]);
-  const layout = linePerAccount(grid, dates, grid.holding.text, endsInNewline);
+  const layout = linePerAccount(
+    grid,
+    dates,
+    grid.holding.text.filter((each) => each !== ignored),
+    endsInNewline,
+  );
   layout.currencies.add(currencyInHeading(text).currency);
   return { ...layout, isUndated: true };
 }

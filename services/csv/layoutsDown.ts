@@ -56,7 +56,7 @@ export function linePerBalance(
   const labels = grid.holding.text.filter(
     (index) => ![dateColumn, nameColumn].includes(index) && !grid.roles[index],
   );
-  const nameOf = accountNames(lines, nameColumn, [...labels, ...kindColumns], dateColumn);
+  const nameOf = accountNames(grid, lines, nameColumn, [...labels, ...kindColumns], dateColumn);
   const typeOf = typesOf(lines, kindColumns);
   const [byText, byName] = [new Map<string, Series>(), new Map<string, Series>()];
   for (const line of lines) {

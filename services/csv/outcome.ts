@@ -25,6 +25,10 @@ export interface ImportOutcome {
   /** Oldest first. */
   netWorths: { date: Day; netWorth: Money }[];
   balanceCount: number;
+  /** How many empty cells take the balance before them. */
+  gapCount: number;
+  /** The columns that are an asset on some dates and a debt on others. */
+  crossing: string[];
   /** The file has a total on every date, and each agrees. */
   sumsMatch: boolean;
   mismatch?: Mismatch;
@@ -71,13 +75,14 @@ function checkSums(
 export function outcomeOf(plan: ImportPlan, stored: Stored, now: Date): ImportOutcome {
   const { counted, hasNews } = countedColumns(plan);
   const sums = hasNews.map((isUsed): Money | undefined => (isUsed ? 0n : undefined));
-  let balanceCount = 0;
+  let [balanceCount, gapCount] = [0, 0];
   for (const { column, choice } of counted) {
     carried(column, choice.isClosed).forEach((value, at) => {
       const sum = sums[at];
       if (value === undefined || sum === undefined) return;
       sums[at] = sum + value * choice.sign;
       balanceCount += 1;
+      gapCount += Number(at < column.last && column.values[at] === undefined);
     });
   }
   const { accounts } = accountChanges(plan, stored, now, (index) => `new ${index}`);
@@ -87,6 +92,13 @@ export function outcomeOf(plan: ImportPlan, stored: Stored, now: Date): ImportOu
       sums[at] === undefined ? [] : [{ date, netWorth: sums[at] }],
     ),
     balanceCount,
+    gapCount,
+    crossing: counted
+      .filter(
+        ({ column: { values } }) =>
+          values.some((value = 0n) => value > 0n) && values.some((value = 0n) => value < 0n),
+      )
+      .map(({ column }) => column.name),
     ...checkSums(plan, sums),
     dashboard: { now: worthOf(stored), after: worthOf(applyChange(stored, { accounts }, null)) },
   };

@@ -65,8 +65,8 @@ export interface ImportFile {
 /** Why a column starts as it does. `formula` and `of` name other columns. */
 export type Reason =
   | { by: 'tag' | 'type' | 'section' | 'match' | 'name' | 'negative' | 'inTotal' | 'standIn' | 'user' }
-  | { by: 'total' | 'notInTotal' | 'label' | 'unknown' | 'unprovenTotal' }
-  | { by: 'equals'; formula: string }
+  | { by: 'total' | 'notInTotal' | 'label' | 'unknown' | 'unprovenTotal' | 'view' }
+  | { by: 'equals' | 'nearly'; formula: string }
   | { by: 'change' | 'factor'; of: string };
 
 /** What a column will become. */

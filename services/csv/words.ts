@@ -1,4 +1,4 @@
-import { KINDS, type Kind } from '@/domain/kind';
+import { KINDS, sideOf, type Kind } from '@/domain/kind';
 
 import { PATTERN_LENGTH } from './limits';
 
@@ -108,16 +108,21 @@ export const kindIn = (text: string): Kind | undefined => firstMatch(KIND_WORDS,
 
 /**
  * The kind, if the name plainly is one: "Joint savings 2" and "Savings account" are, but "Savings goal" and
- * "Loan to Bob" only mention one.
+ * "Loan to Bob" only mention one, and "Amex savings" one of each side.
  */
 export function plainKindIn(name: string): Kind | undefined {
   const kind = kindIn(name);
+  const isAsset = sideOf(kind ?? 'cash') === 'asset';
   const words = plain(name.slice(0, PATTERN_LENGTH).replace(/\([^()]*\)$/, '')).split(' ');
   const isFiller = (word: string): boolean =>
-    /^(?:\d+|funds?)$/.test(word) || ['name', 'amount'].includes(roleOf(word) ?? '');
+    /^\d+$/.test(word) ||
+    (isAsset && /^funds?$/.test(word)) ||
+    ['name', 'amount'].includes(roleOf(word) ?? '');
   for (; words.length > 0; words.pop()) {
     const [head, last] = [words.slice(0, -1).join(' '), words.at(-1) ?? ''];
-    if (kindIn(last) ?? (kindIn(words.join(' ')) && !kindIn(head))) return kind;
+    const lastKind = kindIn(last);
+    if (lastKind) return (sideOf(lastKind) === 'asset') === isAsset ? kind : undefined;
+    if (kindIn(words.join(' ')) && !kindIn(head)) return kind;
     if (!isFiller(last)) return undefined;
   }
   return undefined;

@@ -24,6 +24,7 @@ export type FileProblem =
   | 'noHeader'
   | 'noBalances'
   | 'noAmountColumn'
+  | 'sideBySide'
   | 'extraCells'
   | 'unnamed'
   | 'badDate'
