@@ -139,7 +139,7 @@ export function Breakdown({
     total: now[kind],
     percent: percents[index] ?? 0,
     change: before ? (now[kind] ?? 0n) - (before[kind] ?? 0n) : 0n,
-    offersAdd: onPress !== undefined && !(kind in now),
+    offersAdd: onPress !== undefined && !(kind in now) && !before?.[kind],
   }));
   const isHeld = ({ total, change }: Slice): boolean => total !== undefined || change !== 0n;
   const main = slices.slice(0, -1).filter((slice) => side === 'asset' || isHeld(slice));

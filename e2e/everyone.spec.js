@@ -110,6 +110,24 @@ test('a sheet takes the focus, keeps it from what is beneath, and gives it back 
   await expect(app.id('tab-add')).toBeFocused();
 });
 
+test('the Tab key keeps each row clear of the tab bar, and goes on from it after Back', async ({
+  app,
+  page,
+}) => {
+  await app.restore(toBackup(household({ accounts: 10, snapshots: 1 })));
+  await app.text('Backup restored').waitFor({ state: 'hidden' });
+  const rows = app.id('account-row');
+  await rows.first().focus();
+  for (let index = 1; index < 6; index += 1) {
+    await page.keyboard.press('Tab');
+    const { y, height } = await rows.nth(index).boundingBox();
+    expect(y + height).toBeLessThan((await app.id('tab-add').boundingBox()).y);
+  }
+  await page.keyboard.press('Enter');
+  await app.id('back').press('Enter');
+  await expect(rows.nth(5)).toBeFocused();
+});
+
 test('the five kinds are on the first screenful', async ({ app }) => {
   await app.restore(toBackup(household({ accounts: 10, snapshots: 3 })));
   const tabBar = await app.id('tab-add').boundingBox();

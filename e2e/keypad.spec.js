@@ -96,3 +96,17 @@ test.describe('in Japan', () => {
     await expect(app.id('net-worth')).toHaveText('85,000 JPY');
   });
 });
+
+test('once the keypad is hidden, its field lets go, and a tap opens it again', async ({ app, page }) => {
+  await app.onboard();
+  await app.addAccount('Cash', 'cash', '7700');
+  await app.tap('account-row');
+  for (const hide of [() => app.tap('key-hide'), () => page.keyboard.press('Escape')]) {
+    await app.tap('account-balance');
+    await expect(app.id('keypad')).toBeVisible();
+    await hide();
+    await expect(app.id('account-balance')).not.toBeFocused();
+    await page.keyboard.type('8000');
+    await expect(app.id('account-balance')).toHaveValue('7,700.00');
+  }
+});

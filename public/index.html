@@ -59,6 +59,17 @@
     background: none;
     cursor: pointer;
     touch-action: manipulation;
+        /* Clear of the tab bar. */
+        scroll-margin-block: 8px 104px;
+      }
+
+      .pressable:focus-visible {
+        outline: 2px solid var(--color-ink);
+        outline-offset: -2px;
+      }
+
+      :where(.pressable:focus-visible) {
+        border-radius: 12px;
   }
 
   .pressable:active {

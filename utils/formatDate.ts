@@ -28,7 +28,7 @@ export interface DateFormat {
   time(time: string): string;
 }
 
-const DAYS_IN_MONTH = 365 / 12;
+const DAYS_IN_MONTH = 30;
 
 export function dateFormat({ dateTag, uses24Hours }: DeviceLocale): DateFormat {
   const formatters = new Map<string, Intl.DateTimeFormat>();

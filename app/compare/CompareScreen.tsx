@@ -13,7 +13,7 @@ import { ArrowLeftRight } from '@/components/ui/icons';
 import { Page, PageList, PageScroll } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
-import { type Pair } from '@/domain/comparison';
+import { compareAccounts, compareKinds, type Pair } from '@/domain/comparison';
 import { permilleChange } from '@/domain/money';
 import type { FullSnapshot, Snapshot } from '@/domain/snapshot';
 import { useSnapshotPair } from '@/hooks/useSnapshotPair';

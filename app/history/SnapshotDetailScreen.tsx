@@ -22,7 +22,7 @@ import { useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
 
 import { SnapshotActions } from './SnapshotActions';
 import { WhatMoved } from './WhatMoved';
-import { type ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../navigation/routes';
 import { UnfinishedCorrections } from '../snapshot/Unfinished';
 
 function Analysis({ snapshot, before }: { snapshot: FullSnapshot; before?: FullSnapshot }): ReactElement {

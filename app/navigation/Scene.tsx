@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { CrashBoundary } from '@/components/Crash';
 import { useFloor } from '@/components/ui/floor';
 import { View } from '@/components/ui/host';
+import { useFocusReturn } from '@/components/ui/Layers';
 import { OUT_OF_SIGHT } from '@/components/ui/platform';
 import { useShield } from '@/components/ui/Shield';
 import { StateContext, useTracker } from '@/hooks/useTracker';
@@ -21,6 +22,7 @@ function Scene({ children }: { children: ReactNode }): ReactElement {
 export function StackScene({ onBack, children }: { onBack(): void; children: ReactNode }): ReactElement {
   useShield('finger', 'whole');
   useFloor(0);
+  useFocusReturn();
   return (
     <Scene>
       <CrashBoundary onBack={onBack}>{children}</CrashBoundary>

@@ -57,8 +57,8 @@ export function AmountField(props: AmountFieldProps): ReactElement {
   const isInUse = typing !== null;
   useLayoutEffect(() => {
     const field = input.current;
-    // When another field takes over, the focus moves by itself.
-    return () => void (isInUse && field && !pad.state.getState().inUse && hasFocus(field) && field.blur());
+    // When another field takes over, the focus moves by itself. Not in a clean-up: React would put the focus back.
+    if (field && !isInUse && !pad.state.getState().inUse && hasFocus(field)) field.blur();
   }, [isInUse, pad]);
 
   const text = typing?.text ?? resting;

@@ -13,8 +13,14 @@ import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { View } from './host';
-import { beneathCover, takeBack, takeFocus } from './platform';
+import { beneathCover, markFocus, takeBack, takeFocus } from './platform';
 import { useTapGuard } from './Shield';
+
+/** When the component goes, the focus returns to what opened it. */
+export function useFocusReturn(): void {
+  const [putBack] = useState(markFocus);
+  useLayoutEffect(() => putBack, [putBack]);
+}
 
 interface CoverProps {
   label: string;
@@ -31,7 +37,8 @@ export function Cover({ label, onBack, children }: CoverProps): ReactElement {
   useLayoutEffect(() => void (back.current = onBack));
   useLayoutEffect(() => guard.hold(), [guard]);
   useLayoutEffect(() => takeBack(() => back.current()), []);
-  useLayoutEffect(() => (view.current ? takeFocus(view.current) : undefined), [label]);
+  useLayoutEffect(() => void (view.current && takeFocus(view.current)), [label]);
+  useFocusReturn();
   return (
     <View
       ref={view}

@@ -33,6 +33,9 @@ interface SwipeRowProps {
   children(isOpen: boolean): ReactElement;
 }
 
+/** Only one row is open at a time. */
+const lastOpened: { row?: object; close?(): void } = {};
+
 function SlidingRow({ actions, id, children }: SwipeRowProps): ReactElement {
   const width = actions.length * ACTION_WIDTH;
   // A new item gets a new position, at rest.
@@ -43,7 +46,9 @@ function SlidingRow({ actions, id, children }: SwipeRowProps): ReactElement {
 
   function settle(open: boolean): void {
     slide(row.x, open ? -width : 0);
-    setMoved(open ? { row, isOpen: true } : null);
+    if (open && lastOpened.row !== row) lastOpened.close?.();
+    if (open) Object.assign(lastOpened, { row, close: () => settle(false) });
+    setMoved((now) => (open ? { row, isOpen: true } : now?.row === row ? null : now));
   }
 
   const pan = Gesture.Pan()

@@ -42,11 +42,11 @@ export function takeBack(handler: () => void): () => void {
 
 export const beneathCover: ViewProps = { 'aria-hidden': true };
 
-/** Moves a screen reader into the view. A phone takes it back by itself. */
-export function takeFocus(view: View): (() => void) | undefined {
-  AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
-  return undefined;
-}
+/** Moves a screen reader into the view. */
+export const takeFocus = (view: View): void => AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+
+/** Gives the way to put the focus back where it is now. A phone does that by itself. */
+export const markFocus = (): (() => void) => () => undefined;
 
 /** On Android, a view that cannot take focus would also lose its click action. */
 export const NO_TAB_STOP: Pick<PressableProps, 'tabIndex'> = {};

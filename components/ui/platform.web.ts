@@ -37,14 +37,18 @@ export function takeBack(handler: () => void): () => void {
 
 export const beneathCover = { 'aria-hidden': true, inert: true };
 
-export function takeFocus(view: View): () => void {
-  const [element, before] = [view as unknown as HTMLElement, document.activeElement];
+export function takeFocus(view: View): void {
+  const element = view as unknown as HTMLElement;
   element.tabIndex = -1;
   element.style.outline = 'none';
   element.focus({ preventScroll: true });
-  // Once it is no longer inert. A text field would only bring its keyboard back.
+}
+
+export function markFocus(): () => void {
+  const before = document.activeElement;
+  // Once it shows again. A text field would only bring its keyboard back.
   return () =>
-    queueMicrotask(() => {
+    void requestAnimationFrame(() => {
       const isLost = document.activeElement === document.body;
       if (isLost && before instanceof HTMLButtonElement) before.focus({ preventScroll: true });
     });

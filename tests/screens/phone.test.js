@@ -110,10 +110,9 @@ describe('a list in a phone-sized window, which reuses its rows', () => {
 
   test('on the Dashboard, each amount stays with its name, and an open swipe with its row', async () => {
     await launch({ accounts: times(60, (n) => account(`Pot ${n}`, 'cash', 100 + n)) });
-    act(() =>
-      fireGestureHandler(getByGestureTestId('swipe-Pot 1'), [{ translationX: 0 }, { translationX: -120 }]),
-    );
-    expect(shows('Delete')).toBe(true);
+    for (const id of ['swipe-Pot 2', 'swipe-Pot 1'])
+      act(() => fireGestureHandler(getByGestureTestId(id), [{ translationX: 0 }, { translationX: -120 }]));
+    expect(screen.getAllByText('Delete')).toHaveLength(1);
     const count = await scrollThrough('account-row', 60, (text, row) => {
       const [, number, amount] = /^Pot (\d+) .* (\d+)\.00$/.exec(text);
       expect(Number(amount)).toBe(100 + Number(number));
