@@ -3,7 +3,7 @@ import { createContext, use, useMemo, type ReactElement, type ReactNode } from '
 import type { DeviceLocale } from '@/utils/deviceLocale';
 import { createFormat, type Format } from '@/utils/format';
 
-const FormatContext = createContext<Format | null>(null);
+export const FormatContext = createContext<Format | null>(null);
 
 export function useFormat(): Format {
   const format = use(FormatContext);

@@ -20,45 +20,45 @@
 
       /* The elements of components/ui/host.web.tsx, laid out as on a phone. Unlike there, a box that holds an
          `absolute` one must say `relative`: a layer for every box would slow each frame. */
-  .box {
-    display: flex;
-    flex-direction: column;
-    flex-shrink: 0;
-    align-content: flex-start;
-    align-items: stretch;
-    box-sizing: border-box;
-    min-width: 0;
-    min-height: 0;
-    border: 0 solid;
-  }
+      .box {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        box-sizing: border-box;
+        min-width: 0;
+        min-height: 0;
+        border: 0 solid;
+      }
 
-  :where(.absolute) ~ * {
-    position: relative;
-  }
+      :where(.absolute) ~ * {
+        position: relative;
+      }
 
-  .words {
-    box-sizing: border-box;
-    max-width: 100%;
-    margin: 0;
-    font-weight: 400;
-    text-align: start;
-    white-space: pre-wrap;
-    overflow-wrap: break-word;
-  }
+      .words {
+        box-sizing: border-box;
+        max-width: 100%;
+        margin: 0;
+        font-weight: 400;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
 
-  .one-line {
-    overflow: hidden;
-    text-overflow: ellipsis;
-    white-space: nowrap;
-  }
+      .one-line {
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
 
-  .pressable {
-    margin: 0;
-    padding: 0;
-    appearance: none;
-    background: none;
-    cursor: pointer;
-    touch-action: manipulation;
+      .pressable {
+        margin: 0;
+        padding: 0;
+        appearance: none;
+        background: none;
+        cursor: pointer;
+        touch-action: manipulation;
         /* Clear of the tab bar. */
         scroll-margin-block: 8px 104px;
       }
@@ -70,29 +70,29 @@
 
       :where(.pressable:focus-visible) {
         border-radius: 12px;
-  }
+      }
 
-  .pressable:active {
-    scale: 0.98;
-  }
+      .pressable:active {
+        scale: 0.98;
+      }
 
-  .pressable:disabled {
-    cursor: default;
-  }
+      .pressable:disabled {
+        cursor: default;
+      }
 
-  .flex-1,
-  .shrink {
-    min-width: 0;
-  }
+      .flex-1,
+      .shrink {
+        min-width: 0;
+      }
 
-  svg {
-    flex: none;
-  }
+      svg {
+        flex: none;
+      }
 
-  input {
-    box-sizing: border-box;
-    border: 0 solid;
-  }
+      input {
+        box-sizing: border-box;
+        border: 0 solid;
+      }
     </style>
   </head>
   <body>

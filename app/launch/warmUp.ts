@@ -6,6 +6,7 @@ import { scaleUtc } from 'd3-scale';
 import { useFormik } from 'formik';
 
 import { cn } from '@/utils/cn';
+import { i18n } from '@/utils/i18n';
 
 import { AccountEditorScreen } from '../accounts/AccountEditorScreen';
 import { KindScreen } from '../accounts/KindScreen';
@@ -35,7 +36,15 @@ export const warmUpDashboard = (): (() => void) =>
 /** Once the Dashboard shows. */
 export const warmUpOtherScreens = (): (() => void) =>
   inTurn(
-    [() => useFormik, () => scaleUtc, () => AccountEditorScreen, () => SnapshotSheet, () => KindScreen],
+    [
+      () => useFormik,
+      () => scaleUtc,
+      () => AccountEditorScreen,
+      () => SnapshotSheet,
+      () => KindScreen,
+      // The first plural loads the language's rules, which would otherwise hold up a keystroke.
+      () => i18n.t('confirm.toCheck', { count: 2 }),
+    ],
     400,
     50,
   );

@@ -3,11 +3,13 @@ import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 're
 import { createStore } from 'zustand/vanilla';
 
 import { CrashBoundary } from '@/components/Crash';
+import { FormatContext, useFormat } from '@/components/Format';
 import { useFloor } from '@/components/ui/floor';
 import { View } from '@/components/ui/host';
 import { useFocusReturn } from '@/components/ui/Layers';
 import { OUT_OF_SIGHT } from '@/components/ui/platform';
 import { useShield } from '@/components/ui/Shield';
+import { useHeld } from '@/hooks/useHeld';
 import { StateContext, useTracker } from '@/hooks/useTracker';
 
 function Scene({ children }: { children: ReactNode }): ReactElement {
@@ -30,10 +32,11 @@ export function StackScene({ onBack, children }: { onBack(): void; children: Rea
   );
 }
 
-/** Holds a tab's state still while it is out of sight, so that a save redraws only what can be seen. */
+/** Holds a tab's state and format still while it is out of sight, so that a change redraws only what can be seen. */
 export function TabScene({ children }: { children: ReactNode }): ReactElement {
   const { store } = useTracker();
   const isFocused = useIsFocused();
+  const format = useHeld(useFormat(), !isFocused);
   const [shown] = useState(() => createStore(store.getState));
   useLayoutEffect(() => {
     if (!isFocused) return;
@@ -43,7 +46,9 @@ export function TabScene({ children }: { children: ReactNode }): ReactElement {
   return (
     <Scene>
       <StateContext value={shown}>
-        <CrashBoundary>{children}</CrashBoundary>
+        <FormatContext value={format}>
+          <CrashBoundary>{children}</CrashBoundary>
+        </FormatContext>
       </StateContext>
     </Scene>
   );

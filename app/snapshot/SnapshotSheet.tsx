@@ -85,7 +85,8 @@ export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetPro
     busy,
   );
   const rows = useSheetRows(draftKey, base, keeper, { accounts, snapshots });
-  const chosenDate = draftDate ?? firstDate ?? null;
+  // The first keystroke gives the draft this date. That must not look like a change, which redraws every row.
+  const chosenDate = draftDate ?? firstDate ?? today;
   const occasion = useMemo(
     () => occasionOf(snapshots, draftKey, chosenDate, today),
     [snapshots, draftKey, chosenDate, today],

@@ -4,7 +4,6 @@ import {
   isValidElement,
   memo,
   useCallback,
-  useEffect,
   useImperativeHandle,
   useRef,
   useState,
@@ -51,7 +50,8 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
     getScrollElement: () => scroll.current,
     estimateSize: () => ROW_ESTIMATE,
     initialRect: { width: innerWidth, height: innerHeight },
-    overscan: useHasShown() ? SPARE_ROWS : 0,
+    initialOffset: initialScrollIndex ? headerEstimate + initialScrollIndex * ROW_ESTIMATE : 0,
+    overscan: useHasShown(data.length > 0) ? SPARE_ROWS : 0,
     scrollMargin: headerHeight,
     // A screen beneath another is not displayed, and everything in it measures zero.
     observeElementRect: (instance, report) =>
@@ -69,10 +69,6 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
     }),
     [list],
   );
-
-  useEffect(() => {
-    if (initialScrollIndex) list.scrollToIndex(initialScrollIndex, { align: 'start' });
-  }, [list, initialScrollIndex]);
 
   const rows = list.getVirtualItems();
   const paddingTop = (rows[0]?.start ?? headerHeight) - headerHeight;
