@@ -27,6 +27,8 @@ interface AccountValues {
   kind: Kind;
   note: string;
   mode: Mode;
+  /** Set while only the kind keeps it from units, so that going back to a kind that has them brings them back. */
+  awaitsUnits?: boolean;
   typed: Typed;
   /** The account as it was when its balance was first typed over. */
   seen?: Account;
@@ -103,11 +105,18 @@ export function useAccountForm(account: Account | undefined, firstKind: Kind): A
     submit: form.submitForm,
     field: (id) => fieldOf(id as BalanceField, typed, account, format.rules),
     type: (id, text) =>
-      void form.setValues((values) => ({ seen: account, ...values, typed: { ...values.typed, [id]: text } })),
+      void form.setValues((values) => ({
+        seen: account,
+        ...values,
+        awaitsUnits: undefined,
+        typed: { ...values.typed, [id]: text },
+      })),
 
     choose(choice) {
       const next = { ...form.values, ...choice };
-      if (choice.kind && next.mode === 'units' && !allowsUnits(choice.kind)) next.mode = 'amount';
+      const wantsUnits = next.mode === 'units' || (!choice.mode && next.awaitsUnits);
+      if (wantsUnits) next.mode = allowsUnits(next.kind) ? 'units' : 'amount';
+      next.awaitsUnits = (wantsUnits && next.mode !== 'units') || undefined;
       // Going back to a plain amount keeps the product that was showing.
       const product = mode === 'amount' || next.mode !== 'amount' ? undefined : balance.edit.balance;
       if (product !== undefined) next.typed = { ...typed, amount: plainText(product, format.rules) };

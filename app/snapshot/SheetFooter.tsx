@@ -66,6 +66,9 @@ const Summary = memo(function Summary({ pad, reader }: { pad: Pad; reader: Sheet
     toCheck.length > 0 && t('confirm.toCheck', { count: toCheck.length }),
     later.length > 0 && t('confirm.later', { count: later.length }),
   ].filter(Boolean);
+  // Beside the account's name there is room for about two, and the warnings come first.
+  const briefCounts =
+    counts.length === 1 ? [t('netWorth'), ...counts] : counts.slice(counts.length > 2 ? 1 : 0);
   const tally = {
     className: cn('text-right', toFix.length + toCheck.length > 0 && 'font-dm-bold text-caution'),
     testID: 'snapshot-tally',
@@ -96,8 +99,8 @@ const Summary = memo(function Summary({ pad, reader }: { pad: Pad; reader: Sheet
           <PadCaption numberOfLines={1} className="flex-1">
             {entries[inUse]?.row.accountName}
           </PadCaption>
-          <PadCaption {...tally} numberOfLines={1} className={cn(tally.className, 'shrink')}>
-            {(counts.length > 1 ? counts : [t('netWorth'), ...counts]).join(' · ')}
+          <PadCaption {...tally} className={cn(tally.className, 'max-w-[75%]')}>
+            {briefCounts.join(' · ')}
           </PadCaption>
         </View>
         <View className="flex-row items-center justify-between gap-2 px-1">

@@ -11,6 +11,7 @@ import { View } from '@/components/ui/host';
 import { Info } from '@/components/ui/icons';
 import { useHasShown } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
+import { useTapGuard } from '@/components/ui/Shield';
 import { useWords } from '@/components/Words';
 import { snapshotDateError } from '@/domain/day';
 import { accountOfField, factorField, withNote, withTyped } from '@/domain/draft';
@@ -50,6 +51,7 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
   const t = useWords();
   const { rules } = useFormat();
   const navigator = useNavigator();
+  const guard = useTapGuard();
   const dropped = useOvertaken(keeper, props.rows, savedNote);
   const [firstDraft] = useState(keeper.state.getState);
   const [showsExtra, setShowsExtra] = useState(() =>
@@ -86,8 +88,10 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
     (id: string) => {
       setUnfolded((ids) => [...ids, id]);
       pad.enter(id);
+      // A second tap would put a caret in the new field.
+      guard.raise('finger');
     },
-    [pad],
+    [pad, guard],
   );
   const hasShown = useHasShown();
   const isNeeded = useStore(

@@ -78,7 +78,7 @@ export function AmountField(props: AmountFieldProps): ReactElement {
       onSubmitEditing={onSubmit ?? (() => pad.step(1))}
       onPressIn={pad.didTouch}
       onSelectionChange={({ nativeEvent }) => pad.didSelect(id, nativeEvent.selection)}
-      // The keypad opens, or the list scrolls, under the finger.
+      // The list may scroll under the finger.
       onFocus={() => pad.didFocus(id) && guard.raise('finger')}
       onBlur={() => pad.didBlur(id, () => input.current !== null && hasFocus(input.current))}
       className={cn(

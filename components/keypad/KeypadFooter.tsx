@@ -33,8 +33,8 @@ export function KeypadFooter({ pad, fields, children, error, save }: KeypadFoote
   const isOpen = id !== undefined;
   const isLast = id === fields.at(-1);
   const steps = isOpen && fields.length > 1;
-  // Save takes the place of the key that closed the keypad.
-  useShield(null, isOpen ? 'finger' : null);
+  // The keys open under the finger, and Save takes the place of the key that closes them.
+  useShield('finger', null, isOpen);
 
   const key = { ...NO_TAB_STOP, className: 'w-12 rounded-xl bg-field', style: { height } };
   const wide = { className: 'min-h-11 flex-1 px-1 py-0', keepsSize: true, style: { height } };

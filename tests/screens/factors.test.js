@@ -130,3 +130,14 @@ test('an imported balance stays exact where no price of eight decimals gives it'
     sqlite.query('SELECT DISTINCT balance FROM snapshot_lines UNION SELECT balance FROM accounts'),
   ).toEqual([[100_001]]);
 });
+
+test('Liability and then Asset keeps the units, unless an amount was typed meanwhile', async () => {
+  await launch({ accounts: [COINS] });
+  const stored = () => sqlite.query('SELECT balance, factor_mode FROM accounts');
+  await taps('account-row', 'account-kind', 'side-liability', 'side-asset', 'account-save');
+  expect(stored()).toEqual([[1_680_000, 'units']]);
+  await taps('account-row', 'account-kind', 'side-liability');
+  await fill('account-balance', '7');
+  await taps('side-asset', 'account-save');
+  expect(stored()).toEqual([[700, null]]);
+});
