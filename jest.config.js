@@ -43,6 +43,6 @@ module.exports = {
     // Pure logic has no platform, so one preset runs it.
     phone('ios', ['domain', 'services', 'screens']),
     phone('android', ['services', 'screens']),
-    { displayName: 'native projects', testMatch: ['<rootDir>/tests/native/**/*.test.js'], transform: {} },
+    { displayName: 'node', testMatch: ['<rootDir>/tests/{native,heap}/**/*.test.js'], transform: {} },
   ],
 };

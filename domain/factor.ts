@@ -37,9 +37,11 @@ export const isValidFactor = (factor: Factor): boolean =>
 
 /**
  * The factor as it stands for a balance that may have arrived another way, such as a correction or an import.
- * The balance stays exact, and the price is worked back from it.
+ * The balance stays exact, and the price is worked back from it. No price would do for zero units, so then they are.
  */
-export const factorAt = (factor: Factor, balance: Money): Factor =>
-  productOf(factor) === balance || factor.value === 0n
-    ? factor
-    : { ...factor, price: divideRounded(balance * DIVISORS[factor.mode], factor.value) };
+export function factorAt(factor: Factor, balance: Money): Factor {
+  if (productOf(factor) === balance) return factor;
+  const over = (figure: bigint): bigint => divideRounded(balance * DIVISORS[factor.mode], figure);
+  if (factor.value > 0n) return { ...factor, price: over(factor.value) };
+  return factorAt({ ...factor, value: (factor.price && over(factor.price)) || tenTo(VALUE_PLACES) }, balance);
+}

@@ -60,7 +60,11 @@ export function fieldOf(
 ): { text: string; rules: AmountRules } {
   if (!factor) return { rules, text: figureText(typed[id], start?.balance, rules) };
   const figure = id === accountId ? 'price' : 'value';
-  const first = figure === 'value' ? factor.value : start ? factorAt(factor, start.balance).price : undefined;
+  const first = start
+    ? factorAt(factor, start.balance)[figure]
+    : figure === 'value'
+      ? factor.value
+      : undefined;
   const own = figureRules(rules, factor.mode, figure);
   return { rules: own, text: figureText(typed[id], first, own) };
 }

@@ -85,6 +85,12 @@ test('with amounts hidden, no screen holds one in its text or labels', async ({ 
   await expect(app.id('settings-lock')).toHaveCount(0);
 });
 
+test('hiding amounts also takes them out of the tabs that are out of sight', async ({ app, page }) => {
+  await app.restore(toBackup(household({ accounts: 3, snapshots: 3 })));
+  for (const id of ['tab-history', 'tab-dashboard', 'hide-amounts']) await app.tap(id);
+  await expect(page.locator('#root')).not.toContainText(/\d\.\d\d/);
+});
+
 test('a purchase that fails says so in view on the smallest screen', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.setStore({ outcome: 'failed' });

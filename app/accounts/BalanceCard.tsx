@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Amount, AmountSentence, toneOf } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
-import { AmountField } from '@/components/keypad/AmountField';
-import type { Pad } from '@/components/keypad/pad';
+import { AmountField, fitsField } from '@/components/keypad/AmountField';
+import { useFieldInUse, type Pad } from '@/components/keypad/pad';
 import { Card } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Choice';
 import { useIsCramped, usePageWidth, useTextScale } from '@/components/ui/Display';
@@ -15,6 +15,7 @@ import type { Account } from '@/domain/account';
 import { allowsUnits, type FactorMode } from '@/domain/factor';
 import type { Figure } from '@/domain/figures';
 import { sideOf } from '@/domain/kind';
+import { useHeld } from '@/hooks/useHeld';
 import { cn } from '@/utils/cn';
 
 import type { BalanceField, Mode } from './balanceFields';
@@ -44,16 +45,21 @@ function Figures({ mode, form, pad, onSubmit }: BalanceCardProps & { mode: Facto
   const t = useWords();
   const format = useFormat();
   const errorOf = useError(form);
-  const isCramped = useIsCramped();
   const room = usePageWidth() - 2 * CARD_PADDING;
-  const width = isCramped ? room : (room - BETWEEN_FIELDS) / 2;
+  const half = (room - BETWEEN_FIELDS) / 2;
+  const resting = (figure: Figure): string =>
+    format.field(form.field(`${mode}.${figure}`), figure === 'price');
+  const fitsSideBySide = fitsField(resting('value'), half) && fitsField(resting('price'), half);
+  // No field moves while it is typed in.
+  const isStacked = useHeld(useIsCramped() || !fitsSideBySide, useFieldInUse(pad) !== undefined);
+  const width = isStacked ? room : half;
   const field = (figure: Figure): ReactElement => (
     <Field label={t(`factor.${mode}.${figure}`)}>
       <AmountField
         pad={pad}
         id={`${mode}.${figure}`}
         label={t(`factor.${mode}.${figure}`)}
-        resting={format.field(form.field(`${mode}.${figure}`), figure === 'price')}
+        resting={resting(figure)}
         width={width}
         invalid={errorOf(`${mode}.${figure}`) !== undefined}
         onSubmit={figure === 'price' ? onSubmit : undefined}
@@ -63,9 +69,9 @@ function Figures({ mode, form, pad, onSubmit }: BalanceCardProps & { mode: Facto
   );
   return (
     <>
-      <View className={cn('pt-1', isCramped ? 'gap-2' : 'flex-row items-end')}>
+      <View className={cn('pt-1', isStacked ? 'gap-2' : 'flex-row items-end')}>
         {field('value')}
-        {!isCramped && (
+        {!isStacked && (
           <Text className="flex-1 pb-3.5 text-center text-muted">{t(`factor.${mode}.times`)}</Text>
         )}
         {field('price')}

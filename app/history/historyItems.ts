@@ -34,7 +34,9 @@ export function historyItems(
   function add(date: Day, next: number, item: HistoryItem): void {
     if (yearOf(date) !== year) {
       year = yearOf(date);
-      items.push({ type: 'year', key: year, period: periodOf(visible.slice(next), `${year}-01-01`) });
+      // A snapshot of 1 January closes this year as it opens the next, so no month falls between the two.
+      const end = visible[next - 1]?.date === `${Number(year) + 1}-01-01` ? next - 1 : next;
+      items.push({ type: 'year', key: year, period: periodOf(visible.slice(end), `${year}-01-01`) });
     }
     items.push(item);
   }

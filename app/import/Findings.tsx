@@ -62,6 +62,7 @@ export function Findings({ plan: { file, choices, replace }, outcome, taken }: F
     isSettled && outcome.sumsMatch && t('csv.totalsAgree'),
     file.isUndated && t('csv.undated'),
     file.futureCount > 0 && t('csv.future', { count: file.futureCount }),
+    file.totalOnlyCount > 0 && t('csv.totalOnly', { count: file.totalOnlyCount }),
     file.unread.length > 0 && t('csv.unread', { names: listOf(file.unread) }),
     file.droppedNotes.length > 0 && t('csv.droppedNotes', { names: listOf(file.droppedNotes) }),
     lostNotes > 0 && t('csv.keptDateNotes', { count: lostNotes }),

@@ -7,6 +7,7 @@ import { FileSpreadsheet, TriangleAlert } from '@/components/ui/icons';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { useProgress } from '@/components/ui/Progress';
 import { useWords } from '@/components/Words';
+import { NAME_LIMIT, shortened } from '@/domain/text';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useActions } from '@/hooks/useTracker';
 import type { Spelling, SpellingQuestion } from '@/services/csv';
@@ -27,26 +28,35 @@ function Ask({
   const t = useWords();
   // Hidden, the two readings would look alike.
   const format = useFormat().revealed();
-  const { about, example } = question;
-  const options =
-    question.about === 'dateOrder'
-      ? (['dayFirst', 'monthFirst'] as const).map((dateOrder) => {
-          const day = question.readings[dateOrder];
-          return {
-            answer: { dateOrder },
-            label: t(`csv.${dateOrder}`, { reading: day ? format.day(day) : example }),
-          };
-        })
-      : (['.', ','] as const).map((decimalMark) => ({
-          answer: { decimalMark },
-          label: t(decimalMark === '.' ? 'csv.point' : 'csv.comma', {
-            reading: format.amount(question.readings[decimalMark]),
-          }),
-        }));
+  function answersTo(asked: SpellingQuestion): { answer: Spelling; label: string }[] {
+    if (asked.about === 'amountColumn')
+      return asked.columns.map(({ index, name }) => ({
+        answer: { amountColumn: index },
+        label: shortened(name, NAME_LIMIT),
+      }));
+    if (asked.about === 'dateOrder')
+      return (['dayFirst', 'monthFirst'] as const).map((dateOrder) => {
+        const day = asked.readings[dateOrder];
+        return {
+          answer: { dateOrder },
+          label: t(`csv.${dateOrder}`, { reading: day ? format.day(day) : asked.example }),
+        };
+      });
+    return (['.', ','] as const).map((decimalMark) => ({
+      answer: { decimalMark },
+      label: t(decimalMark === '.' ? 'csv.point' : 'csv.comma', {
+        reading: format.amount(asked.readings[decimalMark]),
+      }),
+    }));
+  }
+  const words =
+    question.about === 'amountColumn'
+      ? { title: t('csv.amountColumn'), body: t('csv.amountColumnBody') }
+      : { title: t(`csv.${question.about}`, { example: question.example }), body: t('csv.unsettled') };
   return (
-    <EmptyState glyph={FileSpreadsheet} title={t(`csv.${about}`, { example })} body={t('csv.unsettled')}>
-      {options.map(({ answer, label }) => (
-        <Button key={label} look="soft" label={label} onPress={() => onAnswer(answer)} />
+    <EmptyState glyph={FileSpreadsheet} {...words}>
+      {answersTo(question).map(({ answer, label }, index) => (
+        <Button key={index} look="soft" label={label} onPress={() => onAnswer(answer)} />
       ))}
     </EmptyState>
   );

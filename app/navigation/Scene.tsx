@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { createStore } from 'zustand/vanilla';
 
 import { CrashBoundary } from '@/components/Crash';
@@ -9,7 +9,6 @@ import { View } from '@/components/ui/host';
 import { useFocusReturn } from '@/components/ui/Layers';
 import { OUT_OF_SIGHT } from '@/components/ui/platform';
 import { useShield } from '@/components/ui/Shield';
-import { useHeld } from '@/hooks/useHeld';
 import { StateContext, useTracker } from '@/hooks/useTracker';
 
 function Scene({ children }: { children: ReactNode }): ReactElement {
@@ -32,11 +31,13 @@ export function StackScene({ onBack, children }: { onBack(): void; children: Rea
   );
 }
 
-/** Holds a tab's state and format still while it is out of sight, so that a change redraws only what can be seen. */
+/** Holds a tab's state still while it is out of sight, so that a save redraws only what can be seen. */
 export function TabScene({ children }: { children: ReactNode }): ReactElement {
   const { store } = useTracker();
   const isFocused = useIsFocused();
-  const format = useHeld(useFormat(), !isFocused);
+  const format = useFormat();
+  // Out of sight, amounts are hidden too, but after those that show.
+  const laterFormat = useDeferredValue(format);
   const [shown] = useState(() => createStore(store.getState));
   useLayoutEffect(() => {
     if (!isFocused) return;
@@ -46,7 +47,7 @@ export function TabScene({ children }: { children: ReactNode }): ReactElement {
   return (
     <Scene>
       <StateContext value={shown}>
-        <FormatContext value={format}>
+        <FormatContext value={isFocused ? format : laterFormat}>
           <CrashBoundary>{children}</CrashBoundary>
         </FormatContext>
       </StateContext>

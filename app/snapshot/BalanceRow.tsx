@@ -13,6 +13,7 @@ import { Pencil } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { accountOfField, factorField } from '@/domain/draft';
+import { factorAt } from '@/domain/factor';
 import { fieldOf, type SheetEntry } from '@/domain/snapshotForm';
 import { useHeld } from '@/hooks/useHeld';
 import { cn } from '@/utils/cn';
@@ -32,6 +33,7 @@ interface BalanceRowProps {
 
 const NARROWEST_FIELD_EMS = 7;
 const NARROWEST_NAME = 110;
+const GAP = 12;
 
 /** The field is beside the name or, where that leaves too little room, above the caption: never below it. */
 export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): ReactElement {
@@ -49,7 +51,7 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
     };
   });
   const { row, amount, error, isFactorError } = entry;
-  const { accountId, accountName: name, factor } = row;
+  const { accountId, accountName: name, factor, start } = row;
   const t = useWords();
   const format = useFormat();
   const scale = useTextScale();
@@ -61,6 +63,7 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
   const ems = useHeld(Math.max(NARROWEST_FIELD_EMS, error ? 0 : widthInEms(shown) * 0.92), isInUse);
   const isStacked = pageWidth - ems * 16 * scale - FIELD_INSET < NARROWEST_NAME * scale;
   const width = isStacked ? pageWidth : ems * 16 * scale + FIELD_INSET;
+  const productRoom = isStacked ? pageWidth : Math.min(pageWidth * 0.45, pageWidth - width) - GAP;
   const message = error && (insists || !isInUse) ? format.amountError(error) : null;
   const caption = <RowCaption {...entry} occasion={reader.occasion} />;
   const line = isStacked ? 'gap-1' : 'flex-row items-start justify-between gap-3';
@@ -69,8 +72,7 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
       <View className={line}>
         <View className={cn(!isStacked && 'min-h-12 flex-1 justify-center')}>
           <Text variant="item">{name}</Text>
-          {!isStacked &&
-            (factor ? <Text variant="caption">{t(`factor.${factor.mode}.price`)}</Text> : caption)}
+          {factor ? <Text variant="caption">{t(`factor.${factor.mode}.price`)}</Text> : !isStacked && caption}
         </View>
         <AmountField
           pad={pad}
@@ -87,7 +89,9 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
       {factor && (
         <View className={cn(line, 'flex-col-reverse', !isStacked && 'flex-row')}>
           <View className={cn(!isStacked && 'min-h-11 flex-1 justify-center')}>
-            {amount !== undefined && <Amount value={amount} variant="control" testID="snapshot-product" />}
+            {amount !== undefined && (
+              <Amount value={amount} variant="control" room={productRoom} testID="snapshot-product" />
+            )}
             {caption}
           </View>
           {props.onUnfold ? (
@@ -95,9 +99,11 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
               small
               look="link"
               glyph={Pencil}
-              label={t(`factor.${factor.mode}.change`, { value: format.factorValue(factor) })}
+              label={t(`factor.${factor.mode}.change`, {
+                value: format.factorValue(start ? factorAt(factor, start.balance) : factor),
+              })}
               onPress={() => props.onUnfold?.(factorField(accountId))}
-              className="shrink self-end"
+              className={cn('shrink self-end', !isStacked && 'max-w-[55%]')}
               testID="snapshot-change-factor"
             />
           ) : (

@@ -16,6 +16,11 @@ import { useTapGuard } from '../ui/Shield';
 export const FIELD_INSET = 30;
 const SMALLEST_TEXT = 12;
 
+const sizeToFit = (text: string, width: number): number =>
+  (width - FIELD_INSET) / (widthInEms(text) * 0.92 || 1);
+
+export const fitsField = (text: string, width: number): boolean => sizeToFit(text, width) >= SMALLEST_TEXT;
+
 interface AmountFieldProps {
   pad: Pad;
   id: string;
@@ -63,7 +68,7 @@ export function AmountField(props: AmountFieldProps): ReactElement {
 
   const text = typing?.text ?? resting;
   const points = size * Math.min(useTextScale(), 48 / size);
-  const fitted = Math.min(points, (width - FIELD_INSET) / (widthInEms(text) * 0.92 || 1));
+  const fitted = Math.min(points, sizeToFit(text, width));
   return (
     <TextInput
       ref={input}

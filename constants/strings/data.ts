@@ -76,6 +76,9 @@ export const data = {
     decimalMark: 'Which is the decimal mark in this file? It has amounts like {{example}}.',
     point: 'Point: {{reading}}',
     comma: 'Comma: {{reading}}',
+    amountColumn: 'Which column holds the balances?',
+    amountColumnBody:
+      'The others are left out. If a balance is one column times another, add a column for it to the file.',
     unsettled: 'The file can be read both ways. Nothing is written until you have seen the preview.',
     changeAnswers: 'Change how dates or numbers are read',
     dates: 'Net worth by date',
@@ -136,6 +139,10 @@ export const data = {
     undated: 'The file has no dates, so it is taken as today’s.',
     future_one: '1 date is still to come, and is skipped.',
     future_other: '{{count}} dates are still to come, and are skipped.',
+    totalOnly_one:
+      '1 date has a total but no balances, and is skipped. Import it from a file of totals alone.',
+    totalOnly_other:
+      '{{count}} dates have a total but no balances, and are skipped. Import them from a file of totals alone.',
     unread: 'Not read as balances: {{names}}.',
     droppedNotes: 'Notes that are not kept: {{names}}.',
     keptDateNotes_one: 'The note of 1 date is not kept, because your own snapshot stays.',
@@ -205,6 +212,7 @@ export const data = {
       'Row {{row}}, column {{column}}: “{{text}}” is over the largest balance that the app holds.',
     twoBalances: 'Row {{row}} gives “{{name}}” a second, different balance for {{date}}.',
     mixedCurrencies: 'The file mixes currencies: {{names}}. Convert them to one first.',
+    tooManyDates: 'The file is over the limit of {{limit}} dates and times.',
     tooManyAccounts: 'The file is over the limit of {{limit}} accounts.',
     tooManyBalances: 'The file is over the limit of {{limit}} balances, counting those carried over gaps.',
   },

@@ -3,7 +3,7 @@ import { sideOf } from '@/domain/kind';
 
 import { changesAmong, factorsAmong, sumFinder, varies, withoutGaps, type Terms } from './arithmetic';
 import { isAllNegative, type Evidence } from './evidence';
-import { nearSum, severalViews } from './nearly';
+import { fixedBeside, nearSum, severalViews } from './nearly';
 import type { Column, Reason } from './types';
 import { isTotal, namesLabel, saysTotal } from './words';
 
@@ -131,7 +131,7 @@ export function computedColumns(
     if (terms && makesSense(target, terms) && isNoChance(target, terms))
       findings.set(target, { reason: { by: 'nearly', formula: formulaOf(terms, columns) }, isSure: false });
   }
-  for (const index of severalViews(columns).flat())
+  for (const index of [...severalViews(columns).flat(), ...fixedBeside(columns)])
     if (unexplained.includes(index)) findings.set(index, { reason: { by: 'view' }, isSure: false });
   return findings;
 }

@@ -5,7 +5,7 @@ import { abs } from '@/domain/money';
 import { NAME_LIMIT, shortened } from '@/domain/text';
 
 import type { Column, ImportFile, Reason } from './types';
-import { kindIn, nameKey, plainKindIn } from './words';
+import { kindIn, nameKey, namesFlow, plainKindIn } from './words';
 
 /** The kind that a value against its account's side takes: an overdraft is a debt, a card in credit cash. */
 export const OTHER_SIDE: Record<Side, Kind> = { asset: 'other_debt', liability: 'cash' };
@@ -38,7 +38,7 @@ const mayBeCoins = ({ values }: Column): boolean =>
 function fromFile(column: Column): Evidence {
   if (column.tag) return { kind: column.tag, by: 'tag' };
   const exact = (kind: Kind): Kind => (kind.startsWith('other_') ? kindOn(sideOf(kind), column) : kind);
-  const plain = column.role ? undefined : plainKindIn(column.name);
+  const plain = column.role || namesFlow(column.name) ? undefined : plainKindIn(column.name);
   const named = plain === 'crypto' && mayBeCoins(column) ? undefined : plain;
   const typed = column.role ? undefined : kindIn(column.type ?? '');
   // "Asset" settles the side. "Property" may well group a house with its mortgage.

@@ -74,7 +74,8 @@ function layoutDown(grid: Grid, dateColumn: number, endsInNewline: boolean): Lay
 }
 
 /** Finds the dates, and from where they lie, the layout. */
-export function layoutOf(lines: readonly Line[], endsInNewline: boolean): Layout {
+export function layoutOf(lines: readonly Line[], endsInNewline: boolean, amountColumn?: number): Layout {
+  const gridAt = (header: number): Grid => new Grid(lines, header, amountColumn);
   spellOutDates(lines);
   const sample = lines.slice(0, SAMPLE_LINES).map(({ cells }) => {
     const dates = cells.map((text) => isDate(text));
@@ -93,18 +94,15 @@ export function layoutOf(lines: readonly Line[], endsInNewline: boolean): Layout
   const header = sample.findIndex((line) => line.hasNumbers && line.cells.length > 1) - 1;
   const roles = sample[header]?.cells.map(headingRole) ?? [];
   if (mostDown === 0 && perLine[header] === 0 && roles.includes('amount') && !roles.includes('date'))
-    return undatedList(new Grid(lines, header), endsInNewline);
+    return undatedList(gridAt(header), endsInNewline);
   if (width === 0) throw new FileError('noDates');
 
   if (mostAcross > Math.max(mostDown, sample.filter((line) => line.dates[0]).length)) {
     // With a single date, an earlier one belongs to the title.
-    return datesAcross(
-      new Grid(lines, mostAcross > 1 ? indexOfMax(perLine) : perLine.lastIndexOf(1)),
-      endsInNewline,
-    );
+    return datesAcross(gridAt(mostAcross > 1 ? indexOfMax(perLine) : perLine.lastIndexOf(1)), endsInNewline);
   }
   const dateColumn = indexOfMax(perColumn);
   const firstGood = sample.findIndex((line) => line.dates[dateColumn] && line.hasNumbers);
   const firstData = firstGood >= 0 ? firstGood : sample.findIndex((line) => line.dates[dateColumn]);
-  return layoutDown(new Grid(lines, headerAbove(lines, firstData, dateColumn)), dateColumn, endsInNewline);
+  return layoutDown(gridAt(headerAbove(lines, firstData, dateColumn)), dateColumn, endsInNewline);
 }

@@ -1,5 +1,6 @@
 import { SAMPLE_LINES, type Line } from './cells';
 import { isTime } from './dates';
+import { DATE_LIMIT } from './limits';
 import { isGap, isNumber } from './numbers';
 import { columnLetter, headingRole, type Cell, type DateCell } from './series';
 import { namesInstitution, untagged, type Role } from './words';
@@ -18,7 +19,12 @@ export class Grid {
   private readonly width: number;
   private readonly dateCells = new Map<string, DateCell>();
 
-  constructor(lines: readonly Line[], headerIndex: number) {
+  /** `amountColumn` is the user's answer to which column holds the balances. */
+  constructor(
+    lines: readonly Line[],
+    headerIndex: number,
+    readonly amountColumn?: number,
+  ) {
     const { cells: header = [], row = 0, width = 0 } = lines[headerIndex] ?? {};
     [this.header, this.headerRow, this.width] = [header, row, width];
     this.above = lines[headerIndex - 1]?.cells ?? [];
@@ -55,6 +61,7 @@ export class Grid {
     const key = `${line.cells[index]} ${time}`;
     const cell = this.dateCells.get(key) ?? { ...this.cell(line, index), time };
     this.dateCells.set(key, cell);
+    if (this.dateCells.size > DATE_LIMIT) throw new FileError('tooManyDates', { limit: DATE_LIMIT });
     return cell;
   }
 

@@ -92,6 +92,15 @@ export function accountNames(
   };
 }
 
+/** Stops the reading until the user has said which of these columns holds the balances. */
+export class UnclearAmounts extends Error {
+  constructor(readonly columns: { index: number; name: string }[]) {
+    super('It is unclear which column holds the balances');
+  }
+}
+
+const MOST_CANDIDATES = 5;
+
 /** The one column of balances among a line's numbers. */
 export function amountColumnOf(grid: Grid, dateColumn = -1): number {
   const holdsNames = (role: Role): boolean => grid.holding.text.some((index) => grid.roles[index] === role);
@@ -109,14 +118,22 @@ export function amountColumnOf(grid: Grid, dateColumn = -1): number {
         ? []
         : [...new Set([...all.filter((index) => !grid.roles[index]), ...grid.columnsWith('amount')])],
     ].find((columns) => columns.length === 1) ?? [];
-  if (column === undefined)
-    throw new FileError('noAmountColumn', {
-      names: all
-        .slice(0, 5)
-        .map((index) => grid.heading(index))
-        .join(', '),
-    });
-  return column;
+  const chosen = column ?? grid.amountColumn;
+  if (chosen !== undefined) return chosen;
+  const columns = all.map((index) => ({ index, name: grid.heading(index) }));
+  // Without an amount's heading, or beside a debt, there may be several balances on a line, and no answer is right.
+  if (
+    all.some((index) => grid.roles[index] === 'amount') &&
+    !all.some(isOwed) &&
+    all.length <= MOST_CANDIDATES
+  )
+    throw new UnclearAmounts(columns);
+  throw new FileError('noAmountColumn', {
+    names: columns
+      .slice(0, MOST_CANDIDATES)
+      .map(({ name }) => name)
+      .join(', '),
+  });
 }
 
 export const noteHeadings = (grid: Grid): string[] =>

@@ -3,6 +3,8 @@ import { FileError } from '../files/fileError';
 export const CSV_LIMIT_MB = 10;
 export const ACCOUNT_LIMIT = 1000;
 export const BALANCE_LIMIT = 500_000;
+/** Each time of day counts as another date. */
+export const DATE_LIMIT = 200_000;
 
 /** Counted while parsing. There is room for a date and a name beside each balance, and for headings. */
 export const FILLED_CELL_LIMIT = 3 * BALANCE_LIMIT + 10_000;

@@ -1,7 +1,7 @@
 // Columns that only look worked out from their neighbours. None of this is sure, so each becomes a question.
 import { abs, type Money } from '@/domain/money';
 
-import { LONGEST_RUN, type Terms } from './arithmetic';
+import { LONGEST_RUN, varies, type Terms } from './arithmetic';
 import type { Column } from './types';
 import { nameKey } from './words';
 
@@ -67,4 +67,16 @@ export function severalViews(columns: readonly Column[]): number[][] {
         );
       }),
   );
+}
+
+/** Columns such as "Target savings": another's name after one more word, over a figure that alone never moves. */
+export function fixedBeside(columns: readonly Column[]): number[] {
+  const byName = new Map(columns.map((column) => [nameKey(column.name), column]));
+  return [...columns.keys()].filter((index) => {
+    const column = columns[index] as Column;
+    const other = byName.get(nameKey(column.name).replace(/^\S+ /, ''));
+    return (
+      other !== undefined && varies(other) && !varies(column) && column.values.filter(Boolean).length > 1
+    );
+  });
 }

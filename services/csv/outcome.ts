@@ -51,7 +51,11 @@ function checkSums(
   });
   const [first] = gaps;
   if (!first)
-    return { sumsMatch: ours.every((sum, at) => sum === undefined || total.values[at] !== undefined) };
+    return {
+      sumsMatch:
+        file.totalOnlyCount === 0 &&
+        ours.every((sum, at) => sum === undefined || total.values[at] !== undefined),
+    };
   const culprit = file.columns.find((column) => {
     const values = column.values === total.values ? [] : carried(column, false);
     return gaps.every((gap) =>

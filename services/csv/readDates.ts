@@ -1,4 +1,4 @@
-import { shiftDays, type Day } from '@/domain/day';
+import { shiftDays, yearOf, type Day } from '@/domain/day';
 
 import { provenOrder, toDay, writtenDate, type DateOrder, type WrittenDate } from './dates';
 import type { DateCell } from './series';
@@ -42,12 +42,15 @@ export function readDates(
   }
   const latest = isOwnExport ? shiftDays(today, ZONE_DAYS) : today;
   const lastInMonth = new Map([...taken].reverse().map((day) => [day.slice(0, 7), day]));
+  const lastThisYear = taken.find((day) => yearOf(day) === yearOf(today));
   const days = new Map<DateCell, Day | null>();
   for (const [cell, date] of written) {
     const day = toDay(date, order, today);
     if (day === null) throw new FileError('badDate', { ...cell });
-    // A month alone stands for that month's snapshot, so reading the file again adds no second one.
-    const matched = date.day === undefined ? lastInMonth.get(day.slice(0, 7)) : undefined;
+    // A month alone, or this year, stands for its newest snapshot, so reading the file again adds no second one.
+    const inPeriod =
+      date.month === undefined && day === today ? lastThisYear : lastInMonth.get(day.slice(0, 7));
+    const matched = date.day === undefined ? inPeriod : undefined;
     days.set(cell, day > latest ? null : (matched ?? day));
   }
   return days;

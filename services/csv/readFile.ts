@@ -5,18 +5,25 @@ import { stage, type OnProgress } from '@/utils/chunks';
 import { looksLikeBackup } from '../backup';
 import { toLines } from './cells';
 import { layoutOf } from './findLayout';
+import { UnclearAmounts } from './layoutParts';
 import { refuseIfTooLarge } from './limits';
 import { currenciesMeantBy, isNumber } from './numbers';
 import { readDates, type Calendar } from './readDates';
 import { decimalMarkOf, toColumns, type Positions } from './readNumbers';
 import { unescaped, type DateCell, type Layout, type Series } from './series';
 import type { ImportFile, Spelling, SpellingQuestion } from './types';
-import { isTotal, saysTotal } from './words';
+import { isTotal, kindIn, saysTotal } from './words';
 import { FileError } from '../files/fileError';
 
-/** A column of remarks under a heading that we do not know. One stray word is a bad cell instead. */
-const isProse = ({ texts }: Series): boolean =>
-  texts.length > 1 && texts.every((text) => !/^#|\d|^\W*$/.test(text));
+/** Two words, or no digit. `12k` and `500 CR` are amounts that we cannot read. */
+const isRemark = (text: string): boolean =>
+  !/^#|^\W*$/.test(text) && (!/\d/.test(text) || (!isNumber(text) && /[^\d\s]{2}\s.*[^\d\s]{2}/.test(text)));
+
+/** Remarks under a heading that we do not know. Under an account's name, a stray word is a bad cell instead. */
+function isProse({ texts, name, column, tag }: Series): boolean {
+  if (column === name && !tag && !kindIn(name)) return texts.every(isRemark);
+  return texts.length > 1 && texts.every((text) => isRemark(text) && !/\d/.test(text));
+}
 
 function holdsAmounts(series: Series): boolean {
   const { role, texts } = series;
@@ -34,6 +41,23 @@ function datedCells(numeric: readonly Series[]): Set<DateCell> {
   const cells = new Set<DateCell>();
   for (const { dates } of accounts.length > 0 ? accounts : numeric) for (const date of dates) cells.add(date);
   return cells;
+}
+
+/** A total of zero is only a formula, but any other is history that the user should know is skipped. */
+function totalOnlyCount(numeric: readonly Series[], kept: ReadonlySet<DateCell>): number {
+  const skipped = numeric.flatMap(({ role, dates, texts }) =>
+    isTotal(role) ? dates.filter((date, index) => !kept.has(date) && /[1-9]/.test(texts[index] ?? '')) : [],
+  );
+  return new Set(skipped).size;
+}
+
+function readLayout(text: string, { amountColumn }: Spelling): Layout | SpellingQuestion {
+  try {
+    return layoutOf(toLines(text), /[\r\n]$/.test(text.slice(-1)), amountColumn);
+  } catch (error) {
+    if (error instanceof UnclearAmounts) return { about: 'amountColumn', columns: error.columns };
+    throw error;
+  }
 }
 
 function readCurrencies({ series, currencies }: Layout): string[] {
@@ -79,7 +103,8 @@ export async function readFile(
   onProgress?: OnProgress,
 ): Promise<ImportFile | SpellingQuestion> {
   if (looksLikeBackup(text)) throw new FileError('isBackup');
-  const layout = layoutOf(toLines(text), /[\r\n]$/.test(text.slice(-1)));
+  const layout = readLayout(text, spelling);
+  if ('about' in layout) return layout;
   const filled = layout.series.filter(({ texts }) => texts.length > 0);
   const numeric = filled.filter(holdsAmounts);
   const accounts = numeric.filter(({ role }) => !isTotal(role));
@@ -122,6 +147,7 @@ export async function readFile(
     isOwnExport,
     isUndated: layout.isUndated ?? false,
     futureCount: new Set(future.map((cell) => cell.text)).size,
+    totalOnlyCount: totalOnlyCount(numeric, cells),
     unread: [...layout.unread, ...namesOf(passedOver.filter((series) => !isProse(series)))],
     droppedNotes: [...layout.droppedNotes, ...namesOf([...otherNotes, ...passedOver.filter(isProse)])],
     currencies,

@@ -6,17 +6,19 @@ import type { DateOrder } from './dates';
 import type { DecimalMark } from './numbers';
 import type { Role } from './words';
 
-/** What the user says about spelling, where the file cannot. */
+/** What the user says about how to read the file, where it cannot. */
 export interface Spelling {
   dateOrder?: DateOrder;
   decimalMark?: DecimalMark;
+  /** The index of the column that holds the balances, in a file with a line for each account. */
+  amountColumn?: number;
 }
 
-/** A cell that can be read two ways, with what each would make of it. */
-export type SpellingQuestion = { example: string } & (
-  | { about: 'dateOrder'; readings: Record<DateOrder, Day | null> }
-  | { about: 'decimalMark'; readings: Record<DecimalMark, Money> }
-);
+/** A cell that can be read two ways, with what each would make of it, or the columns that may hold the balances. */
+export type SpellingQuestion =
+  | { about: 'dateOrder'; example: string; readings: Record<DateOrder, Day | null> }
+  | { about: 'decimalMark'; example: string; readings: Record<DecimalMark, Money> }
+  | { about: 'amountColumn'; columns: { index: number; name: string }[] };
 
 /** What a file says about a column besides its numbers. */
 export interface Heading {
@@ -53,6 +55,8 @@ export interface ImportFile {
   /** It names no date, and is taken as today's. */
   isUndated: boolean;
   futureCount: number;
+  /** The dates that are skipped because they hold a total and no balances. */
+  totalOnlyCount: number;
   /** The headings of what holds no amounts, such as percentages or text. */
   unread: string[];
   /** The headings of notes that have no place in a snapshot. */

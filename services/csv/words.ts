@@ -42,6 +42,7 @@ const GROUPS =
   'cash|savings|investments?|retirement|property|real estate|vehicles?|crypto|loans?|(?:credit )?cards?';
 const summed = (what: string): string => `(?:(?:${TOTAL}) )?(?:${what})(?: (?:${TOTAL}))?`;
 
+const PERIODIC = 'monthly|yearly|annual';
 const YEAR = 'year|jahr';
 const LABELS = `${YEAR}|quarter|age|#|no|id`;
 
@@ -52,7 +53,7 @@ const ROLES = {
   // "Total cash" is a subtotal, but "Total Stock Market" is a fund, and "Savings 4.5%" an account.
   derived: whole(
     `sub ?totals?.*|(?:${TOTAL}) (?:${GROUPS})|.+ (?:${TOTAL})|.*%.*change.*|\\D*%|%.*|` +
-      '(?:(?:monthly|yearly|annual|net worth|net|total) )?(?:change|difference|diff|delta|growth|gain)|' +
+      `(?:(?:${PERIODIC}|net worth|net|total) )?(?:change|difference|diff|delta|growth|gain)|` +
       '(?:gain|profit) ?/ ?loss|yoy|month over month|year over year|' +
       `veranderung|differenz|average|index|${LABELS}`,
   ),
@@ -80,6 +81,8 @@ const matcher =
 
 /** "Total debt" claims to be a sum. "Debt" might be one account. */
 export const saysTotal = matcher(new RegExp(`(?:^| )(?:${TOTAL})(?: |$)`));
+/** "Monthly savings" is more often what is put by than what is there. */
+export const namesFlow = matcher(new RegExp(`^(?:${PERIODIC}) `));
 export const namesYear = matcher(whole(YEAR));
 /** Numbers that only label a line. */
 export const namesLabel = matcher(whole(LABELS));

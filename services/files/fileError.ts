@@ -34,7 +34,8 @@ export type FileProblem =
   | 'twoBalances'
   | 'mixedCurrencies'
   | 'tooManyAccounts'
-  | 'tooManyBalances';
+  | 'tooManyBalances'
+  | 'tooManyDates';
 
 /** Why a file was refused, with what its message needs in order to point at the place. */
 export class FileError extends Error {

@@ -62,6 +62,12 @@ test.each([
     '310000.00',
   ],
   [
+    'a target, and what is put by each month',
+    'Date,Savings,Monthly savings,Target savings,Joint savings / 2026-10-31,1000,50,5000,7 / 2026-11-30,1100,75,5000,9',
+    { 'Monthly savings': 'leaveOut', 'Target savings': 'leaveOut' },
+    '1109.00',
+  ],
+  [
     'round figures that add up by chance',
     'Account,Balance / Checking,5000 / Savings,10000 / Car,15000 / Student loan,20000',
     {},
@@ -76,7 +82,8 @@ test.each([
 test.each([
   ['sideBySide', 'Assets,Value,Liabilities,Balance / House,300000,Mortgage,200000', {}],
   ['noAmountColumn', 'Item,Value,Owed / House,300000,200000 / Savings,5000,', { names: 'Value, Owed' }],
-  ['noAmountColumn', 'Date,Asset,Amount,Price / 2026-07-31,Bitcoin,0.5,60000', { names: 'Amount, Price' }],
+  ['badAmount', 'Date,Cash,Dad / 2026-10-31,1,12k / 2026-11-30,2,13k', { text: '12k' }],
+  ['badAmount', 'Date,Cash,Savings / 2026-10-31,1,about 500 or so', { column: 'Savings' }],
 ])('%s: %s', async (problem, rows, details) => {
   await expect(preview(rows)).rejects.toMatchObject({ problem, details });
 });
@@ -93,4 +100,32 @@ test('gaps that are filled, and values that change sides, are pointed out', asyn
     'Date,Mortgage,Visa / 2026-07-31,-2000,4 / 2026-08-31,1990, / 2026-09-30,1980,5',
   );
   expect(outcome).toMatchObject({ gapCount: 1, crossing: ['Mortgage'] });
+});
+
+test('which of two columns holds the balances is asked', async () => {
+  const text = 'Date,Account,Account number,Amount\n2026-07-31,Savings,4711,20';
+  const app = await install();
+  expect((await app.preview(text)).question.columns.map(({ name }) => name)).toEqual([
+    'Account number',
+    'Amount',
+  ]);
+  const { file, outcome } = await app.preview(text, { spelling: { amountColumn: 3 } });
+  expect([file.unread, outcome.netWorths[0].netWorth]).toEqual([['Account number'], 2000n]);
+});
+
+test('remarks are listed as not kept, with digits in them or only one', async () => {
+  const { file } = await preview(
+    'Date,Savings,Events,Why / 2026-10-31,20,paid 500 tax, / 2026-11-30,22,new job,bonus',
+  );
+  expect(file.droppedNotes).toEqual(['Events', 'Why']);
+});
+
+test.each([
+  ['14000', 1, false],
+  ['0', 0, true],
+])('a date with only a total of %s', async (total, totalOnlyCount, sumsMatch) => {
+  const { file, outcome } = await preview(
+    `Date,Checking,Savings,Net worth / 2026-09-30,,,${total} / 2026-10-31,1000,20000,21000`,
+  );
+  expect([file.totalOnlyCount, outcome.sumsMatch]).toEqual([totalOnlyCount, sumsMatch]);
 });

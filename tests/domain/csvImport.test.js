@@ -140,6 +140,16 @@ describe('into a household', () => {
     expect(app.named('Old car').archived).toBe(true);
   });
 
+  test('this year again, a month later, adds nothing', async () => {
+    const text = 'Year,Savings\n2026,100\n2027,200';
+    await imported(text);
+    const app = await launch({ clock: () => new Date(NOW.getTime() + 33 * 86_400_000) });
+    await app.actions.editAccount(app.named('Savings'), { balance: 25_000n });
+    await app.importCsv(text);
+    expect(app.netWorths()).toEqual({ '2026-12-31': '100.00', '2027-01-06': '200.00' });
+    expect(app.named('Savings').balance).toBe(25_000n);
+  });
+
   test.each([false, true])(
     'this month again, two days later, adds nothing (replace: %s)',
     async (replace) => {

@@ -141,3 +141,14 @@ test('Liability and then Asset keeps the units, unless an amount was typed meanw
   await taps('side-asset', 'account-save');
   expect(stored()).toEqual([[700, null]]);
 });
+
+test('a balance that reaches an account of no units works the units back', async () => {
+  const factor = { mode: 'units', value: 0n, price: 5_000_000_000_000n };
+  await launch({ accounts: [account('Coins', 'crypto', 1000, { factor })] });
+  await tap('account-row');
+  expect(figures()).toEqual(['0.02', '50,000.00']);
+  await taps('back', 'save-snapshot');
+  expect(textOf('snapshot-change-factor')).toBe('0.02 units');
+  await fill('snapshot-balance', '60000');
+  expect(textOf('snapshot-product')).toBe('1,200.00');
+});

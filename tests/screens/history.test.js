@@ -49,6 +49,16 @@ test('each year opens with its result, from a snapshot at most 45 days before it
   ]);
 });
 
+test('with snapshots on the 1st, a year runs to the next 1 January', async () => {
+  const snapshots = historyOf({ '2025-01-01': 100, '2025-12-01': 120, '2026-01-01': 150, '2026-02-01': 165 });
+  await launch({ plan: 'lifetime', snapshots });
+  await tap('tab-history');
+  expect(textsOf('history-year')).toEqual([
+    '2026 +15.00 +10% since 1 Jan 2026',
+    '2025 +50.00 +50% since 1 Jan 2025',
+  ]);
+});
+
 test('a newest snapshot that only equals the best is not the highest', async () => {
   await launch({ snapshots: historyOf({ '2026-10-31': 9, '2026-11-30': 1, '2026-12-31': 9 }) });
   await tap('tab-history');

@@ -1,4 +1,3 @@
-/** */
 export function createMemoryFiles() {
   const files = {
     chosen: null,

@@ -1,0 +1,25 @@
+// Takes a CSV file on standard input as far as the change that would be written, and prints how that ended.
+require('sucrase/register/ts');
+const { readFileSync } = require('node:fs');
+const Module = require('node:module');
+const { join } = require('node:path');
+
+const resolve = Module._resolveFilename;
+Module._resolveFilename = (name, ...rest) =>
+  resolve(name.replace(/^@\//, join(__dirname, '../../')), ...rest);
+
+const { answerUse, importChange, outcomeOf, propose, readFile } = require('@/services/csv');
+const { NOTHING_STORED } = require('@/services/repository/applyChange');
+
+async function balancesIn(text) {
+  const file = await readFile(text, {}, { today: '2027-01-06', taken: [] });
+  const choices = propose(file, []).map((choice, at) =>
+    choice.use ? choice : answerUse(choice, file.columns[at], 'asset'),
+  );
+  const plan = { file, choices, replace: false };
+  outcomeOf(plan, NOTHING_STORED, new Date());
+  const { snapshots } = await importChange(plan, NOTHING_STORED, new Date(), () => crypto.randomUUID());
+  return `${snapshots.reduce((count, { lines }) => count + lines.length, 0)} balances`;
+}
+
+balancesIn(readFileSync(0, 'utf8')).then(console.log, (error) => console.log(error.problem ?? error));
