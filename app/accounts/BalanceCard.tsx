@@ -24,6 +24,8 @@ import type { AccountForm } from './useAccountForm';
 const CARD_PADDING = 16;
 const BETWEEN_FIELDS = 32;
 const LARGE = 34;
+/** Side by side, a field must have room for at least this. */
+const A_THIRD = '33.33333333%';
 
 interface BalanceCardProps {
   account?: Account;
@@ -49,7 +51,7 @@ function Figures({ mode, form, pad, onSubmit }: BalanceCardProps & { mode: Facto
   const half = (room - BETWEEN_FIELDS) / 2;
   const resting = (figure: Figure): string =>
     format.field(form.field(`${mode}.${figure}`), figure === 'price');
-  const fitsSideBySide = fitsField(resting('value'), half) && fitsField(resting('price'), half);
+  const fitsSideBySide = [A_THIRD, resting('value'), resting('price')].every((text) => fitsField(text, half));
   // No field moves while it is typed in.
   const isStacked = useHeld(useIsCramped() || !fitsSideBySide, useFieldInUse(pad) !== undefined);
   const width = isStacked ? room : half;

@@ -21,6 +21,9 @@ export interface Line {
   width: number;
 }
 
+/** From the right, where the numbers are. */
+export const hasNumber = (cells: readonly string[]): boolean => cells.findLast(isNumber) !== undefined;
+
 const DELIMITERS = [',', ';', '\t', '|'];
 
 /** Enough of the file to tell its separator and its layout. */

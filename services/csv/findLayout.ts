@@ -1,4 +1,4 @@
-import { SAMPLE_LINES, type Line } from './cells';
+import { hasNumber, SAMPLE_LINES, type Line } from './cells';
 import { isDate } from './dates';
 import { Grid } from './grid';
 import { datesAcross, undatedList } from './layoutsAcross';
@@ -43,8 +43,8 @@ function layoutDown(grid: Grid, dateColumn: number, endsInNewline: boolean): Lay
   // Leaves out footers, and lines such as "Total" or "Average". Any other line of numbers needs a date.
   const lines = grid.body.filter(({ cells }) => {
     const text = cells[dateColumn] ?? '';
-    if (/\d/.test(text) && cells.length > dateColumn + 1 && cells.some(isNumber)) return true;
-    return isDate(text) || (cells.some(isNumber) && !headingRole(text || (cells.find(Boolean) ?? '')));
+    if (/\d/.test(text) && cells.length > dateColumn + 1 && hasNumber(cells)) return true;
+    return isDate(text) || (hasNumber(cells) && !headingRole(text || (cells.find(Boolean) ?? '')));
   });
   grid.refuseIfCutOff(lines, endsInNewline);
 

@@ -1,5 +1,5 @@
 // The layouts with a line for each account.
-import type { Line } from './cells';
+import { hasNumber, type Line } from './cells';
 import { isDate } from './dates';
 import type { Grid } from './grid';
 import {
@@ -12,7 +12,7 @@ import {
   withDebtsBetweenTotals,
 } from './layoutParts';
 import { refuseIfTooLarge } from './limits';
-import { currencyInHeading, isNumber } from './numbers';
+import { currencyInHeading } from './numbers';
 import { columnLetter, newSeries, type DateCell, type Layout, type Series } from './series';
 import { namesGroup } from './words';
 import { FileError } from '../files/fileError';
@@ -45,7 +45,7 @@ function linePerAccount(
   endsInNewline: boolean,
 ): Layout {
   grid.refuseIfCutOff(
-    grid.body.filter(({ cells }) => cells.some(isNumber)),
+    grid.body.filter(({ cells }) => hasNumber(cells)),
     endsInNewline,
   );
   const nameColumn = grid.columnsWith('name')[0] ?? grid.nameColumn(labels) ?? labels.at(-1) ?? 0;

@@ -1,7 +1,7 @@
 // Some cells are dates only in the light of their heading or their neighbours. They are rewritten in place.
 import { shiftDays } from '@/domain/day';
 
-import { SAMPLE_LINES, type Line } from './cells';
+import { hasNumber, SAMPLE_LINES, type Line } from './cells';
 import { isDate, monthNamed, wholeYear } from './dates';
 import { isNumber } from './numbers';
 import { headingRole } from './series';
@@ -82,6 +82,6 @@ export function spellOutDates(lines: readonly Line[]): void {
     if (!hasDates && cells.some((text) => headingRole(text) === 'date' || namesYear(text)))
       return spellOutDown(line, lines.slice(index + 1));
     // The data has begun.
-    if (cells.some(isNumber)) return;
+    if (hasNumber(cells)) return;
   }
 }

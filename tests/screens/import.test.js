@@ -11,6 +11,18 @@ async function choose(text) {
 
 const answer = (index, testID) => tap(within(all('import-question')[index]).getByTestId(testID));
 
+test('an import asks which column holds the balances, and says what it skips', async () => {
+  await launch();
+  await choose(
+    'Date,Account,Rate,Amount\n2026-10-31,Net worth,,90\n2026-11-30,Savings,2,100\n2026-11-30,Net worth,,100',
+  );
+  await tap('Amount');
+  expect(textsOf('import-date')).toEqual(['30 Nov 2026 100.00']);
+  expect(textOf('import-remarks')).toMatch(
+    /^1 date has a total but no balances.* Not read as balances: Rate\.$/,
+  );
+});
+
 test('an import names a bad cell, asks what it cannot settle, and keeps its preview behind the Paywall', async () => {
   await launch({ accounts: HOUSEHOLD });
   await choose('Date,Savings,Car\n2025-01-31,100,9000\n2025-02-28,#REF!,8900');
