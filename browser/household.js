@@ -35,7 +35,7 @@ function household({ accounts: accountCount, snapshots: snapshotCount, seed = 7,
       id: idOf('acc00000', index),
       name: round ? `${name} ${round + 1}` : name,
       kind,
-      cents: start * 100,
+      cents: start * (100 + 7 * round),
       drift,
       noise,
     };
