@@ -14,12 +14,12 @@ import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { accountOfField, factorField } from '@/domain/draft';
 import { factorAt } from '@/domain/factor';
-import { fieldOf, type SheetEntry } from '@/domain/snapshotForm';
+import { fieldOf } from '@/domain/snapshotForm';
 import { useHeld } from '@/hooks/useHeld';
 import { cn } from '@/utils/cn';
 
 import { RowCaption } from './RowCaption';
-import { useReading, type SheetReader } from './useReading';
+import { useReading, type RowReading, type SheetReader } from './useReading';
 
 interface BalanceRowProps {
   reader: SheetReader;
@@ -38,19 +38,8 @@ const GAP = 12;
 /** The field is beside the name or, where that leaves too little room, above the caption: never below it. */
 export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): ReactElement {
   const { reader, index, pad, insists } = props;
-  const { typed, typedFactor, ...entry } = useReading(reader, ({ entries, toCheck, typed: all }) => {
-    const own = entries[index] as SheetEntry;
-    const id = own.row.accountId;
-    // Without its `factor`, which is a new object each time.
-    return {
-      ...own,
-      factor: undefined,
-      isDoubtful: toCheck.includes(own),
-      typed: all[id],
-      typedFactor: all[factorField(id)],
-    };
-  });
-  const { row, amount, error, isFactorError } = entry;
+  const entry = useReading(reader, ({ entries }) => entries[index] as RowReading);
+  const { row, amount, error, isFactorError, typed, typedFactor } = entry;
   const { accountId, accountName: name, factor, start } = row;
   const t = useWords();
   const format = useFormat();

@@ -1,16 +1,23 @@
 import type { AmountRules } from '@/domain/amountText';
-import type { SnapshotDraft } from '@/domain/draft';
+import { factorField, type SnapshotDraft } from '@/domain/draft';
 import type { SheetRow } from '@/domain/sheetRows';
 import { doubtful, linesOf, readEntry, type Occasion, type SheetEntry } from '@/domain/snapshotForm';
 import { kindTotalsOf, totalsOf, type KindTotals, type Totals } from '@/domain/totals';
 
 import { useDraft, type DraftKeeper } from './useDraft';
 
+/** How a row reads. It stays the same object until that changes, so other rows' keystrokes cost it nothing. */
+export interface RowReading extends SheetEntry {
+  typed?: string;
+  typedFactor?: string;
+  isDoubtful: boolean;
+}
+
 /** How the whole sheet reads. */
 export interface SheetReading {
   typed: SnapshotDraft['typed'];
-  entries: readonly SheetEntry[];
-  toCheck: readonly SheetEntry[];
+  entries: readonly RowReading[];
+  toCheck: readonly RowReading[];
   isEmpty: boolean;
   byKind: KindTotals;
   totals: Totals;
@@ -33,13 +40,21 @@ export function createReader(
   function read(): SheetReading {
     const { typed } = keeper.state.getState();
     if (last?.typed === typed) return last;
-    const entries = rows.map((row) => readEntry(row, typed, rules, occasion));
+    const plain = rows.map((row, index): RowReading => {
+      const own = { typed: typed[row.accountId], typedFactor: typed[factorField(row.accountId)] };
+      const before = last?.entries[index];
+      if (before && before.typed === own.typed && before.typedFactor === own.typedFactor) return before;
+      return { ...readEntry(row, typed, rules, occasion), ...own, isDoubtful: false };
+    });
+    const doubts = new Set(doubtful(plain, occasion));
+    const entries = plain.map((entry) =>
+      entry.isDoubtful === doubts.has(entry) ? entry : { ...entry, isDoubtful: doubts.has(entry) },
+    );
     const lines = linesOf(entries);
-    const toCheck = doubtful(entries, occasion);
     last = {
       typed,
       entries,
-      toCheck,
+      toCheck: entries.filter(({ isDoubtful }) => isDoubtful),
       isEmpty: lines.length === 0,
       byKind: kindTotalsOf(lines),
       totals: totalsOf(lines),

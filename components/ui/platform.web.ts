@@ -9,11 +9,14 @@ export const textScaleOf = (): number =>
 
 const elementOf = (input: TextInput): HTMLInputElement => input as unknown as HTMLInputElement;
 
+/** This many characters fit in any amount field. */
+const ALWAYS_FITTING = 12;
+
 export function select(input: TextInput, { start, end }: Selection): void {
   const element = elementOf(input);
   element.setSelectionRange(start, end);
-  // A caret that a script has moved is not scrolled to.
-  if (start === element.value.length) element.scrollLeft = 1e6;
+  // A caret that a script has moved is not scrolled to. Scrolling costs a layout.
+  if (start > ALWAYS_FITTING && start === element.value.length) element.scrollLeft = 1e6;
 }
 
 export const SELECTION_LAGS = false;
