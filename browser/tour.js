@@ -56,10 +56,11 @@ async function tour(app, backup, look) {
   await tap('kind-account');
   await tap('account-mode-share');
   await id('account-factor').fill('100 ÷ 3');
-  await id('account-balance').fill('840000');
+  await id('account-balance').fill('885000');
   await see('account-share', 'account-product');
   await visit('account-save', 'real-estate-share', 'kind-share');
   await back();
+  await see('dashboard-share', 'kind-column-cash');
   await visit('tab-add', 'add', 'sheet-close');
   await tap('sheet-close');
   await visit('kind-column-cash', 'kind', 'balance-at-snapshot');

@@ -7,7 +7,8 @@ const { household, toBackup } = require('../browser/household');
 const { serve } = require('../browser/serve');
 const { tour } = require('../browser/tour');
 
-const SCREENS = ['dashboard', 'snapshot', 'detail', 'charts', 'reminders'];
+/** The Dashboard is taken after the tour has revalued the flat, so that the sheet starts from its figure. */
+const SCREENS = ['dashboard-share', 'snapshot', 'detail', 'charts', 'reminders'];
 
 (async () => {
   const server = await serve();
