@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { kindMoves } from '@/domain/comparison';
 import { KINDS_OF, type Kind, type Side } from '@/domain/kind';
 import { shares, type Money } from '@/domain/money';
-import type { KindTotals } from '@/domain/totals';
+import type { SnapshotLine } from '@/domain/snapshot';
+import { kindTotalsOf } from '@/domain/totals';
 
 import { Amount } from './Amount';
 import { useFormat } from './Format';
+import { KindMoves } from './KindMoves';
 import { KIND_LOOKS, KindTile } from './kinds';
 import { Card, Spread } from './ui/Card';
 import { usePageWidth, usePalette, useTextScale } from './ui/Display';
@@ -107,9 +110,9 @@ function Line({ slice }: { slice: Slice }): ReactElement {
 
 interface BreakdownProps {
   side: Side;
-  now: KindTotals;
-  /** The totals that changes are measured from, if there are any. */
-  before?: KindTotals;
+  lines: readonly SnapshotLine[];
+  /** What changes are measured from, if there is anything. */
+  linesBefore?: readonly SnapshotLine[];
   /** Names the time that the changes cover. */
   period?: string;
   /** With it, a kind is a button, and an empty one offers to add an account. */
@@ -123,8 +126,8 @@ interface BreakdownProps {
  */
 export function Breakdown({
   side,
-  now,
-  before,
+  lines,
+  linesBefore,
   period,
   onPress,
   testIDPrefix,
@@ -132,6 +135,10 @@ export function Breakdown({
   const t = useWords();
   const format = useFormat();
   const kinds = KINDS_OF[side];
+  const [now, before] = [kindTotalsOf(lines), linesBefore && kindTotalsOf(linesBefore)];
+  const moves = kindMoves(linesBefore ?? [], lines).filter(
+    ({ from, to }) => kinds.includes(from) || kinds.includes(to),
+  );
   const percents = shares(kinds.map((kind) => now[kind] ?? 0n));
   const slices = kinds.map((kind, index): Slice => ({
     kind,
@@ -189,6 +196,7 @@ export function Breakdown({
         </View>
       )}
       {[...(hasColumns ? [] : main), ...other].map((slice) => cell(slice, <Line slice={slice} />))}
+      <KindMoves moves={moves} className="px-3 pt-2" />
     </Card>
   );
 }

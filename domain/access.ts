@@ -31,7 +31,3 @@ export const accessFor = (fullAccess: boolean): Access => (fullAccess ? FULL : F
 /** After a lapse every account stays; only growing past the limit is refused. */
 export const allowsActiveAccounts = (access: Access, before: number, after: number): boolean =>
   after <= before || after <= access.activeAccounts;
-
-/** Takes snapshots newest first. */
-export const visibleSnapshots = <Item>(access: Access, snapshots: readonly Item[]): readonly Item[] =>
-  snapshots.length > access.visibleSnapshots ? snapshots.slice(0, access.visibleSnapshots) : snapshots;

@@ -1,7 +1,9 @@
 import { dayOf, type Day, type Instant } from './day';
-import { allowsUnits, isValidFactor, productOf, type Factor } from './factor';
-import { sideOf, type Holding, type Kind } from './kind';
+import { allowsUnits, givesBalance, isValidFactor, type Factor } from './factor';
+import { sideOf, type Holding } from './kind';
+import { withBalance } from './liveBalance';
 import { MAX_BALANCE } from './money';
+import type { SnapshotLine } from './snapshot';
 import { cleanName, cleanNote, nameError, noteTooLong } from './text';
 
 /** What the Account Editor edits. */
@@ -20,6 +22,8 @@ export interface Account extends AccountFields {
   balanceAsOf: Day;
   /** The day its amount was last typed. A snapshot that only carries it along does not move it. */
   valuedOn: Day;
+  /** The day its units or its share last changed. */
+  factorSince: Day;
   createdAt: Instant;
   updatedAt: Instant;
 }
@@ -35,10 +39,10 @@ export const isValidEdit = ({ name, note = '', balance = 0n, kind = 'cash', fact
   balance <= MAX_BALANCE &&
   (!factor ||
     (isValidFactor(factor) &&
-      productOf(factor) === balance &&
+      givesBalance(factor, balance) &&
       (factor.mode === 'share' || allowsUnits(kind))));
 
-/** Differs once there is newer word on the account's balance. Stored drafts hold these, so the form is fixed. */
+/** Differs once there is newer word on the account's balance. */
 export const stampOf = ({ kind, balance, balanceAsOf, archived, factor }: Account): string =>
   [sideOf(kind), balance, balanceAsOf, Number(archived), ...(factor ? [factor.mode, factor.value] : [])].join(
     ' ',
@@ -46,6 +50,13 @@ export const stampOf = ({ kind, balance, balanceAsOf, archived, factor }: Accoun
 
 export const activeAccounts = (accounts: readonly Account[]): Account[] =>
   accounts.filter((account) => !account.archived);
+
+export const lineOf = ({ id, name, kind, balance }: Account): SnapshotLine => ({
+  accountId: id,
+  accountName: name,
+  kind,
+  balance,
+});
 
 export const byPosition = (a: Account, b: Account): number =>
   a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1);
@@ -69,35 +80,34 @@ const cleaned = ({ name, kind, balance, note, factor = null }: AccountFields): A
   factor,
 });
 
-export const newAccount = (id: string, fields: AccountFields, sortOrder: number, now: Date): Account => ({
+export const newAccount = (
+  id: string,
+  fields: AccountFields,
+  sortOrder: number,
+  now: Date,
+  day: Day = dayOf(now),
+): Account => ({
   ...cleaned(fields),
   id,
   archived: false,
   sortOrder,
-  balanceAsOf: dayOf(now),
-  valuedOn: dayOf(now),
+  balanceAsOf: day,
+  valuedOn: day,
+  factorSince: day,
   createdAt: now.toISOString(),
   updatedAt: now.toISOString(),
 });
 
 /** A balance that is typed is true for today, even if it is the same. */
-export const editedAccount = (account: Account, edit: AccountEdit, now: Date): Account => ({
-  ...account,
-  ...cleaned({ ...account, ...edit }),
-  archived: edit.archived ?? account.archived,
-  ...(edit.balance !== undefined && { balanceAsOf: dayOf(now), valuedOn: dayOf(now) }),
-  updatedAt: now.toISOString(),
-});
-
-/**
- * The newest information wins: a balance for `date` replaces the live one unless that is newer.
- * Nothing is newer than today, even after flying west over midnight.
- */
-export const takesBalanceFor = (account: Account, date: Day, today: Day): boolean =>
-  account.balanceAsOf <= date || date >= today;
-
-export const onSameSide = (a: { kind: Kind }, b: { kind: Kind }): boolean =>
-  sideOf(a.kind) === sideOf(b.kind);
+export function editedAccount(account: Account, edit: AccountEdit, now: Date): Account {
+  const fields = cleaned({ ...account, ...edit });
+  return {
+    ...(edit.balance === undefined ? account : withBalance(account, fields, dayOf(now))),
+    ...fields,
+    archived: edit.archived ?? account.archived,
+    updatedAt: now.toISOString(),
+  };
+}
 
 /** The two accounts that trade places when one moves a step within its kind; none at the end of the list. */
 export function moveWithinKind(accounts: readonly Account[], id: string, step: -1 | 1): Account[] {

@@ -1,12 +1,13 @@
 // How long ago an amount was last typed, as opposed to carried along by a snapshot.
-import { daysBetween, type Day } from './day';
+import { isNewer, shiftDays, type Day } from './day';
 import type { Holding, Kind } from './kind';
 import type { Money } from './money';
 
 const VALUED_YEARLY: readonly Kind[] = ['real_estate', 'vehicle', 'other_asset'];
 
+/** An age that a wrong clock has left unknown counts as old. */
 export const isStale = ({ kind, balance }: Holding, valuedOn: Day, today: Day): boolean =>
-  balance > 0n && daysBetween(valuedOn, today) > (VALUED_YEARLY.includes(kind) ? 365 : 90);
+  balance > 0n && !isNewer(valuedOn, shiftDays(today, VALUED_YEARLY.includes(kind) ? -366 : -91), today);
 
 /**
  * For data that did not record it: the first day of the unbroken run of this balance that leads up to `asOf`.

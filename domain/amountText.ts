@@ -1,4 +1,4 @@
-import { canMean, hasMinorUnits } from './currency';
+import { canMean, findCurrency, hasMinorUnits, smallestAmount } from './currency';
 import { divideRounded, MAX_BALANCE, tenTo, toDecimal } from './money';
 import { bareNumber, inAsciiDigits, isWellGrouped, splitDigits } from './numberText';
 
@@ -12,11 +12,12 @@ export interface Marks {
 export interface AmountRules {
   marks: Marks;
   currency: string;
-  /** The decimals that the field keeps. Its value is a whole number of the last of them. */
-  places: 2 | 8;
-  /** The field holds a percentage, which may be written with its sign. */
-  isPercent?: boolean;
+  quantity: Quantity;
 }
+
+/** The decimals that each sort of field keeps. Its value is a whole number of the last of them. */
+export const PLACES = { money: 2, price: 8, units: 8, percent: 8 } as const;
+export type Quantity = keyof typeof PLACES;
 
 export type AmountError =
   | 'empty'
@@ -35,7 +36,7 @@ export type ParsedAmount = { amount: bigint; error?: undefined } | { amount?: un
 export const LONGEST_SUM = 200;
 const TERM_PLACES = 8;
 
-const OPERATOR = /([-−–+×*÷/])/;
+export const OPERATOR = /([-−–+×*÷/])/;
 /** A sum may stop at an operator. A bank's trailing minus (`500-`) is a sign, so only the keypad's counts. */
 const UNFINISHED = /(?:[+×*÷/]| −)\s*$/;
 /** `2026-01-31`, `31/1/26`, `2026-01` and `01/2026` would all work out to something. */
@@ -65,8 +66,19 @@ function decimalMarkOf(body: string, { marks, currency }: AmountRules): string |
 /** An exact value. The denominator is positive. */
 type Fraction = [numerator: bigint, denominator: bigint];
 
+/** What a wallet or a broker writes beside a number of units, such as `BTC` or `shares`. */
+const UNIT_NAME = /^\s*[a-z]{3,6}(?= )|[a-z]{3,6}\s*$/i;
+/** These look like the name of a unit, but would scale the number. */
+const MULTIPLIER = /^(?:thou|mill?|mio|mln|bill?|bln|mrd|lakhs?|crores?|sats?|bits|g?wei|[mu]btc)$/i;
+
+function withoutLabel(text: string, quantity: Quantity): string {
+  if (quantity === 'percent') return text.replace('%', '');
+  const name = quantity === 'units' ? UNIT_NAME.exec(text)?.[0].trim() : undefined;
+  return name && !MULTIPLIER.test(name) && !findCurrency(name.toUpperCase()) ? text.replace(name, '') : text;
+}
+
 function readTerm(text: string, rules: AmountRules, places: number): Fraction | AmountError {
-  const bare = bareNumber(rules.isPercent ? text.replace('%', '') : text);
+  const bare = bareNumber(withoutLabel(text, rules.quantity));
   if (!bare) return 'notANumber';
   const mark = decimalMarkOf(bare.body, rules);
   const digits = splitDigits(bare.body, mark);
@@ -79,14 +91,23 @@ function readTerm(text: string, rules: AmountRules, places: number): Fraction | 
   return bare.negative && numerator > 0n ? 'negative' : [numerator, tenTo(digits.fraction.length)];
 }
 
+const isScaling = (operator = '+'): boolean => '×*÷/'.includes(operator);
+
+/** A wallet gives more decimals than are kept, so units may have any number, and are rounded. */
+function mostDecimals({ quantity }: AmountRules, isInProduct: boolean): number {
+  if (quantity === 'units') return Infinity;
+  return isInProduct ? TERM_PLACES : PLACES[quantity];
+}
+
 /** Works out × and ÷ first, exactly. */
 function workOut(parts: readonly string[], rules: AmountRules): Fraction | AmountError {
   const addends: Fraction[] = [];
   for (let index = 0; index < parts.length; index += 2) {
-    const term = readTerm(parts[index] ?? '', rules, parts.length > 1 ? TERM_PLACES : rules.places);
-    if (typeof term === 'string') return term;
     const operator = parts[index - 1] ?? '+';
-    if ('×*÷/'.includes(operator)) {
+    const places = mostDecimals(rules, isScaling(operator) || isScaling(parts[index + 1]));
+    const term = readTerm(parts[index] ?? '', rules, places);
+    if (typeof term === 'string') return term;
+    if (isScaling(operator)) {
       const [top, bottom] = '×*'.includes(operator) ? term : [term[1], term[0]];
       if (bottom === 0n) return 'dividesByZero';
       const [numerator, denominator] = addends.pop() ?? [1n, 1n];
@@ -100,16 +121,19 @@ function workOut(parts: readonly string[], rules: AmountRules): Fraction | Amoun
 export function parseAmount(text: string, rules: AmountRules): ParsedAmount {
   if (text.length > LONGEST_SUM) return { error: 'tooLong' };
   if (text.trim() === '') return { error: 'empty' };
-  const value = DATE.test(inAsciiDigits(text).trim()) ? 'notANumber' : workOut(partsOf(text), rules);
+  const parts = partsOf(text);
+  const value = DATE.test(inAsciiDigits(text).trim()) ? 'notANumber' : workOut(parts, rules);
   if (typeof value === 'string') return { error: value };
-  const amount = divideRounded(value[0] * tenTo(rules.places), value[1]);
+  const places = PLACES[rules.quantity];
+  const step = rules.quantity === 'money' && parts.length > 1 ? smallestAmount(rules.currency) : 1n;
+  const amount = divideRounded(value[0] * tenTo(places), value[1], step);
   if (amount < 0n) return { error: 'negative' };
-  return amount > MAX_BALANCE * tenTo(rules.places - 2) ? { error: 'tooLarge' } : { amount };
+  return amount > MAX_BALANCE * tenTo(places - 2) ? { error: 'tooLarge' } : { amount };
 }
 
 /** A value as a field holds it while it is edited: no grouping marks, and no zero fraction. */
-export function plainText(value: bigint, { marks, places }: AmountRules): string {
-  return toDecimal(value, places)
-    .replace(places === 2 ? /\.00$/ : /\.?0+$/, '')
+export function plainText(value: bigint, { marks, quantity }: AmountRules): string {
+  return toDecimal(value, PLACES[quantity])
+    .replace(quantity === 'money' ? /\.00$/ : /\.?0+$/, '')
     .replace('.', marks.decimal);
 }

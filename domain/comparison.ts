@@ -1,6 +1,6 @@
 import { groupByKind, KINDS, sideOf, worthOf, type Holding, type Kind, type Side } from './kind';
 import type { Money } from './money';
-import type { SnapshotLine } from './snapshot';
+import { linesByAccount, type SnapshotLine } from './snapshot';
 import { kindTotalsOf } from './totals';
 
 /** An amount on two dates. `side` says which direction is better. */
@@ -32,9 +32,7 @@ export function compareAccounts(
   b: readonly SnapshotLine[],
   later: 'a' | 'b',
 ): AccountPair[] {
-  const byId = (lines: readonly SnapshotLine[]): Map<string, SnapshotLine> =>
-    new Map(lines.map((line) => [line.accountId, line]));
-  const [inA, inB] = [byId(a), byId(b)];
+  const [inA, inB] = [linesByAccount(a), linesByAccount(b)];
   const [newer, older, inNewer] = later === 'b' ? [b, a, inB] : [a, b, inA];
   const goneSince = older.filter(({ accountId }) => !inNewer.has(accountId));
   const rows = [...newer, ...goneSince].map(({ accountId, accountName, kind }) => ({
@@ -55,4 +53,39 @@ export function compareKinds(a: readonly Holding[], b: readonly Holding[]): (Pai
     a: inA[kind] ?? 0n,
     b: inB[kind] ?? 0n,
   }));
+}
+
+/** An account that changed kind between two dates, which moves its balance from one subtotal to another. */
+export interface KindMove {
+  accountId: string;
+  name: string;
+  from: Kind;
+  to: Kind;
+  /** What it held under the kind that it left. */
+  balance: Money;
+}
+
+export function kindMoves(a: readonly SnapshotLine[], b: readonly SnapshotLine[]): KindMove[] {
+  const inA = linesByAccount(a);
+  return b.flatMap(({ accountId, accountName: name, kind }) => {
+    const before = inA.get(accountId);
+    if (!before || before.kind === kind || before.balance === 0n) return [];
+    return [{ accountId, name, from: before.kind, to: kind, balance: before.balance }];
+  });
+}
+
+/** The names of the lines that replacing `a` with `b` would change, remove and add. */
+export function lineChanges(
+  a: readonly SnapshotLine[],
+  b: readonly SnapshotLine[],
+): Record<'changed' | 'removed' | 'added', string[]> {
+  const [inA, inB] = [linesByAccount(a), linesByAccount(b)];
+  const contentOf = ({ kind, balance, factor }: SnapshotLine): string =>
+    [kind, balance, factor?.value].join();
+  const names = (lines: readonly SnapshotLine[]): string[] => lines.map((line) => line.accountName);
+  return {
+    changed: names(b.filter((line) => contentOf(line) !== contentOf(inA.get(line.accountId) ?? line))),
+    removed: names(a.filter((line) => !inB.has(line.accountId))),
+    added: names(b.filter((line) => !inA.has(line.accountId))),
+  };
 }

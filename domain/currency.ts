@@ -32,6 +32,9 @@ export const findCurrency = (code: string): Currency | undefined => BY_CODE.get(
 
 export const hasMinorUnits = (code: string): boolean => findCurrency(code)?.hasMinorUnits ?? true;
 
+/** In hundredths. Sums and products are rounded to a multiple of it. */
+export const smallestAmount = (code: string): bigint => (hasMinorUnits(code) ? 1n : 100n);
+
 /** Everyday signs that the table lacks. */
 const OTHER_SIGNS: Record<string, string[]> = {
   CHF: ['FR'],

@@ -42,15 +42,22 @@ export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNu
 
 export const monthEnd = (day: Day): Day => shiftDays(shiftMonths(`${day.slice(0, 8)}01`, 1), -1);
 
+export const monthEndBefore = (day: Day): Day => shiftDays(day, -Number(day.slice(8)));
+
 export const yearOf = (day: Day): string => day.slice(0, 4);
+
+/**
+ * Whether a stored day or instant is newer than another. One that is later than now came from a wrong clock,
+ * and is newer than nothing.
+ */
+export const isNewer = (stored: Day | Instant, other: Day | Instant, now: Day | Instant): boolean =>
+  stored > other && stored <= now;
 
 const EARLY_DAYS = 10;
 
 /** The end of last month, early in this one: the day that a late update is usually for. */
-export function recentMonthEnd(today: Day): Day | null {
-  const date = Number(today.slice(8));
-  return date <= EARLY_DAYS ? shiftDays(today, -date) : null;
-}
+export const recentMonthEnd = (day: Day): Day | null =>
+  Number(day.slice(8)) <= EARLY_DAYS ? monthEndBefore(day) : null;
 
 export type DateError = 'invalid' | 'future';
 

@@ -40,6 +40,7 @@ export function hasFullAccess(entitlement: Entitlement, now: Date): boolean {
   const { fullAccess, expiresAt, willRenew, expiryIsEstimate, lastVerifiedAt } = entitlement;
   if (!fullAccess) return false;
   if (expiresAt === null || willRenew || expiryIsEstimate) return true;
-  const grantedPastExpiry = lastVerifiedAt !== null && lastVerifiedAt >= expiresAt;
+  const grantedPastExpiry =
+    lastVerifiedAt !== null && lastVerifiedAt >= expiresAt && lastVerifiedAt <= now.toISOString();
   return grantedPastExpiry || now.toISOString() < expiresAt;
 }

@@ -1,29 +1,25 @@
-// Reading a balance that is typed as two figures. The Account Editor and Snapshot Confirm both use this.
+// The fields that a balance is typed in. The Account Editor and Snapshot Confirm both use them.
 import { parseAmount, plainText, type AmountError, type AmountRules } from './amountText';
-import {
-  isShareInRange,
-  PRICE_PLACES,
-  productOf,
-  VALUE_PLACES,
-  type Factor,
-  type FactorMode,
-} from './factor';
+import { isShareInRange, productOf, QUANTITIES, type Factor, type FactorMode, type Figure } from './factor';
 import { MAX_BALANCE, type Money } from './money';
 
-export type Figure = 'value' | 'price';
+/** What a field holds, and what that is read against. */
+export interface FieldText {
+  text: string;
+  rules: AmountRules;
+}
 
 export const figureRules = (rules: AmountRules, mode: FactorMode, figure: Figure): AmountRules => ({
   ...rules,
-  places: figure === 'value' ? VALUE_PLACES : PRICE_PLACES[mode],
-  isPercent: figure === 'value' && mode === 'share',
+  quantity: QUANTITIES[mode][figure],
 });
 
-/** What a figure's field holds: the typed text, or else the figure that it starts from. */
-export const figureText = (
+/** A field holds the typed text, or else the figure that it starts from. */
+export const fieldText = (
   typed: string | undefined,
   start: bigint | undefined,
   rules: AmountRules,
-): string => typed ?? (start === undefined ? '' : plainText(start, rules));
+): FieldText => ({ rules, text: typed ?? (start === undefined ? '' : plainText(start, rules)) });
 
 export interface Product {
   /** Both are absent if either figure has an error. */
@@ -32,13 +28,13 @@ export interface Product {
   errors: Partial<Record<Figure, AmountError>>;
 }
 
-export function readProduct(mode: FactorMode, texts: Record<Figure, string>, rules: AmountRules): Product {
-  const value = parseAmount(texts.value, figureRules(rules, mode, 'value'));
-  const price = parseAmount(texts.price, figureRules(rules, mode, 'price'));
+export function readProduct(mode: FactorMode, valueField: FieldText, priceField: FieldText): Product {
+  const value = parseAmount(valueField.text, valueField.rules);
+  const price = parseAmount(priceField.text, priceField.rules);
   const isOutOfRange = mode === 'share' && value.amount !== undefined && !isShareInRange(value.amount);
   if (value.error || price.error || isOutOfRange)
     return { errors: { value: isOutOfRange ? 'notAShare' : value.error, price: price.error } };
   const factor = { mode, value: value.amount, price: price.amount };
-  const amount = productOf(factor);
+  const amount = productOf(factor, priceField.rules.currency);
   return amount > MAX_BALANCE ? { errors: { price: 'tooLarge' } } : { factor, amount, errors: {} };
 }

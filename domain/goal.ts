@@ -1,6 +1,6 @@
 import { daysBetween, shiftDays, type Day } from './day';
 import { divideRounded, fromDecimal, toDecimal, type Money } from './money';
-import { periodOf, yearAgo } from './period';
+import { twelveMonthsTo, type Position } from './position';
 import type { Snapshot } from './snapshot';
 import type { Totals } from './totals';
 
@@ -13,7 +13,7 @@ export interface Goal {
   /** Where the bar begins and ends. Debts count as negative, so both kinds of goal run upwards. */
   start: string;
   target: string;
-  /** Reaching it has been announced. */
+  /** The user has dismissed the news that it is reached. */
   wasAnnounced: boolean;
 }
 
@@ -45,6 +45,8 @@ export function progressOf(goal: Goal, totals: Totals): Progress {
   return { percent, covered: now - start, remaining: now >= target ? 0n : target - now };
 }
 
+export const isMet = (goal: Goal, totals: Totals): boolean => progressOf(goal, totals).percent === 100;
+
 const SHORTEST_HISTORY_DAYS = 28;
 const LONGEST_WAIT_DAYS = 18_262n;
 
@@ -55,19 +57,17 @@ export interface Forecast {
   date: Day | null;
 }
 
-/**
- * Extends the last twelve months in a straight line, from `now`: the live totals and the day that they are
- * true for. Null without four weeks of history. Takes snapshots newest first.
- */
+/** Extends the last twelve months in a straight line. Null without four weeks of history. */
 export function forecastOf(
   goal: Goal,
   snapshots: readonly Snapshot[],
-  now: Totals & { date: Day },
+  position: Pick<Position, 'totals' | 'date'>,
   today: Day,
 ): Forecast | null {
-  const [base] = periodOf(snapshots, yearAgo(today));
-  const days = base ? daysBetween(base.date, now.date) : 0;
-  if (!base || days < SHORTEST_HISTORY_DAYS) return null;
+  const now = { ...position.totals, date: position.date };
+  const [base = now] = twelveMonthsTo(now, snapshots);
+  const days = daysBetween(base.date, now.date);
+  if (days < SHORTEST_HISTORY_DAYS) return null;
   const gain = standing(goal.type, now) - standing(goal.type, base);
   const pace = { since: base.date, perMonth: divideRounded(gain * 365n, BigInt(days * 12)) };
   const wait = gain > 0n ? divideRounded(progressOf(goal, now).remaining * BigInt(days), gain) : null;

@@ -18,6 +18,9 @@ export const KINDS_OF: Record<Side, readonly [Kind, ...Kind[]]> = {
 /** The side follows from the kind, so the two can never disagree. */
 export const sideOf = (kind: Kind): Side => (KINDS_OF.asset.includes(kind) ? 'asset' : 'liability');
 
+export const onSameSide = (a: { kind: Kind }, b: { kind: Kind }): boolean =>
+  sideOf(a.kind) === sideOf(b.kind);
+
 /** An account or a snapshot line. The balance is never negative: a debt holds the amount owed. */
 export interface Holding {
   kind: Kind;

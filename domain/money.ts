@@ -10,9 +10,9 @@ export const sum = (amounts: readonly Money[]): Money => amounts.reduce((total, 
 
 export const tenTo = (power: number): bigint => BigInt(`1${'0'.repeat(power)}`);
 
-/** Divides, rounding halves away from zero. The divisor is positive. */
-export function divideRounded(dividend: bigint, divisor: bigint): bigint {
-  const magnitude = (abs(dividend) * 2n + divisor) / (divisor * 2n);
+/** Divides, rounding to a multiple of `step`, with halves away from zero. The divisor is positive. */
+export function divideRounded(dividend: bigint, divisor: bigint, step = 1n): bigint {
+  const magnitude = ((abs(dividend) * 2n + divisor * step) / (divisor * step * 2n)) * step;
   return dividend < 0n ? -magnitude : magnitude;
 }
 

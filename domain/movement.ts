@@ -4,7 +4,7 @@ import { compareAccounts } from './comparison';
 import type { Day } from './day';
 import { effectOf, type Side } from './kind';
 import { abs, sum, type Money } from './money';
-import type { SnapshotLine } from './snapshot';
+import { linesByAccount, type FullSnapshot, type SnapshotLine } from './snapshot';
 import { totalsOf } from './totals';
 
 const NAMED = 3;
@@ -28,9 +28,10 @@ export interface Movement {
   /** Of the accounts that both snapshots hold. Together they are `kept.effect`. */
   assets: Money;
   debts: Money;
-  /** These four add up exactly to the change in net worth. */
+  /** These five add up exactly to the change in net worth. */
   kept: Movers;
   added: Movers;
+  backIn: Movers;
   closed: Movers;
   leftOut: Movers;
 }
@@ -48,18 +49,30 @@ function ranked(all: readonly Mover[]): Movers {
   };
 }
 
-/** An account that the later snapshot lacks was left out if it has lived on since `date`, and else closed. */
+/** The dates of the first and the last snapshot that hold each account, by its id. */
+export type AccountSpans = ReadonlyMap<string, { first: Day; last: Day }>;
+
+export const wasListedBefore = (spans: AccountSpans, accountId: string, date: Day): boolean =>
+  (spans.get(accountId)?.first ?? date) < date;
+
+/** The ids of the accounts that only one of the two holds. Their spans tell why. */
+export function accountsInOne(a: readonly SnapshotLine[], b: readonly SnapshotLine[]): string[] {
+  const [inA, inB] = [linesByAccount(a), linesByAccount(b)];
+  return [...inA.keys(), ...inB.keys()].filter((id) => inA.has(id) !== inB.has(id));
+}
+
+/** An account that the later snapshot lacks was left out if it has lived on since, and else closed. */
 export function movementBetween(
-  before: readonly SnapshotLine[],
-  after: readonly SnapshotLine[],
-  date: Day,
+  { lines: before }: FullSnapshot,
+  { lines: after, date }: FullSnapshot,
   accounts: readonly Account[],
+  spans: AccountSpans,
 ): Movement {
-  const idsOf = (lines: readonly SnapshotLine[]): Set<string> => new Set(lines.map((line) => line.accountId));
-  const [inBefore, inAfter] = [idsOf(before), idsOf(after)];
-  const livedOn = new Set(
+  const [inBefore, inAfter] = [linesByAccount(before), linesByAccount(after)];
+  const held = new Set(
     accounts.filter((each) => !each.archived || each.balanceAsOf > date).map(({ id }) => id),
   );
+  const livedOn = (id: string): boolean => held.has(id) || (spans.get(id)?.last ?? date) > date;
   const all = compareAccounts(before, after, 'b').map(({ accountId, name, side, a, b }) => ({
     accountId,
     name,
@@ -74,8 +87,9 @@ export function movementBetween(
     assets: to.totalAssets - from.totalAssets,
     debts: from.totalLiabilities - to.totalLiabilities,
     kept: those((id) => inBefore.has(id) && inAfter.has(id)),
-    added: those((id) => !inBefore.has(id)),
-    closed: those((id) => !inAfter.has(id) && !livedOn.has(id)),
-    leftOut: those((id) => !inAfter.has(id) && livedOn.has(id)),
+    added: those((id) => !inBefore.has(id) && !wasListedBefore(spans, id, date)),
+    backIn: those((id) => !inBefore.has(id) && wasListedBefore(spans, id, date)),
+    closed: those((id) => !inAfter.has(id) && !livedOn(id)),
+    leftOut: those((id) => !inAfter.has(id) && livedOn(id)),
   };
 }

@@ -1,20 +1,90 @@
-import { daysBetween, shiftMonths, type Day } from './day';
+// Where a period starts and where a year ends. Every function takes its points newest first.
+import {
+  dayNumber,
+  daysBetween,
+  monthEnd,
+  monthEndBefore,
+  recentMonthEnd,
+  shiftMonths,
+  yearOf,
+  type Day,
+} from './day';
 
-/** A snapshot this much older than a period's start still stands for that start. */
-const REACH_DAYS = 45;
-
-/**
- * A period's points, oldest first, beginning with the one that it is measured from: the last on or before its
- * start if that is near enough, and otherwise its own first. Takes points newest first.
- */
-export function periodOf<Point extends { date: Day }>(points: readonly Point[], start: Day): Point[] {
-  const before = points.findIndex(({ date }) => date <= start);
-  const base = points[before];
-  if (!base) return [...points].reverse();
-  return points.slice(0, daysBetween(base.date, start) <= REACH_DAYS ? before + 1 : before).reverse();
+interface Dated {
+  date: Day;
 }
 
-export const yearAgo = (today: Day): Day => shiftMonths(today, -12);
+/** A month's worth of days, give or take an early or a late update. */
+const SHORTEST_MONTH = 20;
+const LONGEST_MONTH = 45;
 
-export const isAboutAYearAgo = (date: Day, today: Day): boolean =>
-  Math.abs(daysBetween(date, yearAgo(today))) <= REACH_DAYS;
+const distance = (a: Day, b: Day): number => Math.abs(daysBetween(a, b));
+
+/**
+ * The points of the last so many months, oldest first. The months are counted back from the last point, and the
+ * period begins with the earlier point nearest to that day. A tie goes to the older.
+ */
+export function lastMonths<Point extends Dated>(points: readonly Point[], months: number): Point[] {
+  const start = points[0] && Number.isFinite(months) ? shiftMonths(points[0].date, -months) : '';
+  const index = points.findIndex(({ date }) => date <= start);
+  const [older, newer] = [points[index], points[index - 1]];
+  if (!older || !newer) return [...points].reverse();
+  const startsAtNewer = index > 1 && distance(newer.date, start) < distance(older.date, start);
+  return points.slice(0, startsAtNewer ? index : index + 1).reverse();
+}
+
+export const isAboutAYearBefore = (earlier: Day, later: Day): boolean =>
+  distance(earlier, shiftMonths(later, -12)) <= LONGEST_MONTH;
+
+export function aYearEarlier<Point extends Dated>(points: readonly Point[], later: Point): Point | undefined {
+  const [first] = lastMonths([later, ...points.filter(({ date }) => date < later.date)], 12);
+  return first && isAboutAYearBefore(first.date, later.date) ? first : undefined;
+}
+
+/** A point early in January ends the year before, if it is nearer to 31 December than the point before it. */
+function yearCountedIn({ date }: Dated, before?: Dated): string {
+  const yearEnd = date.slice(5, 7) === '01' ? recentMonthEnd(date) : null;
+  const endsLastYear = yearEnd && before && distance(date, yearEnd) < distance(before.date, yearEnd);
+  return yearOf(endsLastYear ? yearEnd : date);
+}
+
+export interface Year<Point> {
+  name: string;
+  /** The points that count in it, newest first. The first is where it ends. */
+  points: Point[];
+  /** Where the year before ended or, for the first year, its own first point. So the years add up to the whole. */
+  start: Point;
+}
+
+/** Newest first. */
+export function yearsOf<Point extends Dated>(points: readonly Point[]): Year<Point>[] {
+  const years = new Map<string, Year<Point>>();
+  points.forEach((point, index) => {
+    const before = points[index + 1];
+    const name = yearCountedIn(point, before);
+    const year = years.get(name) ?? { name, points: [], start: point };
+    year.points.push(point);
+    year.start = before ?? point;
+    years.set(name, year);
+  });
+  return [...years.values()];
+}
+
+/** The habit is judged by this many recent points. */
+const RECENT = 13;
+
+/** Whether at least half the recent points came about a month after the one before. */
+export function isMonthly(points: readonly Dated[]): boolean {
+  const days = points.slice(0, RECENT).map(({ date }) => dayNumber(date));
+  const gaps = days.slice(1).map((day, index) => (days[index] ?? 0) - day);
+  const monthly = gaps.filter((gap) => gap >= SHORTEST_MONTH && gap <= LONGEST_MONTH);
+  return monthly.length > 0 && monthly.length * 2 >= gaps.length;
+}
+
+/** The last day of each whole month between two snapshots, newest first. 31 January to 1 March misses none. */
+export function missedMonths(earlier: Day, later: Day): Day[] {
+  if (daysBetween(earlier, later) <= LONGEST_MONTH) return [];
+  const ends: Day[] = [];
+  for (let end = monthEndBefore(later); end > monthEnd(earlier); end = monthEndBefore(end)) ends.push(end);
+  return ends;
+}

@@ -1,4 +1,5 @@
 import type { Day, Instant } from './day';
+import type { Factor } from './factor';
 import type { Holding } from './kind';
 import { totalsOf, type Totals } from './totals';
 
@@ -6,6 +7,8 @@ import { totalsOf, type Totals } from './totals';
 export interface SnapshotLine extends Holding {
   accountId: string;
   accountName: string;
+  /** Its units and price, or share and whole, on that date. Without them the line is a plain amount. */
+  factor?: Factor;
 }
 
 export interface SnapshotHead {
@@ -23,6 +26,12 @@ export interface FullSnapshot extends Snapshot {
   lines: readonly SnapshotLine[];
 }
 
+/** Some snapshots' lines, by the snapshot's id. */
+export type LinesBySnapshot = ReadonlyMap<string, readonly SnapshotLine[]>;
+
+export const linesByAccount = (lines: readonly SnapshotLine[] = []): Map<string, SnapshotLine> =>
+  new Map(lines.map((line) => [line.accountId, line]));
+
 export const makeSnapshot = (head: SnapshotHead, lines: readonly SnapshotLine[]): FullSnapshot => ({
   ...head,
   ...totalsOf(lines),
@@ -33,7 +42,3 @@ export const withoutLines = ({ lines: _lines, ...snapshot }: FullSnapshot): Snap
 
 /** "Newest" means by date, never by creation. */
 export const newestFirst = (a: { date: Day }, b: { date: Day }): number => (a.date < b.date ? 1 : -1);
-
-/** Takes snapshots newest first. */
-export const snapshotBefore = (snapshots: readonly Snapshot[], date: Day): Snapshot | undefined =>
-  snapshots.find((snapshot) => snapshot.date < date);

@@ -1,5 +1,5 @@
 // What each key does to the amount field in use.
-import { isSum, parseAmount, plainText, type AmountRules } from './amountText';
+import { isSum, OPERATOR, parseAmount, plainText, type AmountRules } from './amountText';
 
 export type Operator = '+' | '−' | '×' | '÷';
 export type Key = `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}` | Operator | 'decimal' | 'backspace' | 'clear';
@@ -41,11 +41,12 @@ function isGrouped(text: string, rules: AmountRules): boolean {
 
 const LAST_OPERATOR = /\s*[-−+×*÷/]\s*$/;
 
-/** A key of the keypad. `selected` is the user's own selection, if they have moved the caret. */
+/** A key of the keypad. `selected` is the user's own selection. Placing the caret counts as touching the field. */
 export function pressKey(typing: Typing, key: Key, rules: AmountRules, selected?: Selection): Typing {
   if (key === 'clear') return withCaret('');
   if (isGrouped(typing.text, rules)) return pressKey(withCaret(ungrouped(typing.text, rules)), key, rules);
-  const { text, isUntouched } = typing;
+  const { text } = typing;
+  const isUntouched = typing.isUntouched && (!selected || selected.end - selected.start === text.length);
   const atEnd = { start: text.length, end: text.length };
   const startsAnew = isUntouched && /\d|decimal/.test(key);
   const { start, end } = isUntouched ? atEnd : (selected ?? typing.selection ?? atEnd);
@@ -54,7 +55,8 @@ export function pressKey(typing: Typing, key: Key, rules: AmountRules, selected?
   if (/\d/.test(key)) return withCaret(before + key, after);
   if (key === 'decimal') {
     const { decimal } = rules.marks;
-    if (before.endsWith(decimal)) return withCaret(before, after);
+    const term = `${before.split(OPERATOR).at(-1)}${after.split(OPERATOR)[0]}`;
+    if (term.includes(decimal)) return withCaret(before, after);
     return withCaret(before + (/\d$/.test(before) ? '' : '0') + decimal, after);
   }
   const term = before.replace(LAST_OPERATOR, '');

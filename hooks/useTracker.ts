@@ -1,8 +1,8 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import { visibleSnapshots } from '@/domain/access';
-import type { Snapshot } from '@/domain/snapshot';
+import type { Position } from '@/domain/position';
+import type { Timeline } from '@/domain/timeline';
 import type { AppState } from '@/store/core';
 import type { Actions, App } from '@/store/createApp';
 
@@ -24,13 +24,6 @@ export const useAppState = <Value>(selector: (state: AppState) => Value): Value 
   return useStore(use(StateContext) ?? store, selector);
 };
 
-/** Newest first, and only those that the tier may see. Screens read history through this. */
-export function useVisibleSnapshots(): readonly Snapshot[] {
-  const access = useAppState((state) => state.access);
-  const snapshots = useAppState((state) => state.snapshots);
-  return useMemo(() => visibleSnapshots(access, snapshots), [access, snapshots]);
-}
+export const useTimeline = (): Timeline => useAppState((state) => state.timeline);
 
-export function useLockedCount(): number {
-  return useAppState((state) => state.snapshots.length) - useVisibleSnapshots().length;
-}
+export const usePosition = (): Position => useAppState((state) => state.position);

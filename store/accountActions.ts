@@ -11,12 +11,14 @@ import {
   type AccountEdit,
   type AccountFields,
 } from '@/domain/account';
+import { snapshotDateError, type Day } from '@/domain/day';
 import type { Change } from '@/services/repository/types';
 
 import type { AppState, Core, Outcome, Refusal } from './core';
 
 export interface AccountActions {
-  addAccount(fields: AccountFields): Promise<Outcome>;
+  /** `date` is the day that its balance is for, if that is not today. */
+  addAccount(fields: AccountFields, date?: Day): Promise<Outcome>;
   /**
    * Changes only what `edit` names. `seen` is the account as the user saw it: a balance typed over one that
    * has changed since is refused as `stale`.
@@ -50,11 +52,13 @@ export function accountActions({ write, services }: Core): AccountActions {
   let lastArchived: { account: Account; activeBefore: number } | null = null;
 
   return {
-    addAccount: (fields) =>
+    addAccount: (fields, date) =>
       write((state) => {
-        if (!isValidEdit(fields)) return 'invalid';
+        if (!isValidEdit(fields) || (date && snapshotDateError(date, state.today))) return 'invalid';
         if (!hasRoom(state)) return 'locked';
-        return { accounts: [newAccount(services.newId(), fields, nextSortOrder(state.accounts), state.now)] };
+        return {
+          accounts: [newAccount(services.newId(), fields, nextSortOrder(state.accounts), state.now, date)],
+        };
       }),
 
     editAccount: (seen, edit) =>

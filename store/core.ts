@@ -1,9 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { accessFor, type Access } from '@/domain/access';
-import { dayOf, type Day } from '@/domain/day';
-import { hasFullAccess, type Entitlement } from '@/domain/entitlement';
+import { activeAccounts } from '@/domain/account';
+import { dayOf } from '@/domain/day';
+import { isMet } from '@/domain/goal';
 import type { Settings } from '@/domain/settings';
+import type { SnapshotLine } from '@/domain/snapshot';
+import { countAfter } from '@/domain/timeline';
+import { totalsOf } from '@/domain/totals';
 import type { Billing } from '@/services/billing/types';
 import type { Files } from '@/services/files/types';
 import type { DeviceLock, LockAnswer } from '@/services/lock/types';
@@ -14,6 +17,8 @@ import type { Scheduler } from '@/services/scheduler/types';
 import type { OnProgress } from '@/utils/chunks';
 import { logError } from '@/utils/log';
 import { createQueue } from '@/utils/queue';
+
+import { derive, type Derived } from './derived';
 
 export interface Services {
   repository: Repository;
@@ -32,11 +37,8 @@ export interface Services {
 /** What the system is doing about reminders, as opposed to what the settings ask for. */
 export type ReminderStatus = 'off' | 'active' | 'blocked' | 'failed';
 
-export interface AppState extends Stored {
+export interface AppState extends Stored, Derived {
   status: 'opening' | 'ready' | OpenFailure;
-  now: Date;
-  today: Day;
-  access: Access;
   /** Null until the first sync. */
   reminderStatus: ReminderStatus | null;
   /** The user's last request for permission was refused, and it has not been granted since. */
@@ -62,8 +64,10 @@ export type Outcome = 'saved' | 'failed' | Refusal;
 export interface Core {
   store: StoreApi<AppState>;
   services: Services;
-  /** Sets state together with everything that follows from the time. */
+  /** Sets state together with everything that follows from it and from the time. */
   update(patch?: Partial<AppState>): void;
+  /** The lines of the two snapshots that are the last today. It reads only those that are not at hand. */
+  readRecentLines(stored: Stored): Promise<Stored['recentLines']>;
   /**
    * The one way to change what is stored. Writes run in turn, each built from the state that the last one
    * left, and memory changes only after the commit.
@@ -84,17 +88,21 @@ export const saveSettings = (
     return Object.keys(changed).length > 0 ? { settings: { ...state.settings, ...changed } } : {};
   });
 
-const timeState = (now: Date, entitlement: Entitlement): Pick<AppState, 'now' | 'today' | 'access'> => ({
-  now,
-  today: dayOf(now),
-  access: accessFor(hasFullAccess(entitlement, now)),
-});
+/** A goal that is no longer met can be announced again. */
+function withGoalRenewed(state: AppState, change: Change): Change {
+  const settings = change.settings ?? state.settings;
+  const { goal } = settings;
+  if (!goal?.wasAnnounced || (change.clear && !change.settings)) return change;
+  return isMet(goal, totalsOf(activeAccounts(applyChange(state, change).accounts)))
+    ? change
+    : { ...change, settings: { ...settings, goal: { ...goal, wasAnnounced: false } } };
+}
 
 export function createCore(services: Services): Core {
   const queue = createQueue();
   const store = createStore<AppState>(() => ({
     ...NOTHING_STORED,
-    ...timeState(services.clock(), NOTHING_STORED.entitlement),
+    ...derive(NOTHING_STORED, services.clock()),
     status: 'opening',
     reminderStatus: null,
     notificationsDenied: false,
@@ -105,25 +113,32 @@ export function createCore(services: Services): Core {
   }));
 
   const update: Core['update'] = (patch = {}) =>
-    store.setState((state) => ({
-      ...patch,
-      ...timeState(services.clock(), patch.entitlement ?? state.entitlement),
-    }));
+    store.setState((state) => ({ ...patch, ...derive({ ...state, ...patch }, services.clock(), state) }));
+
+  const readRecentLines: Core['readRecentLines'] = async ({ snapshots, recentLines: atHand }) => {
+    const first = countAfter(snapshots, dayOf(services.clock()));
+    const ids = snapshots.slice(first, first + 2).map(({ id }) => id);
+    if (ids.length === atHand.size && ids.every((id) => atHand.has(id))) return atHand;
+    const recentLines = new Map<string, readonly SnapshotLine[]>();
+    for (const id of ids) recentLines.set(id, atHand.get(id) ?? (await services.repository.lines(id)));
+    return recentLines;
+  };
 
   const write: Core['write'] = (build, onProgress) =>
     queue(async () => {
       onProgress?.(0);
       update();
-      const change = await build(store.getState());
-      if (typeof change === 'string') return change;
-      if (Object.keys(change).length === 0) return 'saved';
-      const recentLines = await services.repository.commit(change, onProgress);
-      update(applyChange(store.getState(), change, recentLines));
+      const built = await build(store.getState());
+      if (typeof built === 'string') return built;
+      const change = withGoalRenewed(store.getState(), built);
+      const recentLines = await readRecentLines(applyChange(store.getState(), change));
+      if (Object.keys(change).length > 0) await services.repository.commit(change, onProgress);
+      update({ ...applyChange(store.getState(), change), recentLines });
       return 'saved';
     }).catch((error: unknown) => {
       logError('A write failed', error);
       return 'failed';
     });
 
-  return { store, services, update, write };
+  return { store, services, update, readRecentLines, write };
 }

@@ -1,5 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { Day } from '@/domain/day';
+import type { AccountSpans } from '@/domain/movement';
 import { followZone } from '@/domain/zone';
 import type { Billing } from '@/services/billing/types';
 import type { Files } from '@/services/files/types';
@@ -14,7 +16,7 @@ import { goalActions, type GoalActions } from './goalActions';
 import { importActions, type ImportActions } from './importActions';
 import { privacyActions, type PrivacyActions } from './privacyActions';
 import { reminderActions, type ReminderActions } from './reminderActions';
-import { awaitedDay, findVisible, visibleSince } from './selectors';
+import { awaitedDay, visibleSince } from './selectors';
 import { snapshotActions, type SnapshotActions } from './snapshotActions';
 
 export interface Actions
@@ -36,10 +38,10 @@ export interface Actions
   /** Follows reminder taps and the store's news until the returned function is called. */
   listen(): () => void;
 
-  // These three read on demand, and only as far back as the tier may see.
-  loadLines: Repository['lines'];
+  // These read on demand. They give amounts only up to today, and as far back as the tier may see.
   loadKindHistory: Repository['kindHistory'];
   loadAccountHistory(accountId: string): ReturnType<Repository['accountHistory']>;
+  loadAccountSpans(accountIds: readonly string[]): Promise<AccountSpans>;
 }
 
 export interface App {
@@ -82,14 +84,18 @@ export function createApp(services: Services): App {
   /** Whatever changed, and however, the system is brought into step with it. */
   function followState(state: AppState, before: AppState): void {
     const isHistoryNew =
-      state.snapshots !== before.snapshots || state.settings.onboarded !== before.settings.onboarded;
-    if (isHistoryNew || state.access !== before.access) void reminders.syncReminders();
+      state.timeline !== before.timeline || state.settings.onboarded !== before.settings.onboarded;
+    // Like any write, this also reads the lines of a snapshot that the passing days have made the last.
+    if (isHistoryNew) void reminders.syncReminders();
     if (
       (isHistoryNew || state.settings.reminderBefore !== before.settings.reminderBefore) &&
       !awaitedDay(state)
     )
       services.scheduler.dismissDelivered().catch(ignore);
   }
+
+  const upToToday = <Point extends { date: Day }>(points: Point[]): Point[] =>
+    points.filter(({ date }) => date <= store.getState().today);
 
   const actions: Actions = {
     ...accountActions(core),
@@ -104,7 +110,13 @@ export function createApp(services: Services): App {
     async open() {
       try {
         const stored = await repository.load();
-        update({ ...stored, status: 'ready', lock: stored.settings.lockEnabled ? 'locked' : 'open' });
+        const recentLines = await core.readRecentLines(stored);
+        update({
+          ...stored,
+          recentLines,
+          status: 'ready',
+          lock: stored.settings.lockEnabled ? 'locked' : 'open',
+        });
         if (stored.settings.lockEnabled) void privacy.unlock();
       } catch (error) {
         update({ status: error instanceof OpenError ? error.reason : 'unavailable' });
@@ -131,12 +143,13 @@ export function createApp(services: Services): App {
       return () => stops.forEach((stop) => stop());
     },
 
-    loadLines: async (id) => (findVisible(store.getState(), id) ? repository.lines(id) : []),
     loadKindHistory(since) {
       const earliest = visibleSince(store.getState());
-      return repository.kindHistory(since > earliest ? since : earliest);
+      return repository.kindHistory(since > earliest ? since : earliest).then(upToToday);
     },
-    loadAccountHistory: (accountId) => repository.accountHistory(accountId, visibleSince(store.getState())),
+    loadAccountHistory: (accountId) =>
+      repository.accountHistory(accountId, visibleSince(store.getState())).then(upToToday),
+    loadAccountSpans: (accountIds) => repository.accountSpans(accountIds, store.getState().today),
   };
 
   return { store, actions, platform: services };

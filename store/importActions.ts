@@ -63,7 +63,7 @@ export function importActions({ store, services, write }: Core): ImportActions {
         if (!isComplete(plan) || outcomeOf(plan, state, state.now).balanceCount > BALANCE_LIMIT)
           return 'invalid';
         const change = await importChange(plan, state, state.now, services.newId);
-        const after = applyChange(state, change, null);
+        const after = applyChange(state, change);
         const [activeBefore, activeAfter] = [state, after].map(
           ({ accounts }) => activeAccounts(accounts).length,
         );

@@ -20,7 +20,7 @@ export interface ReminderActions {
   skipReminder(): Promise<Outcome>;
   sendTestReminder(): Promise<ReminderOutcome>;
   closeReminderOffer(): Promise<Outcome>;
-  markLapseAnnounced(): Promise<Outcome>;
+  dismissRemindersStopped(): Promise<Outcome>;
   /** Turns each tap into `reminderTapped`, once, until the returned function is called. */
   listenForTaps(): () => void;
   acknowledgeTap(): void;
@@ -106,7 +106,7 @@ export function reminderActions(core: Core): ReminderActions {
 
     closeReminderOffer: () => saveSettings(core, () => ({ reminderOffered: true })),
 
-    markLapseAnnounced: () => saveSettings(core, () => ({ lapseAnnounced: true })),
+    dismissRemindersStopped: () => saveSettings(core, () => ({ lapseAnnounced: true })),
 
     listenForTaps() {
       const seen = new Set([store.getState().settings.lastReminderTap]);

@@ -1,14 +1,24 @@
 import type { Marks } from '@/domain/amountText';
 import { snapshotDateError } from '@/domain/day';
-import { NEW_SNAPSHOT, omitting, overtakenIn, type SnapshotDraft } from '@/domain/draft';
-import { plainBase, sheetRows, type SheetBase } from '@/domain/sheetRows';
-import { makeSnapshot, type Snapshot } from '@/domain/snapshot';
-import { linesOf, liveUpdates, occasionOf, readEntry, rowsFor } from '@/domain/snapshotForm';
+import { omitting, type SnapshotDraft } from '@/domain/draft';
+import { followSnapshot } from '@/domain/liveBalance';
+import { noteOf, resumeDraft } from '@/domain/sheetDraft';
+import { allowedRows, linesOf, readEntry } from '@/domain/sheetEntries';
+import { planSheet, snapshotsBehind, type SheetPlan } from '@/domain/sheetPlan';
+import { liveUpdates } from '@/domain/sheetReach';
+import { startingRows } from '@/domain/sheetRows';
+import {
+  makeSnapshot,
+  type FullSnapshot,
+  type LinesBySnapshot,
+  type Snapshot,
+  type SnapshotLine,
+} from '@/domain/snapshot';
 import { cleanNote, noteTooLong } from '@/domain/text';
+import { findUnlocked, snapshotOn } from '@/domain/timeline';
 import type { Change } from '@/services/repository/types';
 
 import type { AppState, Core, Outcome, Refusal } from './core';
-import { findVisible } from './selectors';
 
 export interface SnapshotRequest {
   /** The id of the snapshot being corrected, or `NEW_SNAPSHOT`. */
@@ -18,13 +28,18 @@ export interface SnapshotRequest {
   marks: Marks;
   /** Without it, a date that has a snapshot is refused. */
   replace: boolean;
+  /** Typed amounts go to the Dashboard even where that has newer ones, if this will be the newest snapshot. */
+  sendsHeldBack?: boolean;
 }
 
 export interface SnapshotActions {
-  /** Null if the snapshot that the rows would start from is gone or locked. */
-  loadSheetBase(key: string, base: string): Promise<SheetBase | null>;
+  /** A snapshot that is gone or locked has no lines. */
+  loadLines(snapshots: readonly (Snapshot | undefined)[]): Promise<LinesBySnapshot>;
+  /** The snapshot that saving would write, or null if it would be refused. */
+  previewSnapshot(request: SnapshotRequest): Promise<FullSnapshot | null>;
   /** Writes the snapshot and the live balances that it changes, together. */
   saveSnapshot(request: SnapshotRequest): Promise<Outcome>;
+  /** The live balances that came from the snapshot follow it to its new date. */
   relabelSnapshot(id: string, label: Partial<Pick<Snapshot, 'date' | 'note'>>): Promise<Outcome>;
   deleteSnapshot(id: string): Promise<Outcome>;
   /** Keeps what is typed, or forgets it. */
@@ -32,38 +47,42 @@ export interface SnapshotActions {
 }
 
 function snapshotChange(
-  { accounts, snapshots, settings, drafts, now, today }: AppState,
-  { key, draft, marks, replace }: SnapshotRequest,
-  base: SheetBase,
+  { accounts, snapshots, settings, drafts, now }: AppState,
+  { key, draft: sent, marks, replace, sendsHeldBack = false }: SnapshotRequest,
+  plan: SheetPlan,
+  sourceLines: LinesBySnapshot,
   newId: () => string,
 ): Change | Refusal {
-  const corrected = snapshots.find(({ id }) => id === key);
-  const occasion = occasionOf(snapshots, key, draft.date, today);
-  const { date } = occasion;
-  const rows = sheetRows(accounts, base);
-  if (overtakenIn(draft, rows, corrected?.note ?? '')) return 'stale';
+  const { date, today, saved, isCorrection } = plan;
+  const { baseCurrency: currency } = settings;
+  const starting = startingRows(accounts, plan, sourceLines, currency);
+  const { rows, draft, droppedRows, droppedNote } = resumeDraft(sent, plan, starting);
+  if (droppedRows.length > 0 || droppedNote !== null) return 'stale';
 
-  const rules = { marks, currency: settings.baseCurrency, places: 2 } as const;
-  const entries = rowsFor(rows, occasion).map((row) => readEntry(row, draft.typed, rules, occasion));
-  const lines = linesOf(entries);
-  if (!corrected && snapshotDateError(date, today)) return 'invalid';
-  if (lines.length === 0 || entries.some(({ error }) => error) || noteTooLong(draft.note ?? ''))
-    return 'invalid';
+  const rules = { marks, currency, quantity: 'money' } as const;
+  const entries = allowedRows(rows, plan).map((row) =>
+    readEntry(row, draft.rows[row.accountId], rules, plan),
+  );
+  const [lines, note] = [linesOf(entries), cleanNote(noteOf(draft, plan))];
+  if (!isCorrection && snapshotDateError(date, today)) return 'invalid';
+  if (lines.length === 0 || entries.some(({ error }) => error) || noteTooLong(note)) return 'invalid';
 
-  const old = snapshots.find((snapshot) => snapshot.date === date);
+  const old = snapshotOn(snapshots, date);
   if (old && !replace) return 'dateTaken';
-  const typedNote = cleanNote(draft.note ?? corrected?.note ?? '');
   const head = {
     id: old?.id ?? newId(),
     date,
-    currency: corrected?.currency ?? settings.baseCurrency,
-    // Replacing from a blank sheet never wipes a note that the user did not see.
-    note: corrected ? typedNote : typedNote || (old?.note ?? ''),
+    currency: isCorrection && saved ? saved.currency : currency,
+    // A locked snapshot's note was not shown, so leaving the field empty does not wipe it.
+    note: saved ? note : note || (old?.note ?? ''),
     createdAt: now.toISOString(),
   };
   return {
     snapshots: [makeSnapshot(head, lines)],
-    accounts: liveUpdates(entries, occasion, now),
+    accounts: liveUpdates(entries, plan, currency, sendsHeldBack).map((account) => ({
+      ...account,
+      updatedAt: head.createdAt,
+    })),
     drafts: omitting(drafts, key),
     settings: {
       ...settings,
@@ -74,33 +93,42 @@ function snapshotChange(
 }
 
 export function snapshotActions({ store, write, services }: Core): SnapshotActions {
-  const loadSheetBase: SnapshotActions['loadSheetBase'] = async (key, base) => {
-    const isNew = key === NEW_SNAPSHOT;
-    const plain = plainBase(key, base);
-    if (plain) return plain;
-    const snapshot = findVisible(store.getState(), isNew ? base : key);
-    if (!snapshot) return null;
-    const lines = await services.repository.lines(snapshot.id);
-    return { type: isNew ? 'earlier' : 'correction', date: snapshot.date, lines };
+  const loadLines: SnapshotActions['loadLines'] = async (snapshots) => {
+    const { timeline, recentLines } = store.getState();
+    const lines = new Map<string, readonly SnapshotLine[]>();
+    for (const { id } of snapshots.flatMap((snapshot) => findUnlocked(timeline, snapshot?.id) ?? []))
+      lines.set(id, recentLines.get(id) ?? (await services.repository.lines(id)));
+    return lines;
   };
 
-  return {
-    loadSheetBase,
+  async function changeFor(state: AppState, request: SnapshotRequest): Promise<Change | Refusal> {
+    const plan = planSheet(state.timeline, request.key, request.draft, state.today);
+    if (!plan) return 'stale';
+    return snapshotChange(state, request, plan, await loadLines(snapshotsBehind(plan)), services.newId);
+  }
 
-    saveSnapshot: (request) =>
-      write(async (state) => {
-        const base = await loadSheetBase(request.key, request.draft.base);
-        return base ? snapshotChange(state, request, base, services.newId) : 'stale';
-      }),
+  return {
+    loadLines,
+
+    async previewSnapshot(request) {
+      const change = await changeFor(store.getState(), request);
+      return typeof change === 'string' ? null : (change.snapshots?.[0] ?? null);
+    },
+
+    saveSnapshot: (request) => write((state) => changeFor(state, request)),
 
     relabelSnapshot: (id, label) =>
-      write(({ snapshots, today }) => {
+      write(async ({ accounts, snapshots, today }) => {
         const snapshot = snapshots.find((each) => each.id === id);
         if (!snapshot) return 'stale';
         const { date = snapshot.date, note = snapshot.note } = label;
-        if (noteTooLong(note) || (date !== snapshot.date && snapshotDateError(date, today))) return 'invalid';
-        if (snapshots.some((other) => other.date === date && other !== snapshot)) return 'dateTaken';
-        return { relabelSnapshot: { id, date, note: cleanNote(note) } };
+        if (noteTooLong(note)) return 'invalid';
+        const relabelSnapshot = { id, date, note: cleanNote(note) };
+        if (date === snapshot.date) return { relabelSnapshot };
+        if (snapshotDateError(date, today)) return 'invalid';
+        if (snapshotOn(snapshots, date)) return 'dateTaken';
+        const lines = await services.repository.lines(id);
+        return { relabelSnapshot, accounts: followSnapshot(accounts, lines, snapshot.date, date) };
       }),
 
     deleteSnapshot: (id) => write(({ drafts }) => ({ deleteSnapshotId: id, drafts: omitting(drafts, id) })),

@@ -1,6 +1,7 @@
 import { LONGEST_SUM, parseAmount, type AmountError, type AmountRules } from '@/domain/amountText';
 import { hasMinorUnits } from '@/domain/currency';
-import type { Factor } from '@/domain/factor';
+import { ONE_UNIT, type Factor } from '@/domain/factor';
+import type { FieldText } from '@/domain/figures';
 import { MAX_BALANCE, permilleChange, type Money } from '@/domain/money';
 
 import type { DeviceLocale } from './deviceLocale';
@@ -22,24 +23,27 @@ export interface Format extends AmountFormat, DateFormat {
   signed(value: Money): string;
   /** `+350.00 (+9.1%)`, without the percentage when the base is 0. */
   change(from: Money, to: Money): string;
-  /** A field's text as it reads, or as it is if it does not. Units and shares are not `asMoney`. */
-  field(field: { text: string; rules: AmountRules }, asMoney?: boolean): string;
+  /** A field's text as it reads, or as it is if it does not. */
+  field(field: FieldText): string;
   /** `0.21 × 82,500.00`, or `50% of 616,000.00` */
   factor(factor: Factor): string;
-  /** Only its units, or its share. */
+  /** `0.21 units`, or `50% share` */
   factorValue(factor: Factor): string;
   amountError(error: AmountError): string;
+  /** `Cash, Visa and 3 more` */
+  names(names: readonly string[]): string;
   /** `1,200 snapshots` */
   counted(what: 'accounts' | 'snapshots', count: number): string;
   /** `25 accounts and 96 snapshots` */
   contents(data: { accounts: readonly unknown[]; snapshots: readonly unknown[] }): string;
 }
 
+const MOST_NAMES = 8;
+
 export function createFormat(locale: DeviceLocale, currency: string, isHidden = false): Format {
   const plain = amountFormat(locale, hasMinorUnits(currency));
   const amounts = isHidden ? masked(plain) : plain;
-  const factorValue: Format['factorValue'] = ({ mode, value }) =>
-    (mode === 'share' ? plain : amounts).fine(value);
+  const valueOf = ({ mode, value }: Factor): string => (mode === 'share' ? plain : amounts).fine(value);
   const signed = (value: Money): string => withPlus(value, amounts.amount(value));
   const counted: Format['counted'] = (what, count) =>
     i18n.t(`counts.${what}`, { count, total: amounts.count(count) });
@@ -48,25 +52,30 @@ export function createFormat(locale: DeviceLocale, currency: string, isHidden = 
     ...dateFormat(locale),
     locale,
     currency,
-    rules: { marks: locale.marks, currency, places: 2 },
+    rules: { marks: locale.marks, currency, quantity: 'money' },
     revealed: () => (isHidden ? createFormat(locale, currency) : format),
     inCurrency: (code) => createFormat(locale, code, isHidden),
     signed,
-    factorValue,
+    factorValue: (factor) =>
+      i18n.t(`factor.${factor.mode}.counted`, {
+        value: valueOf(factor),
+        count: factor.value === ONE_UNIT && !isHidden ? 1 : 0,
+      }),
     money: (value) => `${amounts.amount(value)} ${currency}`,
     change(from, to) {
       const permille = permilleChange(from, to);
       return permille === null ? signed(to - from) : `${signed(to - from)} (${amounts.percent(permille)})`;
     },
-    field({ text, rules }, asMoney = true) {
+    field({ text, rules }) {
       const { amount } = parseAmount(text, rules);
       if (amount === undefined) return isHidden && text !== '' ? MASK : text;
-      if (rules.places === 2) return amounts.amount(amount);
-      return rules.isPercent ? `${plain.fine(amount)}%` : amounts.fine(amount, asMoney);
+      const { quantity } = rules;
+      if (quantity === 'money') return amounts.amount(amount);
+      return quantity === 'percent' ? `${plain.fine(amount)}%` : amounts.fine(amount, quantity === 'price');
     },
     factor: (factor) =>
       i18n.t(`factor.${factor.mode}.product`, {
-        value: factorValue(factor),
+        value: valueOf(factor),
         price: factor.mode === 'units' ? amounts.fine(factor.price, true) : amounts.amount(factor.price),
       }),
     amountError: (error) =>
@@ -76,6 +85,13 @@ export function createFormat(locale: DeviceLocale, currency: string, isHidden = 
         limit: LONGEST_SUM,
         maximum: plain.amount(MAX_BALANCE),
       }),
+    names: (names) =>
+      names.length > MOST_NAMES + 1
+        ? i18n.t('andMore', {
+            names: names.slice(0, MOST_NAMES).join(', '),
+            count: names.length - MOST_NAMES,
+          })
+        : names.join(', '),
     counted,
     contents: ({ accounts, snapshots }) =>
       i18n.t('counts.both', {

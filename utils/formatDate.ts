@@ -47,6 +47,7 @@ export function dateFormat({ dateTag, uses24Hours }: DeviceLocale): DateFormat {
 
     age(value, today) {
       const days = daysBetween(value, today);
+      if (days < 0) return i18n.t('age.future', { date: day(value) });
       if (days < 2) return i18n.t(days === 1 ? 'age.yesterday' : 'age.today');
       if (days < 61) return i18n.t('age.days', { count: days });
       if (days < 730) return i18n.t('age.months', { count: Math.floor(days / DAYS_IN_MONTH) });

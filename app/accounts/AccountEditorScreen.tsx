@@ -30,7 +30,7 @@ import { useFormExit } from '../navigation/useFormExit';
 export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountEditor'>): ReactElement {
   const t = useWords();
   const removal = useAccountRemoval();
-  const { accountId, kind = 'cash' } = route.params ?? {};
+  const { accountId, kind = 'cash', date } = route.params ?? {};
   const [outcome, setOutcome] = useState<Outcome>();
   const nameInput = useRef<TextInput>(null);
   const noteInput = useRef<TextInput>(null);
@@ -38,7 +38,7 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
   const live = useAppState(({ accounts }) => accounts.find(({ id }) => id === accountId));
   // Once deleted, it stays on screen until the editor has closed.
   const account = useHeld(live, live === undefined);
-  const form = useAccountForm(account, kind);
+  const form = useAccountForm(account, kind, date);
   const [finish, busy] = useFormExit(form.dirty);
   // Its own save would only redraw the history as the editor closes.
   const shown = useHeld(account, busy);
@@ -75,7 +75,7 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
           }}
           onNext={() => pad.enter(form.fields[0])}
         />
-        <BalanceCard account={account} form={form} pad={pad} onSubmit={save} />
+        <BalanceCard account={account} date={date} form={form} pad={pad} onSubmit={save} />
         <NoteField
           ref={noteInput}
           value={form.values.note}

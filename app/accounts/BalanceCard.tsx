@@ -12,8 +12,8 @@ import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
-import { allowsUnits, type FactorMode } from '@/domain/factor';
-import type { Figure } from '@/domain/figures';
+import type { Day } from '@/domain/day';
+import { allowsUnits, type FactorMode, type Figure } from '@/domain/factor';
 import { sideOf } from '@/domain/kind';
 import { useHeld } from '@/hooks/useHeld';
 import { cn } from '@/utils/cn';
@@ -29,28 +29,31 @@ const A_THIRD = '33.33333333%';
 
 interface BalanceCardProps {
   account?: Account;
+  date?: Day;
   form: AccountForm;
   pad: Pad;
   onSubmit(): void;
 }
 
-/** An error shows once Save has been tried. */
-function useError(form: AccountForm): (id: BalanceField) => string | undefined {
+/** An error shows at once, but for those that every entry passes through: an empty field, and a share of 0. */
+function useError({ form, pad }: BalanceCardProps): (id: BalanceField) => string | undefined {
   const format = useFormat();
+  const inUse = useFieldInUse(pad);
   return (id) => {
-    const error = form.touched.mode ? form.balance.errors[id] : undefined;
-    return error && format.amountError(error);
+    const error = form.balance.errors[id];
+    const mayPass = error === 'empty' || (error === 'notAShare' && id === inUse);
+    return error && (form.touched.mode || !mayPass) ? format.amountError(error) : undefined;
   };
 }
 
-function Figures({ mode, form, pad, onSubmit }: BalanceCardProps & { mode: FactorMode }): ReactElement {
+function Figures(props: BalanceCardProps & { mode: FactorMode }): ReactElement {
+  const { mode, form, pad, onSubmit } = props;
   const t = useWords();
   const format = useFormat();
-  const errorOf = useError(form);
+  const errorOf = useError(props);
   const room = usePageWidth() - 2 * CARD_PADDING;
   const half = (room - BETWEEN_FIELDS) / 2;
-  const resting = (figure: Figure): string =>
-    format.field(form.field(`${mode}.${figure}`), figure === 'price');
+  const resting = (figure: Figure): string => format.field(form.field(`${mode}.${figure}`));
   const fitsSideBySide = [A_THIRD, resting('value'), resting('price')].every((text) => fitsField(text, half));
   // No field moves while it is typed in.
   const isStacked = useHeld(useIsCramped() || !fitsSideBySide, useFieldInUse(pad) !== undefined);
@@ -86,15 +89,18 @@ function Figures({ mode, form, pad, onSubmit }: BalanceCardProps & { mode: Facto
 
 /** The editor's large amount: typed as it is, or the product of two figures. */
 export function BalanceCard(props: BalanceCardProps): ReactElement {
-  const { account, form, pad, onSubmit } = props;
+  const { account, date, form, pad, onSubmit } = props;
   const t = useWords();
   const format = useFormat();
-  const error = useError(form)('amount');
+  const error = useError(props)('amount');
   const room = usePageWidth() - 2 * CARD_PADDING;
   const scale = useTextScale();
   const { kind, mode } = form.values;
   const side = sideOf(kind);
-  const label = t(`account.balance.${side}`, { code: format.currency });
+  const code = format.currency;
+  const label = date
+    ? t(`account.balanceOn.${side}`, { code, date: format.day(date) })
+    : t(`account.balance.${side}`, { code });
   const isUnclear = Object.values(form.balance.errors).some(Boolean);
   const amount = isUnclear ? undefined : (form.balance.edit.balance ?? account?.balance);
   const change = account && amount !== undefined ? amount - account.balance : 0n;
@@ -122,13 +128,13 @@ export function BalanceCard(props: BalanceCardProps): ReactElement {
       ) : (
         // Its height is fixed, so that the fields below stay put as the figure grows.
         <View className="h-[62px] items-center justify-center">
-          <Amount
-            value={amount ?? 0n}
-            size={LARGE / scale}
-            room={room}
-            className={cn(isUnclear && 'text-muted')}
-            testID="account-product"
-          />
+          {amount === undefined ? (
+            <Text variant="display" className="text-muted" testID="account-product">
+              {t('noFigure')}
+            </Text>
+          ) : (
+            <Amount value={amount} size={LARGE / scale} room={room} testID="account-product" />
+          )}
         </View>
       )}
       <ErrorLine message={error} testID="account-balance-error" />

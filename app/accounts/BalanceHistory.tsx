@@ -9,10 +9,11 @@ import { Card } from '@/components/ui/Card';
 import { Pending } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { useWords } from '@/components/Words';
-import { onSameSide, type Account } from '@/domain/account';
+import type { Account } from '@/domain/account';
 import { pairOf } from '@/domain/comparison';
+import { onSameSide } from '@/domain/kind';
 import type { Loaded } from '@/hooks/useLoaded';
-import { useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
+import { useTimeline } from '@/hooks/useTracker';
 
 import { PeriodTrend } from './PeriodTrend';
 import { FIRST_PAGE, useAccountHistory, usePeriod, type Point } from './useHistory';
@@ -46,10 +47,9 @@ interface BalanceHistoryProps extends ReturnType<typeof usePaging> {
 export function BalanceHistory({ title, loaded, shown, onMore }: BalanceHistoryProps): ReactNode {
   const t = useWords();
   const navigator = useNavigator();
-  const snapshots = useVisibleSnapshots();
-  const lockedCount = useLockedCount();
+  const { visible, lockedCount } = useTimeline();
   const points = loaded.value;
-  if (snapshots.length === 0 || (points?.length === 0 && lockedCount === 0)) return null;
+  if (visible.length === 0 || (points?.length === 0 && lockedCount === 0)) return null;
   return (
     <View className="gap-1">
       <SectionLabel>{title}</SectionLabel>

@@ -15,8 +15,7 @@ import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import { factorAt } from '@/domain/factor';
 import { shares } from '@/domain/money';
-import { useLive } from '@/hooks/useLive';
-import { useActions } from '@/hooks/useTracker';
+import { useActions, usePosition } from '@/hooks/useTracker';
 
 import { BalanceHistory, usePaging } from './BalanceHistory';
 import { Equity, KindSummary } from './KindSummary';
@@ -72,7 +71,7 @@ export function KindScreen({ navigation, route }: ScreenProps<'Kind'>): ReactEle
   const { kind } = route.params;
   const [isReordering, setReordering] = useState(false);
   const format = useFormat();
-  const accounts = useLive().active.filter((account) => account.kind === kind);
+  const accounts = usePosition().active.filter((account) => account.kind === kind);
   const accountShares = shares(accounts.map((account) => account.balance));
   const paging = usePaging();
   const loaded = useKindTotals(paging.shown + 1);

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
+import { KindMoves } from '@/components/KindMoves';
 import { KindTile } from '@/components/kinds';
 import { FigureLine } from '@/components/Row';
 import { Bar } from '@/components/ui/Bar';
@@ -10,12 +11,15 @@ import { usePageWidth } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
+import { kindMoves } from '@/domain/comparison';
+import type { Day } from '@/domain/day';
 import { KINDS_OF, sideOf, type Kind } from '@/domain/kind';
 import { shares } from '@/domain/money';
-import { isAboutAYearAgo } from '@/domain/period';
+import { isAboutAYearBefore } from '@/domain/period';
+import { snapshotOn } from '@/domain/timeline';
 import type { KindTotals } from '@/domain/totals';
-import { useLive } from '@/hooks/useLive';
-import { useAppState } from '@/hooks/useTracker';
+import { useSnapshotPair } from '@/hooks/useSnapshotLines';
+import { useAppState, usePosition, useTimeline } from '@/hooks/useTracker';
 
 import { PeriodTrend } from './PeriodTrend';
 import { usePeriod, type KindPoint } from './useHistory';
@@ -23,12 +27,22 @@ import { usePeriod, type KindPoint } from './useHistory';
 /** The card's padding, the tile and the gap. */
 const TILE_INSET = 92;
 
+/** The accounts that have come from another kind or gone to one, since that day or since the last change shown. */
+function MovedSince({ kind, date }: { kind: Kind; date: Day }): ReactElement {
+  const { lines, baseline } = usePosition();
+  const [start] = useSnapshotPair(snapshotOn(useTimeline().visible, date)).value ?? [];
+  const moves = [start, baseline]
+    .flatMap((before) => kindMoves(before?.lines ?? [], lines))
+    .filter(({ from, to }) => from === kind || to === kind);
+  return <KindMoves moves={[...new Map(moves.map((move) => [move.accountId, move])).values()]} />;
+}
+
 /** A kind's total, its share of its side now and then, and its last twelve months. */
 export function KindSummary({ kind, history }: { kind: Kind; history?: readonly KindPoint[] }): ReactElement {
   const t = useWords();
   const format = useFormat();
   const today = useAppState((state) => state.today);
-  const { byKind } = useLive();
+  const { byKind } = usePosition();
   const balance = byKind[kind] ?? 0n;
   const period = usePeriod(history, { kind, balance });
   const kinds = KINDS_OF[sideOf(kind)];
@@ -37,10 +51,10 @@ export function KindSummary({ kind, history }: { kind: Kind; history?: readonly 
       shares(kinds.map((each) => totals[each] ?? 0n))[kinds.indexOf(kind)] ?? 0,
       totals[kind] ?? 0n,
     );
-  const base = history?.find(({ date }) => date === period[0]?.date && date < today);
+  const base = history?.find(({ date }) => period.length > 1 && date === period[0]?.date);
   const then =
     base &&
-    t(isAboutAYearAgo(base.date, today) ? 'kindScreen.yearAgo' : 'kindScreen.shareOn', {
+    t(isAboutAYearBefore(base.date, today) ? 'kindScreen.yearAgo' : 'kindScreen.shareOn', {
       share: shareIn(base.byKind),
       date: format.day(base.date),
     });
@@ -57,6 +71,7 @@ export function KindSummary({ kind, history }: { kind: Kind; history?: readonly 
         </View>
       </View>
       <PeriodTrend title={t(`kinds.${kind}`)} period={period} />
+      {base && <MovedSince kind={kind} date={base.date} />}
     </Card>
   );
 }
@@ -65,7 +80,7 @@ export function KindSummary({ kind, history }: { kind: Kind; history?: readonly 
 export function Equity(): ReactNode {
   const t = useWords();
   const format = useFormat();
-  const { real_estate: value = 0n, mortgage = 0n } = useLive().byKind;
+  const { real_estate: value = 0n, mortgage = 0n } = usePosition().byKind;
   if (mortgage === 0n) return null;
   const equity = value - mortgage;
   const [percent = 0] = equity > 0n ? shares([equity, mortgage]) : [];

@@ -1,8 +1,8 @@
 // The Account Editor's amount fields. Each way of keeping a balance has its own, so switching loses nothing.
 import type { Account, AccountFields } from '@/domain/account';
 import { parseAmount, type AmountError, type AmountRules } from '@/domain/amountText';
-import { factorAt, type FactorMode } from '@/domain/factor';
-import { figureRules, figureText, readProduct, type Figure } from '@/domain/figures';
+import { factorAt, type FactorMode, type Figure } from '@/domain/factor';
+import { fieldText, figureRules, readProduct, type FieldText } from '@/domain/figures';
 
 export type Mode = 'amount' | FactorMode;
 export type BalanceField = 'amount' | `${FactorMode}.${Figure}`;
@@ -14,17 +14,16 @@ export const fieldsOf = (mode: Mode): [BalanceField, ...BalanceField[]] =>
   mode === 'amount' ? [mode] : [`${mode}.value`, `${mode}.price`];
 
 /** An untouched field holds what is stored. */
-export function fieldOf(
+export function balanceField(
   id: BalanceField,
   typed: Typed,
   account: Account | undefined,
   rules: AmountRules,
-): { text: string; rules: AmountRules } {
-  if (id === 'amount') return { rules, text: figureText(typed[id], account?.balance, rules) };
+): FieldText {
+  if (id === 'amount') return fieldText(typed[id], account?.balance, rules);
   const [mode, figure] = id.split('.') as [FactorMode, Figure];
   const stored = account?.factor?.mode === mode ? factorAt(account.factor, account.balance) : undefined;
-  const own = figureRules(rules, mode, figure);
-  return { rules: own, text: figureText(typed[id], stored?.[figure], own) };
+  return fieldText(typed[id], stored?.[figure], figureRules(rules, mode, figure));
 }
 
 export interface BalanceReading {
@@ -42,18 +41,14 @@ export function readBalance(
   const isTyped = fieldsOf(mode).some((id) => id in typed);
   if (account && !isTyped && mode === modeOf(account)) return { edit: {}, errors: {} };
   if (account && !isTyped && mode === 'amount') return { edit: { factor: null }, errors: {} };
-  const textOf = (id: BalanceField): string => fieldOf(id, typed, account, rules).text;
+  const field = (id: BalanceField): FieldText => balanceField(id, typed, account, rules);
   if (mode === 'amount') {
-    const { amount, error } = parseAmount(textOf(mode), rules);
+    const { amount, error } = parseAmount(field(mode).text, rules);
     return error
       ? { edit: {}, errors: { amount: error } }
       : { edit: { balance: amount, factor: null }, errors: {} };
   }
-  const { amount, factor, errors } = readProduct(
-    mode,
-    { value: textOf(`${mode}.value`), price: textOf(`${mode}.price`) },
-    rules,
-  );
+  const { amount, factor, errors } = readProduct(mode, field(`${mode}.value`), field(`${mode}.price`));
   return {
     edit: factor ? { balance: amount, factor } : {},
     errors: { [`${mode}.value`]: errors.value, [`${mode}.price`]: errors.price },

@@ -4,15 +4,17 @@ import { useFormat } from '@/components/Format';
 import { useConfirm } from '@/components/ui/Confirm';
 import { useWords } from '@/components/Words';
 import type { Account, AccountEdit } from '@/domain/account';
-import { plainText, type AmountRules } from '@/domain/amountText';
+import { plainText } from '@/domain/amountText';
+import type { Day } from '@/domain/day';
 import { allowsUnits } from '@/domain/factor';
+import type { FieldText } from '@/domain/figures';
 import type { Kind } from '@/domain/kind';
 import { NAME_LIMIT, nameError, NOTE_LIMIT, noteTooLong } from '@/domain/text';
 import { useTracker } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
 
 import {
-  fieldOf,
+  balanceField,
   fieldsOf,
   modeOf,
   readBalance,
@@ -38,7 +40,7 @@ export interface AccountForm extends FormikProps<AccountValues> {
   /** The amount fields on show. */
   fields: ReturnType<typeof fieldsOf>;
   balance: BalanceReading;
-  field(id: string): { text: string; rules: AmountRules };
+  field(id: string): FieldText;
   type(id: string, text: string): void;
   choose(choice: Partial<Pick<AccountValues, 'kind' | 'mode'>>): void;
   /** Shows every error, and gives the first field that has one. */
@@ -48,7 +50,8 @@ export interface AccountForm extends FormikProps<AccountValues> {
   write(archived?: boolean): Promise<Outcome>;
 }
 
-export function useAccountForm(account: Account | undefined, firstKind: Kind): AccountForm {
+/** `date` is the day that a new account's balance is for, if that is not today. */
+export function useAccountForm(account: Account | undefined, firstKind: Kind, date?: Day): AccountForm {
   const t = useWords();
   const { store, actions } = useTracker();
   const format = useFormat();
@@ -82,7 +85,7 @@ export function useAccountForm(account: Account | undefined, firstKind: Kind): A
     if (!seen)
       return amount === undefined
         ? 'invalid'
-        : actions.addAccount({ name, kind, note, factor, balance: amount });
+        : actions.addAccount({ name, kind, note, factor, balance: amount }, date);
     const rest: AccountEdit = { name, kind, note, archived };
     const outcome = await actions.editAccount(seen, { ...rest, ...balance.edit });
     // A reminder can open a snapshot over this form, which may give the account a newer balance.
@@ -103,7 +106,7 @@ export function useAccountForm(account: Account | undefined, firstKind: Kind): A
     balance,
     write,
     submit: form.submitForm,
-    field: (id) => fieldOf(id as BalanceField, typed, account, format.rules),
+    field: (id) => balanceField(id as BalanceField, typed, account, format.rules),
     type: (id, text) =>
       void form.setValues((values) => ({
         seen: account,

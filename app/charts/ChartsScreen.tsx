@@ -10,9 +10,8 @@ import { ArrowLeftRight, Camera, ChartLine } from '@/components/ui/icons';
 import { PageScroll, TabPage, TabTitle } from '@/components/ui/Page';
 import { Path, Svg } from '@/components/ui/svg';
 import { useWords } from '@/components/Words';
-import { EARLIEST_DAY, shiftMonths } from '@/domain/day';
-import { periodOf } from '@/domain/period';
-import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
+import { lastMonths } from '@/domain/period';
+import { useAppState, useTimeline } from '@/hooks/useTracker';
 
 import { ChartCards } from './ChartCards';
 import { useNavigator } from '../navigation/routes';
@@ -20,7 +19,7 @@ import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 
 const RANGES = ['3M', '1Y', 'All'] as const;
 type Range = (typeof RANGES)[number];
-const MONTHS: Record<Range, number | null> = { '3M': 3, '1Y': 12, All: null };
+const MONTHS: Record<Range, number> = { '3M': 3, '1Y': 12, All: Infinity };
 
 /** A drawing, not the user's data. */
 function LockedPreview(): ReactElement {
@@ -44,11 +43,8 @@ function Charts({ range, onRange }: { range: Range; onRange(range: Range): void 
   const t = useWords();
   const navigator = useNavigator();
   const startSnapshot = useStartSnapshot();
-  const all = useVisibleSnapshots();
-  const today = useAppState((state) => state.today);
-  const months = MONTHS[range];
-  const since = months === null ? EARLIEST_DAY : shiftMonths(today, -months);
-  const snapshots = useMemo(() => periodOf(all, since), [all, since]);
+  const all = useTimeline().visible;
+  const snapshots = useMemo(() => lastMonths(all, MONTHS[range]), [all, range]);
 
   if (all.length < 2) {
     return (
@@ -69,13 +65,7 @@ function Charts({ range, onRange }: { range: Range; onRange(range: Range): void 
         value={range}
         onChange={onRange}
       />
-      {snapshots.length < 2 ? (
-        <EmptyState glyph={ChartLine} title={t('charts.rangeTooShort')} body={t('charts.rangeTooShortBody')}>
-          <Button label={t('charts.showAll')} onPress={() => onRange('All')} />
-        </EmptyState>
-      ) : (
-        <ChartCards snapshots={snapshots} />
-      )}
+      <ChartCards snapshots={snapshots} />
       <Button
         look="secondary"
         glyph={ArrowLeftRight}

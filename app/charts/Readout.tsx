@@ -13,7 +13,7 @@ import { KINDS_OF, type Side } from '@/domain/kind';
 import type { Snapshot } from '@/domain/snapshot';
 import { kindTotalsOf } from '@/domain/totals';
 import { useHeld } from '@/hooks/useHeld';
-import { useSnapshotPair } from '@/hooks/useSnapshotPair';
+import { useSnapshotPair } from '@/hooks/useSnapshotLines';
 
 export const SIDE_COLORS = { asset: 'green', liability: 'loss' } as const;
 

@@ -37,7 +37,7 @@ export const CompareRow = memo(function CompareRow({
       <Spread>
         <Text className="shrink">{`${format.amount(a)} → ${format.amount(b)}`}</Text>
         <Text className={cn('ml-auto', toneOf(b - a, side))}>
-          {permille === null ? t('noPercent') : format.percent(permille)}
+          {permille === null ? t('noFigure') : format.percent(permille)}
         </Text>
       </Spread>
       {changedSide && (

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { Amount, AmountSentence } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
+import { KindMoves } from '@/components/KindMoves';
 import { LockedFeature } from '@/components/Locked';
 import { SectionLabel } from '@/components/Row';
 import { IconButton } from '@/components/ui/Button';
@@ -13,25 +14,27 @@ import { ArrowLeftRight } from '@/components/ui/icons';
 import { Page, PageList, PageScroll } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
-import { compareAccounts, compareKinds, type Pair } from '@/domain/comparison';
+import { compareAccounts, compareKinds, kindMoves, type KindMove, type Pair } from '@/domain/comparison';
 import { permilleChange } from '@/domain/money';
 import type { FullSnapshot, Snapshot } from '@/domain/snapshot';
-import { useSnapshotPair } from '@/hooks/useSnapshotPair';
-import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
+import { unlockedSnapshots } from '@/domain/timeline';
+import { useSnapshotPair } from '@/hooks/useSnapshotLines';
+import { useAppState, useTimeline } from '@/hooks/useTracker';
 
 import { CompareRow } from './CompareRow';
 import { Shortcuts } from './Shortcuts';
 import { SnapshotPicker } from './SnapshotPicker';
 import type { ScreenProps } from '../navigation/routes';
 
-/** A heading, or a row. */
-type Item = string | (Pair & { name: string });
+/** A heading, a row, or what moved between kinds. */
+type Item = string | (Pair & { name: string }) | KindMove[];
 
 const itemsOf = (a: FullSnapshot, b: FullSnapshot, t: TFunction): Item[] => [
   t('compare.accounts'),
   ...compareAccounts(a.lines, b.lines, b.date >= a.date ? 'b' : 'a'),
   t('compare.kinds'),
   ...compareKinds(a.lines, b.lines).map((pair) => ({ ...pair, name: t(`kinds.${pair.kind}`) })),
+  b.date >= a.date ? kindMoves(a.lines, b.lines) : kindMoves(b.lines, a.lines),
   t('compare.totals'),
   { name: t('assets'), side: 'asset', a: a.totalAssets, b: b.totalAssets },
   { name: t('liabilities'), side: 'liability', a: a.totalLiabilities, b: b.totalLiabilities },
@@ -75,9 +78,16 @@ function Table({ start }: { start: [Snapshot, Snapshot] }): ReactElement {
       data={items}
       getItemType={(item) => typeof item}
       ListHeaderComponent={header}
-      renderItem={({ item }) =>
-        typeof item === 'string' ? <SectionLabel>{item}</SectionLabel> : <CompareRow {...item} />
-      }
+      renderItem={({ item }) => {
+        if (typeof item === 'string') return <SectionLabel>{item}</SectionLabel>;
+        return Array.isArray(item) ? (
+          <View>
+            <KindMoves moves={item} className="px-4" />
+          </View>
+        ) : (
+          <CompareRow {...item} />
+        );
+      }}
     />
   );
 }
@@ -85,11 +95,12 @@ function Table({ start }: { start: [Snapshot, Snapshot] }): ReactElement {
 export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): ReactElement {
   const t = useWords();
   const isUnlocked = useAppState((state) => state.access.compare);
-  const snapshots = useVisibleSnapshots();
+  const timeline = useTimeline();
+  const snapshots = unlockedSnapshots(timeline);
   // The given snapshot and the one before it or, for the oldest, the one after. A is the earlier.
   const given = Math.max(
     0,
-    snapshots.findIndex(({ id }) => id === route.params?.snapshotId),
+    snapshots.findIndex(({ id }) => id === (route.params?.snapshotId ?? timeline.visible[0]?.id)),
   );
   const [later, neighbour] = snapshots.slice(Math.min(given, snapshots.length - 2));
   const earlier = snapshots.find(({ id }) => id === route.params?.earlierId) ?? neighbour;

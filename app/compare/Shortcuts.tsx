@@ -3,10 +3,9 @@ import { type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { View } from '@/components/ui/host';
 import { useWords } from '@/components/Words';
-import { yearOf } from '@/domain/day';
-import { periodOf, yearAgo } from '@/domain/period';
+import { aYearEarlier, yearsOf } from '@/domain/period';
 import type { Snapshot } from '@/domain/snapshot';
-import { useVisibleSnapshots } from '@/hooks/useTracker';
+import { useTimeline } from '@/hooks/useTracker';
 
 interface ShortcutsProps {
   a: Snapshot;
@@ -18,12 +17,15 @@ interface ShortcutsProps {
 export function Shortcuts({ a, b, onPair }: ShortcutsProps): ReactElement {
   const t = useWords();
   const later = a.date > b.date ? a : b;
-  const upToLater = useVisibleSnapshots().filter(({ date }) => date <= later.date);
-  const starts = { yearEarlier: yearAgo(later.date), startOfYear: `${yearOf(later.date)}-01-01` };
+  const { visible } = useTimeline();
+  const starts = {
+    yearEarlier: aYearEarlier(visible, later),
+    startOfYear: yearsOf(visible).find(({ points }) => points.includes(later))?.start,
+  };
   return (
     <View className="flex-row flex-wrap gap-2">
       {(['yearEarlier', 'startOfYear'] as const).map((name) => {
-        const [base = later] = periodOf(upToLater, starts[name]);
+        const base = starts[name] ?? later;
         return (
           base !== later && (
             <Button

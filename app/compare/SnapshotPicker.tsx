@@ -11,7 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useWords } from '@/components/Words';
 import type { Snapshot } from '@/domain/snapshot';
-import { useVisibleSnapshots } from '@/hooks/useTracker';
+import { unlockedSnapshots } from '@/domain/timeline';
+import { useTimeline } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
 interface SnapshotPickerProps {
@@ -26,7 +27,7 @@ const ROWS_ABOVE = 2;
 export function SnapshotPicker({ letter, value, onChange }: SnapshotPickerProps): ReactElement {
   const t = useWords();
   const format = useFormat();
-  const snapshots = useVisibleSnapshots();
+  const snapshots = unlockedSnapshots(useTimeline());
   const { bottom } = useSafeAreaInsets();
   const [isOpen, setOpen] = useState(false);
   const label = t('compare.choose', { letter: t(`compare.${letter}`) });

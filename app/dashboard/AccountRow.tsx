@@ -50,8 +50,8 @@ function Age({ account }: { account: Account }): ReactElement {
 
 export interface AccountRowProps {
   account: Account;
-  /** Null for an account that the snapshot measured from lacks. */
-  change: Money | null;
+  /** A word for an account that the snapshot measured from lacks. */
+  change: Money | 'new' | 'backIn';
   /** Says which way is better. */
   side: Side;
 }
@@ -81,8 +81,11 @@ export const AccountRow = memo(function AccountRow({ account, change, side }: Ac
             <KindTile kind={account.kind} />
             <RowBody title={account.name} subtitle={<Age account={account} />}>
               <Amount value={account.balance} />
-              {change === null && <Text variant="caption">{t('dashboard.new')}</Text>}
-              {change ? <Amount value={change} changeOf={side} variant="caption" /> : null}
+              {typeof change === 'string' ? (
+                <Text variant="caption">{t(`dashboard.${change}`)}</Text>
+              ) : (
+                change !== 0n && <Amount value={change} changeOf={side} variant="caption" />
+              )}
             </RowBody>
           </Touchable>
           {isPaidOff(account) && (

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 
 import { KindHeading } from '@/components/kinds';
 import { Button } from '@/components/ui/Button';
@@ -12,8 +12,12 @@ import { activeAccounts, type Account } from '@/domain/account';
 import { pairOf } from '@/domain/comparison';
 import { groupByKind, sideOf, type Kind, type Side } from '@/domain/kind';
 import type { Money } from '@/domain/money';
-import { useLive, type Live } from '@/hooks/useLive';
-import { useAppState } from '@/hooks/useTracker';
+import { accountsInOne, wasListedBefore, type AccountSpans } from '@/domain/movement';
+import type { Position } from '@/domain/position';
+import { linesByAccount } from '@/domain/snapshot';
+import { useAccountSpans } from '@/hooks/useSnapshotLines';
+import { useAppState, usePosition } from '@/hooks/useTracker';
+import { hasGoalNews } from '@/store/selectors';
 
 import { AccountRow, type AccountRowProps } from './AccountRow';
 import { LiveBreakdown, Overview, sidesInOrder } from './Overview';
@@ -26,12 +30,13 @@ type Item = { key: string } & (
 );
 
 /** The leading side's breakdown is in the header. The other's stands above its own accounts. */
-function itemsOf({ active, byKind, totals, baseline }: Live): Item[] {
-  const before = baseline?.from && new Map(baseline.from.lines.map((line) => [line.accountId, line]));
+function itemsOf({ active, byKind, totals, baseline, date }: Position, spans?: AccountSpans): Item[] {
+  const before = baseline && linesByAccount(baseline.lines);
   function rowOf(account: Account): Item {
     const line = before?.get(account.id);
     const { a, b, side } = pairOf(line, account);
-    const change = line ? b - a : before ? null : 0n;
+    const arrival = before && spans && (wasListedBefore(spans, account.id, date) ? 'backIn' : 'new');
+    const change = line ? b - a : (arrival ?? 0n);
     return { type: 'account', key: account.id, row: { account, side, change } };
   }
   const itemsOn = (side: Side): Item[] =>
@@ -77,10 +82,16 @@ function ArchiveLink(): ReactElement | null {
 }
 
 export function DashboardScreen(): ReactElement {
-  const live = useLive();
-  const items = useMemo(() => itemsOf(live), [live]);
+  const position = usePosition();
+  const { baseline, lines } = position;
+  const spans = useAccountSpans(
+    useMemo(() => accountsInOne(baseline?.lines ?? lines, lines), [baseline, lines]),
+  ).value;
+  const items = useMemo(() => itemsOf(position, spans), [position, spans]);
   const list = useRef<ListRef>(null);
   useScrollToTop(list);
+  const hasNews = useAppState(hasGoalNews);
+  useEffect(() => void (hasNews && list.current?.scrollToOffset({ offset: 0 })), [hasNews]);
   return (
     <TabPage>
       <PageList

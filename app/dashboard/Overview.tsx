@@ -13,9 +13,8 @@ import { useWords } from '@/components/Words';
 import { monthEnd, shiftDays } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
 import type { Side } from '@/domain/kind';
-import { kindTotalsOf, type Totals } from '@/domain/totals';
-import { useLive } from '@/hooks/useLive';
-import { useAppState } from '@/hooks/useTracker';
+import type { Totals } from '@/domain/totals';
+import { useAppState, usePosition } from '@/hooks/useTracker';
 import { dueDay } from '@/store/selectors';
 
 import { Greeting } from './Greeting';
@@ -37,13 +36,13 @@ function LiveHero(): ReactElement {
   const t = useWords();
   const format = useFormat();
   const today = useAppState((state) => state.today);
-  const { totals, baseline } = useLive();
+  const { totals, last, isAtRest, baseline } = usePosition();
   const testID = 'snapshot-change';
-  if (!baseline) return <Hero totals={totals} quiet={{ text: t('dashboard.noSnapshots'), testID }} />;
-  const date = format.recentDay(baseline.last.date, today);
-  const from = baseline.from?.snapshot ?? baseline.last;
+  if (!last) return <Hero totals={totals} quiet={{ text: t('dashboard.noSnapshots'), testID }} />;
+  const date = format.recentDay(last.date, today);
+  const from = baseline ?? last;
   const [change, amount] = [format.change(from.netWorth, totals.netWorth), totals.netWorth - from.netWorth];
-  if (!baseline.isAtRest)
+  if (!isAtRest)
     return (
       <Hero totals={totals} pill={{ text: t('dashboard.since', { change, date }), change: amount, testID }} />
     );
@@ -62,13 +61,13 @@ export function LiveBreakdown({ side }: { side: Side }): ReactElement {
   const format = useFormat();
   const navigator = useNavigator();
   const today = useAppState((state) => state.today);
-  const { byKind, baseline } = useLive();
+  const { lines, last, isAtRest, baseline } = usePosition();
 
   function period(): string | undefined {
-    if (!baseline?.from) return undefined;
-    const [start, end] = [baseline.from.snapshot.date, baseline.last.date];
+    if (!baseline || !last) return undefined;
+    const [start, end] = [baseline.date, last.date];
     const [from, to] = [format.recentDay(start, today), format.recentDay(end, today)];
-    if (!baseline.isAtRest) return t('dashboard.changeSince', { date: to });
+    if (!isAtRest) return t('dashboard.changeSince', { date: to });
     const isOneMonth = start === monthEnd(start) && end === monthEnd(shiftDays(start, 1));
     return isOneMonth
       ? t('dashboard.changeIn', { month: format.day(end, 'longMonth') })
@@ -78,8 +77,8 @@ export function LiveBreakdown({ side }: { side: Side }): ReactElement {
   return (
     <Breakdown
       side={side}
-      now={byKind}
-      before={baseline?.from && kindTotalsOf(baseline.from.lines)}
+      lines={lines}
+      linesBefore={baseline?.lines}
       period={period()}
       onPress={(kind, isEmpty) =>
         isEmpty ? navigator.navigate('AccountEditor', { kind }) : navigator.navigate('Kind', { kind })
@@ -117,7 +116,7 @@ function FirstAccount(): ReactElement {
 export function Overview(): ReactElement {
   const t = useWords();
   const startSnapshot = useStartSnapshot();
-  const { active, totals } = useLive();
+  const { active, totals } = usePosition();
   const due = useAppState(dueDay);
   const hasDraft = useAppState((state) => NEW_SNAPSHOT in state.drafts);
   const [side] = sidesInOrder(totals);

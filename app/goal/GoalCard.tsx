@@ -13,11 +13,11 @@ import { useWords } from '@/components/Words';
 import { SHADOWS } from '@/constants/theme';
 import { forecastOf, progressOf, type Goal } from '@/domain/goal';
 import { abs, fromDecimal } from '@/domain/money';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useLive } from '@/hooks/useLive';
-import { useActions, useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
+import { useActions, useAppState, usePosition, useTimeline } from '@/hooks/useTracker';
+import { hasGoalNews } from '@/store/selectors';
 import { cn } from '@/utils/cn';
 
+import { useReport } from '../feedback';
 import { useNavigator } from '../navigation/routes';
 
 /** `500,000`, or `debt-free`. */
@@ -33,10 +33,7 @@ function Outlook({ goal }: { goal: Goal }): ReactElement {
   const t = useWords();
   const format = useFormat();
   const today = useAppState((state) => state.today);
-  const { totals, baseline } = useLive();
-  // Figures that have not moved since the last snapshot say nothing of the days since.
-  const now = { ...totals, date: baseline?.isAtRest ? baseline.last.date : today };
-  const forecast = forecastOf(goal, useVisibleSnapshots(), now, today);
+  const forecast = forecastOf(goal, useTimeline().visible, usePosition(), today);
   if (!forecast) return <Text variant="caption">{t('goal.tooEarly')}</Text>;
   const { since, perMonth, date } = forecast;
   const pace =
@@ -62,7 +59,7 @@ export function GoalCard(): ReactElement {
   const navigator = useNavigator();
   const goal = useAppState((state) => state.settings.goal);
   const name = useGoalName() ?? '';
-  const { totals } = useLive();
+  const { totals } = usePosition();
   const open = (): void => navigator.navigate('Goal');
   if (!goal)
     return (
@@ -97,16 +94,14 @@ export function GoalCard(): ReactElement {
   );
 }
 
-/** Shown when the goal is first seen to be met, until it is dismissed or the app ends. */
+/** Stays until it is dismissed. */
 export function GoalReached(): ReactNode {
   const t = useWords();
   const format = useFormat();
   const actions = useActions();
   const goal = useAppState((state) => state.settings.goal);
-  const { totals } = useLive();
-  const isMet = goal !== null && progressOf(goal, totals).percent === 100;
-  const [isShown, dismiss] = useAnnouncement(isMet && !goal.wasAnnounced, actions.markGoalAnnounced);
-  if (!isMet || !isShown) return null;
+  const report = useReport();
+  if (!useAppState(hasGoalNews) || !goal) return null;
   return (
     <Notice
       glyph={Target}
@@ -115,7 +110,13 @@ export function GoalReached(): ReactNode {
       body={t(`goal.reached.${goal.type}`, { amount: format.money(fromDecimal(goal.target)) })}
       testID="goal-reached"
     >
-      <Button small look="link" label={t('ok')} onPress={dismiss} className="-my-2 ml-auto" />
+      <Button
+        small
+        look="link"
+        label={t('ok')}
+        onPress={async () => report(await actions.dismissGoalReached())}
+        className="-my-2 ml-auto"
+      />
     </Notice>
   );
 }

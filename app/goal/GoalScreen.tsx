@@ -14,11 +14,10 @@ import { FormScroll } from '@/components/ui/FormScroll';
 import { Page } from '@/components/ui/Page';
 import { useWords } from '@/components/Words';
 import { parseAmount } from '@/domain/amountText';
-import { figureText } from '@/domain/figures';
+import { fieldText } from '@/domain/figures';
 import { GOAL_TYPES } from '@/domain/goal';
 import { fromDecimal } from '@/domain/money';
-import { useLive } from '@/hooks/useLive';
-import { useActions, useAppState } from '@/hooks/useTracker';
+import { useActions, useAppState, usePosition } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
 
 import { failureText } from '../feedback';
@@ -32,7 +31,7 @@ export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
   const actions = useActions();
   const format = useFormat();
   const width = usePageWidth();
-  const { totals } = useLive();
+  const { totals } = usePosition();
   const [goal] = useState(useAppState((state) => state.settings.goal));
   const [type, setType] = useState(goal?.type ?? (totals.netWorth < 0n ? 'debtFree' : 'netWorth'));
   const [typed, setTyped] = useState<string>();
@@ -40,7 +39,7 @@ export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
   const [finish, busy] = useFormExit(typed !== undefined);
 
   const { rules } = format;
-  const text = figureText(typed, goal?.type === 'netWorth' ? fromDecimal(goal.target) : undefined, rules);
+  const { text } = fieldText(typed, goal?.type === 'netWorth' ? fromDecimal(goal.target) : undefined, rules);
   const { amount, error } = type === 'netWorth' ? parseAmount(text, rules) : { amount: 0n, error: undefined };
   const pad = usePad({
     fields: FIELDS,

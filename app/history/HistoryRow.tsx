@@ -5,17 +5,18 @@ import { StyleSheet } from 'react-native';
 import { Amount, WorthChange } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { ROW_CARD, RowBody } from '@/components/Row';
+import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
-import { Lock } from '@/components/ui/icons';
+import { Calendar, Lock } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
 import type { Snapshot } from '@/domain/snapshot';
-import { useTracker } from '@/hooks/useTracker';
+import { useAppState, useTracker } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
 import { useNavigator } from '../navigation/routes';
@@ -64,6 +65,48 @@ export const HistoryRow = memo(function HistoryRow(
     </Touchable>
   );
 });
+
+export function FutureRow({
+  snapshot: { id: snapshotId, date, netWorth },
+}: {
+  snapshot: Snapshot;
+}): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const today = useAppState((state) => state.today);
+  const mark = (
+    <Text variant="caption" className="font-dm-bold text-caution">
+      {t('history.future')}
+    </Text>
+  );
+  return (
+    <View className="mt-2 rounded-2xl bg-card" testID="history-future">
+      <Touchable
+        onPress={() => navigator.navigate('SnapshotDetail', { snapshotId })}
+        className={ROW_CARD}
+        testID="history-row"
+      >
+        <RowBody title={format.day(date)} subtitle={mark}>
+          <Amount value={netWorth} withCode />
+        </RowBody>
+      </Touchable>
+      <Text variant="caption" className="px-4 pb-3">
+        {t('history.futureBody')}
+      </Text>
+      <Button
+        small
+        look="link"
+        glyph={Calendar}
+        label={t('history.changeDate')}
+        aria-label={t('history.changeDateOf', { date: format.day(date) })}
+        onPress={() => navigator.navigate('SnapshotEditor', { snapshotId, date: today })}
+        className="rounded-none border-t border-line"
+        testID="history-change-date"
+      />
+    </View>
+  );
+}
 
 /** Takes the last days of the months, newest first, and opens the sheet on the first of them. */
 export function MissedRow({ months }: { months: readonly Day[] }): ReactElement {

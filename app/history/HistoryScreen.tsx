@@ -11,11 +11,11 @@ import { Notice } from '@/components/ui/Notice';
 import { PageList, TabPage, TabTitle } from '@/components/ui/Page';
 import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
-import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
+import { useAppState, useTimeline } from '@/hooks/useTracker';
 import { offersReminders, unbackedCount } from '@/store/selectors';
 
 import { historyItems, type HistoryItem } from './historyItems';
-import { HistoryRow, LockedRow, MissedRow } from './HistoryRow';
+import { FutureRow, HistoryRow, LockedRow, MissedRow } from './HistoryRow';
 import { YearHeading } from './YearHeading';
 import { useExport, withNewPhoneWarning } from '../files/useExport';
 import { useNavigator, type TabRoutes } from '../navigation/routes';
@@ -76,6 +76,7 @@ function Row({ item, savedDate }: { item: HistoryItem; savedDate?: Day }): React
   return (
     <View className="pb-2">
       {item.type === 'snapshot' && <HistoryRow {...item.row} isJustSaved={item.key === savedDate} />}
+      {item.type === 'future' && <FutureRow snapshot={item.snapshot} />}
       {item.type === 'missed' && <MissedRow months={item.months} />}
       {item.type === 'unlock' && <LockedHistory count={item.count} onUnlock={unlock} />}
       {item.type === 'locked' && <LockedRow onPress={unlock} />}
@@ -85,10 +86,8 @@ function Row({ item, savedDate }: { item: HistoryItem; savedDate?: Day }): React
 
 export function HistoryScreen(): ReactElement {
   const saved = useRoute<RouteProp<TabRoutes, 'History'>>().params?.saved;
-  const snapshots = useAppState((state) => state.snapshots);
-  const today = useAppState((state) => state.today);
-  const visible = useVisibleSnapshots();
-  const items = useMemo(() => historyItems(snapshots, visible, today), [snapshots, visible, today]);
+  const timeline = useTimeline();
+  const items = useMemo(() => historyItems(timeline), [timeline]);
   const list = useRef<ListRef>(null);
   useScrollToTop(list);
 

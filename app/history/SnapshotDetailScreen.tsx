@@ -15,10 +15,12 @@ import { Notice } from '@/components/ui/Notice';
 import { Page, PageList, PageScroll } from '@/components/ui/Page';
 import { useWords } from '@/components/Words';
 import { groupByKind } from '@/domain/kind';
-import { snapshotBefore, type FullSnapshot, type Snapshot } from '@/domain/snapshot';
+import { accountsInOne } from '@/domain/movement';
+import type { FullSnapshot, Snapshot } from '@/domain/snapshot';
+import { findUnlocked } from '@/domain/timeline';
 import { kindTotalsOf } from '@/domain/totals';
-import { useSnapshotPair } from '@/hooks/useSnapshotPair';
-import { useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
+import { useAccountSpans, useSnapshotPair } from '@/hooks/useSnapshotLines';
+import { useTimeline } from '@/hooks/useTracker';
 
 import { SnapshotActions } from './SnapshotActions';
 import { WhatMoved } from './WhatMoved';
@@ -27,8 +29,8 @@ import { UnfinishedCorrections } from '../snapshot/Unfinished';
 
 function Analysis({ snapshot, before }: { snapshot: FullSnapshot; before?: FullSnapshot }): ReactElement {
   const kinds = {
-    now: kindTotalsOf(snapshot.lines),
-    before: before && kindTotalsOf(before.lines),
+    lines: snapshot.lines,
+    linesBefore: before?.lines,
     testIDPrefix: 'detail-kind',
   };
   return (
@@ -45,8 +47,15 @@ const NO_LINES: FullSnapshot['lines'] = [];
 function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot }): ReactElement {
   const t = useWords();
   const format = useFormat();
-  const loaded = useSnapshotPair(snapshot, before);
-  const [full, fullBefore] = loaded.value ?? [];
+  const pair = useSnapshotPair(snapshot, before);
+  const [full, fullBefore] = pair.value ?? [];
+  const spans = useAccountSpans(
+    useMemo(
+      () => (full && fullBefore ? accountsInOne(fullBefore.lines, full.lines) : []),
+      [full, fullBefore],
+    ),
+  );
+  const loaded = full ? spans : pair;
   const lines = useMemo(() => groupByKind(full?.lines ?? []).flatMap((group) => group.items), [full]);
   const byKind = kindTotalsOf(lines);
   const since = (earlier: Snapshot): string =>
@@ -67,10 +76,12 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
         <Notice glyph={Info} tone="caution" body={t('detail.savedUnder', { code: snapshot.currency })} />
       )}
       <UnfinishedCorrections of={snapshot.id} />
-      {full && fullBefore && <WhatMoved before={fullBefore} after={full} />}
-      {!full && <Pending {...loaded} />}
-      {(full || loaded.error !== undefined) && <SnapshotActions snapshot={snapshot} />}
-      {full && <Analysis snapshot={full} before={fullBefore} />}
+      {full && fullBefore && spans.value && (
+        <WhatMoved before={fullBefore} after={full} spans={spans.value} />
+      )}
+      {!loaded.value && <Pending {...loaded} />}
+      {(loaded.value || loaded.error !== undefined) && <SnapshotActions snapshot={snapshot} />}
+      {full && loaded.value && <Analysis snapshot={full} before={fullBefore} />}
     </View>
   );
   return (
@@ -78,12 +89,12 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
       data={useHasShown() ? lines : NO_LINES}
       keyExtractor={(line) => line.accountId}
       ListHeaderComponent={header}
-      renderItem={({ item: { kind, accountName, balance }, index }) => (
+      renderItem={({ item: { kind, accountName, balance, factor }, index }) => (
         <View className="pb-2">
           {kind !== lines[index - 1]?.kind && <KindHeading kind={kind} total={byKind[kind] ?? 0n} />}
           <View accessible className={ROW_CARD} testID="snapshot-line">
             <KindTile kind={kind} />
-            <RowBody title={accountName}>
+            <RowBody title={accountName} subtitle={factor && format.factor(factor)}>
               <Amount value={balance} />
             </RowBody>
           </View>
@@ -96,13 +107,13 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
 export function SnapshotDetailScreen({ navigation, route }: ScreenProps<'SnapshotDetail'>): ReactElement {
   const t = useWords();
   const format = useFormat();
-  const snapshots = useVisibleSnapshots();
-  const lockedCount = useLockedCount();
-  const snapshot = snapshots.find(({ id }) => id === route.params.snapshotId);
+  const timeline = useTimeline();
+  const { visible, lockedCount } = timeline;
+  const snapshot = findUnlocked(timeline, route.params.snapshotId);
   return (
     <Page title={snapshot ? format.day(snapshot.date) : t('tabs.History')} onBack={navigation.goBack}>
       {snapshot ? (
-        <Detail snapshot={snapshot} before={snapshotBefore(snapshots, snapshot.date)} />
+        <Detail snapshot={snapshot} before={visible.find((_, index) => visible[index - 1] === snapshot)} />
       ) : (
         // It has just been deleted, or a new date or a lapse has moved it into the locked range.
         <PageScroll>

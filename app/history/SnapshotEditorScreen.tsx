@@ -12,6 +12,7 @@ import { useWords } from '@/components/Words';
 import { FREE } from '@/domain/access';
 import { snapshotDateError } from '@/domain/day';
 import { noteTooLong } from '@/domain/text';
+import { snapshotOn } from '@/domain/timeline';
 import { useTracker, useAppState } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
 import { wouldBeLocked } from '@/store/selectors';
@@ -27,20 +28,19 @@ export function SnapshotEditorScreen({ navigation, route }: ScreenProps<'Snapsho
   const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();
-  const { snapshotId } = route.params;
+  const { snapshotId, date: proposed } = route.params;
   const snapshots = useAppState((state) => state.snapshots);
   const today = useAppState((state) => state.today);
   const saved = snapshots.find(({ id }) => id === snapshotId);
   // Only what is changed here is saved, so nothing newer is put back as it was.
-  const [label, setLabel] = useState<{ date?: string; note?: string }>({});
+  const [label, setLabel] = useState<{ date?: string; note?: string }>({ date: proposed });
   const { date = saved?.date ?? today, note = saved?.note ?? '' } = label;
   const [outcome, setOutcome] = useState<Outcome>();
-  const [finish, busy] = useFormExit(date !== saved?.date || note !== saved.note);
+  const [finish, busy] = useFormExit(date !== (proposed ?? saved?.date) || note !== saved?.note);
 
   function dateError(): string | null {
     if (date === saved?.date) return null;
-    if (snapshots.some((other) => other.date === date))
-      return t('detail.dateTaken', { date: format.day(date) });
+    if (snapshotOn(snapshots, date)) return t('detail.dateTaken', { date: format.day(date) });
     const fault = snapshotDateError(date, today);
     return fault && t(`dateErrors.${fault}`);
   }

@@ -7,34 +7,34 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import type { Money } from '@/domain/money';
-import { movementBetween, type Mover, type Movers } from '@/domain/movement';
+import { movementBetween, type AccountSpans, type Mover, type Movers } from '@/domain/movement';
 import type { FullSnapshot } from '@/domain/snapshot';
 import { useAppState } from '@/hooks/useTracker';
 
 /** Accounts that only one of the two snapshots holds. They did not grow or shrink, so they stand apart. */
-const APART = ['added', 'closed', 'leftOut'] as const;
+const APART = ['added', 'backIn', 'closed', 'leftOut'] as const;
 
 interface PartProps {
   label: string;
   effect: Money;
   strong?: boolean;
-  isApart?: boolean;
+  isNeutral?: boolean;
 }
 
-function Part({ label, effect, strong, isApart }: PartProps): ReactElement {
+function Part({ label, effect, strong, isNeutral }: PartProps): ReactElement {
   return (
     <FigureLine label={label} strong={strong} testID="moved-part">
       <Amount
         value={effect}
         changeOf="asset"
         variant="control"
-        className={isApart ? 'text-body' : undefined}
+        className={isNeutral ? 'text-body' : undefined}
       />
     </FigureLine>
   );
 }
 
-const bySign = <Label,>(effect: Money, up: Label, down: Label, same: Label): Label => {
+const bySign = <Label extends string>(effect: Money, up: Label, down: Label, same: Label): Label => {
   if (effect === 0n) return same;
   return effect > 0n ? up : down;
 };
@@ -54,39 +54,47 @@ function Group({ name, movers }: { name: 'kept' | (typeof APART)[number]; movers
         {t(`detail.groups.${name}`)}
       </Text>
       {named.map((mover) => (
-        <Part key={mover.accountId} label={labelOf(mover)} effect={mover.effect} isApart={isApart} />
+        <Part key={mover.accountId} label={labelOf(mover)} effect={mover.effect} isNeutral={isApart} />
       ))}
       {otherCount > 0 && (
-        <Part label={t('detail.others', { count: otherCount })} effect={otherEffect} isApart={isApart} />
+        <Part label={t('detail.others', { count: otherCount })} effect={otherEffect} isNeutral={isApart} />
       )}
     </>
   );
 }
 
+interface WhatMovedProps {
+  before: FullSnapshot;
+  after: FullSnapshot;
+  spans: AccountSpans;
+}
+
 /** Splits the change in net worth twice, in sum and by account. Each figure is an effect, so each split adds up. */
-export function WhatMoved({ before, after }: { before: FullSnapshot; after: FullSnapshot }): ReactElement {
+export function WhatMoved({ before, after, spans }: WhatMovedProps): ReactElement {
   const t = useWords();
   const accounts = useAppState((state) => state.accounts);
-  const movement = movementBetween(before.lines, after.lines, after.date, accounts);
+  const movement = movementBetween(before, after, accounts, spans);
   const { assets, debts } = movement;
+  const apart = APART.filter((name) => movement[name].named.length > 0);
+  // Money may only have moved into a new account or out of a closed one, so then no part is a gain or a loss.
+  const isNeutral = apart.length > 0;
+  const assetsLabel = isNeutral ? 'assetsKept' : bySign(assets, 'assetsUp', 'assetsDown', 'assetsSame');
   return (
     <Card className="rounded-3xl" testID="what-moved">
       <Text variant="heading" level={2} className="pb-1">
         {t('detail.moved', { date: useFormat().day(before.date) })}
       </Text>
-      <Part
-        label={bySign(assets, t('detail.assetsUp'), t('detail.assetsDown'), t('detail.assetsSame'))}
-        effect={assets}
-      />
-      <Part
-        label={bySign(debts, t('detail.debtPaid'), t('detail.debtAdded'), t('detail.debtSame'))}
-        effect={debts}
-      />
-      {APART.filter((name) => movement[name].named.length > 0).map((name) => (
-        <Part key={name} label={t(`detail.totals.${name}`)} effect={movement[name].effect} isApart />
+      {apart.map((name) => (
+        <Part key={name} label={t(`detail.totals.${name}`)} effect={movement[name].effect} isNeutral />
       ))}
+      <Part label={t(`detail.${assetsLabel}`)} effect={assets} isNeutral={isNeutral} />
+      <Part
+        label={t(`detail.${bySign(debts, 'debtPaid', 'debtAdded', 'debtSame')}`)}
+        effect={debts}
+        isNeutral={isNeutral}
+      />
       <Part label={t('detail.change')} effect={after.netWorth - before.netWorth} strong />
-      {(['kept', ...APART] as const).map((name) => (
+      {[...apart, 'kept' as const].map((name) => (
         <Group key={name} name={name} movers={movement[name]} />
       ))}
     </Card>

@@ -50,7 +50,8 @@ export function Preview({ file, children }: { file: ImportFile; children: ReactN
   const { store } = useTracker();
   const accounts = useAppState((state) => state.accounts);
   const snapshots = useAppState((state) => state.snapshots);
-  const [proposed] = useState(() => propose(file, accounts));
+  const today = useAppState((state) => state.today);
+  const [proposed] = useState(() => propose(file, accounts, today));
   const [choices, setChoices] = useState(proposed);
   const [replace, setReplace] = useState(false);
   /** The index of the column whose sheet is open. */

@@ -15,7 +15,8 @@ export type TabRoutes = {
 
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  AccountEditor: { accountId?: string; kind?: Kind } | undefined;
+  /** `date` is the day that a new account's balance is for, if that is not today. */
+  AccountEditor: { accountId?: string; kind?: Kind; date?: Day } | undefined;
   Kind: { kind: Kind };
   Archive: undefined;
   Goal: undefined;
@@ -23,7 +24,8 @@ export type Routes = {
   SnapshotConfirm: { date: Day } | undefined;
   CorrectSnapshot: { snapshotId: string };
   SnapshotDetail: { snapshotId: string };
-  SnapshotEditor: { snapshotId: string };
+  /** Proposes `date` in place of the snapshot's own. */
+  SnapshotEditor: { snapshotId: string; date?: Day };
   /** Without `earlierId`, the snapshot is compared with its neighbour. */
   Compare: { snapshotId: string; earlierId?: string } | undefined;
   /** Given a schedule, switches reminders on with it. */

@@ -20,7 +20,7 @@ export function DueCard({ due }: { due: Day }): ReactElement {
   const format = useFormat();
   const report = useReport();
   const today = useAppState((state) => state.today);
-  const last = useAppState((state) => state.snapshots[0]?.date);
+  const last = useAppState((state) => state.position.last?.date);
   const settings = useAppState((state) => state.settings);
   const now = useAppState((state) => state.now);
   const canSnooze = useAppState((state) => state.reminderStatus !== 'blocked');

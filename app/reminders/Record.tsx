@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { marksOf } from '@/domain/due';
 import type { ReminderRule } from '@/domain/reminder';
-import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
+import { useAppState, useTimeline } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
 const LOOKS = { kept: 'bg-green-wash', missed: 'bg-field', open: 'border border-dashed border-outline' };
@@ -21,7 +21,7 @@ export function Record({ rule }: { rule: ReminderRule }): ReactNode {
   const t = useWords();
   const format = useFormat();
   const now = useAppState((state) => state.now);
-  const dates = useVisibleSnapshots().map(({ date }) => date);
+  const dates = useTimeline().visible.map(({ date }) => date);
   const size = Math.min(28, Math.floor((usePageWidth() - 2 * CARD_PADDING) / 12) - 3);
   const marks = marksOf(rule, dates, now);
   const [first, last] = [marks[0], marks.at(-1)];

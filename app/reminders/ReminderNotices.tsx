@@ -5,10 +5,10 @@ import { Button } from '@/components/ui/Button';
 import { BellOff } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { useWords } from '@/components/Words';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useTracker, useAppState } from '@/hooks/useTracker';
 import { remindersWanted } from '@/store/selectors';
 
+import { useReport } from '../feedback';
 import { useNavigator } from '../navigation/routes';
 
 /** A page cannot open its browser's settings, so there the button only checks again. */
@@ -63,15 +63,15 @@ export function ReminderTrouble(): ReactElement | null {
   );
 }
 
-/** Says once that a lapse has stopped reminders. */
+/** Says that a lapse has stopped reminders, until that is dismissed. */
 export function RemindersStopped(): ReactElement | null {
   const t = useWords();
   const actions = useActions();
   const navigator = useNavigator();
   const hasStopped = useAppState(({ settings, access }) => settings.reminderEnabled && !access.reminders);
   const wasAnnounced = useAppState(({ settings }) => settings.lapseAnnounced);
-  const [isShown, dismiss] = useAnnouncement(hasStopped && !wasAnnounced, actions.markLapseAnnounced);
-  if (!hasStopped || !isShown) return null;
+  const report = useReport();
+  if (!hasStopped || wasAnnounced) return null;
   return (
     <Notice
       glyph={BellOff}
@@ -87,7 +87,13 @@ export function RemindersStopped(): ReactElement | null {
         onPress={() => navigator.navigate('Paywall')}
         className="grow"
       />
-      <Button small look="link" label={t('ok')} onPress={dismiss} className="grow" />
+      <Button
+        small
+        look="link"
+        label={t('ok')}
+        onPress={async () => report(await actions.dismissRemindersStopped())}
+        className="grow"
+      />
     </Notice>
   );
 }

@@ -20,7 +20,7 @@ export function ReminderOffer(): ReactElement {
   const navigator = useNavigator();
   const isUnlocked = useAppState((state) => state.access.reminders);
   const settings = useAppState((state) => state.settings);
-  const habit = habitOf(useAppState((state) => state.snapshots).map(({ date }) => date));
+  const habit = habitOf(useAppState((state) => state.timeline.past).map(({ date }) => date));
   const schedule = sentenceOf(ruleOf({ ...settings, ...habit }), format, t);
   function accept(): void {
     void actions.closeReminderOffer();

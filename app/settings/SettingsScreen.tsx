@@ -22,7 +22,7 @@ import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { findCurrency } from '@/domain/currency';
 import { dayOf } from '@/domain/day';
-import { useTracker, useAppState, useLockedCount, useVisibleSnapshots } from '@/hooks/useTracker';
+import { useTracker, useAppState, useTimeline } from '@/hooks/useTracker';
 
 import { PlanCard } from './PlanCard';
 import { Group, LockRow, Row } from './rows';
@@ -39,8 +39,8 @@ function DataGroup(): ReactElement {
   const format = useFormat();
   const notify = useNotify();
   const lastBackupAt = useAppState((state) => state.settings.lastBackupAt);
-  const visibleCount = useVisibleSnapshots().length;
-  const lockedCount = useLockedCount();
+  const visibleCount = useTimeline().visible.length;
+  const { lockedCount } = useTimeline();
   const exportCsv = useExport('exportCsv');
   const lastBackup = lastBackupAt
     ? t('backup.last', { date: format.day(dayOf(new Date(lastBackupAt))) })

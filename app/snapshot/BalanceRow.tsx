@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Amount, widthInEms } from '@/components/Amount';
@@ -8,18 +8,18 @@ import type { Pad } from '@/components/keypad/pad';
 import { Button } from '@/components/ui/Button';
 import { usePageWidth, useTextScale } from '@/components/ui/Display';
 import { ErrorLine } from '@/components/ui/Field';
+import { useReveal } from '@/components/ui/FormScroll';
 import { View } from '@/components/ui/host';
 import { Pencil } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { accountOfField, factorField } from '@/domain/draft';
-import { factorAt } from '@/domain/factor';
-import { fieldOf } from '@/domain/snapshotForm';
+import { rowField } from '@/domain/sheetEntries';
 import { useHeld } from '@/hooks/useHeld';
 import { cn } from '@/utils/cn';
 
 import { RowCaption } from './RowCaption';
-import { useReading, type RowReading, type SheetReader } from './useReading';
+import { useSheetFigures, type CheckedEntry, type SheetReader } from './useSheetFigures';
 
 interface BalanceRowProps {
   reader: SheetReader;
@@ -28,7 +28,16 @@ interface BalanceRowProps {
   /** Asks for a field for the units or the share. Absent once there is one. */
   onUnfold?(id: string): void;
   /** Until Save is tried, an error waits for the field to be left. */
-  insists: boolean;
+  wasSaveTried: boolean;
+  isJustAdded: boolean;
+}
+
+/** Scrolls its row into view. */
+function InView(): ReactElement {
+  const view = useRef<View>(null);
+  const reveal = useReveal();
+  useEffect(() => reveal(view.current), [reveal]);
+  return <View ref={view} collapsable={false} pointerEvents="none" className="absolute inset-0" />;
 }
 
 const NARROWEST_FIELD_EMS = 7;
@@ -37,27 +46,26 @@ const GAP = 12;
 
 /** The field is beside the name or, where that leaves too little room, above the caption: never below it. */
 export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): ReactElement {
-  const { reader, index, pad, insists } = props;
-  const entry = useReading(reader, ({ entries }) => entries[index] as RowReading);
-  const { row, amount, error, isFactorError, typed, typedFactor } = entry;
-  const { accountId, accountName: name, factor, start } = row;
+  const { reader, index, pad, wasSaveTried } = props;
+  const entry = useSheetFigures(reader, ({ entries }) => entries[index] as CheckedEntry);
+  const { row, amount, error, isFactorError, typed } = entry;
+  const { accountId, accountName: name, factor } = row;
   const t = useWords();
   const format = useFormat();
   const scale = useTextScale();
   const pageWidth = usePageWidth();
   const isInUse = useStore(pad.state, ({ inUse }) => accountOfField(inUse?.id ?? '') === accountId);
-  const resting = (id: string, text: string | undefined): string =>
-    format.field(fieldOf(row, id, text === undefined ? {} : { [id]: text }, format.rules), id === accountId);
-  const shown = resting(accountId, typed);
+  const resting = (id: string): string => format.field(rowField(row, id, typed, format.rules));
+  const shown = resting(accountId);
   const ems = useHeld(Math.max(NARROWEST_FIELD_EMS, error ? 0 : widthInEms(shown) * 0.92), isInUse);
   const isStacked = pageWidth - ems * 16 * scale - FIELD_INSET < NARROWEST_NAME * scale;
   const width = isStacked ? pageWidth : ems * 16 * scale + FIELD_INSET;
   const productRoom = isStacked ? pageWidth : Math.min(pageWidth * 0.45, pageWidth - width) - GAP;
-  const message = error && (insists || !isInUse) ? format.amountError(error) : null;
-  const caption = <RowCaption {...entry} occasion={reader.occasion} />;
+  const message = error && (wasSaveTried || !isInUse) ? format.amountError(error) : null;
+  const caption = <RowCaption {...entry} plan={reader.plan} />;
   const line = isStacked ? 'gap-1' : 'flex-row items-start justify-between gap-3';
   return (
-    <View className="gap-1 border-t border-line py-2 web:[contain:layout]" testID="snapshot-row">
+    <View className="relative gap-1 border-t border-line py-2 web:[contain:layout]" testID="snapshot-row">
       <View className={line}>
         <View className={cn(!isStacked && 'min-h-12 flex-1 justify-center')}>
           <Text variant="item">{name}</Text>
@@ -69,7 +77,7 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
           label={factor ? t(`factor.${factor.mode}.priceOf`, { name }) : t('confirm.balanceOf', { name })}
           resting={shown}
           width={width}
-          isEdited={typed !== undefined}
+          isEdited={typed?.text !== undefined}
           invalid={message !== null && !isFactorError}
           testID="snapshot-balance"
         />
@@ -88,9 +96,7 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
               small
               look="link"
               glyph={Pencil}
-              label={t(`factor.${factor.mode}.change`, {
-                value: format.factorValue(start ? factorAt(factor, start.balance) : factor),
-              })}
+              label={format.factorValue(factor)}
               onPress={() => props.onUnfold?.(factorField(accountId))}
               className={cn('shrink self-end', !isStacked && 'max-w-[55%]')}
               testID="snapshot-change-factor"
@@ -101,9 +107,9 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
                 pad={pad}
                 id={factorField(accountId)}
                 label={t(`factor.${factor.mode}.valueOf`, { name })}
-                resting={resting(factorField(accountId), typedFactor)}
+                resting={resting(factorField(accountId))}
                 width={width}
-                isEdited={typedFactor !== undefined}
+                isEdited={typed?.factorText !== undefined}
                 invalid={message !== null && isFactorError}
                 testID="snapshot-factor"
               />
@@ -115,6 +121,7 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
         </View>
       )}
       <ErrorLine message={message} testID="snapshot-balance-error" />
+      {props.isJustAdded && <InView />}
     </View>
   );
 });

@@ -6,29 +6,24 @@ import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { isStale } from '@/domain/age';
 import { sideOf } from '@/domain/kind';
-import { startsLater, type Occasion, type SheetEntry } from '@/domain/snapshotForm';
+import { startsLater } from '@/domain/sheetEntries';
+import type { SheetPlan } from '@/domain/sheetPlan';
 import { shortened } from '@/domain/text';
 
-interface RowCaptionProps extends SheetEntry {
-  occasion: Occasion;
-  isDoubtful: boolean;
+import type { CheckedEntry } from './useSheetFigures';
+
+interface RowCaptionProps extends CheckedEntry {
+  plan: SheetPlan;
 }
 
 const NOTE_SHOWN = 60;
 
 /** What a row started from, how far it has moved, and what else helps to fill it in. */
-export function RowCaption({
-  row,
-  amount,
-  error,
-  isTyped,
-  occasion,
-  isDoubtful,
-}: RowCaptionProps): ReactElement {
+export function RowCaption({ row, amount, error, typed, plan, needsCheck }: RowCaptionProps): ReactElement {
   const t = useWords();
   const format = useFormat();
   const { start, kind, account } = row;
-  const isLater = startsLater(row, occasion);
+  const isLater = startsLater(row, plan);
   const change = !start || amount === undefined || isLater ? 0n : amount - start.balance;
   const was = start && {
     amount: format.amount(start.balance),
@@ -37,12 +32,12 @@ export function RowCaption({
   // Only a live balance knows its age.
   const valuedOn = start?.day === account?.balanceAsOf ? account?.valuedOn : undefined;
   const remarks = [
-    !isTyped &&
+    !typed &&
       start &&
       valuedOn &&
       !isLater &&
-      isStale({ kind, balance: start.balance }, valuedOn, occasion.date) &&
-      t('dashboard.updated', { age: format.age(valuedOn, occasion.today) }),
+      isStale({ kind, balance: start.balance }, valuedOn, plan.date) &&
+      t('dashboard.updated', { age: format.age(valuedOn, plan.today) }),
     amount === undefined && !error && t('confirm.leftOut'),
     account?.archived && t('confirm.archived'),
     account?.note && shortened(account.note.replace(/\s+/g, ' '), NOTE_SHOWN),
@@ -53,8 +48,8 @@ export function RowCaption({
       {change !== 0n && (
         <Text variant="caption" className={toneOf(change, sideOf(kind))}>{` ${format.signed(change)}`}</Text>
       )}
-      {isDoubtful && ' '}
-      {isDoubtful && (
+      {needsCheck && ' '}
+      {needsCheck && (
         <Text variant="caption" className="bg-caution-wash font-dm-bold text-caution" testID="check-this">
           {t('confirm.checkThis')}
         </Text>

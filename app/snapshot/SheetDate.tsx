@@ -1,107 +1,118 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useFormat } from '@/components/Format';
-import { Pills } from '@/components/ui/Choice';
+import { Pills, type Option } from '@/components/ui/Choice';
 import { ErrorLine, Field } from '@/components/ui/Field';
 import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { recentMonthEnd, snapshotDateError } from '@/domain/day';
-import { EMPTY, LIVE, type SnapshotDraft } from '@/domain/draft';
-import type { SheetRow } from '@/domain/sheetRows';
-import { snapshotBefore } from '@/domain/snapshot';
-import { isPast, reachesAccount, startsLater, type Occasion } from '@/domain/snapshotForm';
-import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
-import { wouldBeLocked } from '@/store/selectors';
+import { withDate, type RowSource, type SnapshotDraft } from '@/domain/draft';
+import { startsLater } from '@/domain/sheetEntries';
+import type { SheetPlan } from '@/domain/sheetPlan';
+import { snapshotOn } from '@/domain/timeline';
+import { useAppState } from '@/hooks/useTracker';
 
+import { ReachSentence } from './SheetReach';
 import { SnapshotDateField } from './SnapshotDateField';
-import type { DraftKeeper } from './useDraft';
+import { useDraft, type DraftKeeper } from './useDraft';
+import type { SheetReader } from './useSheetFigures';
 
 interface SheetDateProps {
-  rows: readonly SheetRow[];
-  occasion: Occasion;
-  base: string;
-  keeper: DraftKeeper;
+  reader: SheetReader;
+  sendsHeldBack: boolean;
 }
 
-/** Says whether amounts typed for this date will reach the Dashboard. */
-function Reach({ rows, occasion }: SheetDateProps): ReactElement {
-  const t = useWords();
-  const format = useFormat();
-  const live = rows.filter(({ account }) => account && !account.archived);
-  const count = live.filter((row) => !reachesAccount(row, occasion)).length;
-  const partly = count === 0 ? t('confirm.reachAll') : t('confirm.reachSome', { count });
-  return (
-    <Text variant="caption" testID="snapshot-reach">
-      {!isPast(occasion) && `${format.day(occasion.date, 'short')} · `}
-      {count === live.length ? t('confirm.reachNone') : partly}
-      {isPast(occasion) && ` ${t('confirm.mayLeaveOut')}`}
-    </Text>
-  );
+function choose(keeper: DraftKeeper, change: (draft: SnapshotDraft) => SnapshotDraft): void {
+  keeper.edit(change);
+  void keeper.flush();
 }
 
-function Taken({ date }: { date: string }): ReactNode {
+function Taken({ plan: { date, saved, source } }: { plan: SheetPlan }): ReactNode {
   const t = useWords();
   const format = useFormat();
-  const old = useAppState((state) => state.snapshots.find((snapshot) => snapshot.date === date));
-  const isLocked = useAppState((state) => wouldBeLocked(state, date));
-  if (!old) return null;
-  const figures = { date: format.day(date), amount: format.money(old.netWorth) };
+  if (!useAppState((state) => snapshotOn(state.snapshots, date))) return null;
+  const figures = { date: format.day(date), amount: saved ? format.money(saved.netWorth) : '' };
+  const unlocked = source === 'saved' ? 'confirm.dateCorrected' : 'confirm.dateTaken';
   return (
     <Text variant="caption" role="alert" className="font-dm-bold text-caution" testID="snapshot-date-taken">
-      {t(isLocked ? 'confirm.dateTakenLocked' : 'confirm.dateTaken', figures)}
+      {t(saved ? unlocked : 'confirm.dateTakenLocked', figures)}
     </Text>
   );
 }
 
-/** Offered on a past date, where today's balances may be the wrong start. What has been typed stays. */
-function StartFrom({ rows, occasion, base, keeper }: SheetDateProps): ReactNode {
+function StartFrom({ reader: { plan, keeper } }: { reader: SheetReader }): ReactElement {
   const t = useWords();
   const format = useFormat();
-  const snapshots = useVisibleSnapshots();
-  const before = snapshotBefore(snapshots, occasion.date);
-  const isOld = occasion.date < occasion.today && occasion.date !== recentMonthEnd(occasion.today);
-  if (base === LIVE && !isOld && !rows.some((row) => startsLater(row, occasion))) return null;
-  const earlier = snapshots
-    .filter((snapshot) => snapshot === before || snapshot.id === base)
-    .map(({ id, date }) => ({
-      value: id,
-      label: format.day(date),
-      name: t('confirm.startEarlier', { date: format.day(date) }),
-      testID: 'start-earlier',
-    }));
+  const snapshots = (['earlier', 'saved'] as const).flatMap((value): Option<RowSource>[] => {
+    const date = plan[value] && format.recentDay(plan[value].date, plan.today);
+    return date
+      ? [{ value, label: date, name: t('confirm.startEarlier', { date }), testID: `start-${value}` }]
+      : [];
+  });
   return (
     <Field label={t('confirm.startFrom')}>
-      <Pills
+      <Pills<RowSource>
         label={t('confirm.startFrom')}
         options={[
-          { value: LIVE, label: t('confirm.startLive'), testID: 'start-live' },
-          ...earlier,
-          { value: EMPTY, label: t('confirm.startEmpty'), testID: 'start-empty' },
+          { value: 'live', label: t('confirm.startLive'), testID: 'start-live' },
+          ...snapshots,
+          { value: 'empty', label: t('confirm.startEmpty'), testID: 'start-empty' },
         ]}
-        value={base}
-        onChange={(chosen) => choose(keeper, { base: chosen })}
+        value={plan.source}
+        onChange={(source) => choose(keeper, (draft) => ({ ...draft, source }))}
       />
     </Field>
   );
 }
 
-function choose(keeper: DraftKeeper, choice: Partial<SnapshotDraft>): void {
-  keeper.edit((draft) => ({ ...draft, ...choice }));
-  void keeper.flush();
+/** What the rows start from and where their amounts go. On a past date, another start is offered. */
+function Source(props: SheetDateProps): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const { plan, keeper, read } = props.reader;
+  const { date, today, source } = plan;
+  // Midnight must not move the rows under someone who is typing.
+  const [isPast] = useState(plan.isPast);
+  const from = source === 'saved' || source === 'earlier' ? plan[source] : undefined;
+  const isLateUpdate =
+    source === 'live' &&
+    !plan.saved &&
+    date === recentMonthEnd(today) &&
+    !read().entries.some(({ row }) => startsLater(row, plan));
+  return (
+    <>
+      <View>
+        <Text variant="caption" testID="snapshot-source">
+          {!isPast && `${format.day(date, 'short')} · `}
+          {from
+            ? t(source === 'saved' ? 'confirm.correcting' : 'confirm.fromSnapshot', {
+                date: format.day(from.date),
+              })
+            : t(source === 'live' ? 'confirm.fromLive' : 'confirm.fromEmpty')}
+          {isPast && ` ${t('confirm.mayLeaveOut')}`}
+        </Text>
+        <ReachSentence {...props} />
+      </View>
+      {isPast && !isLateUpdate && !keeper.hasFixedDate && <StartFrom {...props} />}
+    </>
+  );
 }
 
-/** The date, and all that follows from it. Changing it never changes an amount. */
+/** The date, and all that follows from it. */
 export const SheetDate = memo(function SheetDate(props: SheetDateProps): ReactElement {
   const t = useWords();
   const format = useFormat();
-  const { date, today, correction } = props.occasion;
-  const onChange = (chosen: string): void => choose(props.keeper, { date: chosen });
-  if (correction) {
+  const { plan, keeper } = props.reader;
+  const { today } = plan;
+  // The plan follows a moment later, once its lines are read.
+  const date = useDraft(keeper, (draft) => draft.date) ?? plan.date;
+  const onChange = (chosen: string): void => choose(keeper, (draft) => withDate(draft, chosen));
+  if (keeper.hasFixedDate) {
     return (
       <View className="gap-1.5">
         <SnapshotDateField value={date} disabled onChange={onChange} />
-        <Reach {...props} />
+        <Source {...props} />
       </View>
     );
   }
@@ -124,9 +135,8 @@ export const SheetDate = memo(function SheetDate(props: SheetDateProps): ReactEl
         />
       </View>
       <ErrorLine message={error && t(`dateErrors.${error}`)} testID="snapshot-date-error" />
-      <Taken date={date} />
-      {!error && <Reach {...props} />}
-      {!error && <StartFrom {...props} />}
+      {!error && <Taken plan={plan} />}
+      {!error && <Source key={plan.date} {...props} />}
     </View>
   );
 });

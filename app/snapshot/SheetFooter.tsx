@@ -13,16 +13,16 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useWords } from '@/components/Words';
 import { accountOfField } from '@/domain/draft';
 import type { Money } from '@/domain/money';
-import { snapshotBefore } from '@/domain/snapshot';
-import { fieldToFix, isChanged, isPast, startsLater } from '@/domain/snapshotForm';
-import { useVisibleSnapshots } from '@/hooks/useTracker';
+import { fieldToFix, isChanged, startsLater } from '@/domain/sheetEntries';
+import { snapshotBefore } from '@/domain/timeline';
+import { useTimeline } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
-import { useReading, type SheetReader } from './useReading';
+import { useSheetFigures, type SheetReader } from './useSheetFigures';
 
 const Sides = memo(function Sides({ reader }: { reader: SheetReader }): ReactElement {
   const t = useWords();
-  const totals = useReading(reader, (reading) => reading.totals);
+  const totals = useSheetFigures(reader, (figures) => figures.totals);
   const side = (name: 'assets' | 'liabilities', value: Money): ReactElement => (
     <Text variant="caption">
       {`${t(name)} `}
@@ -45,18 +45,18 @@ export function SideTotals({ pad, reader }: { pad: Pad; reader: SheetReader }): 
 
 /** The running net worth and a count of the rows. A tap on it goes to the next row that needs a look. */
 const Summary = memo(function Summary({ pad, reader }: { pad: Pad; reader: SheetReader }): ReactElement {
-  const { occasion } = reader;
-  const { entries, toCheck, totals } = useReading(reader, (reading) => reading);
+  const { plan } = reader;
+  const { entries, toCheck, totals } = useSheetFigures(reader, (figures) => figures);
   const t = useWords();
   const format = useFormat();
   const id = useFieldInUse(pad);
   const isCramped = useIsCramped();
   const scale = useTextScale();
   const pageWidth = usePageWidth();
-  const before = snapshotBefore(useVisibleSnapshots(), occasion.date);
+  const before = snapshotBefore(useTimeline().visible, plan.date);
 
   const toFix = entries.filter(({ error }) => error);
-  const later = entries.filter(({ row, isTyped }) => !isTyped && startsLater(row, occasion));
+  const later = entries.filter(({ row, typed }) => !typed && startsLater(row, plan));
   const wanting = [toFix, toCheck, later].find((some) => some.length > 0) ?? [];
   const inUse = entries.findIndex(({ row }) => row.accountId === accountOfField(id ?? ''));
   const target = wanting.find((entry) => entries.indexOf(entry) > inUse) ?? wanting[0];
@@ -107,7 +107,7 @@ const Summary = memo(function Summary({ pad, reader }: { pad: Pad; reader: Sheet
           <Reading
             pad={pad}
             room={pageWidth * 0.45}
-            whenEmpty={isPast(occasion) ? t('confirm.leftOut') : undefined}
+            whenEmpty={plan.isPast ? t('confirm.leftOut') : undefined}
           />
           <View className="flex-row items-baseline gap-1">
             <Amount

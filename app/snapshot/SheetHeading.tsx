@@ -8,7 +8,7 @@ import { useWords } from '@/components/Words';
 import type { Kind } from '@/domain/kind';
 import { cn } from '@/utils/cn';
 
-import { useReading, type SheetReader } from './useReading';
+import { useSheetFigures, type SheetReader } from './useSheetFigures';
 
 /** A kind and its subtotal. Its height never changes, or a keystroke would move the fields below. */
 export const SheetHeading = memo(function SheetHeading({
@@ -19,7 +19,7 @@ export const SheetHeading = memo(function SheetHeading({
   reader: SheetReader;
 }): ReactElement {
   const t = useWords();
-  const total = useReading(reader, ({ byKind }) => byKind[kind] ?? 0n);
+  const total = useSheetFigures(reader, ({ byKind }) => byKind[kind] ?? 0n);
   const isCramped = useIsCramped();
   const pageWidth = usePageWidth();
   return (

@@ -8,67 +8,77 @@ import { NoteField } from '@/components/NoteField';
 import { Button } from '@/components/ui/Button';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { View } from '@/components/ui/host';
-import { Info } from '@/components/ui/icons';
 import { useHasShown } from '@/components/ui/Later';
-import { Notice } from '@/components/ui/Notice';
 import { useTapGuard } from '@/components/ui/Shield';
 import { useWords } from '@/components/Words';
 import { snapshotDateError } from '@/domain/day';
-import { accountOfField, factorField, withNote, withTyped } from '@/domain/draft';
-import type { Money } from '@/domain/money';
+import { accountOfField, factorField } from '@/domain/draft';
+import { noteOf, withNote, withTyped } from '@/domain/sheetDraft';
+import { allowedRows, fieldToFix, rowField } from '@/domain/sheetEntries';
+import { isHeldBack } from '@/domain/sheetReach';
 import type { SheetRow } from '@/domain/sheetRows';
-import { fieldOf, fieldToFix, rowsFor, type Occasion } from '@/domain/snapshotForm';
 import { noteTooLong } from '@/domain/text';
 import { useHeld } from '@/hooks/useHeld';
 import type { Outcome } from '@/store/core';
 
 import { BalanceRow } from './BalanceRow';
+import { DroppedNotice } from './DroppedNotice';
 import { SheetDate } from './SheetDate';
 import { SheetFooter, SideTotals } from './SheetFooter';
 import { SheetHeading } from './SheetHeading';
+import { SendToDashboard } from './SheetReach';
+import { useAddAccount } from './useAddAccount';
 import { useDraft, type DraftKeeper } from './useDraft';
-import { createReader, useReading, type SheetReading } from './useReading';
+import { createReader, useSheetFigures, type SheetFigures } from './useSheetFigures';
+import { useResumedDraft, type SheetStart } from './useSheetRows';
 import { failureText } from '../feedback';
-import { useOvertaken } from './useSheetRows';
-import { useNavigator } from '../navigation/routes';
 
 /** Drawn with the sheet. The rest follow after its first frame, or as soon as Next needs them. */
 const FIRST_ROWS = 8;
 
 interface SnapshotFormProps {
-  rows: readonly SheetRow[];
-  base: string;
+  start: SheetStart;
   keeper: DraftKeeper;
-  occasion: Occasion;
   busy: boolean;
   outcome?: Outcome;
-  onSave(netWorth: Money): void;
+  onSave(sendsHeldBack: boolean): void;
 }
 
 export function SnapshotForm(props: SnapshotFormProps): ReactElement {
-  const { keeper, occasion } = props;
-  const savedNote = occasion.correction?.note ?? '';
+  const { keeper, start } = props;
+  const { plan } = start;
   const t = useWords();
   const { rules } = useFormat();
-  const navigator = useNavigator();
   const guard = useTapGuard();
-  const dropped = useOvertaken(keeper, props.rows, savedNote);
+  const resumed = useResumedDraft(keeper, start);
+  const [addAccount, addedId] = useAddAccount(keeper, plan);
   const [firstDraft] = useState(keeper.state.getState);
-  const [showsExtra, setShowsExtra] = useState(() =>
-    props.rows.some((row) => row.isExtra && row.accountId in firstDraft.stamps),
-  );
+  const [showsExtra, setShowsExtra] = useState(false);
   /** A row's units or share get a field only on request. */
-  const [unfolded, setUnfolded] = useState(() => Object.keys(firstDraft.typed));
+  const [unfolded, setUnfolded] = useState(() =>
+    Object.entries(firstDraft.rows).flatMap(([id, typed]) =>
+      typed.factorText === undefined ? [] : factorField(id),
+    ),
+  );
+  /** The switch holds for the date that it was turned on for. It is not kept, since newer balances may be typed meanwhile. */
+  const [sentDate, setSentDate] = useState<string | null>(null);
+  const sendsHeldBack = sentDate === plan.date;
   const [wasRefused, setRefused] = useState(false);
   const noteInput = useRef<TextInput>(null);
 
-  const allowed = useMemo(() => rowsFor(props.rows, occasion), [props.rows, occasion]);
-  const rows = useMemo(() => allowed.filter((row) => showsExtra || !row.isExtra), [allowed, showsExtra]);
-  const reader = useMemo(() => createReader(keeper, rows, rules, occasion), [keeper, rows, rules, occasion]);
+  const allowed = useMemo(() => allowedRows(resumed.rows, plan), [resumed.rows, plan]);
+  const rows = useMemo(
+    () => allowed.filter((row) => showsExtra || !row.isExtra || row.accountId === addedId),
+    [allowed, showsExtra, addedId],
+  );
+  const reader = useMemo(() => createReader(keeper, rows, rules, plan), [keeper, rows, rules, plan]);
   const fields = rows.flatMap(({ accountId }) =>
     unfolded.includes(factorField(accountId)) ? [accountId, factorField(accountId)] : [accountId],
   );
-  const note = useDraft(keeper, (draft) => draft.note ?? savedNote);
+  const note = useDraft(keeper, (draft) => noteOf(draft, plan));
+  const firstHeldBack = useSheetFigures(reader, ({ entries }) =>
+    entries.findIndex((entry) => isHeldBack(entry, plan)),
+  );
 
   const rowOf = (id: string): SheetRow | undefined =>
     rows.find((row) => row.accountId === accountOfField(id));
@@ -76,11 +86,14 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
     fields,
     read(id) {
       const row = rowOf(id);
-      return row ? fieldOf(row, id, reader.read().typed, rules) : { rules, text: '' };
+      return row ? rowField(row, id, reader.read().typed[row.accountId], rules) : { rules, text: '' };
     },
     write(id, text) {
       const row = rowOf(id);
-      if (row) keeper.edit((kept) => withTyped(kept, row, text, id));
+      if (row)
+        keeper.edit((kept) =>
+          withTyped(kept, plan, row, id === row.accountId ? { text } : { factorText: text }),
+        );
     },
     onLeave: keeper.flush,
   });
@@ -100,67 +113,65 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
   );
   const drawnCount = useHeld(isNeeded, !isNeeded) || firstDraft.day ? Infinity : FIRST_ROWS;
 
-  function refusalOf({ entries, isEmpty }: SheetReading): string | null {
-    const dateError = !occasion.correction && snapshotDateError(occasion.date, occasion.today);
+  function refusalOf({ entries, isEmpty }: SheetFigures): string | null {
+    const dateError = !plan.isCorrection && snapshotDateError(plan.date, plan.today);
     if (dateError) return t(`dateErrors.${dateError}`);
     if (entries.some(({ error }) => error) || noteTooLong(note)) return t('confirm.fixErrors');
     return isEmpty ? t('confirm.needsLine') : null;
   }
-  const refusal = useReading(reader, (reading) => wasRefused && refusalOf(reading));
+  const refusal = useSheetFigures(reader, (figures) => wasRefused && refusalOf(figures));
 
   function save(): void {
-    const reading = reader.read();
-    const invalid = reading.entries.find(({ error }) => error);
-    const isRefused = refusalOf(reading) !== null;
+    const figures = reader.read();
+    const invalid = figures.entries.find(({ error }) => error);
+    const isRefused = refusalOf(figures) !== null;
     setRefused(isRefused);
     if (invalid) pad.enter(fieldToFix(invalid));
     else if (noteTooLong(note)) noteInput.current?.focus();
-    else if (!isRefused) props.onSave(reading.totals.netWorth);
-  }
-
-  function addAccount(): void {
-    pad.leave();
-    navigator.push('AccountEditor');
+    else if (!isRefused) props.onSave(sendsHeldBack);
   }
 
   return (
     <>
       <FormScroll>
-        {dropped.length > 0 && (
-          <Notice
-            glyph={Info}
-            tone="caution"
-            body={t('draft.overtaken', { names: dropped.join(', ') })}
-            testID="draft-dropped"
-          />
-        )}
-        <SheetDate rows={rows} occasion={occasion} base={props.base} keeper={keeper} />
+        {resumed.drops.length > 0 && <DroppedNotice drops={resumed.drops} plan={plan} />}
+        <SheetDate {...{ reader, sendsHeldBack }} />
         <View className="-mt-3 web:block">
-          {rows
-            .slice(0, drawnCount)
-            .flatMap(({ accountId, kind }, index) => [
-              kind !== rows[index - 1]?.kind && <SheetHeading key={kind} kind={kind} reader={reader} />,
-              <BalanceRow
-                key={accountId}
-                {...{ reader, index, pad }}
-                onUnfold={unfolded.includes(factorField(accountId)) ? undefined : unfold}
-                insists={wasRefused}
-              />,
-            ])}
+          {rows.slice(0, drawnCount).flatMap(({ accountId, kind }, index) => [
+            kind !== rows[index - 1]?.kind && <SheetHeading key={kind} kind={kind} reader={reader} />,
+            <BalanceRow
+              key={accountId}
+              {...{ reader, index, pad }}
+              onUnfold={unfolded.includes(factorField(accountId)) ? undefined : unfold}
+              wasSaveTried={wasRefused}
+              isJustAdded={accountId === addedId}
+            />,
+            // Below the row, where its coming cannot move the field in use.
+            index === firstHeldBack && (
+              <SendToDashboard
+                key="send"
+                {...{ reader, sendsHeldBack }}
+                onChange={(sends) => setSentDate(sends ? plan.date : null)}
+              />
+            ),
+          ])}
         </View>
         <View className="-mt-2 flex-row flex-wrap justify-center gap-2">
           <Button
             small
             look="soft"
             label={t('dashboard.addAccount')}
-            onPress={addAccount}
+            onPress={() => {
+              pad.leave();
+              addAccount();
+            }}
             testID="snapshot-add-account"
           />
           {rows.length < allowed.length && (
             <Button
               small
               look="link"
-              label={t(occasion.correction ? 'confirm.addMissing' : 'confirm.addArchived')}
+              label={t(plan.source === 'saved' ? 'confirm.addMissing' : 'confirm.addArchived')}
               onPress={() => setShowsExtra(true)}
             />
           )}
@@ -168,7 +179,7 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
         <NoteField
           ref={noteInput}
           value={note}
-          onChange={(text) => keeper.edit((kept) => withNote(kept, text, savedNote))}
+          onChange={(text) => keeper.edit((kept) => withNote(kept, plan, text))}
           testID="snapshot-note"
         />
         <SideTotals pad={pad} reader={reader} />

@@ -1,14 +1,11 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useChoice } from '@/components/ui/Confirm';
 import { Pending } from '@/components/ui/EmptyState';
 import { Pencil } from '@/components/ui/icons';
 import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
-import { BLANK_DRAFT, isFromEarlierDay } from '@/domain/draft';
-import type { Money } from '@/domain/money';
-import { occasionOf } from '@/domain/snapshotForm';
-import { useHeld } from '@/hooks/useHeld';
+import { BLANK_DRAFT, needsAsking } from '@/domain/draft';
 import { useAppState } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
 
@@ -16,7 +13,7 @@ import { DraftQuestion } from './DraftQuestion';
 import { SnapshotForm } from './SnapshotForm';
 import { useDraft, useDraftKeeper } from './useDraft';
 import { useSaveSnapshot } from './useSaveSnapshot';
-import { useSheetRows } from './useSheetRows';
+import { useSheetStart } from './useSheetRows';
 import { useReport } from '../feedback';
 import { useFormExit } from '../navigation/useFormExit';
 
@@ -38,11 +35,13 @@ export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetPro
   const keeper = useDraftKeeper(draftKey, firstDate);
   const [outcome, setOutcome] = useState<Outcome>();
   const today = useAppState((state) => state.today);
-  const { base, draftDate, isBlank, asksFirst } = useDraft(keeper, (draft) => ({
-    base: draft.base,
-    draftDate: draft.date,
+  const now = useAppState((state) => state.now);
+  const { date, source, isBlank, asksFirst } = useDraft(keeper, (draft) => ({
+    // The first keystroke gives the draft this date. That must not look like a change, which redraws every row.
+    date: draft.date ?? firstDate ?? today,
+    source: draft.source,
     isBlank: draft === BLANK_DRAFT,
-    asksFirst: isFromEarlierDay(draft, today),
+    asksFirst: needsAsking(draft, today, keeper.idleFor(now)),
   }));
 
   const [finish, busy] = useFormExit(!isBlank && !asksFirst, async () => {
@@ -62,12 +61,12 @@ export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetPro
     return isKept || answer === 'yes';
   });
 
-  const save = (date: Day, netWorth: Money): Promise<void> =>
+  const save = (sendsHeldBack: boolean): Promise<void> =>
     finish(
       async () => {
         // First, or a write still waiting for its pause would bring the draft back after the save.
         void keeper.flush();
-        const result = await saveSnapshot(keeper.state.getState(), date, netWorth);
+        const result = await saveSnapshot({ ...keeper.state.getState(), date }, sendsHeldBack);
         setOutcome(result === 'failed' ? result : undefined);
         if (result === 'saved') keeper.stop();
         return result === 'saved';
@@ -75,30 +74,8 @@ export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetPro
       onSaved && (() => onSaved(date)),
     );
 
-  // The sheet's own save must not look like news from elsewhere.
-  const accounts = useHeld(
-    useAppState((state) => state.accounts),
-    busy,
-  );
-  const snapshots = useHeld(
-    useAppState((state) => state.snapshots),
-    busy,
-  );
-  const rows = useSheetRows(draftKey, base, keeper, { accounts, snapshots });
-  // The first keystroke gives the draft this date. That must not look like a change, which redraws every row.
-  const chosenDate = draftDate ?? firstDate ?? today;
-  const occasion = useMemo(
-    () => occasionOf(snapshots, draftKey, chosenDate, today),
-    [snapshots, draftKey, chosenDate, today],
-  );
-
-  if (asksFirst) return <DraftQuestion date={occasion.date} keeper={keeper} />;
-  if (!rows.value) return <Pending {...rows} />;
-  return (
-    <SnapshotForm
-      {...{ base, keeper, occasion, busy, outcome }}
-      rows={rows.value}
-      onSave={(netWorth) => void save(occasion.date, netWorth)}
-    />
-  );
+  const start = useSheetStart(draftKey, { date, source }, busy);
+  if (!start.value) return <Pending {...start} />;
+  if (asksFirst) return <DraftQuestion date={start.value.plan.date} keeper={keeper} />;
+  return <SnapshotForm {...{ keeper, busy, outcome }} start={start.value} onSave={save} />;
 }

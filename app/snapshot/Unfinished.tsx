@@ -5,7 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Pencil } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { useWords } from '@/components/Words';
-import { useAppState, useVisibleSnapshots } from '@/hooks/useTracker';
+import { unlockedSnapshots } from '@/domain/timeline';
+import { useAppState, useTimeline } from '@/hooks/useTracker';
 
 import { useStartSnapshot } from './useStartSnapshot';
 import { useNavigator } from '../navigation/routes';
@@ -31,7 +32,7 @@ export function UnfinishedCorrections({ of }: { of?: string }): ReactNode {
   const format = useFormat();
   const navigator = useNavigator();
   const drafts = useAppState((state) => state.drafts);
-  return useVisibleSnapshots()
+  return unlockedSnapshots(useTimeline())
     .filter(({ id }) => id in drafts && id === (of ?? id))
     .map(({ id, date }) => (
       <Notice

@@ -11,8 +11,12 @@ import type { App } from '@/store/createApp';
 
 export interface DraftKeeper {
   state: StoreApi<SnapshotDraft>;
+  /** It corrects one snapshot, whatever that one's date. */
+  hasFixedDate: boolean;
   /** Dates the draft today. One that holds nothing any more is forgotten. */
   edit(change: (draft: SnapshotDraft) => SnapshotDraft): void;
+  /** The milliseconds since the draft was last in use. */
+  idleFor(now: Date): number;
   /** Writes what is unwritten. False if that failed. */
   flush(): Promise<boolean>;
   /** The draft has been saved as a snapshot, and must not be written again. */
@@ -25,6 +29,7 @@ function createKeeper({ store, actions }: App, key: string, firstDate?: Day): Dr
   let latest = store.getState().drafts[key] ?? BLANK_DRAFT;
   const state = createStore(() => latest);
   let written = latest;
+  let usedAt = latest.day === store.getState().today ? store.getState().now.getTime() : -Infinity;
   let isStopped = false;
   let writing = Promise.resolve(true);
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -43,10 +48,13 @@ function createKeeper({ store, actions }: App, key: string, firstDate?: Day): Dr
 
   return {
     state,
+    hasFixedDate: key !== NEW_SNAPSHOT,
     flush,
+    idleFor: (now) => now.getTime() - usedAt,
     stop: () => void (isStopped = true),
     edit(change) {
-      const { today } = store.getState();
+      const { today, now } = store.getState();
+      usedAt = now.getTime();
       const opensOn = firstDate ?? today;
       const next = change(latest);
       const date = key === NEW_SNAPSHOT ? (next.date ?? opensOn) : null;

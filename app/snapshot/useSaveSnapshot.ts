@@ -3,14 +3,20 @@ import { useConfirm } from '@/components/ui/Confirm';
 import { Camera } from '@/components/ui/icons';
 import { useNotify } from '@/components/ui/Snackbar';
 import { useWords } from '@/components/Words';
+import { lineChanges } from '@/domain/comparison';
 import type { Day } from '@/domain/day';
 import type { SnapshotDraft } from '@/domain/draft';
-import { isPaidOff, sideOf } from '@/domain/kind';
-import type { Money } from '@/domain/money';
+import { isPaidOff } from '@/domain/kind';
+import { snapshotOn } from '@/domain/timeline';
 import { useTracker } from '@/hooks/useTracker';
+import type { Outcome } from '@/store/core';
 import { wouldBeLocked } from '@/store/selectors';
+import type { SnapshotRequest } from '@/store/snapshotActions';
 
-type Save = (draft: SnapshotDraft, date: Day, netWorth: Money) => Promise<'saved' | 'failed' | 'declined'>;
+type Save = (
+  draft: SnapshotDraft & { date: Day },
+  sendsHeldBack: boolean,
+) => Promise<'saved' | 'failed' | 'declined'>;
 
 /** Saves, asking first if the date already has a snapshot. */
 export function useSaveSnapshot(key: string): Save {
@@ -20,41 +26,46 @@ export function useSaveSnapshot(key: string): Save {
   const confirm = useConfirm();
   const notify = useNotify();
 
-  return async (draft, date, netWorth) => {
-    const isLocked = wouldBeLocked(store.getState(), date);
-    const old = store.getState().snapshots.find((snapshot) => snapshot.date === date);
-    if (old) {
-      const figures = {
-        date: format.day(date),
-        before: format.money(old.netWorth),
-        after: format.money(netWorth),
-      };
-      const body = t(isLocked ? 'confirm.replaceLockedBody' : 'confirm.replaceBody', figures);
-      const question = { title: t('confirm.replaceTitle'), body, yes: t('confirm.replace'), glyph: Camera };
-      if (!(await confirm(question))) return 'declined';
-    }
-    const request = {
-      key,
-      draft: { ...draft, date },
-      marks: format.locale.marks,
-      replace: old !== undefined,
+  async function askAndReplace(request: SnapshotRequest): Promise<Outcome | 'declined'> {
+    const next = await actions.previewSnapshot(request);
+    const old = next && snapshotOn(store.getState().snapshots, next.date);
+    if (!old) return 'stale';
+    const figures = {
+      date: format.day(old.date),
+      before: format.money(old.netWorth),
+      after: format.money(next.netWorth),
     };
-    const owed = store
+    const oldLines = (await actions.loadLines([old])).get(old.id);
+    const changes = oldLines && lineChanges(oldLines, next.lines);
+    const body = [
+      t(changes ? 'confirm.replaceBody' : 'confirm.replaceLockedBody', figures),
+      ...(['changed', 'removed', 'added'] as const).flatMap((how) =>
+        changes?.[how].length ? t(`confirm.lines.${how}`, { names: format.names(changes[how]) }) : [],
+      ),
+    ].join('\n');
+    const question = { title: t('confirm.replaceTitle'), body, yes: t('confirm.replace'), glyph: Camera };
+    return (await confirm(question)) ? actions.saveSnapshot(request) : 'declined';
+  }
+
+  return async (draft, sendsHeldBack) => {
+    const before = store.getState();
+    const request = { key, draft, sendsHeldBack, marks: format.locale.marks };
+    const first = await actions.saveSnapshot({ ...request, replace: false });
+    const outcome =
+      first === 'dateTaken'
+        ? await askAndReplace({ ...request, replace: true }).catch(() => 'failed')
+        : first;
+    if (outcome !== 'saved') return outcome === 'declined' ? outcome : 'failed';
+    const paidOff = store
       .getState()
-      .accounts.filter(({ kind, balance }) => sideOf(kind) === 'liability' && balance > 0n);
-    if ((await actions.saveSnapshot(request)) !== 'saved') return 'failed';
-    const names = store
-      .getState()
-      .accounts.filter((account) => isPaidOff(account) && owed.some(({ id }) => id === account.id))
-      .map(({ name }) => name)
-      .join(', ');
-    notify({
-      text: isLocked
-        ? t('confirm.savedLocked')
-        : names
-          ? t('confirm.savedPaidOff', { names })
-          : t('confirm.saved'),
-    });
+      .accounts.filter(
+        (account) =>
+          isPaidOff(account) && before.accounts.some((old) => old.id === account.id && !isPaidOff(old)),
+      )
+      .map(({ name }) => name);
+    const saved =
+      paidOff.length > 0 ? t('confirm.savedPaidOff', { names: format.names(paidOff) }) : t('confirm.saved');
+    notify({ text: wouldBeLocked(before, draft.date) ? t('confirm.savedLocked') : saved });
     return 'saved';
   };
 }

@@ -1,59 +1,62 @@
-import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 
-import { useWords } from '@/components/Words';
-import { LIVE, overtakenIn, withoutOvertaken } from '@/domain/draft';
-import { plainBase, sheetRows, type SheetRow } from '@/domain/sheetRows';
-import { useLoaded, type Loaded } from '@/hooks/useLoaded';
-import { useActions } from '@/hooks/useTracker';
-import type { AppState } from '@/store/core';
+import { useFormat } from '@/components/Format';
+import type { SnapshotDraft } from '@/domain/draft';
+import { resumeDraft, type ResumedDraft } from '@/domain/sheetDraft';
+import { planSheet, snapshotsBehind, type SheetPlan } from '@/domain/sheetPlan';
+import { startingRows, type SheetRow } from '@/domain/sheetRows';
+import { useHeld } from '@/hooks/useHeld';
+import type { Loaded } from '@/hooks/useLoaded';
+import { useSnapshotLines } from '@/hooks/useSnapshotLines';
+import { useAppState, useTimeline } from '@/hooks/useTracker';
 
 import type { DraftKeeper } from './useDraft';
 
-/** The rows that the draft starts from. They follow the store, so an account added meanwhile is among them. */
-export function useSheetRows(
-  key: string,
-  baseId: string,
-  keeper: DraftKeeper,
-  { accounts, snapshots }: Pick<AppState, 'accounts' | 'snapshots'>,
-): Loaded<readonly SheetRow[]> {
-  const actions = useActions();
-  const plain = plainBase(key, baseId);
-  const load = useCallback(
-    async () => (snapshots.length > 0 ? actions.loadSheetBase(key, baseId) : null),
-    [actions, key, baseId, snapshots],
-  );
-  const loaded = useLoaded(plain ? null : load);
-  const base = plain ?? loaded.value;
-  const isGone = base === null;
-  useLayoutEffect(() => {
-    if (isGone) keeper.edit((kept) => ({ ...kept, base: LIVE }));
-  }, [isGone, keeper]);
-  const rows = useMemo(() => (base ? sheetRows(accounts, base) : undefined), [accounts, base]);
-  return { ...loaded, value: rows, error: loaded.error ?? isGone };
+export interface SheetStart {
+  plan: SheetPlan;
+  rows: readonly SheetRow[];
 }
 
-/** Drops from the draft what newer data has overtaken, and gives its names for as long as the sheet is open. */
-export function useOvertaken(
-  keeper: DraftKeeper,
-  rows: readonly SheetRow[],
-  savedNote: string,
-): readonly string[] {
-  const t = useWords();
-  const [dropped, setDropped] = useState<readonly string[]>([]);
-  // Typing is stamped with the rows as they are, so only a change in them can overtake it.
-  const overtaken = useMemo(
-    () => overtakenIn(keeper.state.getState(), rows, savedNote),
-    [keeper, rows, savedNote],
+/**
+ * Follows the date and the store. The last start stays while the next one's lines are read, so that the date
+ * field keeps its focus, and during a save, which must not look like news from elsewhere.
+ */
+export function useSheetStart(
+  key: string,
+  { date, source }: Pick<SnapshotDraft, 'date' | 'source'>,
+  isSaving: boolean,
+): Loaded<SheetStart> {
+  const { currency } = useFormat();
+  const timeline = useTimeline();
+  const accounts = useAppState((state) => state.accounts);
+  const today = useAppState((state) => state.today);
+  const plan = useMemo(
+    () => planSheet(timeline, key, { date, source }, today),
+    [timeline, key, date, source, today],
   );
-  const names = [
-    ...(overtaken?.accountIds ?? []).map(
-      (id) => rows.find((row) => row.accountId === id)?.accountName ?? t('draft.deletedAccount'),
-    ),
-    ...(overtaken?.note ? [t('draft.note')] : []),
-  ];
-  if (names.some((name) => !dropped.includes(name))) setDropped([...new Set([...dropped, ...names])]);
+  const { value: lines, error = !plan, retry } = useSnapshotLines(...(plan ? snapshotsBehind(plan) : []));
+  const start = useMemo(
+    () => (plan && lines ? { plan, rows: startingRows(accounts, plan, lines, currency) } : undefined),
+    [accounts, plan, lines, currency],
+  );
+  return { value: useHeld(start, isSaving || (!start && !error)), error, retry };
+}
+
+/** Lays the draft over the rows. What that drops from it is given for as long as the sheet is open. */
+export function useResumedDraft(
+  keeper: DraftKeeper,
+  start: SheetStart,
+): { rows: readonly SheetRow[]; drops: readonly ResumedDraft[] } {
+  // Typing records the rows as they are, so only a change in them can outdate it.
+  const resumed = useMemo(
+    () => resumeDraft(keeper.state.getState(), start.plan, start.rows),
+    [keeper, start],
+  );
+  const [drops, setDrops] = useState<readonly ResumedDraft[]>([]);
+  if ((resumed.droppedRows.length > 0 || resumed.droppedNote !== null) && !drops.includes(resumed))
+    setDrops([...drops, resumed]);
   useLayoutEffect(() => {
-    if (overtaken) keeper.edit((kept) => withoutOvertaken(kept, overtaken));
-  }, [overtaken, keeper]);
-  return dropped;
+    if (resumed.draft !== keeper.state.getState()) keeper.edit(() => resumed.draft);
+  }, [resumed, keeper]);
+  return { rows: resumed.rows, drops };
 }

@@ -6,7 +6,7 @@ import type { Day } from '@/domain/day';
 import type { Money } from '@/domain/money';
 
 import { useFormat } from '../Format';
-import { geometryOf, LABEL_SIZE, type Geometry, type PlotSize } from './geometry';
+import { geometryOf, LABEL_SIZE, nearestIndex, type Geometry, type PlotSize } from './geometry';
 import { usePalette } from '../ui/Display';
 import { View } from '../ui/host';
 import { Circle, Defs, Line, LinearGradient, Path, Stop, Svg, SvgText } from '../ui/svg';
@@ -119,10 +119,7 @@ export function Plot({ label, dates, lines, fromZero, size, marker, testID }: Pl
   const tap = Gesture.Tap()
     .runOnJS(true)
     .withTestId(testID)
-    .onEnd(({ x }) => {
-      const distances = xs.map((each) => Math.abs(each - x));
-      marker.onMove(distances.indexOf(Math.min(...distances)));
-    });
+    .onEnd(({ x }) => marker.onMove(nearestIndex(xs, x)));
   return (
     <GestureDetector gesture={tap} touchAction="pan-y">
       {drawing}

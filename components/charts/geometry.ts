@@ -1,6 +1,6 @@
-import { scaleLinear, scaleUtc } from 'd3-scale';
+import { scaleLinear } from 'd3-scale';
 
-import type { Day } from '@/domain/day';
+import { daysBetween, type Day } from '@/domain/day';
 import type { Money } from '@/domain/money';
 import type { Format } from '@/utils/format';
 
@@ -8,7 +8,10 @@ import { widthInEms } from '../Amount';
 
 export const LABEL_SIZE = 12;
 const MARGIN = { top: 12, right: 10, bottom: 26, gap: 8 };
-const DAY_MS = 86_400_000;
+/** Over a longer span a day and month would be ambiguous, so labels give the month and year. */
+const LONGEST_SPAN_IN_DAYS = 300;
+/** Where labels go, as parts of the width, in the order in which they claim their room. */
+const LABEL_PLACES = [0, 1, 1 / 3, 2 / 3, 1 / 2];
 
 export interface PlotSize {
   width: number;
@@ -36,12 +39,32 @@ function amountLabels(ticks: readonly Money[], format: Format): string[] {
   return ticks.map((tick) => (ticks.every(isExact) ? format.compact(tick) : format.amount(tick)));
 }
 
-function dateLabels(days: readonly Day[], format: Format): string[] {
-  if (days.length > 1 && days.every((day) => day.endsWith('-01-01')))
-    return days.map((day) => day.slice(0, 4));
-  return days.map((day) =>
-    format.day(day, days.every((each) => each.endsWith('-01')) ? 'monthYear' : 'short'),
-  );
+export function nearestIndex(xs: readonly number[], x: number): number {
+  const after = xs.findIndex((each) => each >= x);
+  if (after < 0) return xs.length - 1;
+  return after > 0 && x - (xs[after - 1] ?? 0) <= (xs[after] ?? 0) - x ? after - 1 : after;
+}
+
+/** Each label is a point's own date, and stands under that point. */
+function dateTicks(
+  dates: readonly Day[],
+  xs: readonly number[],
+  width: number,
+  format: Format,
+): Geometry['xTicks'] {
+  const style =
+    daysBetween(dates[0] ?? '', dates.at(-1) ?? '') > LONGEST_SPAN_IN_DAYS ? 'monthYear' : 'short';
+  const [first = 0, last = 0] = [xs[0], xs.at(-1)];
+  const ticks: { at: number; label: string; half: number }[] = [];
+  for (const place of LABEL_PLACES) {
+    const index = nearestIndex(xs, first + place * (last - first));
+    const label = format.day(dates[index] ?? '', style);
+    const half = (widthInEms(label) * LABEL_SIZE * 0.9) / 2;
+    const at = Math.min(Math.max(xs[index] ?? 0, half), width - half);
+    if (ticks.every((other) => Math.abs(other.at - at) >= other.half + half + MARGIN.gap))
+      ticks.push({ at, label, half });
+  }
+  return ticks.sort((a, b) => a.at - b.at);
 }
 
 /** Scales for a plot. Dates run oldest first; `amounts` holds every value that must fit. */
@@ -82,29 +105,14 @@ export function geometryOf(
   const left = Math.max(...labels.map(widthInEms)) * LABEL_SIZE * 0.9 + MARGIN.gap;
   const right = width - MARGIN.right;
 
-  const x = scaleUtc(span, [left + MARGIN.gap, right]);
-  const tickDays = x.ticks(4).filter((tick) => tick.getTime() % DAY_MS === 0);
-  const xLabels = dateLabels(
-    tickDays.map((tick) => tick.toJSON().slice(0, 10)),
-    format,
-  );
-  let taken = -Infinity;
-  const xTicks = tickDays.flatMap((tick, index) => {
-    const label = xLabels[index] ?? '';
-    const half = (widthInEms(label) * LABEL_SIZE * 0.9) / 2;
-    const at = Math.min(Math.max(x(tick), half), width - half);
-    if (at - half < taken) return [];
-    taken = at + half + MARGIN.gap;
-    return [{ at, label }];
-  });
-
+  const xs = times.map(scaleLinear(span, [left + MARGIN.gap, right]));
   return {
     left,
     right,
     bottom,
-    xs: times.map((time) => x(time)),
+    xs,
     y: (amount) => y(Number(amount)),
-    xTicks,
+    xTicks: dateTicks(dates, xs, width, format),
     yTicks: ticks.map((tick, index) => ({ at: y(tick), label: labels[index] ?? '', isZero: tick === 0 })),
   };
 }

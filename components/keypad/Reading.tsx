@@ -41,7 +41,7 @@ export function Reading({ pad, room, whenEmpty }: ReadingProps): ReactNode {
   if (!inUse) return null;
   const { error } = parseAmount(inUse.typing.text, inUse.rules);
   const problem = error && ((error === 'empty' && whenEmpty) || t(`keypad.problems.${error}`));
-  const text = problem ?? `= ${format.field({ text: inUse.typing.text, rules: inUse.rules }, false)}`;
+  const text = problem ?? `= ${format.field({ text: inUse.typing.text, rules: inUse.rules })}`;
   const fontSize = Math.min(problem ? 16 : 20, room / (widthInEms(text) * (problem ? 0.8 : 0.92)));
   return (
     <Text

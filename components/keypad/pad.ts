@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AmountRules } from '@/domain/amountText';
+import type { FieldText } from '@/domain/figures';
 import { beginTyping, pressKey, retype, type Key, type Selection, type Typing } from '@/domain/typing';
 
 import { SELECTION_LAGS, takeBack } from '../ui/platform';
@@ -11,7 +12,7 @@ import { SELECTION_LAGS, takeBack } from '../ui/platform';
 export interface PadForm {
   /** The ids of its amount fields, in the order that Next takes. */
   fields: readonly string[];
-  read(id: string): { text: string; rules: AmountRules };
+  read(id: string): FieldText;
   write(id: string, text: string): void;
   onLeave?(): void;
 }

@@ -22,6 +22,7 @@ export const accounts = {
     updated: 'Updated {{age}}',
     stale: 'not updated for a long time',
     new: 'New',
+    backIn: 'Back in',
   },
   breakdown: {
     asset: 'What you own',
@@ -32,6 +33,7 @@ export const accounts = {
     /** For columns too narrow for the full name. */
     short: { investment: 'Invest.', real_estate: 'Property', credit_card: 'Cards' },
     change: 'change {{change}}',
+    kindMove: '{{name}} moved from {{from}} to {{to}}, with {{amount}}',
   },
   kindScreen: {
     accounts: 'Accounts',
@@ -58,7 +60,8 @@ export const accounts = {
       price: 'Price of one',
       product: '{{value}} × {{price}}',
       times: '×',
-      change: '{{value}} units',
+      counted_one: '1 unit',
+      counted_other: '{{value}} units',
       valueOf: 'Units of {{name}}',
       priceOf: 'Price of one unit of {{name}}',
     },
@@ -68,7 +71,7 @@ export const accounts = {
       price: 'The whole',
       product: '{{value}}% of {{price}}',
       times: 'of',
-      change: '{{value}}% share',
+      counted: '{{value}}% share',
       valueOf: 'My share of {{name}}, in percent',
       priceOf: 'The whole of {{name}}',
     },
@@ -106,6 +109,7 @@ export const accounts = {
     side: 'Side',
     kind: 'Kind',
     balance: { asset: 'Current balance ({{code}})', liability: 'Amount owed ({{code}})' },
+    balanceOn: { asset: 'Balance on {{date}} ({{code}})', liability: 'Owed on {{date}} ({{code}})' },
     nameErrors: { empty: 'Enter a name', tooLong: 'Use at most {{limit}} characters' },
     history: 'Balance at each snapshot',
     kindIs: 'Kind: {{kind}}',

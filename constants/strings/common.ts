@@ -16,7 +16,8 @@ export const common = {
   netWorth: 'Net worth',
   assets: 'Assets',
   liabilities: 'Liabilities',
-  noPercent: '—',
+  andMore: '{{names}} and {{count}} more',
+  noFigure: '—',
   tabs: {
     Dashboard: 'Dashboard',
     History: 'History',
@@ -52,6 +53,7 @@ export const common = {
   compact: { thousand: '{{value}}K', million: '{{value}}M', billion: '{{value}}B', trillion: '{{value}}T' },
   clock: { am: '{{time}} AM', pm: '{{time}} PM' },
   age: {
+    future: 'on {{date}}',
     today: 'today',
     yesterday: 'yesterday',
     days: '{{count}} days ago',

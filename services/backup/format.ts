@@ -4,7 +4,7 @@ import type { Settings } from '@/domain/settings';
 import type { FullSnapshot } from '@/domain/snapshot';
 
 export const BACKUP_FORMAT = 'net-worth-backup';
-export const BACKUP_VERSION = 2;
+export const BACKUP_VERSION = 3;
 export const BACKUP_LIMIT_MB = 100;
 
 /** The settings less those that describe this device's state. */

@@ -4,7 +4,7 @@ import { withSoundOrder } from '@/domain/account';
 import { valuedOnFrom } from '@/domain/age';
 import { isDay, type Day } from '@/domain/day';
 import { isUsableId } from '@/domain/draft';
-import { isValidFactor, PRICE_PLACES, VALUE_PLACES, type Factor } from '@/domain/factor';
+import { factorFromJson, factorToJson, givesBalance, isValidFactor, type FactorJson } from '@/domain/factor';
 import { GOAL_TYPES, type Goal } from '@/domain/goal';
 import { KINDS, type Kind } from '@/domain/kind';
 import { fromDecimal, toDecimal, type Money } from '@/domain/money';
@@ -29,13 +29,26 @@ const note = z
 const between = (min: number, max: number): z.ZodNumber => z.number().int().min(min).max(max);
 const allDiffer = (values: unknown[]): boolean => new Set(values).size === values.length;
 
+const FIGURE = /^\d{1,24}\.\d{1,8}$/;
+
+function isFactor(json: Partial<FactorJson> | null): json is FactorJson {
+  const { mode, value, price } = json ?? {};
+  if ((mode !== 'units' && mode !== 'share') || typeof value !== 'string' || typeof price !== 'string')
+    return false;
+  if (!FIGURE.test(value) || !FIGURE.test(price)) return false;
+  const factor = factorFromJson({ mode, value, price });
+  const written = factorToJson(factor);
+  return written.value === value && written.price === price && isValidFactor(factor);
+}
+
 // Checked by hand: there may be half a million lines, and a tuple schema takes ten times as long.
 const isLine = (line: unknown): boolean =>
   Array.isArray(line) &&
-  line.length === 4 &&
-  line.every((part) => typeof part === 'string' && part !== '') &&
+  line.every((part, index) => index > 3 || (typeof part === 'string' && part !== '')) &&
   KINDS.includes(line[2]) &&
-  BALANCE.test(line[3]);
+  BALANCE.test(line[3]) &&
+  (line.length === 4 ||
+    (line.length === 5 && isFactor(line[4]) && givesBalance(factorFromJson(line[4]), fromDecimal(line[3]))));
 
 const snapshotSchema = z.object({
   id,
@@ -44,7 +57,9 @@ const snapshotSchema = z.object({
   note,
   createdAt: instant,
   netWorth: z.string(),
-  lines: z.custom<[accountId: string, accountName: string, kind: Kind, balance: string][]>(
+  lines: z.custom<
+    [accountId: string, accountName: string, kind: Kind, balance: string, factor?: FactorJson][]
+  >(
     (lines) =>
       Array.isArray(lines) &&
       lines.length > 0 &&
@@ -53,25 +68,12 @@ const snapshotSchema = z.object({
   ),
 });
 
-const decimal = (places: number): z.ZodType<bigint, z.ZodTypeDef, string> =>
-  z
-    .string()
-    .regex(new RegExp(`^\\d{1,24}\\.\\d{${places}}$`))
-    .transform(fromDecimal);
-
-const factorSchema = z
-  .discriminatedUnion('mode', [
-    z.object({ mode: z.literal('units'), value: decimal(VALUE_PLACES), price: decimal(PRICE_PLACES.units) }),
-    z.object({ mode: z.literal('share'), value: decimal(VALUE_PLACES), price: decimal(PRICE_PLACES.share) }),
-  ])
-  .pipe(z.custom<Factor>(isValidFactor));
-
 const total = z.string().regex(/^-?\d{1,24}\.\d\d$/);
 const goalSchema = z
   .object({ type: z.enum(GOAL_TYPES), start: total, target: total, wasAnnounced: z.boolean() })
   .pipe(z.custom<Goal>(({ start, target }) => fromDecimal(start) < fromDecimal(target)));
 
-// What has a default, or is optional, is absent from version 1.
+// What has a default, or is optional, is absent from an earlier version.
 const accountSchema = z.object({
   id,
   name: z
@@ -85,7 +87,8 @@ const accountSchema = z.object({
   sortOrder: z.number(),
   balanceAsOf: day,
   valuedOn: day.optional(),
-  factor: factorSchema.nullable().default(null),
+  factorSince: day.optional(),
+  factor: z.custom<FactorJson>(isFactor).transform(factorFromJson).nullable().default(null),
   createdAt: instant,
   updatedAt: instant,
 });
@@ -145,11 +148,12 @@ function toSnapshot(
   }
   const snapshot = makeSnapshot(
     head,
-    lines.map(([accountId, name, kind, balance]) => ({
+    lines.map(([accountId, name, kind, balance, factor]) => ({
       accountId,
       accountName: nameOf(accountId, name),
       kind,
       balance: fromDecimal(balance),
+      ...(factor && { factor: factorFromJson(factor) }),
     })),
   );
   if (toDecimal(snapshot.netWorth) !== netWorth) throw new FileError('backupBadSum', { date: head.date });
@@ -194,10 +198,10 @@ export async function readBackup(text: string, onProgress?: OnProgress): Promise
     throw damagedAt(['snapshots']);
   }
   snapshots.sort(newestFirst);
-  const accounts = file.accounts.map(({ valuedOn, ...account }) => ({
-    ...account,
-    valuedOn:
-      valuedOn ?? valuedOnFrom(account.balance, account.balanceAsOf, historyOf(account.id, snapshots)),
-  }));
+  const accounts = file.accounts.map((account) => {
+    const { balance, balanceAsOf } = account;
+    const valuedOn = account.valuedOn ?? valuedOnFrom(balance, balanceAsOf, historyOf(account.id, snapshots));
+    return { ...account, valuedOn, factorSince: account.factorSince ?? valuedOn };
+  });
   return { ...file, accounts: withSoundOrder(accounts), snapshots };
 }

@@ -5,13 +5,13 @@ import { BACKUP_LIMIT_MB } from './format';
 
 /** What a backup spends on each, besides its text, at most. */
 const LINE_BYTES = 44;
-const RECORD_BYTES = 420;
+const RECORD_BYTES = 500;
 /** The rest is left for the years to come. */
 const SHARE_FOR_IMPORTS = 0.9;
 
 const bytesOf = (text: string): number => new TextEncoder().encode(JSON.stringify(text)).length;
 
-/** `kept` measures the stored lines that stay: their number, and their ids and names as JSON. */
+/** `kept` measures the stored lines that stay: their number, and their ids, names and factors as JSON. */
 export function outgrowsBackup(
   after: { accounts: readonly Account[]; snapshots: readonly Snapshot[] },
   added: readonly FullSnapshot[],

@@ -1,7 +1,7 @@
 import type { Account } from '@/domain/account';
-import { PRICE_PLACES, VALUE_PLACES } from '@/domain/factor';
+import { factorToJson } from '@/domain/factor';
 import { toDecimal } from '@/domain/money';
-import type { FullSnapshot } from '@/domain/snapshot';
+import type { FullSnapshot, SnapshotLine } from '@/domain/snapshot';
 import { inChunks, type OnProgress } from '@/utils/chunks';
 
 import { BACKUP_FORMAT, BACKUP_VERSION, type Backup, type BackupSettings } from './format';
@@ -24,12 +24,13 @@ const settingsJson = (settings: BackupSettings): BackupSettings => ({
 const accountJson = ({ balance, factor, ...account }: Account): object => ({
   ...account,
   balance: toDecimal(balance),
-  factor: factor && {
-    mode: factor.mode,
-    value: toDecimal(factor.value, VALUE_PLACES),
-    price: toDecimal(factor.price, PRICE_PLACES[factor.mode]),
-  },
+  factor: factor && factorToJson(factor),
 });
+
+function lineJson({ accountId, accountName, kind, balance, factor }: SnapshotLine): unknown[] {
+  const plain = [accountId, accountName, kind, toDecimal(balance)];
+  return factor ? [...plain, factorToJson(factor)] : plain;
+}
 
 const snapshotJson = ({ id, date, currency, note, createdAt, netWorth, lines }: FullSnapshot): string =>
   JSON.stringify({
@@ -39,7 +40,7 @@ const snapshotJson = ({ id, date, currency, note, createdAt, netWorth, lines }: 
     note,
     createdAt,
     netWorth: toDecimal(netWorth),
-    lines: lines.map((line) => [line.accountId, line.accountName, line.kind, toDecimal(line.balance)]),
+    lines: lines.map(lineJson),
   });
 
 export async function writeBackup(backup: Backup, onProgress?: OnProgress): Promise<string> {

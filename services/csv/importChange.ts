@@ -1,7 +1,8 @@
-import { newAccount, nextSortOrder, takesBalanceFor, type Account } from '@/domain/account';
+import { newAccount, nextSortOrder, type Account } from '@/domain/account';
 import { valuedOnFrom } from '@/domain/age';
 import { dayOf, type Day } from '@/domain/day';
 import { effectOf, sideOf, type Holding } from '@/domain/kind';
+import { confirmedOn, hasNewerBalance } from '@/domain/liveBalance';
 import { abs, type Money } from '@/domain/money';
 import { makeSnapshot, type FullSnapshot, type SnapshotLine } from '@/domain/snapshot';
 import { NAME_LIMIT, NOTE_LIMIT, shortened } from '@/domain/text';
@@ -78,16 +79,22 @@ export function accountChanges(
       const name = shortened(column.name, NAME_LIMIT);
       const note = name === column.name ? '' : shortened(column.name, NOTE_LIMIT);
       return {
-        ...newAccount(newId(index), { name, note, factor: null, ...holding }, firstSortOrder + index, now),
+        ...newAccount(
+          newId(index),
+          { name, note, factor: null, ...holding },
+          firstSortOrder + index,
+          now,
+          balanceAsOf,
+        ),
         ...dated,
         archived,
       };
     }
     const updatedAt = now.toISOString();
-    if (!isWritten[column.last] || !takesBalanceFor(account, balanceAsOf, dayOf(now)))
+    if (!isWritten[column.last] || hasNewerBalance(account, balanceAsOf, dayOf(now)))
       return archived === account.archived ? account : { ...account, archived, updatedAt };
     const { valuedOn } = holding.balance === account.balance ? account : dated;
-    return { ...account, ...holding, balanceAsOf, valuedOn, archived, updatedAt };
+    return confirmedOn({ ...account, ...holding, valuedOn, archived, updatedAt }, balanceAsOf);
   });
   return { owners, accounts: owners.filter((account) => account !== existing.get(account.id)) };
 }

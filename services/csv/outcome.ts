@@ -104,6 +104,6 @@ export function outcomeOf(plan: ImportPlan, stored: Stored, now: Date): ImportOu
       )
       .map(({ column }) => column.name),
     ...checkSums(plan, sums),
-    dashboard: { now: worthOf(stored), after: worthOf(applyChange(stored, { accounts }, null)) },
+    dashboard: { now: worthOf(stored), after: worthOf(applyChange(stored, { accounts })) },
   };
 }

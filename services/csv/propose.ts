@@ -1,6 +1,8 @@
 // The reader's first proposal for each column. What the file does not settle is left for the user.
 import { activeAccounts, type Account } from '@/domain/account';
+import type { Day } from '@/domain/day';
 import { sideOf } from '@/domain/kind';
+import { hasNewerBalance } from '@/domain/liveBalance';
 import { sum } from '@/domain/money';
 
 import { signFor, usualSign } from './choices';
@@ -120,13 +122,10 @@ function usesOf(file: ImportFile, evidence: readonly Evidence[]): Use[] {
   );
 }
 
-export function propose(file: ImportFile, accounts: readonly Account[]): Choice[] {
+export function propose(file: ImportFile, accounts: readonly Account[], today: Day): Choice[] {
   const { dates, columns, isOwnExport } = file;
   const evidence = evidenceFor(file, accounts);
-  const newestBalance = activeAccounts(accounts).reduce(
-    (newest, { balanceAsOf }) => (balanceAsOf > newest ? balanceAsOf : newest),
-    '',
-  );
+  const active = activeAccounts(accounts);
   const uses = usesOf(file, evidence);
   const lastDate = Math.max(
     ...columns.map(({ last }, index) => (uses[index]?.use === 'leaveOut' ? -1 : last)),
@@ -146,8 +145,9 @@ export function propose(file: ImportFile, accounts: readonly Account[]): Choice[
     const staysAtZero =
       !isOwnExport && isEmpty && values.slice(0, last).findLast((value) => value !== undefined) === 0n;
     // The user's own accounts already hold what a total, or an old balance, would add a second time.
-    const isOutdated =
-      newestBalance !== '' && (use.reason.by === 'standIn' || (dates[last] ?? '') < newestBalance);
+    const isOutdated = active.some(
+      (own) => use.reason.by === 'standIn' || hasNewerBalance(own, dates[last] ?? '', today),
+    );
     return { ...use, isClosed, isArchived: isClosed === true || staysAtZero || isOutdated };
   });
 }

@@ -3,18 +3,18 @@ import { NEVER_VERIFIED } from '@/domain/entitlement';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { newestFirst, withoutLines, type Snapshot } from '@/domain/snapshot';
 
-import type { Change, RecentLines, Stored } from './types';
+import type { Change, Stored } from './types';
 
 export const NOTHING_STORED: Stored = {
   accounts: [],
   snapshots: [],
-  recentLines: [],
+  recentLines: new Map(),
   settings: DEFAULT_SETTINGS,
   entitlement: NEVER_VERIFIED,
   drafts: {},
 };
 
-export const touchesSnapshots = (change: Change): boolean =>
+const touchesSnapshots = (change: Change): boolean =>
   Boolean(change.clear || change.snapshots || change.deleteSnapshotId || change.relabelSnapshot);
 
 function merged<Item extends { id: string }>(
@@ -33,8 +33,11 @@ function snapshotsAfter(snapshots: readonly Snapshot[], change: Change): Snapsho
     .sort(newestFirst);
 }
 
-/** What `load` would return after a commit, without reading it all again. Untouched parts keep their identity. */
-export function applyChange(stored: Stored, change: Change, recentLines: RecentLines | null): Stored {
+/**
+ * What `load` would return after a commit, without reading it all again. Untouched parts keep their identity.
+ * The lines are those at hand, which may no longer be the last two snapshots'.
+ */
+export function applyChange(stored: Stored, change: Change): Stored {
   const base = change.clear ? NOTHING_STORED : stored;
   return {
     accounts:
@@ -42,7 +45,9 @@ export function applyChange(stored: Stored, change: Change, recentLines: RecentL
         ? merged(base.accounts, change.accounts ?? [], change.deleteAccountId).sort(byPosition)
         : base.accounts,
     snapshots: touchesSnapshots(change) ? snapshotsAfter(base.snapshots, change) : base.snapshots,
-    recentLines: recentLines ?? base.recentLines,
+    recentLines: change.snapshots
+      ? new Map([...base.recentLines, ...change.snapshots.map(({ id, lines }) => [id, lines] as const)])
+      : base.recentLines,
     settings: change.settings ?? base.settings,
     entitlement: change.entitlement ?? stored.entitlement,
     drafts: change.drafts ?? base.drafts,

@@ -95,4 +95,39 @@ export const MIGRATIONS: readonly string[] = [
     )) FROM json_each(documents.value) AS draft LEFT JOIN snapshots ON snapshots.id = draft.key
   ) WHERE name = 'drafts';
   `,
+
+  // Lines gain their factor, and accounts the day that theirs last changed. A draft's typed rows gain what they
+  // started from, out of their stamps: `side balance day archived mode value`, or only the first two in a correction.
+  `
+  ALTER TABLE snapshot_lines ADD COLUMN factor TEXT CHECK (factor IS NULL OR json_valid(factor));
+  ALTER TABLE accounts ADD COLUMN factor_since TEXT NOT NULL DEFAULT '1900-01-01' CHECK (factor_since IS date(factor_since));
+  UPDATE accounts SET factor_since = valued_on;
+
+  UPDATE documents SET value = (
+    SELECT json_group_object(draft.key, json_set(
+      json_remove(draft.value, '$.base', '$.typed', '$.stamps'),
+      '$.source', CASE draft.value ->> 'base' WHEN 'live' THEN NULL WHEN 'empty' THEN 'empty' ELSE 'earlier' END,
+      '$.startedUnder', NULL,
+      '$.rows', json((
+        SELECT json_group_object(typed.id, json_patch('{"givenForDate":[]}', json_object(
+          'text', (SELECT value FROM json_each(draft.value, '$.typed') WHERE key = typed.id),
+          'factorText', (SELECT value FROM json_each(draft.value, '$.typed') WHERE key = typed.id || '/factor'),
+          'accountName', coalesce(line.account_name, accounts.name),
+          'kind', coalesce(line.kind, accounts.kind),
+          'liveBalance', iif(stamp ->> 2 IS NULL, CAST(accounts.balance AS TEXT), stamp ->> 1),
+          'factor', json(iif(stamp ->> 4 IS NULL, NULL, json_object(
+            'mode', stamp ->> 4, 'value', stamp ->> 5, 'price', iif(factor_mode = stamp ->> 4, factor_price, '0')
+          )))
+        )))
+        FROM (
+          SELECT key AS id, '["' || replace(value, ' ', '","') || '"]' AS stamp FROM json_each(draft.value, '$.stamps')
+        ) AS typed
+        LEFT JOIN accounts ON accounts.id = typed.id
+        LEFT JOIN snapshot_lines AS line
+          ON line.snapshot_id = iif(draft.key = 'new', draft.value ->> 'base', draft.key) AND line.account_id = typed.id
+        WHERE coalesce(line.account_id, accounts.id) IS NOT NULL
+      ))
+    )) FROM json_each(documents.value) AS draft
+  ) WHERE name = 'drafts';
+  `,
 ];

@@ -2,15 +2,16 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { Account } from '@/domain/account';
 import type { Day } from '@/domain/day';
-import type { FactorMode } from '@/domain/factor';
+import { factorFromJson, type FactorJson, type FactorMode } from '@/domain/factor';
 import type { Holding, Kind } from '@/domain/kind';
+import type { AccountSpans } from '@/domain/movement';
 import type { FullSnapshot, Snapshot, SnapshotLine } from '@/domain/snapshot';
 import { makeTotals, type KindTotals } from '@/domain/totals';
 import { inChunks, type OnProgress } from '@/utils/chunks';
 
 import { NOTHING_STORED } from './applyChange';
 import { selectRow } from './connection';
-import type { RecentLines, Stored } from './types';
+import type { Stored } from './types';
 
 // Each read returns one JSON value: a single string crosses from SQLite to JavaScript far faster than rows do.
 async function selectJson<Value>(
@@ -28,13 +29,19 @@ type AccountRow = Omit<Account, 'balance' | 'archived' | 'factor'> & {
   factor: [FactorMode, string, string] | [null];
 };
 type SnapshotRow = [id: string, date: Day, currency: string, note: string, createdAt: string, string, string];
-type LineRow = [accountId: string, accountName: string, kind: Kind, balance: number];
+type LineRow = [
+  accountId: string,
+  accountName: string,
+  kind: Kind,
+  balance: number,
+  factor: FactorJson | null,
+];
 
 const ACCOUNTS = `
   SELECT json_group_array(json_object(
     'id', id, 'name', name, 'kind', kind, 'balance', balance, 'note', note, 'archived', archived,
     'sortOrder', sort_order, 'balanceAsOf', balance_as_of, 'createdAt', created_at, 'updatedAt', updated_at,
-    'valuedOn', valued_on, 'factor', json_array(factor_mode, factor_value, factor_price)
+    'valuedOn', valued_on, 'factorSince', factor_since, 'factor', json_array(factor_mode, factor_value, factor_price)
   ) ORDER BY sort_order, id) FROM accounts`;
 
 const SNAPSHOTS = `
@@ -43,12 +50,12 @@ const SNAPSHOTS = `
   ) FROM snapshots`;
 
 const linesOf = (snapshotId: string): string => `
-  SELECT json_group_array(json_array(account_id, account_name, kind, balance) ORDER BY position)
+  SELECT json_group_array(json_array(account_id, account_name, kind, balance, json(factor)) ORDER BY position)
   FROM snapshot_lines WHERE snapshot_id = ${snapshotId}`;
 
 const RECENT_LINES = `
-  SELECT json_group_array(json((${linesOf('recent.id')})) ORDER BY recent.date DESC)
-  FROM (SELECT id, date FROM snapshots ORDER BY date DESC LIMIT 2) AS recent`;
+  SELECT json_group_array(json_array(recent.id, json((${linesOf('recent.id')}))))
+  FROM (SELECT id FROM snapshots ORDER BY date DESC LIMIT 2) AS recent`;
 const DOCUMENTS = 'SELECT json_group_object(name, json(value)) FROM documents';
 
 const toAccount = (row: AccountRow): Account => ({
@@ -71,17 +78,18 @@ const toSnapshot = ([id, date, currency, note, createdAt, assets, liabilities]: 
   ...makeTotals(BigInt(assets), BigInt(liabilities)),
 });
 
-const toLine = ([accountId, accountName, kind, balance]: LineRow): SnapshotLine => ({
+const toLine = ([accountId, accountName, kind, balance, factor]: LineRow): SnapshotLine => ({
   accountId,
   accountName,
   kind,
   balance: BigInt(balance),
+  ...(factor && { factor: factorFromJson(factor) }),
 });
 
 export async function readStored(db: SQLiteDatabase): Promise<Stored> {
   const parts = [ACCOUNTS, SNAPSHOTS, RECENT_LINES, DOCUMENTS].map((query) => `json((${query}))`);
   const [accounts, snapshots, lines, documents] = await selectJson<
-    [AccountRow[], SnapshotRow[], LineRow[][], Partial<Stored>]
+    [AccountRow[], SnapshotRow[], [string, LineRow[]][], Partial<Stored>]
   >(db, `json_array(${parts.join()})`);
   // A document from an earlier release lacks the fields added since, which take their defaults.
   return {
@@ -90,12 +98,9 @@ export async function readStored(db: SQLiteDatabase): Promise<Stored> {
     drafts: documents.drafts ?? NOTHING_STORED.drafts,
     accounts: accounts.map(toAccount),
     snapshots: snapshots.map(toSnapshot),
-    recentLines: lines.map((rows) => rows.map(toLine)),
+    recentLines: new Map(lines.map(([id, rows]) => [id, rows.map(toLine)])),
   };
 }
-
-export const readRecentLines = async (db: SQLiteDatabase): Promise<RecentLines> =>
-  (await selectJson<LineRow[][]>(db, RECENT_LINES)).map((rows) => rows.map(toLine));
 
 export const readLines = async (db: SQLiteDatabase, snapshotId: string): Promise<SnapshotLine[]> =>
   (await selectJson<LineRow[]>(db, linesOf('?'), snapshotId)).map(toLine);
@@ -132,13 +137,30 @@ export async function readAccountHistory(
   return rows.map(([date, kind, balance]) => ({ date, kind, balance: BigInt(balance) }));
 }
 
+export async function readAccountSpans(
+  db: SQLiteDatabase,
+  accountIds: readonly string[],
+  until: Day,
+): Promise<AccountSpans> {
+  const end = (order: 'ASC' | 'DESC'): string => `
+    SELECT date FROM snapshots CROSS JOIN snapshot_lines ON snapshot_id = snapshots.id AND account_id = wanted.value
+    WHERE date <= ?1 ORDER BY date ${order} LIMIT 1`;
+  const rows = await selectJson<[string, Day | null, Day][]>(
+    db,
+    `SELECT json_group_array(json_array(wanted.value, (${end('ASC')}), (${end('DESC')}))) FROM json_each(?2) AS wanted`,
+    until,
+    JSON.stringify(accountIds),
+  );
+  return new Map(rows.flatMap(([id, first, last]) => (first ? [[id, { first, last }]] : [])));
+}
+
 export async function readFullSnapshots(
   db: SQLiteDatabase,
   since: Day,
   onProgress?: OnProgress,
 ): Promise<FullSnapshot[]> {
   const heads = (await selectJson<SnapshotRow[]>(db, `${SNAPSHOTS} WHERE date >= ?`, since)).map(toSnapshot);
-  const usualLineCount = (await readRecentLines(db))[0]?.length ?? 0;
+  const usualLineCount = (await readLines(db, heads[0]?.id ?? '')).length;
   const snapshots: FullSnapshot[] = [];
   const readChunk = async (chunk: Snapshot[]): Promise<void> => {
     const lines = await selectJson<LineRow[][]>(
@@ -160,7 +182,7 @@ export const measureLines = (
 ): Promise<{ count: number; bytes: number }> =>
   selectJson(
     db,
-    `SELECT json_object('count', count(*), 'bytes', total(length(CAST(json_quote(account_id) || json_quote(account_name) AS BLOB))))
+    `SELECT json_object('count', count(*), 'bytes', total(length(CAST(json_quote(account_id) || json_quote(account_name) || coalesce(',' || factor, '') AS BLOB))))
      FROM snapshot_lines WHERE snapshot_id NOT IN (SELECT value FROM json_each(?))`,
     JSON.stringify(exceptIds),
   );

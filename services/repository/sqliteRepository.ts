@@ -2,15 +2,14 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { createQueue } from '@/utils/queue';
 
-import { touchesSnapshots } from './applyChange';
 import { asOpenError, inTransaction, openConnection } from './connection';
 import { databaseFile } from './databaseFile';
 import {
   measureLines,
   readAccountHistory,
+  readAccountSpans,
   readFullSnapshots,
   readKindHistory,
-  readRecentLines,
   readLines,
   readStored,
 } from './reads';
@@ -38,10 +37,7 @@ export function createSqliteRepository(): Repository {
 
   const write: Repository['commit'] = async (change, onProgress) => {
     const db = await connection();
-    return inTransaction(db, async () => {
-      await writeChange(db, change, onProgress);
-      return touchesSnapshots(change) ? readRecentLines(db) : null;
-    });
+    return inTransaction(db, () => writeChange(db, change, onProgress));
   };
 
   return {
@@ -73,6 +69,7 @@ export function createSqliteRepository(): Repository {
     lines: (snapshotId) => read((db) => readLines(db, snapshotId)),
     kindHistory: (since) => read((db) => readKindHistory(db, since)),
     accountHistory: (accountId, since) => read((db) => readAccountHistory(db, accountId, since)),
+    accountSpans: (accountIds, until) => read((db) => readAccountSpans(db, accountIds, until)),
     fullSnapshots: (since, onProgress) => read((db) => readFullSnapshots(db, since, onProgress)),
     measureLines: (exceptIds) => read((db) => measureLines(db, exceptIds)),
     discardSetAside: () => databaseFile.discardSetAside(),

@@ -3,13 +3,11 @@ import type { Day } from '@/domain/day';
 import type { Drafts } from '@/domain/draft';
 import type { Entitlement } from '@/domain/entitlement';
 import type { Holding } from '@/domain/kind';
+import type { AccountSpans } from '@/domain/movement';
 import type { Settings } from '@/domain/settings';
-import type { FullSnapshot, Snapshot, SnapshotLine } from '@/domain/snapshot';
+import type { FullSnapshot, LinesBySnapshot, Snapshot, SnapshotLine } from '@/domain/snapshot';
 import type { KindTotals } from '@/domain/totals';
 import type { OnProgress } from '@/utils/chunks';
-
-/** The lines of the two newest snapshots, newest first. */
-export type RecentLines = readonly (readonly SnapshotLine[])[];
 
 /** What launch reads, and what the store keeps in memory. */
 export interface Stored {
@@ -17,7 +15,8 @@ export interface Stored {
   accounts: readonly Account[];
   /** Newest first. */
   snapshots: readonly Snapshot[];
-  recentLines: RecentLines;
+  /** The lines of the last two snapshots. */
+  recentLines: LinesBySnapshot;
   settings: Settings;
   entitlement: Entitlement;
   drafts: Drafts;
@@ -42,16 +41,17 @@ export interface Change {
 export interface Repository {
   /** Opens the database if need be. Rejects with an `OpenError`, and may be tried again. */
   load(): Promise<Stored>;
-  /** Resolves to the recent lines if the change touched snapshots, else null. */
-  commit(change: Change, onProgress?: OnProgress): Promise<RecentLines | null>;
+  commit(change: Change, onProgress?: OnProgress): Promise<void>;
   lines(snapshotId: string): Promise<SnapshotLine[]>;
   /** Newest first, from the given day on. */
   kindHistory(since: Day): Promise<{ date: Day; byKind: KindTotals }[]>;
   /** Newest first, from the given day on. */
   accountHistory(accountId: string, since: Day): Promise<(Holding & { date: Day })[]>;
+  /** Only of those that a snapshot up to the given day holds. */
+  accountSpans(accountIds: readonly string[], until: Day): Promise<AccountSpans>;
   /** Newest first, from the given day on. */
   fullSnapshots(since: Day, onProgress?: OnProgress): Promise<FullSnapshot[]>;
-  /** How many lines there are outside these snapshots, and the bytes of their ids and names as JSON. */
+  /** How many lines there are outside these snapshots, and the bytes of their ids, names and factors as JSON. */
   measureLines(exceptIds: readonly string[]): Promise<{ count: number; bytes: number }>;
   /** Deletes the damaged databases that were set aside. */
   discardSetAside(): Promise<void>;

@@ -1,6 +1,7 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { Account } from '@/domain/account';
+import { factorToJson } from '@/domain/factor';
 import type { FullSnapshot, SnapshotLine } from '@/domain/snapshot';
 import { kindTotalsOf } from '@/domain/totals';
 import { inChunks, type OnProgress } from '@/utils/chunks';
@@ -39,6 +40,7 @@ const ACCOUNT_COLUMNS: Columns<Account> = {
   sort_order: (account) => account.sortOrder,
   balance_as_of: (account) => account.balanceAsOf,
   valued_on: (account) => account.valuedOn,
+  factor_since: (account) => account.factorSince,
   factor_mode: ({ factor }) => factor && factor.mode,
   factor_value: ({ factor }) => factor && String(factor.value),
   factor_price: ({ factor }) => factor && String(factor.price),
@@ -65,6 +67,7 @@ const LINE_COLUMNS: Columns<{ snapshotId: string; position: number; line: Snapsh
   account_name: ({ line }) => line.accountName,
   kind: ({ line }) => line.kind,
   balance: ({ line }) => Number(line.balance),
+  factor: ({ line }) => (line.factor ? JSON.stringify(factorToJson(line.factor)) : null),
 };
 
 async function putSnapshots(db: SQLiteDatabase, snapshots: FullSnapshot[]): Promise<void> {

@@ -32,7 +32,7 @@ const CAUSES = {
 const rulesOf = ({ locale = 'en-US', currency = CURRENCIES[locale] ?? 'USD' } = {}) => ({
   marks: MARKS[locale],
   currency,
-  places: 2,
+  quantity: 'money',
 });
 
 function expectReading(text, wanted) {
@@ -51,11 +51,13 @@ const more = [
   ['de-DE', '12 eur', '12.00'],
   ['de-CH', 'Fr. 20', '20.00'],
   ['ja-JP', '￥5,000', '5000.00'],
+  ['ja-JP', '0.5 × 101', '51'],
+  ['ja-JP', '100.50', '100.50'],
   ['en-US', '100+20', '120.00'],
   ['en-US', '5000-200', '4800.00'],
   ['en-US', '$1,000 * 3 / 4', '750.00'],
   ['de-DE', '0,385 × 1.000', '385.00'],
-  ['fr-FR', '1 000 + 0.385', '1000.39'],
+  ['fr-FR', '1 000 + 0.385 × 1', '1000.39'],
   ['en-US', '+12', '12.00'],
   ['en-US', '-0', '0.00'],
   ['en-US', '007', '7.00'],
@@ -80,6 +82,7 @@ const refused = [
   ['C$12', 'another currency'],
   ['€12 USD', 'another currency'],
   ['$5 + €5', 'another currency'],
+  ['100 + 0.385', 'more than two decimals'],
   ['0.123456789 × 2', 'more than eight decimals'],
   ['1+'.repeat(101), 'too long'],
   ['1,234.567,8', 'not a number'],
@@ -91,7 +94,7 @@ const refused = [
   ['   ', 'empty'],
 ].map(([typed, error]) => ({ locale: 'en-US', typed, error }));
 
-const unclear = [{ locale: 'de-CH', typed: '1,234 + 100', error: 'not a number' }];
+const unclear = [{ locale: 'de-CH', typed: '1,234 × 100', error: 'not a number' }];
 
 test.each([...cases, ...more, ...refused, ...unclear])('$locale reads "$typed"', (wanted) =>
   expectReading(wanted.typed, wanted),
@@ -116,6 +119,7 @@ test.each([
   ['35,000.00', '. . 5', '0.5'],
   ['35,000.00', '+ 1 clear 7', '7'],
   ['', '× 5', '5'],
+  ['', '1 . 2 . 5 + 3 . 5', '1.25 + 3.5'],
   ['100 + 20', '+', '120 + '],
 ])('on %s the keys %s leave "%s"', (held, keys, text) =>
   expect(pressAll(entered(held), keys).text).toBe(text),
@@ -127,6 +131,32 @@ test('keys work at the caret once the user has moved it', () => {
     '14500 + 5',
   );
   expect(pressKey(typed, '9', rulesOf(), { start: 0, end: 4 }).text).toBe('9 + 5');
+});
+
+test('a caret placed before the first key counts as touching the field', () => {
+  const press = (key, start, end = start) => pressKey(entered('1300'), key, rulesOf(), { start, end }).text;
+  expect([press('5', 2), press('backspace', 1), press('5', 4), press('5', 0, 4)]).toEqual([
+    '13500',
+    '300',
+    '13005',
+    '5',
+  ]);
+});
+
+test.each([
+  ['0.123456789', 12_345_679n],
+  ['0.500000000000000001 ETH', 50_000_000n],
+  ['0.5 BTC', 50_000_000n],
+  ['btc 0.5', 50_000_000n],
+  ['1,200 shares', 120_000_000_000n],
+  ['5k', 'notANumber'],
+  ['2 mio', 'notANumber'],
+  ['2 million', 'notANumber'],
+  ['500 sats', 'notANumber'],
+  ['100 EUR', 'otherCurrency'],
+])('units of "%s" read as %s', (text, wanted) => {
+  const { amount, error } = parseAmount(text, { ...rulesOf(), quantity: 'units' });
+  expect(error ?? amount).toBe(wanted);
 });
 
 describe('a hardware keyboard', () => {
@@ -153,7 +183,7 @@ test('any sum on the keypad is its exact value, rounded once', () => {
   const anyTerm = fc.record({
     operator: fc.constantFrom('+', '+', '−', '×', '÷'),
     digits: fc.oneof(fc.bigInt(0n, 999n), fc.bigInt(0n, 10n ** 11n)),
-    places: fc.nat(8),
+    places: fc.oneof(fc.nat(2), fc.nat(8)),
   });
   const spelled = ({ digits, places }) =>
     String(digits)
@@ -180,17 +210,26 @@ test('any sum on the keypad is its exact value, rounded once', () => {
       const { amount, error } = parseAmount(pressAll(entered(''), keys.join(' '), rules).text, rules);
       const [top, bottom] = exact(terms);
       seen.add(error);
-      if (terms.some(({ operator, digits }, index) => index > 0 && operator === '÷' && digits === 0n))
-        expect(error).toBe('dividesByZero');
-      else if (top * 200n <= -bottom) expect(error).toBe('negative');
-      else if (top * 200n >= (2n * 10n ** 14n - 1n) * bottom) expect(error).toBe('tooLarge');
+      const scales = (index) => index > 0 && /[×÷]/.test(terms[index]?.operator);
+      const [fault] = terms.flatMap(({ operator, digits, places }, index) => {
+        if (places > 2 && !scales(index) && !scales(index + 1)) return 'tooManyDecimals';
+        return index > 0 && operator === '÷' && digits === 0n ? 'dividesByZero' : [];
+      });
+      const step = rules.currency === 'JPY' ? 100n : 1n;
+      if (fault) expect(error).toBe(fault);
+      else if (top * 200n <= -bottom * step) expect(error).toBe('negative');
+      else if (top * 200n >= (2n * 10n ** 14n - step) * bottom) expect(error).toBe('tooLarge');
       else {
-        // Within half a cent, with an exact half going up.
+        // Within half a cent or yen, with an exact half going up.
         const twiceTheGap = 2n * amount * bottom - 200n * top;
-        expect(twiceTheGap > -bottom && twiceTheGap <= bottom).toBe(true);
+        expect([twiceTheGap > -bottom * step, twiceTheGap <= bottom * step, amount % step]).toEqual([
+          true,
+          true,
+          0n,
+        ]);
       }
     }),
     { numRuns: 3000 },
   );
-  expect(seen).toEqual(new Set([undefined, 'dividesByZero', 'negative', 'tooLarge']));
+  expect(seen).toEqual(new Set([undefined, 'tooManyDecimals', 'dividesByZero', 'negative', 'tooLarge']));
 });

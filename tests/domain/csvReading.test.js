@@ -13,7 +13,7 @@ const read = (text) => readFile(text, {}, { today: TODAY, taken: [] });
 /** What is asked counts as an asset that is still held. */
 async function reading(text) {
   const file = await read(text);
-  const choices = propose(file, []).map((choice, at) =>
+  const choices = propose(file, [], '2027-01-06').map((choice, at) =>
     choice.use ? choice : answerUse(choice, file.columns[at], 'asset'),
   );
   const { netWorths } = outcomeOf({ file, choices, replace: false }, NOTHING_STORED, NOW);

@@ -44,7 +44,7 @@ test('whatever is printed parses back, in any locale, with or without minor unit
   fc.assert(
     fc.property(anyLocale, fc.boolean(), fc.oneof(anyBalance, anyRoundBalance), (device, minor, amount) => {
       const text = amountFormat(device, minor).amount(amount);
-      const rules = { marks: device.marks, currency: minor ? 'EUR' : 'JPY', places: 2 };
+      const rules = { marks: device.marks, currency: minor ? 'EUR' : 'JPY', quantity: 'money' };
       for (const each of [text, `${text} ${rules.currency}`, plainText(amount, rules)])
         expect(parseAmount(each, rules)).toEqual({ amount });
     }),
@@ -95,10 +95,12 @@ test('shares add up to 100, each within a point of the truth', () => {
 test('movers are largest first, and add up exactly to the change in net worth', () => {
   fc.assert(
     fc.property(anyLines, anyLines, (before, after) => {
-      const { assets, debts, ...groups } = movementBetween(before, after, '2027-01-01', [
-        { id: 'a' },
-        { id: 'b' },
-      ]);
+      const { assets, debts, ...groups } = movementBetween(
+        { lines: before },
+        { lines: after, date: '2027-01-01' },
+        [{ id: 'a' }, { id: 'b' }],
+        new Map([['c', { first: '2026-01-01', last: '2027-01-02' }]]),
+      );
       const partsOf = ({ named, otherEffect }) => [...named.map(({ effect }) => effect), otherEffect];
       expect(add(Object.values(groups).flatMap(partsOf))).toBe(worth(after) - worth(before));
       expect(assets + debts).toBe(groups.kept.effect);

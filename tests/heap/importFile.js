@@ -13,7 +13,7 @@ const { NOTHING_STORED } = require('@/services/repository/applyChange');
 
 async function balancesIn(text) {
   const file = await readFile(text, {}, { today: '2027-01-06', taken: [] });
-  const choices = propose(file, []).map((choice, at) =>
+  const choices = propose(file, [], '2027-01-06').map((choice, at) =>
     choice.use ? choice : answerUse(choice, file.columns[at], 'asset'),
   );
   const plan = { file, choices, replace: false };

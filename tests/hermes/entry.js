@@ -1,13 +1,12 @@
 /** Prints what the logic gives, line by line. `run.js` compares Hermes' lines with Node's. */
 import { parseAmount } from '@/domain/amountText';
-import { dayOf, shiftDays, shiftMonths } from '@/domain/day';
-import { BLANK_DRAFT, NEW_SNAPSHOT, withTyped } from '@/domain/draft';
+import { dayOf, shiftDays } from '@/domain/day';
+import { NEW_SNAPSHOT } from '@/domain/draft';
 import { marksOf } from '@/domain/due';
 import { forecastOf, progressOf } from '@/domain/goal';
-import { periodOf, yearAgo } from '@/domain/period';
+import { lastMonths, yearsOf } from '@/domain/period';
 import { momentOn, nextTimes } from '@/domain/reminder';
 import { ruleOf } from '@/domain/settings';
-import { plainBase, sheetRows } from '@/domain/sheetRows';
 import { beginTyping, pressKey } from '@/domain/typing';
 import { createSandboxBilling } from '@/services/billing/sandboxBilling';
 import { answerUse, outcomeOf, propose } from '@/services/csv';
@@ -20,6 +19,7 @@ import sums from '../fixtures/sums.json';
 import { createMemoryFiles } from '../support/memory/files';
 import { createMemoryRepository } from '../support/memory/repository';
 import { createMemoryScheduler } from '../support/memory/scheduler';
+import { openSheet } from '../support/sheet';
 
 const plain = (_key, value) =>
   typeof value === 'bigint' ? `${value}n` : value instanceof Map ? [...value] : value;
@@ -36,7 +36,7 @@ const MARKS = [
 function typing() {
   for (const marks of MARKS) {
     for (const { keys, was = '', typed, pasted, currency = 'USD' } of [...sums, ...amounts]) {
-      const rules = { marks, currency, places: 2 };
+      const rules = { marks, currency, quantity: 'money' };
       const pressed = (keys?.split(' ') ?? []).map(
         (key) => ({ '.': 'decimal', '⌫': 'backspace' })[key] ?? key,
       );
@@ -111,8 +111,8 @@ async function years() {
     if (due && step % 5 === 0) await actions.snoozeReminder();
     else if (due && step % 7 === 0) await actions.skipReminder();
     else if (step % 3 === 0) {
-      const [row] = sheetRows(state().accounts, plainBase(NEW_SNAPSHOT, BLANK_DRAFT.base));
-      const draft = withTyped(BLANK_DRAFT, row, `${step + 1} × 9999999999.99 ÷ 3`);
+      const sheet = await openSheet({ actions, state }, { date: shiftDays(state().today, -(step % 4)) });
+      const draft = sheet.type({ [sheet.rows[0].accountName]: `${step + 1} × 9999999999.99 ÷ 3` });
       say('save', await actions.saveSnapshot({ key: NEW_SNAPSHOT, draft, marks, replace: false }));
     }
     const { settings, snapshots, today } = state();
@@ -126,11 +126,15 @@ async function years() {
       nextTimes(rule, now, 3),
       marksOf(rule, dates, now),
     );
-    say('periods', ...[yearAgo(today), shiftMonths(today, -3)].map((start) => periodOf(snapshots, start)[0]));
+    say(
+      'periods',
+      [3, 12].map((months) => lastMonths(snapshots, months)[0]),
+      yearsOf(snapshots).map(({ name, start }) => [name, start.date]),
+    );
     say(
       'goal',
       progressOf(settings.goal, snapshots[0]),
-      forecastOf(settings.goal, snapshots, snapshots[0], today),
+      forecastOf(settings.goal, snapshots, state().position, today),
     );
   }
   await actions.exportCsv('save');
@@ -149,7 +153,7 @@ async function reading(text) {
   await actions.pickCsv();
   const file = await actions.readCsv({}).catch(({ message }) => ({ message }));
   if (!file.dates) return say('import', file);
-  const proposed = propose(file, []);
+  const proposed = propose(file, [], state().today);
   const choices = proposed.map((choice, at) => ({
     ...(choice.use ? choice : answerUse(choice, file.columns[at], 'asset')),
     isClosed: choice.isClosed ?? false,

@@ -66,11 +66,11 @@ test('launch makes the same one read, of two snapshots’ lines, however long th
   const statements = [];
   sqlite.beforeStatement = (sql) => statements.push(sql);
   await launch({
-    accounts: HOUSEHOLD,
+    accounts: HOUSEHOLD.slice(0, 1),
     snapshots: FIVE_MONTHS,
     settings: { goal: { type: 'debtFree', start: '-9000.00', target: '0.00' } },
   });
-  const reads = statements.filter((sql) => sql.includes('AS json')).slice(1);
+  const reads = statements.filter((sql) => sql.includes('AS json'));
   // The second comes after the first frame, and reads a year of kinds' totals ahead.
   expect(reads).toEqual([
     expect.stringContaining('ORDER BY date DESC LIMIT 2'),

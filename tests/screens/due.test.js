@@ -207,6 +207,7 @@ test('a lapse is announced once, and makes nothing due while it lasts', async ()
   await launchWithReminders({ plan: 'weekly' });
   await returnToApp('2027-01-14T10:00Z');
   expect(textOf('reminder-stopped')).toMatch('Your reminders have stopped');
+  await tap('OK');
   await relaunch();
   await returnToApp('2027-02-10T10:00Z');
   expect(all('reminder-stopped')).toEqual([]);

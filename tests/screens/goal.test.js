@@ -79,6 +79,7 @@ test('debt-free counts what is paid off, and reaching it is said once', async ()
   expect(all('goal-reached')).toEqual([]);
   await setBalance('Loan', '0');
   expect(textOf('goal-reached')).toMatch('You are debt-free');
+  await tap('OK');
   await relaunch();
   expect([all('goal-reached'), textOf('goal')]).toEqual([
     [],

@@ -22,7 +22,7 @@ const historyOf = (worths) =>
     snapshot(date, [account('A', worth < 0 ? 'loan' : 'cash', Math.abs(worth))]),
   );
 
-test('each year opens with its result, from a snapshot at most 45 days before it, and leads to Compare', async () => {
+test('each year opens with its result, from where the year before ended, and leads to Compare', async () => {
   const snapshots = historyOf({
     '2023-05-01': -5000,
     '2024-03-31': -1000,
@@ -35,8 +35,8 @@ test('each year opens with its result, from a snapshot at most 45 days before it
   await tap('tab-history');
   expect(textsOf('history-year')).toEqual([
     '2026 +200.00 +25% since 17 Nov 2025',
-    '2025 +800.00 since 30 Jun 2025',
-    '2024 +500.00 +50% since 31 Mar 2024',
+    '2025 +1,300.00 +260% since 16 Nov 2024',
+    '2024 +4,500.00 +90% since 1 May 2023',
   ]);
   expect([shows('2023'), all('trend').length, all('history-missed')]).toEqual([true, 3, []]);
   expect(textsOf('history-row').filter((row) => row.includes('Highest so far'))).toEqual([
@@ -44,7 +44,7 @@ test('each year opens with its result, from a snapshot at most 45 days before it
   ]);
   await tap(all('history-year')[2]);
   expect([textOf('compare-a'), textOf('compare-b')]).toEqual([
-    'Snapshot A 31 Mar 2024',
+    'Snapshot A 1 May 2023',
     'Snapshot B 16 Nov 2024',
   ]);
 });
@@ -69,7 +69,15 @@ test('the free tier shows the third row’s change, and nothing else of what is 
   await launch({ snapshots: FIVE_MONTHS });
   await tap('tab-history');
   expect(textsOf('history-row')[2]).toBe('1 Oct 2026 3,333.00 EUR +1,111.00 (+50%)');
-  expect([textOf('history-year'), all('trend')]).toEqual(['2026 +2,222.00 +66.7% since 1 Oct 2026', []]);
+  expect([all('history-year').length, shows('2026')]).toEqual([0, true]);
+});
+
+test('the free tier shows the result of a year that it can see whole, without its line', async () => {
+  await launch({
+    snapshots: historyOf({ '2025-06-30': 1, '2025-12-31': 100, '2026-06-30': 120, '2026-12-31': 150 }),
+  });
+  await tap('tab-history');
+  expect([textOf('history-year'), all('trend')]).toEqual(['2026 +50.00 +50% since 31 Dec 2025', []]);
   await tap('history-year');
   expect(one('paywall')).toBeVisible();
 });
@@ -139,11 +147,11 @@ test('what moved comes first, and sets apart accounts that were added, closed or
   expect(textOf('what-moved')).toBe(
     [
       'What moved since 30 Nov 2026',
-      'Assets up +200.00 Debts paid down +450.00',
       'Accounts added +50,000.00 Accounts closed −7,000.00 Accounts left out +4,000.00',
+      'Existing assets +200.00 Debts paid down +450.00',
       'Change in net worth +47,650.00',
-      'Moved most Mortgage paid down +500.00 Cash +200.00 Visa grew −50.00',
       'Added Pension +50,000.00 Closed Car −7,000.00 Left out of this snapshot Loan +4,000.00',
+      'Moved most Mortgage paid down +500.00 Cash +200.00 Visa grew −50.00',
     ].join(' '),
   );
   expect(pageText()).toMatch(/What moved.*Correct balances/);

@@ -108,6 +108,11 @@ test('a key edits at the caret that a touch has placed, never at one that the sy
   report(2);
   await keys('5');
   expect(field('Cash').props.value).toBe('13500');
+  await keys('→ ←');
+  await enter('Cash');
+  report(1);
+  await keys('9');
+  expect(field('Cash').props.value).toBe('193500');
 });
 
 test('the field keeps its size while it is typed in, and asks the system for no keyboard or selection', async () => {

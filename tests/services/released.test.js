@@ -1,13 +1,11 @@
 import * as fc from 'fast-check';
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { overtakenIn } from '@/domain/draft';
-import { sheetRows } from '@/domain/sheetRows';
 import { BACKUP_VERSION } from '@/services/backup/format';
 import { MIGRATIONS } from '@/services/repository/migrations';
 
 import { account, snapshot } from '../support/data';
-import { install, launch, putDatabase } from '../support/headless';
+import { install, launch, MARKS, putDatabase } from '../support/headless';
 import { sqlite } from '../support/native/sqlite';
 
 const FOLDER = `${__dirname}/../fixtures/released`;
@@ -87,10 +85,21 @@ describe.each(RELEASES)('release %s', (release) => {
   });
 });
 
-test.each(['net-worth.db', 'backup.json'])('release 2 keeps factors and the goal in its %s', async (name) => {
-  putDatabase(name.endsWith('.db') ? read('2', name) : null);
+async function open(release, name) {
+  putDatabase(name.endsWith('.db') ? read(release, name) : null);
   const app = await launch();
-  if (name.endsWith('.json')) await app.restore(read('2', name).toString());
+  if (name.endsWith('.json')) await app.restore(read(release, name).toString());
+  return app;
+}
+
+test.each(['net-worth.db', 'backup.json'])('release 3 keeps what it added in its %s', async (name) => {
+  const app = await open('3', name);
+  const share = { mode: 'share', value: 5_000_000_000n, price: 50_000_000n };
+  expect((await app.history()).map(({ lines }) => lines[1].factor)).toEqual([share, undefined]);
+});
+
+test.each(['net-worth.db', 'backup.json'])('release 2 keeps factors and the goal in its %s', async (name) => {
+  const app = await open('2', name);
   expect(app.named('Home 🏠').factor).toEqual({ mode: 'share', value: 5_000_000_000n, price: 50_000_000n });
   expect(app.state().settings.goal).toMatchObject({ type: 'netWorth', target: '100000.00' });
 });
@@ -113,8 +122,9 @@ test('a database and a backup of version 1 give their accounts the same ages', a
     ),
   );
   const backup = JSON.parse(await (await install({ accounts, snapshots })).backUp());
-  for (const column of ['factor_price', 'factor_value', 'factor_mode', 'valued_on'])
+  for (const column of ['factor_since', 'factor_price', 'factor_value', 'factor_mode', 'valued_on'])
     sqlite.query(`ALTER TABLE accounts DROP COLUMN ${column}`);
+  sqlite.query('ALTER TABLE snapshot_lines DROP COLUMN factor');
   sqlite.query('PRAGMA user_version = 1');
   const app = await launch();
   const ages = () => app.state().accounts.map(({ valuedOn }) => valuedOn);
@@ -125,26 +135,56 @@ test('a database and a backup of version 1 give their accounts the same ages', a
   expect(migrated.filter((day, n) => day < accounts[n].balanceAsOf).length).toBeGreaterThan(10);
 });
 
-test('drafts of version 1 are stamped with what is stored, so later changes overtake them', async () => {
-  const old = new globalThis.sqlJs.Database(read('1', 'net-worth.db'));
-  const drafts = {
-    new: { date: '2026-12-31', note: '', typed: { 'id-000001': '7,300', gone: '5' } },
-    'id-000006': { date: null, note: 'First', typed: { 'id-000005': '1', 'id-000003': '' } },
-  };
+async function openWithDrafts(release, drafts) {
+  const old = new globalThis.sqlJs.Database(read(release, 'net-worth.db'));
   old.run(`UPDATE documents SET value = ? WHERE name = 'drafts'`, [JSON.stringify(drafts)]);
   putDatabase(old.export());
   const app = await launch();
-  const { new: fresh, 'id-000006': correction } = app.state().drafts;
-  expect([fresh, correction]).toMatchObject([
-    { ...drafts.new, day: null, base: 'live', note: null },
-    { typed: drafts['id-000006'].typed, note: null, noteFrom: 'First' },
+  const finish = async (key) => {
+    const request = { key, draft: app.state().drafts[key], marks: MARKS, replace: true };
+    const { note, lines } = await app.actions.previewSnapshot(request);
+    await app.actions.saveSnapshot(request);
+    return { note, ...Object.fromEntries(lines.map(({ accountName, balance }) => [accountName, balance])) };
+  };
+  return { ...app, finish };
+}
+
+test('drafts of version 1 can be finished', async () => {
+  const app = await openWithDrafts('1', {
+    new: { date: '2027-01-06', note: '', typed: { 'id-000001': '7,300', gone: '5' } },
+    'id-000006': { date: null, note: 'First', typed: { 'id-000005': '1', 'id-000003': '' } },
+  });
+  expect(await app.finish('id-000006')).toEqual({
+    note: 'First',
+    Girokonto: 500_025n,
+    'Home 🏠': 25_000_000n,
+    Mortgage: 18_000_000n,
+    Visa: 100n,
+  });
+  expect([(await app.finish('new')).Girokonto, app.named('Girokonto').balance]).toEqual([730_000n, 730_000n]);
+});
+
+test('a draft of version 2 keeps its meaning, and replaces no balance that was typed since', async () => {
+  const typed = { 'id-000001': '20', 'id-000002': '600000', 'id-000002/factor': '25', 'id-000004': '179000' };
+  const stamps = {
+    'id-000001': 'asset 500 2026-12-01 0 share 5000000000',
+    'id-000002': 'asset 25000000 2027-01-06 0 share 5000000000',
+    'id-000004': 'liability 17950000 2027-01-06 0',
+  };
+  const app = await openWithDrafts('2', {
+    new: { day: '2027-01-06', date: '2027-01-06', base: 'live', typed, stamps, note: 'Half', noteFrom: '' },
+  });
+  expect(await app.finish('new')).toEqual({
+    note: 'Half',
+    Girokonto: 1000n,
+    'Home 🏠': 15_000_000n,
+    Mortgage: 17_900_000n,
+  });
+  expect(app.state().position.active.map(({ balance }) => balance)).toEqual([
+    720_010n,
+    15_000_000n,
+    17_900_000n,
   ]);
-  const overtaken = async (key, draft, note) =>
-    overtakenIn(draft, sheetRows(app.state().accounts, await app.actions.loadSheetBase(key, 'live')), note);
-  expect(await overtaken('id-000006', correction, 'First')).toBeNull();
-  expect((await overtaken('new', fresh, '')).accountIds).toEqual(['gone']);
-  await app.actions.editAccount(app.named('Girokonto'), { balance: 1n });
-  expect((await overtaken('new', fresh, '')).accountIds).toEqual(['id-000001', 'gone']);
 });
 
 test('the present database and backup versions have a fixture', () => {

@@ -38,7 +38,7 @@ describe.each([
       ...FILLED,
       accounts: [...FILLED.accounts].reverse(),
       snapshots: [MARCH, JANUARY].map(withoutLines),
-      recentLines: [MARCH.lines, JANUARY.lines],
+      recentLines: new Map([MARCH, JANUARY].map(({ id, lines }) => [id, lines])),
     });
   });
 
@@ -57,6 +57,14 @@ describe.each([
     expect(await repository.accountHistory('Visa', '2026-02-01')).toEqual([]);
   });
 
+  test('finds the first and the last snapshot of each account, up to a day', async () => {
+    expect([...(await repository.accountSpans(['Cash', 'Visa', 'unknown'], '2026-03-31'))]).toEqual([
+      ['Cash', { first: '2026-01-31', last: '2026-03-31' }],
+      ['Visa', { first: '2026-01-31', last: '2026-01-31' }],
+    ]);
+    expect((await repository.accountSpans(['Car'], '2026-03-30')).size).toBe(0);
+  });
+
   test('measures the lines of the snapshots that stay', async () => {
     expect((await repository.measureLines([])).count).toBe(4);
     expect(await repository.measureLines([MARCH.id])).toEqual({
@@ -67,7 +75,7 @@ describe.each([
 
   test('editing and deleting accounts leaves snapshots alone', async () => {
     const renamed = { ...CASH, name: '123', balance: 1n };
-    expect(await repository.commit({ accounts: [renamed], deleteAccountId: 'Visa' })).toBeNull();
+    await repository.commit({ accounts: [renamed], deleteAccountId: 'Visa' });
     const [{ accounts }, history] = await everything();
     expect(accounts).toEqual([renamed, { ...CAR, archived: true }]);
     expect(history).toEqual([MARCH, JANUARY]);
@@ -75,17 +83,17 @@ describe.each([
 
   test('a replaced snapshot keeps none of its old lines', async () => {
     const replacement = snapshot('2026-03-31', [VISA]);
-    expect(await repository.commit({ snapshots: [replacement] })).toEqual([replacement.lines, JANUARY.lines]);
+    await repository.commit({ snapshots: [replacement] });
     expect(await repository.fullSnapshots(EARLIEST_DAY)).toEqual([replacement, JANUARY]);
   });
 
   test('moving or deleting a snapshot changes which is newest', async () => {
     const label = { id: JANUARY.id, date: '2026-04-30', note: 'Moved' };
-    expect(await repository.commit({ relabelSnapshot: label })).toEqual([JANUARY.lines, MARCH.lines]);
+    await repository.commit({ relabelSnapshot: label });
     expect(await repository.fullSnapshots(EARLIEST_DAY)).toEqual([{ ...JANUARY, ...label }, MARCH]);
-    expect(await repository.commit({ deleteSnapshotId: JANUARY.id })).toEqual([MARCH.lines]);
+    await repository.commit({ deleteSnapshotId: JANUARY.id });
     expect(await repository.lines(JANUARY.id)).toEqual([]);
-    expect(await repository.commit({ deleteSnapshotId: MARCH.id })).toEqual([]);
+    expect((await repository.load()).recentLines).toEqual(new Map([[MARCH.id, MARCH.lines]]));
   });
 
   test.each([
@@ -98,7 +106,7 @@ describe.each([
   });
 
   test('clearing keeps only the entitlement', async () => {
-    expect(await repository.commit({ clear: true })).toEqual([]);
+    await repository.commit({ clear: true });
     expect(await everything()).toEqual([{ ...NOTHING_STORED, entitlement: FILLED.entitlement }, []]);
   });
 

@@ -1,4 +1,4 @@
-import { newAccount } from '@/domain/account';
+import { lineOf, newAccount } from '@/domain/account';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { makeSnapshot } from '@/domain/snapshot';
 
@@ -14,15 +14,14 @@ export const account = (name, kind, balance, details = {}) => ({
   ...newAccount(name, { name, kind, balance: cents(balance), note: '' }, (sortOrder += 1), NOW),
   balanceAsOf: '2026-12-01',
   valuedOn: details.balanceAsOf ?? '2026-12-01',
+  factorSince: details.valuedOn ?? details.balanceAsOf ?? '2026-12-01',
   ...details,
 });
-
-const lineOf = ({ id, name, kind, balance }) => ({ accountId: id, accountName: name, kind, balance });
 
 export const snapshot = (date, accounts, details = {}) =>
   makeSnapshot(
     { id: date, date, currency: 'EUR', note: '', createdAt: `${date}T09:00:00.000Z`, ...details },
-    accounts.map(lineOf),
+    accounts.map((each) => ({ ...lineOf(each), ...(each.factor && { factor: each.factor }) })),
   );
 
 export const settings = (details = {}) => ({

@@ -1,8 +1,7 @@
 /** The whole app but its screens: the real store on real SQL. */
 import { EARLIEST_DAY } from '@/domain/day';
-import { BLANK_DRAFT, NEW_SNAPSHOT, withNote, withTyped } from '@/domain/draft';
+import { NEW_SNAPSHOT } from '@/domain/draft';
 import { toDecimal } from '@/domain/money';
-import { sheetRows } from '@/domain/sheetRows';
 import { createSandboxBilling } from '@/services/billing/sandboxBilling';
 import { answerClosed, answerUse, outcomeOf, propose } from '@/services/csv';
 import { createSqliteRepository } from '@/services/repository/sqliteRepository';
@@ -12,6 +11,7 @@ import { NOW, settings } from './data';
 import { createMemoryFiles } from './memory/files';
 import { createMemoryScheduler } from './memory/scheduler';
 import { sqlite } from './native/sqlite';
+import { openSheet } from './sheet';
 
 export const MARKS = { decimal: '.', group: ',' };
 
@@ -58,19 +58,21 @@ export async function launch({ files = createMemoryFiles(), clock = () => NOW, .
     const file = await actions.readCsv(spelling);
     if (!file.dates) return { question: file };
     const asked = [];
-    const choices = propose(file, store.getState().accounts).map((proposed, index) => {
-      const column = file.columns[index];
-      const [use, end] = [
-        ['asset', 'liability', 'leaveOut'],
-        ['open', 'closed'],
-      ].map((words) => [answers[column.name]].flat().find((word) => words.includes(word)));
-      let choice = proposed;
-      if (!choice.use) asked.push(column.name);
-      if (!choice.use && use) choice = answerUse(choice, column, use);
-      if (choice.use === 'leaveOut' || choice.isClosed !== undefined) return choice;
-      asked.push(`${column.name} ends`);
-      return end ? answerClosed(choice, end === 'closed') : choice;
-    });
+    const choices = propose(file, store.getState().accounts, store.getState().today).map(
+      (proposed, index) => {
+        const column = file.columns[index];
+        const [use, end] = [
+          ['asset', 'liability', 'leaveOut'],
+          ['open', 'closed'],
+        ].map((words) => [answers[column.name]].flat().find((word) => words.includes(word)));
+        let choice = proposed;
+        if (!choice.use) asked.push(column.name);
+        if (!choice.use && use) choice = answerUse(choice, column, use);
+        if (choice.use === 'leaveOut' || choice.isClosed !== undefined) return choice;
+        asked.push(`${column.name} ends`);
+        return end ? answerClosed(choice, end === 'closed') : choice;
+      },
+    );
     const plan = { file, choices, replace };
     return { ...plan, asked, outcome: outcomeOf(plan, store.getState(), clock()) };
   }
@@ -96,19 +98,9 @@ export async function launch({ files = createMemoryFiles(), clock = () => NOW, .
       typed = {},
       replace = key !== NEW_SNAPSHOT,
     } = {}) {
-      const { accounts, snapshots } = store.getState();
-      const base = await actions.loadSheetBase(key, BLANK_DRAFT.base).catch(() => null);
-      if (!base) return 'failed';
-      const draft = sheetRows(accounts, base)
-        .filter((row) => row.accountName in typed)
-        .reduce((now, row) => withTyped(now, row, typed[row.accountName]), { ...BLANK_DRAFT, date });
-      const savedNote = snapshots.find(({ id }) => id === key)?.note ?? '';
-      return actions.saveSnapshot({
-        key,
-        draft: withNote(draft, note ?? savedNote, savedNote),
-        marks: MARKS,
-        replace,
-      });
+      const sheet = await openSheet({ actions, state: store.getState }, { key, date }).catch(() => null);
+      if (!sheet) return 'failed';
+      return actions.saveSnapshot({ key, draft: sheet.type(typed, note), marks: MARKS, replace });
     },
     importCsv: async (text, options) => actions.importHistory(await preview(text, options)),
     async backUp() {

@@ -2,6 +2,7 @@
 import * as fc from 'fast-check';
 
 import { shiftDays } from '@/domain/day';
+import { productOf } from '@/domain/factor';
 import { KINDS } from '@/domain/kind';
 import { MAX_BALANCE } from '@/domain/money';
 import { cleanName, cleanNote } from '@/domain/text';
@@ -66,6 +67,10 @@ const anyFactor = fc.option(
   { freq: 2 },
 );
 
+const anyLine = fc
+  .tuple(anyFields, anyFactor)
+  .map(([fields, factor]) => (factor ? { ...fields, factor, balance: productOf(factor, 'EUR') } : fields));
+
 /** Lines come and go, are renamed, change side and outlive their accounts. Snapshots are newest first. */
 export const anyHousehold = fc
   .record({
@@ -74,7 +79,7 @@ export const anyHousehold = fc
       fc.record({
         daysAgo: fc.nat(4000),
         note: anyNote,
-        lines: fc.array(sometimes(anyFields), { maxLength: 6 }).filter((lines) => lines.some(Boolean)),
+        lines: fc.array(sometimes(anyLine), { maxLength: 6 }).filter((lines) => lines.some(Boolean)),
       }),
       { selector: ({ daysAgo }) => daysAgo, minLength: 1, maxLength: 6 },
     ),

@@ -1,5 +1,5 @@
 import { kindTotalsOf } from '@/domain/totals';
-import { applyChange, NOTHING_STORED, touchesSnapshots } from '@/services/repository/applyChange';
+import { applyChange, NOTHING_STORED } from '@/services/repository/applyChange';
 
 /** One contract test holds it and SQLite to the same behaviour. */
 export function createMemoryRepository() {
@@ -24,15 +24,14 @@ export function createMemoryRepository() {
         failing = false;
         throw new Error('The write failed');
       }
-      const next = applyChange(stored, change, null);
+      const next = applyChange(stored, change);
       if (new Set(next.snapshots.map(({ date }) => date)).size < next.snapshots.length) {
         throw new Error('Two snapshots share a date');
       }
       const written = new Map(change.snapshots?.map(({ id, lines }) => [id, lines]));
       linesById = new Map(next.snapshots.map(({ id }) => [id, written.get(id) ?? linesById.get(id) ?? []]));
-      const recentLines = [...linesById.values()].slice(0, 2);
+      const recentLines = new Map([...linesById].slice(0, 2));
       stored = { ...next, recentLines };
-      return touchesSnapshots(change) ? recentLines : null;
     },
 
     lines: async (snapshotId) => linesById.get(snapshotId) ?? [],
@@ -45,6 +44,16 @@ export function createMemoryRepository() {
         lines
           .filter((line) => line.accountId === accountId)
           .map(({ kind, balance }) => ({ date, kind, balance })),
+      ),
+
+    accountSpans: async (accountIds, until) =>
+      new Map(
+        accountIds.flatMap((id) => {
+          const dates = snapshotsSince('')
+            .filter(({ date, lines }) => date <= until && lines.some(({ accountId }) => accountId === id))
+            .map(({ date }) => date);
+          return dates.length > 0 ? [[id, { first: dates.at(-1), last: dates[0] }]] : [];
+        }),
       ),
 
     fullSnapshots: async (since) => snapshotsSince(since),

@@ -1,0 +1,36 @@
+import { accessFor, type Access } from '@/domain/access';
+import { dayOf, type Day } from '@/domain/day';
+import { hasFullAccess } from '@/domain/entitlement';
+import { positionOf, type Position } from '@/domain/position';
+import { countAfter, timelineOf, type Timeline } from '@/domain/timeline';
+import type { Stored } from '@/services/repository/types';
+
+/** What follows from the stored data and the time. */
+export interface Derived {
+  now: Date;
+  today: Day;
+  access: Access;
+  timeline: Timeline;
+  position: Position;
+}
+
+/** Each part keeps its identity until what it is made from changes, so that a passing minute redraws nothing. */
+export function derive(stored: Stored, now: Date, before?: Stored & Derived): Derived {
+  const { accounts, snapshots, recentLines, entitlement } = stored;
+  const today = dayOf(now);
+  const access = accessFor(hasFullAccess(entitlement, now));
+  const timeline =
+    before?.snapshots === snapshots &&
+    before.access === access &&
+    countAfter(snapshots, before.today) === countAfter(snapshots, today)
+      ? before.timeline
+      : timelineOf(snapshots, today, access);
+  const position =
+    before?.timeline === timeline &&
+    before.accounts === accounts &&
+    before.recentLines === recentLines &&
+    before.today === today
+      ? before.position
+      : positionOf(accounts, timeline.visible, recentLines, today);
+  return { now, today, access, timeline, position };
+}
