@@ -44,3 +44,7 @@ export function hasFullAccess(entitlement: Entitlement, now: Date): boolean {
     lastVerifiedAt !== null && lastVerifiedAt >= expiresAt && lastVerifiedAt <= now.toISOString();
   return grantedPastExpiry || now.toISOString() < expiresAt;
 }
+
+/** Now or, if that is earlier, when the plan was last known to end. After that it may have lapsed unnoticed. */
+export const paidUpTo = ({ expiresAt }: Entitlement, now: Date): Date =>
+  expiresAt !== null && expiresAt < now.toISOString() ? new Date(expiresAt) : now;

@@ -1,6 +1,7 @@
-import type { Day, Instant } from './day';
+import type { Instant } from './day';
 import type { Goal } from './goal';
 import type { DayOfMonth, Frequency, ReminderRule } from './reminder';
+import type { Reminder } from './reminderRecord';
 
 /** Each frequency keeps its own choices, so switching back and forth loses none. */
 export interface ReminderSchedule {
@@ -10,13 +11,8 @@ export interface ReminderSchedule {
   /** The first month of the quarterly cycle, 1 to 3. */
   reminderFirstMonth: number;
   reminderTime: string;
-}
-
-export interface PastReminder {
-  day: Day;
-  /** A snapshot of this date or later answers it. */
-  answeredFrom: Day;
-  isSkipped: boolean;
+  /** A monthly or quarterly reminder that stays due comes once more. */
+  reminderFollowUp: boolean;
 }
 
 export interface Settings extends ReminderSchedule {
@@ -27,13 +23,13 @@ export interface Settings extends ReminderSchedule {
   lockEnabled: boolean;
   /** The user's wish, which outlasts a lapse or a revoked permission. */
   reminderEnabled: boolean;
-  /** Since when the present schedule has been in force. Null during a lapse. */
+  /** Switching on was refused permission, and finishes once that is granted. */
+  reminderAwaitsPermission: boolean;
+  /** Since when the present schedule has been in force. Null while reminders are off, and during a lapse. */
   reminderEnabledAt: Instant | null;
-  /** The last reminder of the schedules before it, or one that was skipped. */
-  reminderBefore: PastReminder | null;
-  /** Only its day counts: the time follows the schedule. */
-  reminderSnoozedUntil: Instant | null;
-  /** The Dashboard has said that reminders stopped with the present lapse. */
+  /** The last reminders that came, oldest first. */
+  reminderRecord: readonly Reminder[];
+  /** The user has dismissed the news that reminders stopped with the present lapse. */
   lapseAnnounced: boolean;
   reminderOffered: boolean;
   /** Android hands over the launching tap again when the app is reopened from the recent apps. */
@@ -55,8 +51,9 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderFirstMonth: 1,
   reminderTime: '09:00',
   reminderEnabledAt: null,
-  reminderBefore: null,
-  reminderSnoozedUntil: null,
+  reminderRecord: [],
+  reminderFollowUp: true,
+  reminderAwaitsPermission: false,
   lapseAnnounced: false,
   reminderOffered: false,
   lastReminderTap: null,

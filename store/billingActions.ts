@@ -38,7 +38,9 @@ export function billingActions({ store, services, update, write }: Core): Billin
       if (typeof answer === 'string') return false;
       update({ storeAnswers: store.getState().storeAnswers + 1 });
       if (!answer.fullAccess && !store.getState().entitlement.fullAccess) return true;
-      const entitlement = { ...answer, lastVerifiedAt: services.clock().toISOString() };
+      // A store says nothing of a plan that has ended, but no reminder comes after its end.
+      const { expiresAt } = answer.fullAccess ? answer : store.getState().entitlement;
+      const entitlement = { ...answer, expiresAt, lastVerifiedAt: services.clock().toISOString() };
       // The store's answer wins even when it cannot be cached.
       if ((await write(() => ({ entitlement }))) === 'failed') update({ entitlement });
       return true;

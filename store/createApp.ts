@@ -16,7 +16,7 @@ import { goalActions, type GoalActions } from './goalActions';
 import { importActions, type ImportActions } from './importActions';
 import { privacyActions, type PrivacyActions } from './privacyActions';
 import { reminderActions, type ReminderActions } from './reminderActions';
-import { awaitedDay, visibleSince } from './selectors';
+import { awaitedReminder, visibleSince } from './selectors';
 import { snapshotActions, type SnapshotActions } from './snapshotActions';
 
 export interface Actions
@@ -86,10 +86,11 @@ export function createApp(services: Services): App {
     const isHistoryNew =
       state.timeline !== before.timeline || state.settings.onboarded !== before.settings.onboarded;
     // Like any write, this also reads the lines of a snapshot that the passing days have made the last.
-    if (isHistoryNew) void reminders.syncReminders();
+    if (isHistoryNew || state.entitlement.willRenew !== before.entitlement.willRenew)
+      void reminders.syncReminders();
     if (
-      (isHistoryNew || state.settings.reminderBefore !== before.settings.reminderBefore) &&
-      !awaitedDay(state)
+      (isHistoryNew || state.settings.reminderRecord !== before.settings.reminderRecord) &&
+      !awaitedReminder(state)
     )
       services.scheduler.dismissDelivered().catch(ignore);
   }

@@ -2,6 +2,7 @@ import { accessFor, type Access } from '@/domain/access';
 import { dayOf, type Day } from '@/domain/day';
 import { hasFullAccess } from '@/domain/entitlement';
 import { positionOf, type Position } from '@/domain/position';
+import { recordUpTo, type Reminder } from '@/domain/reminderRecord';
 import { countAfter, timelineOf, type Timeline } from '@/domain/timeline';
 import type { Stored } from '@/services/repository/types';
 
@@ -12,9 +13,11 @@ export interface Derived {
   access: Access;
   timeline: Timeline;
   position: Position;
+  /** Those that have come, oldest first. */
+  reminders: readonly Reminder[];
 }
 
-/** Each part keeps its identity until what it is made from changes, so that a passing minute redraws nothing. */
+/** The timeline and the position keep their identity until their inputs change, so that a passing minute redraws no list. */
 export function derive(stored: Stored, now: Date, before?: Stored & Derived): Derived {
   const { accounts, snapshots, recentLines, entitlement } = stored;
   const today = dayOf(now);
@@ -32,5 +35,5 @@ export function derive(stored: Stored, now: Date, before?: Stored & Derived): De
     before.today === today
       ? before.position
       : positionOf(accounts, timeline.visible, recentLines, today);
-  return { now, today, access, timeline, position };
+  return { now, today, access, timeline, position, reminders: recordUpTo(stored.settings, now) };
 }

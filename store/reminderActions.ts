@@ -1,11 +1,10 @@
-import { shiftDays } from '@/domain/day';
-import { closeSchedule, skipLast } from '@/domain/due';
-import { momentOn } from '@/domain/reminder';
+import { withLastChanged, withSchedule } from '@/domain/reminderRecord';
 import type { ReminderSchedule, Settings } from '@/domain/settings';
 import { createQueue } from '@/utils/queue';
 
 import { saveSettings, type AppState, type Core, type Outcome, type ReminderStatus } from './core';
-import { createReminderSync } from './reminderSync';
+import { createReminderSync, switchedOn } from './reminderSync';
+import { awaitedReminder, snoozeTime } from './selectors';
 
 export type ReminderOutcome = Outcome | 'denied' | 'notScheduled';
 
@@ -28,9 +27,13 @@ export interface ReminderActions {
 
 type Patch = (state: AppState) => Partial<Settings>;
 
+const skipped: Patch = (state) => ({
+  reminderRecord: withLastChanged(state.reminders, awaitedReminder(state) ? { isSkipped: true } : {}),
+});
+
 /** Switching off also lets go of a snapshot that is due. */
-const switchedOff: Patch = ({ settings, now }) => ({
-  ...skipLast(settings, now),
+const switchedOff: Patch = (state) => ({
+  ...skipped(state),
   reminderEnabled: false,
   reminderEnabledAt: null,
 });
@@ -69,29 +72,28 @@ export function reminderActions(core: Core): ReminderActions {
   return {
     syncReminders,
 
-    switchReminders(on) {
+    async switchReminders(on) {
       if (!on) return changes(() => apply(switchedOff, switchedOff));
-      const next = { reminderEnabled: true, reminderOffered: true };
-      return withPermission(() =>
-        apply(({ settings, now }) => closeSchedule(settings, now, next), switchedOff),
-      );
+      const outcome = await withPermission(() => apply(switchedOn, switchedOff));
+      if (outcome === 'denied') await saveSettings(core, () => ({ reminderAwaitsPermission: true }));
+      return outcome;
     },
 
     changeSchedule: (patch) =>
-      withAccess(() => apply(({ settings, now }) => closeSchedule(settings, now, patch))),
+      withAccess(() => apply(({ settings, now }) => withSchedule(settings, now, patch))),
 
     allowReminders: async () => (await askPermission()) && (await syncReminders()) !== 'blocked',
 
     snoozeReminder: () =>
       withAccess(async () => {
         if ((await syncReminders()) === 'blocked') return 'denied';
-        return apply(({ settings, today }) => ({
-          reminderSnoozedUntil: momentOn(shiftDays(today, 1), settings.reminderTime).toISOString(),
-        }));
+        const snoozedUntil = snoozeTime(store.getState())?.toISOString();
+        if (!snoozedUntil) return 'locked';
+        return apply(({ reminders }) => ({ reminderRecord: withLastChanged(reminders, { snoozedUntil }) }));
       }),
 
     async skipReminder() {
-      const outcome = await saveSettings(core, ({ settings, now }) => skipLast(settings, now));
+      const outcome = await saveSettings(core, skipped);
       await syncReminders();
       return outcome;
     },

@@ -1,27 +1,40 @@
-import { closeSchedule, snoozeEnd } from '@/domain/due';
-import { nextTimes, ruleId } from '@/domain/reminder';
-import { ruleOf, type Settings } from '@/domain/settings';
+import { paidUpTo } from '@/domain/entitlement';
+import { ruleId } from '@/domain/reminder';
+import { recordUpTo, withSavesNoted, withSchedule } from '@/domain/reminderRecord';
+import type { Settings } from '@/domain/settings';
 import { logError } from '@/utils/log';
 import { createQueue } from '@/utils/queue';
 
 import { saveSettings, type AppState, type Core, type ReminderStatus } from './core';
-import { awaitedDay, remindersWanted } from './selectors';
+import { notificationPlan, remindersWanted } from './selectors';
 
-/** No schedule is in force during a lapse, so nothing falls due in it. */
-function followAccess({ settings, access, now }: AppState): Partial<Settings> {
-  const isInForce = settings.reminderEnabledAt !== null;
-  if (!settings.reminderEnabled || access.reminders === isInForce) return {};
-  return access.reminders
-    ? closeSchedule(settings, now, { lapseAnnounced: false })
-    : closeSchedule(settings, now, null);
-}
+export const switchedOn = ({ settings, now }: AppState): Partial<Settings> =>
+  withSchedule(settings, now, {
+    reminderEnabled: true,
+    reminderOffered: true,
+    reminderAwaitsPermission: false,
+  });
 
-/** The one extra notification, unless the rule itself fires at that moment. */
-function snoozeToArm(state: AppState): Date | null {
-  const { settings, now } = state;
-  const due = awaitedDay(state);
-  const end = due === null ? null : snoozeEnd(settings, due, now);
-  return end && end < (nextTimes(ruleOf(settings), now, 1)[0] ?? end) ? end : null;
+/** Stores the reminders that have come, and keeps the schedule in force for just as long as Full Access lasts. */
+function caughtUp({ settings, access, entitlement, timeline, now }: AppState): Partial<Settings> {
+  const since = settings.reminderEnabledAt;
+  if (!settings.reminderEnabled) return {};
+  // A start that is later than now came from a wrong clock, and must hold no reminder back.
+  if (access.reminders && (since === null || since > now.toISOString()))
+    return { reminderEnabledAt: now.toISOString(), lapseAnnounced: false };
+  if (since === null) return {};
+  const reminderRecord = withSavesNoted(
+    recordUpTo(settings, now, paidUpTo(entitlement, now)),
+    timeline.past,
+    now,
+  );
+  const hasNews = reminderRecord.some(
+    ({ day, recordedAt, savedWhileDue }) =>
+      !settings.reminderRecord.some(
+        (old) => old.day === day && old.recordedAt === recordedAt && old.savedWhileDue === savedWhileDue,
+      ),
+  );
+  return { ...(hasNews && { reminderRecord }), ...(!access.reminders && { reminderEnabledAt: null }) };
 }
 
 /** Gives the function that makes the system match the app. Its runs take turns. */
@@ -31,19 +44,28 @@ export function createReminderSync(core: Core): () => Promise<ReminderStatus> {
   const queue = createQueue();
 
   async function matchSystem(): Promise<ReminderStatus> {
-    await saveSettings(core, followAccess);
-    const state = store.getState();
-    const wanted = remindersWanted(state);
-    const isAllowed = (wanted || state.notificationsDenied) && (await scheduler.hasPermission());
+    const { settings: before, access, notificationsDenied } = store.getState();
+    const mayBeWanted = access.reminders && (before.reminderEnabled || before.reminderAwaitsPermission);
+    const isAllowed = (mayBeWanted || notificationsDenied) && (await scheduler.hasPermission());
     if (isAllowed) update({ notificationsDenied: false });
-    const rule = ruleOf(state.settings);
+    await saveSettings(core, (state) =>
+      isAllowed && state.access.reminders && state.settings.reminderAwaitsPermission
+        ? switchedOn(state)
+        : caughtUp(state),
+    );
+    const wanted = remindersWanted(store.getState());
+    const { rule, silentDay, extras } = notificationPlan(store.getState());
+    const id = wanted ? ruleId(rule) : null;
+    // What is no longer wanted goes first, because iOS keeps only 64 notifications.
+    for (const other of await scheduler.scheduledIds()) if (other !== id) await scheduler.cancel(other);
+    const arm = async (): Promise<unknown> => {
+      await scheduler.setExtras(wanted ? extras : []);
+      return wanted && scheduler.schedule(rule, silentDay);
+    };
     // Armed on every run, because Android drops its alarms on a force-stop or a new time zone without saying so.
     // A blocked rule is armed too where the system takes it, so reminders return with the permission even if
     // the app is not opened.
-    if (wanted) await scheduler.schedule(rule).catch((error: unknown) => isAllowed && Promise.reject(error));
-    const id = wanted ? ruleId(rule) : null;
-    for (const other of await scheduler.scheduledIds()) if (other !== id) await scheduler.cancel(other);
-    await scheduler.snooze(isAllowed ? snoozeToArm(state) : null);
+    await arm().catch((error: unknown) => isAllowed && Promise.reject(error));
     await saveSettings(core, ({ settings }) =>
       settings.scheduledNotificationId === id ? {} : { scheduledNotificationId: id },
     );

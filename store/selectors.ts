@@ -1,6 +1,9 @@
-import { EARLIEST_DAY, isNewer, type Day, type Instant } from '@/domain/day';
-import { snoozeEnd, unansweredDay } from '@/domain/due';
+import { EARLIEST_DAY, isNewer, shiftDays, type Day, type Instant } from '@/domain/day';
+import { hasFullAccess } from '@/domain/entitlement';
 import { isMet } from '@/domain/goal';
+import { planNotifications, type NotificationPlan } from '@/domain/notificationPlan';
+import { momentOn } from '@/domain/reminder';
+import { dueReminder, snoozeEnd, type Reminder } from '@/domain/reminderRecord';
 import { unlockedSnapshots } from '@/domain/timeline';
 
 import type { AppState } from './core';
@@ -19,14 +22,23 @@ export const hasGoalNews = ({ settings: { goal }, position }: AppState): boolean
 export const remindersWanted = ({ settings, access }: AppState): boolean =>
   settings.reminderEnabled && access.reminders;
 
-/** The day of the reminder that awaits its snapshot, snoozed or not. */
-export const awaitedDay = (state: AppState): Day | null =>
-  remindersWanted(state) ? unansweredDay(state.settings, state.timeline.past[0]?.date, state.now) : null;
+/** The reminder that awaits its snapshot, snoozed or not. */
+export const awaitedReminder = (state: AppState): Reminder | undefined =>
+  remindersWanted(state) ? dueReminder(state.reminders, state.timeline.past, state.now) : undefined;
 
-/** The same, unless it is snoozed. */
+/** Its day, unless it is snoozed. */
 export function dueDay(state: AppState): Day | null {
-  const day = awaitedDay(state);
-  return day !== null && snoozeEnd(state.settings, day, state.now) ? null : day;
+  const reminder = awaitedReminder(state);
+  return reminder && !snoozeEnd(reminder, state.now) ? reminder.day : null;
+}
+
+export const notificationPlan = ({ settings, timeline, entitlement, now }: AppState): NotificationPlan =>
+  planNotifications(settings, timeline.past, entitlement, now);
+
+/** When a snooze from now would end. Null if the plan ends first, so that no reminder would come. */
+export function snoozeTime({ settings, entitlement, today }: AppState): Date | null {
+  const time = momentOn(shiftDays(today, 1), settings.reminderTime);
+  return hasFullAccess(entitlement, time) ? time : null;
 }
 
 export const offersReminders = ({ settings, snapshots }: AppState): boolean =>

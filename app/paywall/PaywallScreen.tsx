@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { Fragment, useEffect, useEffectEvent, type ReactElement } from 'react';
+import { Fragment, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -68,13 +68,24 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     ({ id }) => !plan.isFull || (plan.isSubscription && id === 'lifetime'),
   );
 
+  function finish(outcome: 'purchased' | 'restored'): null {
+    notify({ text: t(`storeMessages.${outcome}`) });
+    if (navigation.isFocused()) navigation.goBack();
+    return null;
+  }
+
+  // A purchase that was pending is approved by someone else, at any time.
+  const owned = useAppState(({ access, entitlement }) => (access.full ? entitlement.productId : null));
+  const [ownedAtFirst] = useState(owned);
+  const isFocused = useIsFocused();
+  const wasApproved = isFocused && !reply.busy && owned !== null && owned !== ownedAtFirst;
+  const onApproved = useEffectEvent(() => navigation.isFocused() && finish('purchased'));
+  useEffect(() => void (wasApproved && onApproved()), [wasApproved]);
+
   const ask: typeof reply.ask = (button, call) =>
     reply.ask(button, async () => {
       const outcome = await call();
-      if (outcome !== 'purchased' && outcome !== 'restored') return outcome;
-      notify({ text: t(`storeMessages.${outcome}`) });
-      if (navigation.isFocused()) navigation.goBack();
-      return null;
+      return outcome === 'purchased' || outcome === 'restored' ? finish(outcome) : outcome;
     });
 
   function tryAgain(): void {
@@ -100,7 +111,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       style={{ paddingTop: useSafeAreaInsets().top }}
       testID="paywall"
     >
-      {useIsFocused() && <StatusBar style="light" />}
+      {isFocused && <StatusBar style="light" />}
       <View className="absolute -right-28 -top-28 h-[300px] w-[300px] rounded-full bg-coral/15" />
       <IconButton
         label={t('close')}

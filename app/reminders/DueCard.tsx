@@ -7,8 +7,8 @@ import { Notice } from '@/components/ui/Notice';
 import { useWords } from '@/components/Words';
 import { dayOf, type Day } from '@/domain/day';
 import { nextTimes } from '@/domain/reminder';
-import { ruleOf } from '@/domain/settings';
-import { useActions, useAppState } from '@/hooks/useTracker';
+import { useAppState, useTracker } from '@/hooks/useTracker';
+import { notificationPlan, snoozeTime } from '@/store/selectors';
 
 import { useReport } from '../feedback';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
@@ -16,26 +16,26 @@ import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 /** Stays on the Dashboard while a snapshot is due, so that a missed notification is not a missed month. */
 export function DueCard({ due }: { due: Day }): ReactElement {
   const t = useWords();
-  const actions = useActions();
+  const { store, actions } = useTracker();
   const format = useFormat();
   const report = useReport();
   const today = useAppState((state) => state.today);
   const last = useAppState((state) => state.position.last?.date);
-  const settings = useAppState((state) => state.settings);
-  const now = useAppState((state) => state.now);
-  const canSnooze = useAppState((state) => state.reminderStatus !== 'blocked');
+  const time = useAppState((state) => state.settings.reminderTime);
+  const canSnooze = useAppState((state) => state.reminderStatus !== 'blocked' && snoozeTime(state) !== null);
   const date = format.recentDay(due, today);
 
   async function snooze(): Promise<void> {
-    report(
-      await actions.snoozeReminder(),
-      t('reminders.snoozed', { time: format.time(settings.reminderTime) }),
-    );
+    report(await actions.snoozeReminder(), t('reminders.snoozed', { time: format.time(time) }));
   }
 
   async function skip(): Promise<void> {
-    const next = format.recentDay(dayOf(nextTimes(ruleOf(settings), now, 1)[0] ?? now), today);
-    report(await actions.skipReminder(), t('reminders.skipped', { date: next }));
+    const outcome = await actions.skipReminder();
+    const { rule, silentDay } = notificationPlan(store.getState());
+    const next = nextTimes(rule, store.getState().now, 2)
+      .map(dayOf)
+      .find((day) => day !== silentDay);
+    report(outcome, t('reminders.skipped', { date: format.recentDay(next ?? today, today) }));
   }
 
   return (

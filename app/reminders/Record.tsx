@@ -1,69 +1,66 @@
 import type { ReactNode } from 'react';
 
 import { useFormat } from '@/components/Format';
-import { Card, Spread } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { usePageWidth } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
-import { Icon } from '@/components/ui/Icon';
-import { Check, X } from '@/components/ui/icons';
+import { Icon, type IconColor } from '@/components/ui/Icon';
+import { Check, Minus, X, type Glyph } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
-import { marksOf } from '@/domain/due';
-import type { ReminderRule } from '@/domain/reminder';
+import { RECORD_LENGTH, stateOf, type ReminderState } from '@/domain/reminderRecord';
 import { useAppState, useTimeline } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
-const LOOKS = { kept: 'bg-green-wash', missed: 'bg-field', open: 'border border-dashed border-outline' };
+const LOOKS: Record<ReminderState, { box: string; icon?: { glyph: Glyph; color: IconColor } }> = {
+  kept: { box: 'bg-green-wash', icon: { glyph: Check, color: 'green' } },
+  skipped: { box: 'bg-field', icon: { glyph: Minus, color: 'muted' } },
+  missed: { box: 'bg-loss-wash', icon: { glyph: X, color: 'loss' } },
+  due: { box: 'border border-dashed border-outline' },
+};
 const CARD_PADDING = 16;
 
-/** Which of the last twelve periods have their snapshot. */
-export function Record({ rule }: { rule: ReminderRule }): ReactNode {
+/** What became of the last twelve reminders. */
+export function Record(): ReactNode {
   const t = useWords();
   const format = useFormat();
   const now = useAppState((state) => state.now);
-  const dates = useTimeline().visible.map(({ date }) => date);
-  const size = Math.min(28, Math.floor((usePageWidth() - 2 * CARD_PADDING) / 12) - 3);
-  const marks = marksOf(rule, dates, now);
-  const [first, last] = [marks[0], marks.at(-1)];
-  if (!first || !last) return null;
-  const kept = marks.filter(({ state }) => state === 'kept').length;
-  const count = marks.filter(({ state }) => state !== 'open').length;
+  const record = useAppState((state) => state.reminders);
+  const { past } = useTimeline();
+  const size = Math.min(28, Math.floor((usePageWidth() - 2 * CARD_PADDING) / RECORD_LENGTH) - 3);
+  const marks = record.map((reminder, index) => ({
+    day: reminder.day,
+    state: stateOf(reminder, record[index + 1], past, now),
+  }));
+  if (!marks[0]) return null;
+  const countOf = (wanted: ReminderState): number => marks.filter(({ state }) => state === wanted).length;
+  const count = marks.length - countOf('due');
+  const others = (['missed', 'skipped', 'due'] as const)
+    .filter(countOf)
+    .map((state) => t(`reminders.tally.${state}`, { count: countOf(state) }));
   return (
     <Card className="gap-2">
       <Text variant="item" level={2} testID="reminder-record">
-        {t(`reminders.record.${rule.frequency}`, { kept, count })}
+        {count > 0 ? t('reminders.record', { kept: countOf('kept'), count }) : t('reminders.firstDue')}
       </Text>
-      <View className="gap-1 self-start">
-        <View className="flex-row gap-[3px]">
-          {marks.map(({ day, state }) => (
-            <View
-              key={day}
-              accessible
-              role="img"
-              aria-label={t(`reminders.marks.${state}`, { date: format.day(day) })}
-              className={cn('items-center justify-center rounded-full', LOOKS[state])}
-              style={{ width: size, height: size }}
-              testID={`mark-${state}`}
-            >
-              {state !== 'open' && (
-                <Icon
-                  glyph={state === 'kept' ? Check : X}
-                  color={state === 'kept' ? 'green' : 'muted'}
-                  size={12}
-                  strokeWidth={3}
-                />
-              )}
-            </View>
-          ))}
-        </View>
-        <Spread>
-          {[...new Set([first, last])].map(({ day }) => (
-            <Text key={day} variant="caption">
-              {format.day(day, rule.frequency === 'weekly' ? 'short' : 'monthYear')}
-            </Text>
-          ))}
-        </Spread>
+      <View className="flex-row gap-[3px]">
+        {marks.map(({ day, state }) => (
+          <View
+            key={day}
+            accessible
+            role="img"
+            aria-label={t(`reminders.marks.${state}`, { date: format.day(day) })}
+            className={cn('items-center justify-center rounded-full', LOOKS[state].box)}
+            style={{ width: size, height: size }}
+            testID={`mark-${state === 'due' ? 'open' : state}`}
+          >
+            {LOOKS[state].icon && <Icon {...LOOKS[state].icon} size={12} strokeWidth={3} />}
+          </View>
+        ))}
       </View>
+      <Text variant="caption">
+        {[t('reminders.recordSince', { date: format.day(marks[0].day) }), ...others].join(' · ')}
+      </Text>
     </Card>
   );
 }

@@ -20,7 +20,7 @@ import { ruleOf } from '@/domain/settings';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTracker, useAppState } from '@/hooks/useTracker';
 import type { ReminderOutcome } from '@/store/reminderActions';
-import { remindersWanted } from '@/store/selectors';
+import { notificationPlan, remindersWanted } from '@/store/selectors';
 import { cn } from '@/utils/cn';
 
 import { Record } from './Record';
@@ -35,18 +35,21 @@ function ComingUp({ rule, isOn }: { rule: ReminderRule; isOn: boolean }): ReactE
   const format = useFormat();
   const now = useAppState((state) => state.now);
   const days = nextTimes(rule, now, 3).map(dayOf);
-  const count = daysBetween(dayOf(now), days[0] ?? '');
+  const silentDay = useAppState((state) => notificationPlan(state).silentDay);
+  const next = days.find((day) => day !== silentDay);
+  const count = daysBetween(dayOf(now), next ?? '');
   return (
     <Card className="gap-2">
       <Text variant="label" level={2}>
         {t(isOn ? 'reminders.comingUp' : 'reminders.ifOn')}
       </Text>
-      {days.map((day, index) => (
+      {days.map((day) => (
         <Spread key={day}>
           <Text variant="item" testID="reminder-next">
             {format.day(day, 'upcoming')}
           </Text>
-          {index === 0 && (
+          {day === silentDay && <Text variant="caption">{t('reminders.silent')}</Text>}
+          {day === next && (
             <Text variant="caption">
               {count === 0 ? t('reminders.today') : t('reminders.inDays', { count })}
             </Text>
@@ -147,9 +150,7 @@ export function RemindersScreen({ navigation, route }: ScreenProps<'Reminders'>)
             </View>
           </View>
         </SwitchRow>
-        {hintAt === 'switch' && !isOn && (
-          <PermissionNotice title={t('reminders.deniedTitle')} onAllowed={() => turn(true)} />
-        )}
+        {hintAt === 'switch' && !isOn && <PermissionNotice title={t('reminders.deniedTitle')} />}
         {hintAt !== 'test' && <ReminderTrouble />}
         {isUnlocked ? (
           <>
@@ -159,7 +160,7 @@ export function RemindersScreen({ navigation, route }: ScreenProps<'Reminders'>)
             />
             <ComingUp rule={rule} isOn={isOn} />
             <Later>
-              <Record rule={rule} />
+              <Record />
               <PlatformLimit rule={rule} />
             </Later>
             {hintAt === 'test' ? (

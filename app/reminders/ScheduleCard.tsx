@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
 import { Card } from '@/components/ui/Card';
-import { Radios, Segmented, type ChoiceProps } from '@/components/ui/Choice';
+import { Radios, Segmented, SwitchRow, type ChoiceProps } from '@/components/ui/Choice';
 import { usePageWidth, useTextScale } from '@/components/ui/Display';
 import { Field } from '@/components/ui/Field';
+import { View } from '@/components/ui/host';
 import { MomentField } from '@/components/ui/MomentField';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
+import { FOLLOW_UP_DAYS } from '@/domain/notificationPlan';
 import { FREQUENCIES, LATEST_FIXED_DAY, quarterMonths, type DayOfMonth } from '@/domain/reminder';
 import type { ReminderSchedule } from '@/domain/settings';
 import { cn } from '@/utils/cn';
@@ -123,6 +125,18 @@ export function ScheduleCard({ schedule, onChange }: ScheduleCardProps): ReactEl
           testID="reminder-time"
         />
       </Field>
+      {frequency !== 'weekly' && (
+        <SwitchRow
+          on={schedule.reminderFollowUp}
+          onPress={() => onChange({ reminderFollowUp: !schedule.reminderFollowUp })}
+          testID="reminder-follow-up"
+        >
+          <View>
+            <Text variant="item">{t('reminders.followUp', { count: FOLLOW_UP_DAYS })}</Text>
+            <Text variant="caption">{t('reminders.followUpBody')}</Text>
+          </View>
+        </SwitchRow>
+      )}
     </Card>
   );
 }

@@ -40,6 +40,7 @@ export { __iconData as Info } from 'lucide-react-native/icons/info';
 export { __iconData as Landmark } from 'lucide-react-native/icons/landmark';
 export { __iconData as LayoutDashboard } from 'lucide-react-native/icons/layout-dashboard';
 export { __iconData as Lock } from 'lucide-react-native/icons/lock';
+export { __iconData as Minus } from 'lucide-react-native/icons/minus';
 export { __iconData as Pencil } from 'lucide-react-native/icons/pencil';
 export { __iconData as Plus } from 'lucide-react-native/icons/plus';
 export { __iconData as Receipt } from 'lucide-react-native/icons/receipt';

@@ -16,7 +16,7 @@ export type BackupSettings = Omit<
   | 'lapseAnnounced'
   | 'lastBackupAt'
   | 'lastReminderTap'
-  | 'reminderSnoozedUntil'
+  | 'reminderAwaitsPermission'
   | 'scheduledNotificationId'
 >;
 

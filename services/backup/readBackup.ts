@@ -14,6 +14,7 @@ import { cleanNote, nameError, noteTooLong, repairedName } from '@/domain/text';
 import { inChunks, type OnProgress } from '@/utils/chunks';
 
 import { BACKUP_FORMAT, BACKUP_VERSION, looksLikeBackup, type Backup } from './format';
+import { upgradeSettings } from '../earlierSettings';
 import { FileError } from '../files/fileError';
 
 const BALANCE = /^\d{1,12}\.\d\d$/;
@@ -93,6 +94,16 @@ const accountSchema = z.object({
   updatedAt: instant,
 });
 
+const reminderSchema = z.object({
+  day,
+  cameAt: instant,
+  keptFrom: day,
+  recordedAt: instant,
+  isSkipped: z.boolean().optional(),
+  snoozedUntil: instant.optional(),
+  savedWhileDue: id.optional(),
+});
+
 const fileSchema = z.object({
   createdAt: instant,
   settings: z.object({
@@ -100,7 +111,9 @@ const fileSchema = z.object({
     goal: goalSchema.nullable().default(null),
     reminderEnabled: z.boolean(),
     reminderEnabledAt: instant.nullable(),
-    reminderBefore: z.object({ day, answeredFrom: day, isSkipped: z.boolean() }).nullable().default(null),
+    reminderBefore: z.object({ day, answeredFrom: day, isSkipped: z.boolean() }).nullish(),
+    reminderRecord: z.array(reminderSchema).optional(),
+    reminderFollowUp: z.boolean().optional(),
     reminderOffered: z.boolean(),
     reminderFrequency: z.enum(FREQUENCIES),
     reminderWeekday: between(1, 7),
@@ -203,5 +216,5 @@ export async function readBackup(text: string, onProgress?: OnProgress): Promise
     const valuedOn = account.valuedOn ?? valuedOnFrom(balance, balanceAsOf, historyOf(account.id, snapshots));
     return { ...account, valuedOn, factorSince: account.factorSince ?? valuedOn };
   });
-  return { ...file, accounts: withSoundOrder(accounts), snapshots };
+  return { ...file, settings: upgradeSettings(file.settings), accounts: withSoundOrder(accounts), snapshots };
 }

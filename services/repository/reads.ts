@@ -12,6 +12,7 @@ import { inChunks, type OnProgress } from '@/utils/chunks';
 import { NOTHING_STORED } from './applyChange';
 import { selectRow } from './connection';
 import type { Stored } from './types';
+import { upgradeSettings } from '../earlierSettings';
 
 // Each read returns one JSON value: a single string crosses from SQLite to JavaScript far faster than rows do.
 async function selectJson<Value>(
@@ -93,7 +94,7 @@ export async function readStored(db: SQLiteDatabase): Promise<Stored> {
   >(db, `json_array(${parts.join()})`);
   // A document from an earlier release lacks the fields added since, which take their defaults.
   return {
-    settings: { ...NOTHING_STORED.settings, ...documents.settings },
+    settings: upgradeSettings(documents.settings ?? {}),
     entitlement: { ...NOTHING_STORED.entitlement, ...documents.entitlement },
     drafts: documents.drafts ?? NOTHING_STORED.drafts,
     accounts: accounts.map(toAccount),

@@ -1,34 +1,74 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { clockOf, datesInYear, ruleId, type ReminderRule } from '@/domain/reminder';
+import type { Day } from '@/domain/day';
+import { clockOf, datesInYear, momentOn, nextTimes, ruleId, type ReminderRule } from '@/domain/reminder';
 
 import type { ReminderText, Scheduler } from './types';
 
-const channelId = 'reminders';
-const SNOOZE = 'snooze';
+type Trigger = Notifications.SchedulableNotificationTriggerInput;
 
-/** A rule's triggers are `rule/<id>/0`, `rule/<id>/1` and so on. */
-const triggerId = (id: string, index: number): string => `rule/${id}/${index}`;
+const channelId = 'reminders';
+const WEEKS_IN_A_YEAR = 53;
+
+/** A group's triggers are `<group>/0`, `<group>/1` and so on. */
+const ruleGroup = (id: string): string => `rule/${id}`;
 const ruleIdIn = (identifier: string): string | undefined => /^rule\/(.+)\/\d+$/.exec(identifier)?.[1];
 
-/** Only triggers that both systems repeat unaided. To them Sunday is weekday 1 and January is month 0. */
-function triggersOf(rule: ReminderRule): Notifications.SchedulableNotificationTriggerInput[] {
+const once = (date: Date): Trigger => ({
+  type: Notifications.SchedulableTriggerInputTypes.DATE,
+  date,
+  channelId,
+});
+
+/**
+ * The triggers that both systems repeat unaided. To them Sunday is weekday 1 and January is month 0. None of them
+ * can pass over a day, so the one that would fire on `silentDay` gives way to single dates for a year.
+ */
+function triggersOf(rule: ReminderRule, silentDay?: Day | null): Trigger[] {
   const { WEEKLY, MONTHLY, YEARLY } = Notifications.SchedulableTriggerInputTypes;
   const at = { channelId, ...clockOf(rule.time) };
-  if (rule.frequency === 'weekly') return [{ ...at, type: WEEKLY, weekday: (rule.weekday % 7) + 1 }];
-  if (rule.frequency === 'monthly' && rule.day !== 'last') return [{ ...at, type: MONTHLY, day: rule.day }];
-  return datesInYear(rule).map(({ month, day }) => ({ ...at, type: YEARLY, month: month - 1, day }));
+  const after = (count: number): Date[] =>
+    silentDay ? nextTimes(rule, momentOn(silentDay, rule.time), count) : [];
+  if (rule.frequency === 'weekly')
+    return silentDay
+      ? after(WEEKS_IN_A_YEAR).map(once)
+      : [{ ...at, type: WEEKLY, weekday: (rule.weekday % 7) + 1 }];
+  if (rule.frequency === 'monthly' && rule.day !== 'last' && !silentDay)
+    return [{ ...at, type: MONTHLY, day: rule.day }];
+  const dates = datesInYear(rule);
+  const aYearOn = after(dates.length).at(-1);
+  return dates.map(({ month, day }) =>
+    aYearOn && month === Number(silentDay?.slice(5, 7))
+      ? once(aYearOn)
+      : { ...at, type: YEARLY, month: month - 1, day },
+  );
 }
 
 const scheduledIdentifiers = async (): Promise<string[]> =>
   (await Notifications.getAllScheduledNotificationsAsync()).map((request) => request.identifier);
+
+async function cancelWhere(isUnwanted: (identifier: string) => boolean): Promise<void> {
+  for (const identifier of (await scheduledIdentifiers()).filter(isUnwanted))
+    await Notifications.cancelScheduledNotificationAsync(identifier);
+}
 
 export function createSystemScheduler({ title, channelName }: ReminderText): Scheduler {
   const isAndroid = Platform.OS === 'android';
 
   async function post(identifier: string, trigger: Notifications.NotificationTriggerInput): Promise<void> {
     await Notifications.scheduleNotificationAsync({ identifier, content: { title, sound: true }, trigger });
+  }
+
+  /** Posts over a group's triggers, and only then cancels what is left of it, so that a crash leaves no gap. */
+  async function replace(
+    group: string,
+    triggers: readonly Trigger[],
+    isInGroup: (identifier: string) => boolean,
+  ): Promise<void> {
+    const wanted = new Map(triggers.map((trigger, index) => [`${group}/${index}`, trigger]));
+    for (const [identifier, trigger] of wanted) await post(identifier, trigger);
+    await cancelWhere((identifier) => isInGroup(identifier) && !wanted.has(identifier));
   }
 
   /** Android asks for permission only once a channel exists, and lets the user silence the channel alone. */
@@ -53,26 +93,19 @@ export function createSystemScheduler({ title, channelName }: ReminderText): Sch
 
     onPermissionChange: () => () => undefined,
 
-    async schedule(rule) {
+    async schedule(rule, silentDay) {
       const id = ruleId(rule);
-      for (const [index, trigger] of triggersOf(rule).entries()) await post(triggerId(id, index), trigger);
+      await replace(ruleGroup(id), triggersOf(rule, silentDay), (identifier) => ruleIdIn(identifier) === id);
       return id;
     },
 
-    async cancel(id) {
-      for (const identifier of await scheduledIdentifiers()) {
-        if (ruleIdIn(identifier) === id) await Notifications.cancelScheduledNotificationAsync(identifier);
-      }
-    },
+    cancel: (id) => cancelWhere((identifier) => ruleIdIn(identifier) === id),
 
     scheduledIds: async () => [
       ...new Set((await scheduledIdentifiers()).flatMap((each) => ruleIdIn(each) ?? [])),
     ],
 
-    snooze: (date) =>
-      date
-        ? post(SNOOZE, { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId })
-        : Notifications.cancelScheduledNotificationAsync(SNOOZE),
+    setExtras: (times) => replace('once', times.map(once), (identifier) => !ruleIdIn(identifier)),
 
     // A trigger with a channel and no type fires at once.
     sendTest: () => post('test', { channelId }),

@@ -1,8 +1,9 @@
+import { dayOf } from '@/domain/day';
 import { nextTimes, ruleId } from '@/domain/reminder';
 
 import type { ReminderText, Scheduler } from './types';
 
-const SNOOZE = 'snooze';
+const EXTRAS = 'extras';
 
 /** Timers overflow after 25 days and stand still while a laptop sleeps, so long waits go in steps. */
 const LONGEST_WAIT_MS = 60_000;
@@ -10,7 +11,7 @@ const LONGEST_WAIT_MS = 60_000;
 /** A page has no system to repeat for it: reminders fire only while it is open. */
 export function createSystemScheduler({ title }: ReminderText): Scheduler {
   const supported = 'Notification' in window;
-  const timers = new Map<string, ReturnType<typeof setTimeout>>();
+  const timers = new Map<string, { due: number; timer: ReturnType<typeof setTimeout> }>();
   const handlers = new Set<(tapId: string) => void>();
   let shown: Notification | undefined;
 
@@ -27,17 +28,18 @@ export function createSystemScheduler({ title }: ReminderText): Scheduler {
     shown = notification;
   }
 
-  /** Keeps one timer under `key` for `due`, then for whatever `following` gives. */
-  function arm(key: string, due: Date | null | undefined, following?: () => Date | undefined): void {
-    clearTimeout(timers.get(key));
+  /** Keeps one timer under `key`, for whatever `next` gives. What fell due while the laptop slept is shown first. */
+  function arm(key: string, next: () => Date | undefined): void {
+    const armed = timers.get(key);
+    clearTimeout(armed?.timer);
     timers.delete(key);
-    if (!due) return;
-    const wake = (): void => {
-      const isDue = Date.now() >= due.getTime();
-      arm(key, isDue ? following?.() : due, following);
-      if (isDue) show();
-    };
-    timers.set(key, setTimeout(wake, Math.min(due.getTime() - Date.now(), LONGEST_WAIT_MS)));
+    if (armed && armed.due <= Date.now()) show();
+    const due = next()?.getTime();
+    if (due)
+      timers.set(key, {
+        due,
+        timer: setTimeout(() => arm(key, next), Math.min(due - Date.now(), LONGEST_WAIT_MS)),
+      });
   }
 
   return {
@@ -53,17 +55,15 @@ export function createSystemScheduler({ title }: ReminderText): Scheduler {
       return () => listen(null);
     },
 
-    async schedule(rule) {
+    async schedule(rule, silentDay) {
       const id = ruleId(rule);
-      const following = (): Date | undefined => nextTimes(rule, new Date(), 1)[0];
-      // Arming again could skip a reminder that fell due while the laptop slept.
-      if (!timers.has(id)) arm(id, following(), following);
+      arm(id, () => nextTimes(rule, new Date(), 2).find((time) => dayOf(time) !== silentDay));
       return id;
     },
 
-    cancel: async (id) => arm(id, null),
-    scheduledIds: async () => [...timers.keys()].filter((key) => key !== SNOOZE),
-    snooze: async (until) => arm(SNOOZE, until),
+    cancel: async (id) => arm(id, () => undefined),
+    scheduledIds: async () => [...timers.keys()].filter((key) => key !== EXTRAS),
+    setExtras: async (times) => arm(EXTRAS, () => times.find((time) => time.getTime() > Date.now())),
     sendTest: async () => show(),
     dismissDelivered: async () => shown?.close(),
 

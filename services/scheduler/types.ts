@@ -1,3 +1,4 @@
+import type { Day } from '@/domain/day';
 import type { ReminderRule } from '@/domain/reminder';
 
 export interface Scheduler {
@@ -8,13 +9,16 @@ export interface Scheduler {
   requestPermission(): Promise<boolean>;
   /** For a browser, whose settings change without the page leaving the foreground. */
   onPermissionChange(handler: () => void): () => void;
-  /** Arms the rule, again if it was armed, and returns its id: one, however many triggers it takes. */
-  schedule(rule: ReminderRule): Promise<string>;
+  /**
+   * Arms the rule, again if it was armed, and returns its id: one, however many triggers it takes. It then does not
+   * fire on `silentDay`, but on all its other days for at least a year.
+   */
+  schedule(rule: ReminderRule, silentDay?: Day | null): Promise<string>;
   cancel(id: string): Promise<void>;
   /** The rules that the system holds, whoever remembers them. */
   scheduledIds(): Promise<string[]>;
-  /** Sets the one extra reminder of "Remind me tomorrow", or removes it. */
-  snooze(until: Date | null): Promise<void>;
+  /** Replaces the notifications that come only once: a snooze, and follow-ups. */
+  setExtras(times: readonly Date[]): Promise<void>;
   sendTest(): Promise<void>;
   /** Takes delivered reminders off the screen. */
   dismissDelivered(): Promise<void>;

@@ -2,16 +2,15 @@
 import { parseAmount } from '@/domain/amountText';
 import { dayOf, shiftDays } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
-import { marksOf } from '@/domain/due';
 import { forecastOf, progressOf } from '@/domain/goal';
 import { lastMonths, yearsOf } from '@/domain/period';
 import { momentOn, nextTimes } from '@/domain/reminder';
-import { ruleOf } from '@/domain/settings';
+import { stateOf } from '@/domain/reminderRecord';
 import { beginTyping, pressKey } from '@/domain/typing';
 import { createSandboxBilling } from '@/services/billing/sandboxBilling';
 import { answerUse, outcomeOf, propose } from '@/services/csv';
 import { createApp } from '@/store/createApp';
-import { dueDay } from '@/store/selectors';
+import { dueDay, notificationPlan } from '@/store/selectors';
 import { createFormat } from '@/utils/format';
 
 import amounts from '../fixtures/amounts.json';
@@ -115,16 +114,17 @@ async function years() {
       const draft = sheet.type({ [sheet.rows[0].accountName]: `${step + 1} × 9999999999.99 ÷ 3` });
       say('save', await actions.saveSnapshot({ key: NEW_SNAPSHOT, draft, marks, replace: false }));
     }
-    const { settings, snapshots, today } = state();
-    const [rule, dates] = [ruleOf(settings), snapshots.map(({ date }) => date)];
+    const { settings, snapshots, reminders, today } = state();
+    const { rule, silentDay } = notificationPlan(state());
     say(
       'reminders',
       now,
       today,
       due,
-      scheduler.snoozedUntil,
+      silentDay,
+      scheduler.extras,
       nextTimes(rule, now, 3),
-      marksOf(rule, dates, now),
+      reminders.map((each, index) => [each.day, stateOf(each, reminders[index + 1], snapshots, now)]),
     );
     say(
       'periods',

@@ -29,7 +29,12 @@ const WEEK_MS = 7 * 24 * 3_600_000;
 /** With monthly reminders switched on just now. */
 function launchWithReminders(stored = {}) {
   notifications.status = 'granted';
-  const settings = { reminderEnabled: true, reminderEnabledAt: NOW.toISOString(), reminderOffered: true };
+  const settings = {
+    reminderEnabled: true,
+    reminderEnabledAt: NOW.toISOString(),
+    reminderOffered: true,
+    reminderFollowUp: false,
+  };
   return launch({ plan: 'lifetime', accounts: HOUSEHOLD, settings, ...stored });
 }
 
@@ -46,7 +51,7 @@ beforeEach(() => jest.spyOn(Linking, 'openSettings').mockReset().mockResolvedVal
 
 describe('the Reminders screen', () => {
   test('says what it schedules, for each frequency', async () => {
-    await launch({ plan: 'lifetime' });
+    await launch({ plan: 'lifetime', settings: { reminderFollowUp: false } });
     await openReminders();
     expect(notifications.asked).toBe(0);
     await tap('reminder-toggle');
@@ -93,7 +98,7 @@ describe('the Reminders screen', () => {
   });
 
   test('tells the truth when the system refuses or a save fails', async () => {
-    await launch({ plan: 'lifetime' });
+    await launch({ plan: 'lifetime', settings: { reminderFollowUp: false } });
     await openReminders();
     notifications.refuses = () => true;
     await tap('reminder-toggle');

@@ -1,17 +1,13 @@
-// Three years of a user's life, against a reference that walks the calendar a day at a time.
+// Two years of a user's life. What the system fires is checked against a reference that walks the calendar.
 import * as fc from 'fast-check';
 
-import { OWNS_NOTHING } from '@/domain/entitlement';
-import { createSystemScheduler } from '@/services/scheduler/systemScheduler';
-import { dueDay } from '@/store/selectors';
-
-import { HOUSEHOLD } from '../support/data';
-import { install, launch } from '../support/headless';
 import { notifications } from '../support/native/notifications';
+import { createReminderUser } from '../support/reminderUser';
 
 const HOUR_MS = 3_600_000;
-const EARLY = { weekly: 1, monthly: 7, quarterly: 21 };
+const LEAD = { weekly: 1, monthly: 7, quarterly: 21 };
 const LAST_DAYS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+const ZONES = ['Europe/Berlin', 'America/Santiago', 'Australia/Lord_Howe', 'Asia/Kolkata'];
 
 const on = (date, days, time = '12:00') =>
   new Date(date.getFullYear(), date.getMonth(), date.getDate() + days, ...time.split(':').map(Number));
@@ -26,199 +22,150 @@ function fallsOn({ reminderFrequency, reminderWeekday, reminderDay, reminderFirs
   return date.getDate() === (reminderDay === 'last' ? LAST_DAYS[date.getMonth()] : reminderDay);
 }
 
-function passTime(model, to) {
-  const { schedule, now: from } = model;
-  for (let days = 0; model.isOn && model.hasAccess && on(from, days, '00:00') <= to; days += 1) {
-    const time = on(from, days, schedule.reminderTime);
-    if (time <= from || time > to || !fallsOn(schedule, time) || model.last?.day === dayOf(time)) continue;
-    model.last = {
-      day: dayOf(time),
-      earliest: dayOf(time, -EARLY[schedule.reminderFrequency]),
-      before: model.last?.day ?? '',
-    };
-  }
-  model.now = to;
+function stateOf({ reminders, dates }, reminder) {
+  const next = reminders[reminders.indexOf(reminder) + 1];
+  const keeps = (date) =>
+    (date >= reminder.keptFrom && date < (next?.day ?? '9')) || reminder.savedLate.includes(date);
+  if (dates.some(keeps)) return 'kept';
+  return reminder.isSkipped ? 'skipped' : next ? 'missed' : 'due';
 }
 
-function expectedOf({ last, isOn, hasAccess, isAllowed, dates, snoozedTo, schedule, now }) {
-  const isAwaited =
-    isOn &&
-    hasAccess &&
-    last &&
-    !last.isSkipped &&
-    !dates.some((date) => date >= last.earliest && date > last.before);
-  const snoozeEnd = snoozedTo && on(snoozedTo, 0, schedule.reminderTime);
-  const isSnoozed = isAwaited && snoozeEnd > now && last.day < dayOf(snoozeEnd);
-  // Over the next two years, a day fires if a trigger matches it.
-  const days = Array.from({ length: 731 }, (_, index) => on(now, index));
-  const ruleComesFirst =
-    isSnoozed &&
-    days.slice(0, 2).some((day) => {
-      const time = on(day, 0, schedule.reminderTime);
-      return fallsOn(schedule, day) && time > now && time <= snoozeEnd;
-    });
-  return {
-    due: isAwaited && !isSnoozed ? last.day : null,
-    snooze: isSnoozed && isAllowed && !ruleComesFirst ? [snoozeEnd.getTime()] : [],
-    firings: days.flatMap((day, index) =>
-      isOn && hasAccess && fallsOn(schedule, day) ? `${index} ${schedule.reminderTime}` : [],
-    ),
-  };
-}
-
-function actualOf(app, now) {
-  const triggers = notifications.triggers();
-  const matches = ({ type, weekday, day, month }, date) =>
-    type === 'weekly'
-      ? date.getDay() + 1 === weekday
-      : date.getDate() === day && (type === 'monthly' || date.getMonth() === month);
-  const clock = ({ hour, minute }) => [hour, minute].map((part) => String(part).padStart(2, '0')).join(':');
-  return {
-    due: dueDay(app.state()),
-    snooze: triggers.flatMap(({ timestamp }) => timestamp ?? []),
-    firings: Array.from({ length: 731 }, (_, index) => on(now, index)).flatMap((date, index) =>
-      triggers.filter((trigger) => matches(trigger, date)).map((trigger) => `${index} ${clock(trigger)}`),
-    ),
-  };
-}
-
-const anyPatch = fc.oneof(
-  fc.record({ reminderFrequency: fc.constantFrom('weekly', 'monthly', 'monthly', 'quarterly') }),
-  fc.record({ reminderDay: fc.constantFrom(1, 5, 15, 28, 'last', 'last') }),
-  fc.record({
-    reminderWeekday: fc.integer({ min: 1, max: 7 }),
-    reminderFirstMonth: fc.integer({ min: 1, max: 3 }),
-  }),
-  fc.record({ reminderTime: fc.constantFrom('00:00', '02:30', '09:00', '23:59') }),
-);
-
+const isRunning = (life) => life.isOn && life.now < life.user.planEnds;
+const dueIn = (life) => life.reminders.slice(-1).find((last) => stateOf(life, last) === 'due');
+const cardIn = (life) =>
+  isRunning(life) && dueIn(life) && !(dueIn(life).snoozedTo > life.now) ? dueIn(life).day : null;
 const seen = new Set();
 
+/** Lets time pass with the app closed, and gives the notifications that are owed in it. */
+function passTime(life, to) {
+  const { schedule, now: from } = life;
+  const owed = [];
+  const owe = (time, why) => time > from && time <= to && owed.push(time) && seen.add(why);
+  for (let days = 0; isRunning(life) && on(from, days, '00:00') <= to; days += 1) {
+    const time = on(from, days, schedule.reminderTime);
+    const due = dueIn(life);
+    const isRuleTime = fallsOn(schedule, time) && time > from && time <= to;
+    if (due?.snoozedTo && dayOf(due.snoozedTo) === dayOf(time) && !(isRuleTime && time <= due.snoozedTo))
+      owe(due.snoozedTo, 'snooze');
+    if (isRuleTime) {
+      const keptFrom = dayOf(time, -LEAD[schedule.reminderFrequency]);
+      if (life.reminders.at(-1)?.day >= keptFrom) seen.add('the same reminder');
+      else life.reminders.push({ day: dayOf(time), time, keptFrom, savedLate: [] });
+      if (dueIn(life)) owe(time, schedule.reminderFrequency);
+      else seen.add(`silent ${schedule.reminderFrequency}`);
+    } else if (
+      due?.day === dayOf(time, -3) &&
+      !due.snoozedTo &&
+      schedule.reminderFollowUp &&
+      schedule.reminderFrequency !== 'weekly'
+    )
+      owe(time, 'follow-up');
+  }
+  // The system cannot know of a lapse until the app runs. What it fired after the plan's end is no reminder.
+  if (isRunning(life) && to >= life.user.planEnds) seen.add('lapse');
+  life.reminders = life.reminders.filter(({ time }) => time <= life.user.planEnds);
+  life.now = to;
+  return owed;
+}
+
 const STEPS = {
-  wait() {},
-  async change(app, model, { patch }) {
-    await app.actions.changeSchedule(patch);
-    if (!model.hasAccess) return;
-    if (model.snoozedTo && on(model.snoozedTo, 0, model.schedule.reminderTime) <= model.now)
-      model.snoozedTo = null;
-    Object.assign(model.schedule, patch);
+  look() {},
+  async change(app, life, { patch }) {
+    if ((await app.actions.changeSchedule(patch)) === 'locked') return;
+    Object.assign(life.schedule, patch);
+    const last = life.reminders.at(-1);
+    if (patch.reminderTime && last?.snoozedTo > life.now)
+      last.snoozedTo = on(last.snoozedTo, 0, patch.reminderTime);
   },
-  async save(app, model, { daysAgo }) {
-    const date = dayOf(model.now, -daysAgo);
+  async save(app, life, { daysAgo }) {
+    const [date, last] = [dayOf(life.now, -daysAgo), life.reminders.at(-1)];
     await app.saveSnapshot({ date, replace: true });
-    if (!model.dates.includes(date)) model.dates.push(date);
+    if (last && !last.isSkipped && dayOf(life.now, 10 - daysAgo) >= last.day) last.savedLate.push(date);
+    life.dates.push(date);
   },
-  async redate(app, model, { daysAgo }) {
-    const [[newest], date] = [app.state().snapshots, dayOf(model.now, -daysAgo)];
-    if (!newest || model.dates.includes(date)) return;
-    await app.actions.relabelSnapshot(newest.id, { date });
-    model.dates[model.dates.indexOf(newest.date)] = date;
+  async skip(app, life) {
+    if (cardIn(life)) dueIn(life).isSkipped = (await app.actions.skipReminder()) === 'saved';
   },
-  async skip(app, model) {
-    if (!expectedOf(model).due) return;
-    await app.actions.skipReminder();
-    [model.last.isSkipped, model.snoozedTo] = [true, null];
-    seen.add('skip');
+  async snooze(app, life) {
+    if (cardIn(life) && (await app.actions.snoozeReminder()))
+      dueIn(life).snoozedTo = on(life.now, 1, life.schedule.reminderTime);
   },
-  async snooze(app, model) {
-    if (!expectedOf(model).due) return;
-    expect(await app.actions.snoozeReminder()).toBe(model.isAllowed ? 'saved' : 'denied');
-    if (model.isAllowed) model.snoozedTo = on(model.now, 1);
-    seen.add(model.isAllowed ? 'snooze' : 'snooze refused');
+  async toggle(app, life, { isRare }) {
+    if (life.now >= life.user.planEnds || (life.isOn && !isRare)) return;
+    await app.actions.switchReminders((life.isOn = !life.isOn));
+    if (!life.isOn && dueIn(life)) dueIn(life).isSkipped = true;
   },
-  async toggle(app, model, { isRare }) {
-    if (model.isOn && !isRare) return;
-    await app.actions.switchReminders(!model.isOn);
-    if (model.isOn)
-      Object.assign(model, { snoozedTo: null, last: model.last && { ...model.last, isSkipped: true } });
-    model.isOn = !model.isOn && model.hasAccess && model.isAllowed;
-  },
-  async plan(app, model, { isRare }) {
-    model.hasAccess = !isRare;
+  async buy(app, life, { isRare }) {
+    life.user.planEnds = on(life.now, isRare ? 7 : 3650);
     await app.actions.resume();
   },
-  async permission(app, model, { isRare }) {
-    model.isAllowed = !isRare;
-    notifications.status = isRare ? 'denied' : 'granted';
+  /** A flight takes a day, and nobody is reminded in the air. */
+  async travel(app, life, { zone }) {
+    if ([-1, 0, 1, 2].some((days) => fallsOn(life.schedule, on(life.now, days)))) return;
+    globalThis.setTimeZone(zone);
+    life.user.now = life.now = new Date(life.now.getTime() + 24 * HOUR_MS);
     await app.actions.resume();
+    seen.add('travel');
   },
 };
 
 const anyStep = fc.record({
-  name: fc.constantFrom(...Object.keys(STEPS), 'wait', 'snooze', 'snooze', 'change'),
-  hours: fc.constantFrom(0, 1, 3, 7, 11, 17, 26, 49, 100, 240),
-  daysAgo: fc.constantFrom(0, 0, 1, 3, 8, 22, 60),
-  isRare: fc.constantFrom(false, false, false, true),
-  restarts: fc.constantFrom(false, false, false, false, false, true),
-  patch: anyPatch,
+  name: fc.constantFrom(...Object.keys(STEPS), 'save', 'save', 'snooze', 'change'),
+  hours: fc.oneof(
+    { arbitrary: fc.constantFrom(0.1, 1, 7, 17, 26, 49, 100, 240), weight: 60 },
+    { arbitrary: fc.constant(3000), weight: 1 },
+  ),
+  daysAgo: fc.constantFrom(0, 0, 0, 1, 3, 9, 22),
+  isRare: fc.constantFrom(false, false, false, false, true),
+  restarts: fc.boolean(),
+  zone: fc.constantFrom(...ZONES),
+  patch: fc.oneof(
+    fc.record({ reminderFrequency: fc.constantFrom('weekly', 'monthly', 'monthly', 'quarterly') }),
+    fc.record({ reminderDay: fc.constantFrom(1, 5, 10, 15, 28, 'last') }),
+    fc.record({
+      reminderWeekday: fc.integer({ min: 1, max: 7 }),
+      reminderFirstMonth: fc.integer({ min: 1, max: 3 }),
+    }),
+    fc.record({
+      reminderTime: fc.constantFrom('00:00', '02:30', '09:00', '23:59'),
+      reminderFollowUp: fc.constantFrom(true, true, false),
+    }),
+  ),
 });
 
-test.each([
-  ['Europe/Berlin', 1],
-  ['America/Santiago', 2],
-  ['Australia/Lord_Howe', 3],
-  ['Asia/Kolkata', 4],
-])('three years in %s agree with the reference at every step', async (zone, seed) => {
-  globalThis.setTimeZone(zone);
-  notifications.status = 'granted';
-  const schedule = {
-    reminderFrequency: 'monthly',
-    reminderWeekday: 7,
-    reminderDay: 1,
-    reminderFirstMonth: 1,
-    reminderTime: '09:00',
-  };
-  const model = {
-    now: new Date(2027, 0, 6, 10),
-    schedule,
-    dates: [],
-    hasAccess: true,
-    isAllowed: true,
-    isOn: false,
-  };
-  const services = {
-    clock: () => model.now,
-    scheduler: createSystemScheduler({ title: '', channelName: '' }),
-    billing: {
-      getEntitlement: async () => ({ ...OWNS_NOTHING, fullAccess: model.hasAccess }),
-      onChange: () => () => undefined,
-    },
-  };
-  await install({ full: false, accounts: HOUSEHOLD });
-  let [app, stop] = [];
-  for (const step of fc.sample(anyStep, { numRuns: 1000, seed })) {
-    if (model.now.getFullYear() === 2030) break;
-    passTime(model, new Date(model.now.getTime() + step.hours * HOUR_MS));
-    if (!app || step.restarts) {
-      stop?.();
-      app = await launch(services);
-      stop = app.actions.listen();
+test.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12])(
+  'in life %d, what is owed fires once, nothing else fires, and the card and the row agree',
+  async (seed) => {
+    globalThis.setTimeZone(ZONES[seed % ZONES.length]);
+    const user = await createReminderUser();
+    await user.visit(new Date(2027, 0, 6, 10, 7), (app) => app.actions.switchReminders(true));
+    const life = {
+      user,
+      now: user.now,
+      schedule: { ...user.app.state().settings },
+      reminders: [],
+      dates: [],
+      isOn: true,
+    };
+    for (const step of fc.sample(anyStep, { numRuns: 1000, seed })) {
+      if (life.now.getFullYear() === 2029) break;
+      const to = new Date(life.now.getTime() + step.hours * HOUR_MS);
+      const where = { from: life.now, step, schedule: life.schedule };
+      expect({ ...where, fired: notifications.firings(life.now, to) }).toEqual({
+        ...where,
+        fired: passTime(life, to),
+      });
+      await user.visit(to, (app) => STEPS[step.name](app, life, step), step.restarts);
+      const row = life.reminders.slice(-12).map((each) => `${each.day} ${stateOf(life, each)}`);
+      expect({ ...where, card: user.card(), row: user.row() }).toEqual({ ...where, card: cardIn(life), row });
     }
-    await app.actions.resume();
-    await STEPS[step.name](app, model, step);
-    // The app follows its own changes, without being asked to.
-    await new Promise(setImmediate);
-    const expected = expectedOf(model);
-    expect({ at: model.now, step, ...actualOf(app, model.now) }).toEqual({
-      at: model.now,
-      step,
-      ...expected,
-    });
-    if (expected.due) seen.add(`due ${schedule.reminderFrequency}`);
-    if (notifications.triggers().length >= 12) seen.add('twelve triggers');
-  }
-  stop();
-  expect(model.now.getFullYear()).toBe(2030);
-});
+    expect(life.now.getFullYear()).toBe(2029);
+  },
+);
 
-test('those years held every kind of event', () => {
-  expect([...seen].sort()).toEqual([
-    'due monthly',
-    'due quarterly',
-    'due weekly',
-    'skip',
-    'snooze',
-    'snooze refused',
-    'twelve triggers',
-  ]);
+test('those lives held every kind of event', () => {
+  const frequencies = ['weekly', 'monthly', 'quarterly'].flatMap((each) => [each, `silent ${each}`]);
+  expect(seen).toEqual(
+    new Set([...frequencies, 'snooze', 'follow-up', 'the same reminder', 'lapse', 'travel']),
+  );
 });

@@ -16,27 +16,15 @@ const isAndroid = Platform.OS === 'android';
 const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
 const local = (date) => format(date, "yyyy-MM-dd'T'HH:mm");
 
-/** When a system fires these triggers in the two years after `now`. To it Sunday is 1 and January is 0. */
-function firings(triggers, now) {
-  const end = new Date(now).setFullYear(now.getFullYear() + 2);
-  const times = [];
-  for (let offset = 0; offset <= 731; offset += 1) {
-    const noon = new Date(now.getFullYear(), now.getMonth(), now.getDate() + offset, 12);
-    for (const { type, weekday, day, month, hour, minute } of triggers) {
-      const fires =
-        (type === 'weekly' && noon.getDay() + 1 === weekday) ||
-        (type === 'monthly' && noon.getDate() === day) ||
-        (type === 'yearly' && noon.getDate() === day && noon.getMonth() === month);
-      if (fires) times.push(new Date(noon).setHours(hour, minute));
-    }
-  }
-  return times.filter((time) => time > now && time <= end).map((time) => new Date(time));
+async function triggersFor(rule, silentDay) {
+  notifications.scheduled.clear();
+  await createSystemScheduler(TEXT).schedule(rule, silentDay);
+  return notifications.triggers();
 }
 
-async function triggersFor(rule) {
-  notifications.scheduled.clear();
-  await createSystemScheduler(TEXT).schedule(rule);
-  return notifications.triggers();
+async function twoYearsOf(rule, now, silentDay) {
+  await triggersFor(rule, silentDay);
+  return notifications.firings(now, new Date(now.getTime() + 731 * 86_400_000));
 }
 
 describe('the dates', () => {
@@ -44,11 +32,7 @@ describe('the dates', () => {
     globalThis.setTimeZone(zone);
     const now = new Date(localNow);
     expect(nextTimes(rule, now, 3).map(local)).toEqual(next);
-    expect(
-      firings(await triggersFor(rule), now)
-        .slice(0, 3)
-        .map(local),
-    ).toEqual(next);
+    expect((await twoYearsOf(rule, now)).slice(0, 3).map(local)).toEqual(next);
   });
 
   // Berlin skips 02:30 in spring and has it twice in autumn. Santiago does the same around midnight.
@@ -56,23 +40,28 @@ describe('the dates', () => {
     ['Asia/Kolkata', '23:59', [-330, -330]],
     ['Europe/Berlin', '02:30', [-60, -120]],
     ['America/Santiago', '00:00', [180, 240]],
-  ])('every rule fires as promised for two years in %s at %s', async (zone, time, offsets) => {
-    globalThis.setTimeZone(zone);
-    expect([0, 6].map((month) => new Date(2027, month).getTimezoneOffset())).toEqual(offsets);
-    const now = new Date('2027-01-06T10:00');
-    const rules = [
-      ...upTo(7).map((weekday) => ({ frequency: 'weekly', weekday, time })),
-      ...[...upTo(28), 'last'].flatMap((day) => [
-        { frequency: 'monthly', day, time },
-        ...upTo(3).map((firstMonth) => ({ frequency: 'quarterly', firstMonth, day, time })),
-      ]),
-    ];
-    for (const rule of rules) {
-      const count = { weekly: 104, monthly: 24, quarterly: 8 }[rule.frequency];
-      const fired = firings(await triggersFor(rule), now).slice(0, count);
-      expect({ rule, times: fired }).toEqual({ rule, times: nextTimes(rule, now, count) });
-    }
-  });
+  ])(
+    'every rule fires as promised for two years, and for over one with a day left out, in %s at %s',
+    async (zone, time, offsets) => {
+      globalThis.setTimeZone(zone);
+      expect([0, 6].map((month) => new Date(2027, month).getTimezoneOffset())).toEqual(offsets);
+      const now = new Date('2027-01-06T10:00');
+      const rules = [
+        ...upTo(7).map((weekday) => ({ frequency: 'weekly', weekday, time })),
+        ...[...upTo(28), 'last'].flatMap((day) => [
+          { frequency: 'monthly', day, time },
+          ...upTo(3).map((firstMonth) => ({ frequency: 'quarterly', firstMonth, day, time })),
+        ]),
+      ];
+      for (const rule of rules) {
+        const count = { weekly: 104, monthly: 24, quarterly: 8 }[rule.frequency];
+        const fired = (await twoYearsOf(rule, now)).slice(0, count);
+        expect({ rule, times: fired }).toEqual({ rule, times: nextTimes(rule, now, count) });
+        const withOneSilent = await twoYearsOf(rule, now, local(fired[0]).slice(0, 10));
+        expect(withOneSilent.slice(0, count / 2 + 1)).toEqual(fired.slice(1, count / 2 + 2));
+      }
+    },
+  );
 });
 
 const SCHEDULERS = {
@@ -90,7 +79,7 @@ const SCHEDULERS = {
       deny: () => (scheduler.permitted = false),
       tap: (date) => scheduler.tap(String(date)),
       delivered: () => scheduler.delivered,
-      snoozes: () => (scheduler.snoozedUntil ? [scheduler.snoozedUntil.getTime()] : []),
+      snoozes: () => scheduler.extras.map(Number),
     };
   },
 };
@@ -114,14 +103,14 @@ describe.each(Object.entries(SCHEDULERS))('the %s scheduler', (_, create) => {
     expect(await scheduler.scheduledIds()).toEqual([weekly]);
   });
 
-  test('keeps one snooze, which is not a rule', async () => {
+  test('keeps the latest extras, which are not a rule', async () => {
     const { scheduler, snoozes } = create();
     const later = new Date('2099-01-02T09:00Z');
-    await scheduler.snooze(new Date('2099-01-01T09:00Z'));
-    await scheduler.snooze(later);
+    await scheduler.setExtras([new Date('2099-01-01T09:00Z'), later]);
+    await scheduler.setExtras([later]);
     expect(snoozes()).toEqual([later.getTime()]);
     expect(await scheduler.scheduledIds()).toEqual([]);
-    await scheduler.snooze(null);
+    await scheduler.setExtras([]);
     expect(snoozes()).toEqual([]);
   });
 

@@ -45,6 +45,17 @@ test('shows one reminder for all that fell due while the computer slept, and rep
   expect(onTap).toHaveBeenCalledTimes(1);
 });
 
+test('passes over a silent day, and fires each extra once', async () => {
+  const scheduler = createSystemScheduler(TEXT);
+  await scheduler.schedule(WEDNESDAY);
+  await scheduler.schedule(WEDNESDAY, '2027-01-06');
+  await scheduler.setExtras([new Date('2027-01-07T10:00Z'), new Date('2027-01-08T10:00Z')]);
+  const counts = [1, 24, 48, 120].map(
+    (hours) => (jest.advanceTimersByTime(hours * 60 * MINUTE_MS), shown.length),
+  );
+  expect(counts).toEqual([0, 1, 2, 3]);
+});
+
 test('has no permission, and stays quiet, in a browser without notifications', async () => {
   delete window.Notification;
   const scheduler = createSystemScheduler(TEXT);

@@ -7,7 +7,7 @@ export function createMemoryScheduler() {
     limit: 'none',
     permitted: true,
     rules: new Map(),
-    snoozedUntil: null,
+    extras: [],
     delivered: 0,
     tap: (tapId) => handlers.forEach((handler) => handler(tapId)),
 
@@ -20,7 +20,7 @@ export function createMemoryScheduler() {
     },
     cancel: async (id) => void scheduler.rules.delete(id),
     scheduledIds: async () => [...scheduler.rules.keys()],
-    snooze: async (until) => void (scheduler.snoozedUntil = until),
+    setExtras: async (times) => void (scheduler.extras = times),
     sendTest: async () => void (scheduler.delivered += 1),
     dismissDelivered: async () => void (scheduler.delivered = 0),
     onOpen(handler) {

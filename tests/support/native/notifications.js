@@ -28,6 +28,24 @@ export const notifications = {
   ...fresh(),
   reset: () => Object.assign(notifications, fresh()),
   triggers: () => [...notifications.scheduled.values()].map(({ trigger }) => trigger),
+  /** When a system fires the triggers that it holds, after `from` and up to `to`. To it Sunday is 1 and January is 0. */
+  firings(from, to) {
+    const times = notifications.triggers().flatMap(({ timestamp }) => timestamp ?? []);
+    for (let offset = 0; offset <= (to - from) / 86_400_000 + 1; offset += 1) {
+      const noon = new Date(from.getFullYear(), from.getMonth(), from.getDate() + offset, 12);
+      for (const { type, weekday, day, month, hour, minute } of notifications.triggers()) {
+        const fires =
+          (type === 'weekly' && noon.getDay() + 1 === weekday) ||
+          (type === 'monthly' && noon.getDate() === day) ||
+          (type === 'yearly' && noon.getDate() === day && noon.getMonth() === month);
+        if (fires) times.push(new Date(noon).setHours(hour, minute));
+      }
+    }
+    return times
+      .filter((time) => time > from && time <= to)
+      .sort()
+      .map((time) => new Date(time));
+  },
   /** Both systems store a tap and emit it. */
   tap(date, identifier = [...notifications.scheduled.keys()][0]) {
     notifications.lastResponse = {
@@ -47,6 +65,12 @@ export const nativeModules = {
   NotificationScheduler: {
     async scheduleNotificationAsync(identifier, content, trigger) {
       if (notifications.refuses(trigger)) throw new Error('Failed to schedule the notification');
+      if (
+        process.env.EXPO_OS === 'ios' &&
+        notifications.scheduled.size >= 64 &&
+        !notifications.scheduled.has(identifier)
+      )
+        throw new Error('iOS would drop this notification without a word');
       const zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
       if (trigger === null || trigger.type === 'channel') notifications.delivered.push(content);
       else notifications.scheduled.set(identifier, { identifier, content, trigger, zone });
