@@ -56,7 +56,7 @@ module.exports = defineConfig([
               name: 'react-native',
               importNames: ['View', 'Text', 'TextInput'],
               allowTypeImports: true,
-              message: 'Use `components/ui/host`, or class names do nothing in a browser.',
+              message: 'Use `components/ui/host`, or `components/ui/Text`, which take class names.',
             },
             {
               name: 'react-native',
@@ -71,7 +71,7 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['components/ui/host.*'], rules: { 'no-restricted-imports': 'off' } },
+  { files: ['components/ui/{host,Text}.tsx'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['domain/**'],
     rules: {

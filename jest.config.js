@@ -6,7 +6,6 @@ const UNTRANSPILED = [
   '@?expo',
   'd3-',
   'internmap',
-  'nativewind',
   'standard-navigation',
   'uuid',
 ];
@@ -16,15 +15,10 @@ const phone = (platform, folders) => ({
   preset: `jest-expo/${platform}`,
   testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.js`),
   testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
-  globalSetup: '<rootDir>/tests/support/compileStyles.js',
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },
-  transformIgnorePatterns: [
-    `/node_modules/(?!${UNTRANSPILED.join('|')})`,
-    '/react-native-reanimated/plugin/',
-  ],
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
   moduleNameMapper: {
-    '\\.css$': '<rootDir>/tests/support/styles.js',
     '^@/(.*)$': '<rootDir>/$1',
     // The source, as Metro takes it.
     '^react-native-gesture-handler/jest-utils$':

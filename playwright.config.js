@@ -6,7 +6,7 @@ module.exports = defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

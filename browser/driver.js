@@ -29,7 +29,17 @@ function drive(page) {
   const id = (testID) => page.getByTestId(testID).filter({ visible: true });
   const text = (wanted) => page.getByText(wanted).filter({ visible: true });
   const button = (name) => page.getByRole('button', { name, exact: true });
-  const tap = (testID) => id(testID).first().click();
+
+  /** A string is a test id. `{ label }` and `{ text }` go by what is read out and what is shown. */
+  function find(target, index = 0) {
+    if (typeof target === 'string') return id(target).nth(index);
+    return (
+      target.label
+        ? page.getByLabel(target.label, { exact: true }).filter({ visible: true })
+        : text(target.text)
+    ).nth(index);
+  }
+  const tap = (target, index) => find(target, index).click();
 
   async function choose(testID, content) {
     // From disk: Playwright would decode a buffer inside the page, on the page's time.
@@ -46,6 +56,13 @@ function drive(page) {
     button,
     tap,
     choose,
+    waitFor: (target) => find(target).waitFor(),
+    fill: (target, value, index) => find(target, index).fill(value),
+    pickDate: (day) => id('snapshot-date').fill(day),
+    restart: () => page.reload(),
+    grantLifetime() {
+      return this.setStore({ owned: LIFETIME });
+    },
 
     /** Presses keys of the keypad. → is Next. */
     async keys(pressed) {

@@ -44,7 +44,7 @@ interface SentenceProps extends TextProps {
 
 /** Words with an amount among them. It wraps, and shrinks if the amount alone is too long for a line. */
 export function AmountSentence({ room, ...props }: SentenceProps): ReactElement {
-  const longest = Math.max(...props.children.split(' ').map(widthInEms));
+  const longest = Math.max(0, ...(props.children.match(/\S*\d\S*/g) ?? []).map(widthInEms));
   const fit = useFit(longest, TYPE_SCALE[props.variant === 'caption' ? 'xs' : 'sm'][0], room);
   return <Text {...(fit.isShrunk && fit.props)} {...props} />;
 }

@@ -32,7 +32,7 @@ const FLATTEST_BAR = 4;
 const CARD_PADDING = 6;
 /** How wide a column must be, at the usual text size, for a kind's full name and for its short one. */
 const FULL_NAME_WIDTH = 68;
-const SHORT_NAME_WIDTH = 52;
+const SHORT_NAME_WIDTHS = { asset: 52, liability: 62 };
 
 function Figures({ slice, room, small }: { slice: Slice; room?: number; small?: boolean }): ReactElement {
   const t = useWords();
@@ -152,7 +152,7 @@ export function Breakdown({
   const main = slices.slice(0, -1).filter((slice) => side === 'asset' || isHeld(slice));
   const other = slices.slice(-1).filter(isHeld);
   const width = (usePageWidth() - 2 * CARD_PADDING) / main.length;
-  const hasColumns = width >= SHORT_NAME_WIDTH * useTextScale();
+  const hasColumns = width >= SHORT_NAME_WIDTHS[side] * useTextScale();
   const largest = Math.max(...main.map((slice) => slice.percent));
 
   function labelOf({ kind, total = 0n, percent, change, offersAdd }: Slice): string {

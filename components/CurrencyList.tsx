@@ -61,14 +61,14 @@ export function CurrencyList({
               testID={`currency-${code}`}
               onPress={() => onChange(code)}
               className={cn(
-                'mt-2 min-h-13 flex-row items-center gap-3 rounded-2xl border px-4 py-2',
+                'mt-2 min-h-13 flex-row flex-wrap items-center gap-x-3 content-center rounded-2xl border px-4 py-2',
                 code === value ? 'border-accent bg-accent-wash' : 'border-transparent bg-card',
               )}
             >
               <Text variant="strong" className="min-w-11">
                 {code}
               </Text>
-              <Text className="flex-1">{name}</Text>
+              <Text className="max-w-full grow basis-[7rem]">{name}</Text>
               {code === value && <Icon glyph={Check} color="accent" />}
             </Touchable>
           )}

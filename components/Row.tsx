@@ -2,11 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { cn } from '@/utils/cn';
 
+import { AmountSentence, widthInEms } from './Amount';
 import { Spread } from './ui/Card';
+import { useTextScale } from './ui/Display';
 import { View } from './ui/host';
 import { Text } from './ui/Text';
 
 export const ROW_CARD = 'min-h-16 flex-row items-center gap-3 rounded-2xl bg-card px-4 py-3';
+
+const NARROWEST_TITLE = 96;
 
 interface RowBodyProps {
   title: string;
@@ -16,11 +20,19 @@ interface RowBodyProps {
 }
 
 export function RowBody({ title, subtitle, children }: RowBodyProps): ReactElement {
+  const longestWord = (text: ReactNode): number =>
+    typeof text === 'string' ? Math.max(...text.split(' ').map(widthInEms)) : 0;
+  const flexBasis =
+    Math.max(NARROWEST_TITLE, longestWord(title) * 14, longestWord(subtitle) * 12) * useTextScale();
   return (
     <Spread className="flex-1">
-      <View className="max-w-full grow basis-[6rem]">
+      <View className="max-w-full grow" style={{ flexBasis }}>
         <Text variant="strong">{title}</Text>
-        {typeof subtitle === 'string' ? <Text variant="caption">{subtitle}</Text> : subtitle}
+        {typeof subtitle === 'string' ? (
+          <AmountSentence variant="caption">{subtitle}</AmountSentence>
+        ) : (
+          subtitle
+        )}
       </View>
       <View className="ml-auto max-w-full items-end">{children}</View>
     </Spread>

@@ -100,6 +100,21 @@ export const FIXED = {
 
 export const HERO_GRADIENT = ['#A94A32', '#692C1D'] as const;
 
+/** Each step is 4 points. */
+export const SPACING_STEPS = [
+  0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 16, 18, 20, 28,
+];
+
+export const RADII = {
+  none: '0px',
+  md: '6px',
+  lg: '8px',
+  xl: '12px',
+  '2xl': '16px',
+  '3xl': '24px',
+  full: '999px',
+};
+
 /** Size and line height in points. */
 export const TYPE_SCALE = {
   xs: [12, 16],

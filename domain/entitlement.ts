@@ -18,6 +18,8 @@ export interface Ownership {
   willRenew: boolean;
   /** Google Play reports no expiry, so the next period boundary stands in. */
   expiryIsEstimate: boolean;
+  /** Also beside lifetime, since buying that cancels no subscription. */
+  hasSubscription: boolean;
 }
 
 /** A store's last answer. */
@@ -31,6 +33,7 @@ export const OWNS_NOTHING: Ownership = {
   expiresAt: null,
   willRenew: false,
   expiryIsEstimate: false,
+  hasSubscription: false,
 };
 
 export const NEVER_VERIFIED: Entitlement = { ...OWNS_NOTHING, lastVerifiedAt: null };

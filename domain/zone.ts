@@ -21,8 +21,8 @@ export function followZone(timeZone: string | null): void {
   }
 }
 
-/** How far the local clock is ahead of UTC. */
-function offsetAt(time: number): number {
+/** How far the local clock is ahead of UTC, in milliseconds. */
+export function utcOffsetAt(time: number): number {
   if (!abroad) return -new Date(time).getTimezoneOffset() * MINUTE_MS;
   const text = abroad.format(time);
   const [month = 0, day, year = 0, hour = 0, minute] = text.match(/\d+/g)?.map(Number) ?? [];
@@ -33,12 +33,12 @@ function offsetAt(time: number): number {
 
 /** `YYYY-MM-DDTHH:mm` on the local clock. */
 export const localReading = (moment: Date): string =>
-  new Date(moment.getTime() + offsetAt(moment.getTime())).toJSON().slice(0, 16);
+  new Date(moment.getTime() + utcOffsetAt(moment.getTime())).toJSON().slice(0, 16);
 
 /** A time that a clock change repeats is its first, and one that it skips comes that much later. */
 export function momentOfReading(reading: string): Date {
   const asUtc = Date.parse(`${reading}:00Z`);
-  const [before, after] = [offsetAt(asUtc - DAY_MS), offsetAt(asUtc + DAY_MS)];
-  const fits = (offset: number): boolean => offsetAt(asUtc - offset) === offset;
+  const [before, after] = [utcOffsetAt(asUtc - DAY_MS), utcOffsetAt(asUtc + DAY_MS)];
+  const fits = (offset: number): boolean => utcOffsetAt(asUtc - offset) === offset;
   return new Date(asUtc - (before === after || fits(before) || !fits(after) ? before : after));
 }

@@ -189,3 +189,9 @@ for (const [locale, typed, shown] of [
     });
   });
 }
+
+test('the keyboard’s focus has a ring', async ({ app, page }) => {
+  await app.id('onboarding-next').waitFor();
+  await page.keyboard.press('Tab');
+  await expect(page.locator(':focus')).toHaveCSS('outline-width', '2px');
+});

@@ -18,80 +18,24 @@
         display: flex;
       }
 
-      /* The elements of components/ui/host.web.tsx, laid out as on a phone. Unlike there, a box that holds an
-         `absolute` one must say `relative`: a layer for every box would slow each frame. */
-      .box {
-        display: flex;
-        flex-direction: column;
-        flex-shrink: 0;
-        align-content: flex-start;
-        align-items: stretch;
-        box-sizing: border-box;
+      /* As on a phone, text is never wider than its box. */
+      :where([dir='auto']) {
         min-width: 0;
-        min-height: 0;
-        border: 0 solid;
-      }
-
-      :where(.absolute) ~ * {
-        position: relative;
-      }
-
-      .words {
-        box-sizing: border-box;
         max-width: 100%;
-        margin: 0;
-        font-weight: 400;
-        text-align: start;
-        white-space: pre-wrap;
-        overflow-wrap: break-word;
       }
 
-      .one-line {
-        overflow: hidden;
-        text-overflow: ellipsis;
-        white-space: nowrap;
-      }
-
-      .pressable {
-        margin: 0;
-        padding: 0;
-        appearance: none;
-        background: none;
-        cursor: pointer;
-        touch-action: manipulation;
-        /* Clear of the tab bar. */
-        scroll-margin-block: 8px 104px;
-      }
-
-      .pressable:focus-visible {
-        outline: 2px solid var(--color-ink);
+      /* For the Tab key: a ring that no card can clip, and room to stay clear of the tab bar. */
+      [tabindex='0']:focus-visible {
+        outline: 2px solid CanvasText;
         outline-offset: -2px;
       }
-
-      :where(.pressable:focus-visible) {
-        border-radius: 12px;
+      [tabindex='0'] {
+        scroll-margin-block: 8px 104px;
+        user-select: none;
       }
-
-      .pressable:active {
-        scale: 0.98;
-      }
-
-      .pressable:disabled {
-        cursor: default;
-      }
-
-      .flex-1,
-      .shrink {
-        min-width: 0;
-      }
-
-      svg {
-        flex: none;
-      }
-
-      input {
-        box-sizing: border-box;
-        border: 0 solid;
+      /* These show the focus by their border. */
+      [data-testid]:is(input:not([type='date'], [type='time']), textarea) {
+        outline: none;
       }
     </style>
   </head>

@@ -10,7 +10,6 @@ import { stage, type OnProgress } from '@/utils/chunks';
 import { saveSettings, type AppState, type Core, type Outcome } from './core';
 import { visibleSince } from './selectors';
 
-/** Into a folder, or to the share sheet. */
 export type Destination = 'save' | 'share';
 
 export interface DataActions {

@@ -16,15 +16,14 @@ export interface PrivacyActions {
 
 export function privacyActions(core: Core): PrivacyActions & { comeBack(): void } {
   const { store, services, update } = core;
-  let isAsking = false;
+  let asking: Promise<LockAnswer> | undefined;
   /** Android's own passcode screen sends the app to the background too, and must not ask again on return. */
   let away: { since: number; wasAsking: boolean } | null = null;
 
   async function ask(): Promise<LockAnswer> {
-    if (isAsking) return 'cancelled';
-    isAsking = true;
-    const answer = (await services.lock?.ask()) ?? 'noPasscode';
-    isAsking = false;
+    const request = (asking = services.lock?.ask());
+    const answer = (await request) ?? 'noPasscode';
+    if (asking === request) asking = undefined;
     if (answer === 'granted') {
       away = null;
       update({ lock: 'open' });
@@ -33,7 +32,6 @@ export function privacyActions(core: Core): PrivacyActions & { comeBack(): void 
   }
 
   async function unlock(): Promise<void> {
-    if (isAsking) return;
     update({ lockAnswer: null });
     const lockAnswer = await ask();
     if (lockAnswer === 'noPasscode') await saveSettings(core, () => ({ lockEnabled: false }));
@@ -54,7 +52,7 @@ export function privacyActions(core: Core): PrivacyActions & { comeBack(): void 
     leave() {
       const { settings, lock } = store.getState();
       if (!settings.lockEnabled) return;
-      away ??= { since: services.clock().getTime(), wasAsking: isAsking };
+      away ??= { since: services.clock().getTime(), wasAsking: asking !== undefined };
       if (lock === 'open') update({ lock: 'covered' });
     },
 
@@ -68,6 +66,7 @@ export function privacyActions(core: Core): PrivacyActions & { comeBack(): void 
       if (!settings.lockEnabled || (lock !== 'locked' && elapsed >= 0 && elapsed < GRACE_MS))
         return update({ lock: 'open' });
       update({ lock: 'locked' });
+      services.lock?.dismissSystemSheets();
       if (!wasAsking) void unlock();
     },
   };

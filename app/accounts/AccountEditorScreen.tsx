@@ -10,7 +10,6 @@ import { usePageWidth } from '@/components/ui/Display';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { View } from '@/components/ui/host';
 import { Archive, Trash } from '@/components/ui/icons';
-import { Later } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useWords } from '@/components/Words';
@@ -109,7 +108,7 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
             />
           </View>
         )}
-        <Later>{shown && <AccountHistory account={shown} />}</Later>
+        {shown && <AccountHistory account={shown} />}
       </FormScroll>
       <KeypadFooter
         pad={pad}

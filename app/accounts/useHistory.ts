@@ -3,8 +3,8 @@ import { useCallback, useMemo } from 'react';
 import { EARLIEST_DAY, type Day } from '@/domain/day';
 import type { Holding } from '@/domain/kind';
 import { twelveMonthsTo } from '@/domain/position';
-import type { Snapshot } from '@/domain/snapshot';
 import type { KindTotals } from '@/domain/totals';
+import { useHeld } from '@/hooks/useHeld';
 import { useLoaded, type Loaded } from '@/hooks/useLoaded';
 import { useActions, usePosition, useTimeline } from '@/hooks/useTracker';
 
@@ -27,24 +27,20 @@ export function useAccountHistory(accountId: string): Loaded<readonly Point[]> {
 
 type KindTotalsByDate = readonly { date: Day; byKind: KindTotals }[];
 
-/** What was last read, and from which day on, for as long as the snapshots stay the same. */
-const remembered = new WeakMap<readonly Snapshot[], { since: Day; rows: KindTotalsByDate }>();
-
 /** Each kind's totals over the last twelve months, and at least `count` snapshots back. Newest first. */
-export function useKindTotals(count = FIRST_PAGE + 1): Loaded<KindTotalsByDate> {
+export function useKindTotals(count: number): Loaded<KindTotalsByDate> {
   const actions = useActions();
   const { visible } = useTimeline();
   const needed = Math.max(count, twelveMonthsTo<{ date: Day }>({ date: usePosition().date }, visible).length);
   const since = (visible[needed - 1] ?? visible.at(-1))?.date ?? EARLIEST_DAY;
-  const known = remembered.get(visible);
-  const rows = useMemo(() => known?.rows.filter(({ date }) => date >= since), [known, since]);
-  const load = useCallback(async () => {
-    const read = await actions.loadKindHistory(since);
-    remembered.set(visible, { since, rows: read });
-    return read;
-  }, [actions, visible, since]);
-  const loaded = useLoaded(known && known.since <= since ? null : load);
-  return { ...loaded, value: rows ?? loaded.value };
+  const loaded = useLoaded(
+    useCallback(
+      async () => (visible.length > 0 ? actions.loadKindHistory(since) : []),
+      [actions, visible, since],
+    ),
+  );
+  // What is shown stays while more is read.
+  return { ...loaded, value: useHeld(loaded.value, !loaded.value && !loaded.error) };
 }
 
 /** The twelve months up to the live balance, oldest first. */

@@ -9,7 +9,6 @@ import { Card } from '@/components/ui/Card';
 import { usePageWidth } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
 import { ChevronLeft, ChevronRight } from '@/components/ui/icons';
-import { Later } from '@/components/ui/Later';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
@@ -102,9 +101,8 @@ export function ChartCards({ snapshots }: { snapshots: readonly Snapshot[] }): R
           {t('charts.versus')}
         </Text>
         <Plot {...plot(t('charts.versus'))} lines={sides} fromZero testID="assets-chart" />
-        <Later>
-          <Readout snapshot={point} />
-        </Later>
+
+        <Readout snapshot={point} />
       </Card>
     </>
   );

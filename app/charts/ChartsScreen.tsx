@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { Path, Svg } from 'react-native-svg';
 
 import { LockedFeature } from '@/components/Locked';
 import { Button } from '@/components/ui/Button';
@@ -8,7 +9,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { ArrowLeftRight, Camera, ChartLine } from '@/components/ui/icons';
 import { PageScroll, TabPage, TabTitle } from '@/components/ui/Page';
-import { Path, Svg } from '@/components/ui/svg';
 import { useWords } from '@/components/Words';
 import { lastMonths } from '@/domain/period';
 import { useAppState, useTimeline } from '@/hooks/useTracker';

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
-import { Amount, toneOf } from '@/components/Amount';
+import { Amount, AmountSentence, toneOf } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { Spread } from '@/components/ui/Card';
 import { View } from '@/components/ui/host';
@@ -35,7 +35,7 @@ export const CompareRow = memo(function CompareRow({
         <Amount value={b - a} changeOf={side} className="ml-auto" />
       </Spread>
       <Spread>
-        <Text className="shrink">{`${format.amount(a)} → ${format.amount(b)}`}</Text>
+        <AmountSentence className="shrink">{`${format.amount(a)} → ${format.amount(b)}`}</AmountSentence>
         <Text className={cn('ml-auto', toneOf(b - a, side))}>
           {permille === null ? t('noFigure') : format.percent(permille)}
         </Text>

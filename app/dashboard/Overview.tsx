@@ -8,7 +8,6 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { Camera, Plus, Wallet } from '@/components/ui/icons';
-import { Later } from '@/components/ui/Later';
 import { useWords } from '@/components/Words';
 import { monthEnd, shiftDays } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
@@ -18,7 +17,6 @@ import { useAppState, usePosition } from '@/hooks/useTracker';
 import { dueDay } from '@/store/selectors';
 
 import { Greeting } from './Greeting';
-import { useKindTotals } from '../accounts/useHistory';
 import { GoalCard, GoalReached } from '../goal/GoalCard';
 import { useStartImport } from '../import/useStartImport';
 import { useNavigator } from '../navigation/routes';
@@ -88,12 +86,6 @@ export function LiveBreakdown({ side }: { side: Side }): ReactElement {
   );
 }
 
-/** Reads ahead what a kind's page shows, so that it opens whole. */
-function KindsAhead(): null {
-  useKindTotals();
-  return null;
-}
-
 function FirstAccount(): ReactElement {
   const t = useWords();
   const navigator = useNavigator();
@@ -143,9 +135,6 @@ export function Overview(): ReactElement {
       {side === 'liability' && <GoalCard />}
       <LiveBreakdown side={side} />
       {side === 'asset' && hasAccounts && <GoalCard />}
-      <Later>
-        <KindsAhead />
-      </Later>
     </View>
   );
 }

@@ -35,7 +35,7 @@ export function useExport(action: 'exportBackup' | 'exportCsv'): () => Promise<v
     const answer = await choose({
       title: t(isBackup ? 'backup.make' : 'csv.export'),
       body: isBackup ? withNewPhoneWarning(t('backup.where')) : t('csv.where'),
-      other: t('backup.toFolder'),
+      other: t('backup.saveAs'),
       yes: t('backup.share'),
       glyph: Download,
     });

@@ -41,7 +41,7 @@ export const HistoryRow = memo(function HistoryRow(
         </Text>
       )}
       {snapshot.note !== '' && (
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={1} testID="history-note">
           {snapshot.note}
         </Text>
       )}
@@ -158,7 +158,7 @@ export function LockedRow({ onPress }: { onPress(): void }): ReactElement {
     <Touchable
       aria-label={t('history.lockedRow')}
       onPress={onPress}
-      className={cn(ROW_CARD, 'relative justify-between overflow-hidden')}
+      className={cn(ROW_CARD, 'justify-between overflow-hidden')}
       testID="history-row-locked"
     >
       <View className="h-3 w-20 rounded-full bg-outline opacity-50" />

@@ -10,7 +10,6 @@ import { ROW_CARD, RowBody } from '@/components/Row';
 import { Pending } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { FileText, Info } from '@/components/ui/icons';
-import { Later, useHasShown } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageList, PageScroll } from '@/components/ui/Page';
 import { useWords } from '@/components/Words';
@@ -36,13 +35,10 @@ function Analysis({ snapshot, before }: { snapshot: FullSnapshot; before?: FullS
   return (
     <>
       <Breakdown side="asset" {...kinds} />
-      <Later>{snapshot.totalLiabilities > 0n && <Breakdown side="liability" {...kinds} />}</Later>
+      {snapshot.totalLiabilities > 0n && <Breakdown side="liability" {...kinds} />}
     </>
   );
 }
-
-/** The accounts lie below the fold, and wait for the first frame. */
-const NO_LINES: FullSnapshot['lines'] = [];
 
 function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot }): ReactElement {
   const t = useWords();
@@ -86,7 +82,7 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
   );
   return (
     <PageList
-      data={useHasShown() ? lines : NO_LINES}
+      data={lines}
       keyExtractor={(line) => line.accountId}
       ListHeaderComponent={header}
       renderItem={({ item: { kind, accountName, balance, factor }, index }) => (

@@ -1,16 +1,14 @@
-import '../global.css';
-
 import { useCalendars, useLocales } from 'expo-localization';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary } from '@/components/Crash';
 import { FormatProvider } from '@/components/Format';
 import { ConfirmProvider } from '@/components/ui/Confirm';
 import { DisplayProvider } from '@/components/ui/Display';
-import { GestureRoot } from '@/components/ui/GestureRoot';
 import { LayersProvider } from '@/components/ui/Layers';
 import { ProgressProvider } from '@/components/ui/Progress';
 import { ShieldProvider } from '@/components/ui/Shield';
@@ -24,7 +22,6 @@ import { describeLocale } from '@/utils/deviceLocale';
 
 import { LockGate, useLockLiftedNotice } from './LockGate';
 import { OpenFailureScreen } from './OpenFailureScreen';
-import { warmUpDashboard } from './warmUp';
 import { Navigator } from '../navigation/Navigator';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 
@@ -42,7 +39,7 @@ function Opened(): ReactNode {
 function Gate(): ReactNode {
   const status = useAppState((state) => state.status);
   const isWaiting = status === 'opening';
-  useEffect(() => (isWaiting ? warmUpDashboard() : hideSplash()), [isWaiting]);
+  useEffect(() => void (isWaiting || hideSplash()), [isWaiting]);
   if (isWaiting) return null;
   return status === 'ready' ? <Opened /> : <OpenFailureScreen reason={status} />;
 }
@@ -57,15 +54,15 @@ function Surfaces({ children }: { children: ReactNode }): ReactElement {
     <FormatProvider locale={deviceLocale} currency={currency} isHidden={isHidden}>
       <ShieldProvider>
         <LockGate>
-          <ProgressProvider>
-            <LayersProvider>
+          <LayersProvider>
+            <ProgressProvider>
               <SnackbarProvider>
                 <ConfirmProvider>
                   <CrashBoundary>{children}</CrashBoundary>
                 </ConfirmProvider>
               </SnackbarProvider>
-            </LayersProvider>
-          </ProgressProvider>
+            </ProgressProvider>
+          </LayersProvider>
         </LockGate>
       </ShieldProvider>
     </FormatProvider>
@@ -79,7 +76,7 @@ export function Root({ app, fonts }: { app: App; fonts: Promise<unknown> }): Rea
   return (
     <TrackerContext value={app}>
       <WordsProvider>
-        <GestureRoot>
+        <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar style="auto" />
             <DisplayProvider>
@@ -88,7 +85,7 @@ export function Root({ app, fonts }: { app: App; fonts: Promise<unknown> }): Rea
               </Surfaces>
             </DisplayProvider>
           </SafeAreaProvider>
-        </GestureRoot>
+        </GestureHandlerRootView>
       </WordsProvider>
     </TrackerContext>
   );

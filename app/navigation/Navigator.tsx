@@ -4,7 +4,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { usePalette } from '@/components/ui/Display';
-import { STACK_PRESENTATION } from '@/components/ui/platform';
 import { useTapGuard } from '@/components/ui/Shield';
 import { useTracker } from '@/hooks/useTracker';
 
@@ -23,7 +22,6 @@ import { HistoryScreen } from '../history/HistoryScreen';
 import { SnapshotDetailScreen } from '../history/SnapshotDetailScreen';
 import { SnapshotEditorScreen } from '../history/SnapshotEditorScreen';
 import { ImportScreen } from '../import/ImportScreen';
-import { warmUpOtherScreens } from '../launch/warmUp';
 import { LegalScreen } from '../paywall/LegalScreen';
 import { PaywallScreen } from '../paywall/PaywallScreen';
 import { RemindersScreen } from '../reminders/RemindersScreen';
@@ -65,8 +63,6 @@ export function Navigator(): ReactElement {
     [page],
   );
 
-  useEffect(() => warmUpOtherScreens(), []);
-
   // Rows move when an account is added, archived, brought back or reordered.
   useEffect(
     () =>
@@ -82,7 +78,7 @@ export function Navigator(): ReactElement {
       onReady={() => setReady(true)}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
+        screenOptions={{ headerShown: false }}
         screenLayout={({ children, navigation: screen }) => (
           <StackScene onBack={() => screen.goBack()}>{children}</StackScene>
         )}

@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement } from 'react';
 
 import { usePalette } from '@/components/ui/Display';
-import { Gradient, View } from '@/components/ui/host';
+import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { ChartPie, History, LayoutDashboard, Settings, type Glyph } from '@/components/ui/icons';
 import { useTabBarBottom } from '@/components/ui/Page';
@@ -80,7 +81,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       className="absolute inset-x-0 bottom-0 items-center px-2 pt-2"
       style={{ paddingBottom: bottom }}
     >
-      <Gradient
+      <LinearGradient
         pointerEvents="none"
         colors={[`${page}00`, page]}
         locations={[0, 0.55]}
@@ -88,7 +89,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       />
       <View
         role="tablist"
-        className="relative h-16 w-full max-w-[366px] flex-row gap-14 rounded-full border border-edge bg-card px-1.5"
+        className="h-16 w-full max-w-[366px] flex-row gap-14 rounded-full border border-edge bg-card px-1.5"
         style={SHADOWS.floating}
       >
         <View className="flex-1 flex-row">{tabs.slice(0, 2)}</View>

@@ -11,9 +11,10 @@ import type { ScreenProps } from '../navigation/routes';
 export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>): ReactElement {
   const t = useWords();
   const { page } = route.params;
+  const contact = expo.extra.contact && t('legal.contact', expo.extra);
   const sections = [
     ...t(`legal.${page}.sections`, { returnObjects: true }),
-    { heading: t('legal.publisher'), body: t('legal.contact', expo.extra) },
+    { heading: t('legal.publisher'), body: `${t('legal.publishedBy', expo.extra)} ${contact}`.trim() },
   ];
   return (
     <Page title={t(`legal.${page}.title`)} onBack={navigation.goBack}>

@@ -107,7 +107,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     : t('paywall.subtitle');
   return (
     <View
-      className="relative flex-1 overflow-hidden bg-navy"
+      className="flex-1 overflow-hidden bg-navy"
       style={{ paddingTop: useSafeAreaInsets().top }}
       testID="paywall"
     >

@@ -2,8 +2,8 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { useReveal } from '@/components/ui/FormScroll';
-import { View } from '@/components/ui/host';
-import { Text } from '@/components/ui/Text';
+import { View, type ViewHandle } from '@/components/ui/host';
+import { Alert } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 
 import { usePlan } from './usePlan';
@@ -12,14 +12,14 @@ import type { StoreMessage } from './useStoreReply';
 /** What the store said, scrolled into view. */
 export function StoreLine({ message, testID }: { message?: StoreMessage; testID: string }): ReactNode {
   const t = useWords();
-  const view = useRef<View>(null);
+  const view = useRef<ViewHandle>(null);
   const reveal = useReveal();
   if (!message) return null;
   return (
     <View ref={view} onLayout={() => reveal(view.current)} className="w-full rounded-xl bg-black/25 p-3">
-      <Text role="alert" aria-live="polite" className="text-center font-dm-bold text-white" testID={testID}>
+      <Alert className="text-center font-dm-bold text-white" testID={testID}>
         {t(`storeMessages.${message}`)}
-      </Text>
+      </Alert>
     </View>
   );
 }

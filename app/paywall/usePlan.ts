@@ -21,7 +21,9 @@ export function usePlan(): Plan {
   const { manageUrl } = useTracker().platform.billing;
   const isFull = useAppState((state) => state.access.full);
   const today = useAppState((state) => state.today);
-  const { productId, expiresAt, willRenew, expiryIsEstimate } = useAppState((state) => state.entitlement);
+  const { productId, expiresAt, willRenew, expiryIsEstimate, hasSubscription } = useAppState(
+    (state) => state.entitlement,
+  );
   if (!isFull) {
     return {
       isFull,
@@ -29,8 +31,10 @@ export function usePlan(): Plan {
       status: t('plan.freeBody', { accounts: FREE.activeAccounts, snapshots: FREE.visibleSnapshots }),
     };
   }
-  // Lifetime keeps the link, because buying it cancels no earlier subscription.
-  const manage = manageUrl === null ? undefined : () => void Linking.openURL(manageUrl);
+  const manage =
+    manageUrl === null || (productId === 'lifetime' && !hasSubscription)
+      ? undefined
+      : () => void Linking.openURL(manageUrl);
   if (productId === null || expiresAt === null) {
     return { isFull, isSubscription: false, status: t('plan.lifetime'), manage };
   }

@@ -9,7 +9,6 @@ import { SwitchRow } from '@/components/ui/Choice';
 import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Bell, BellOff, Info } from '@/components/ui/icons';
-import { Later } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
@@ -142,7 +141,7 @@ export function RemindersScreen({ navigation, route }: ScreenProps<'Reminders'>)
         >
           <View className="flex-row flex-wrap items-center gap-x-3">
             <Icon glyph={isOn ? Bell : BellOff} color={isOn ? 'accent-ink' : 'muted'} size={24} />
-            <View className="grow basis-[7rem]">
+            <View className="max-w-full grow basis-[7rem]">
               <Text variant="heading" className={ink}>
                 {t('reminders.switch')}
               </Text>
@@ -159,10 +158,10 @@ export function RemindersScreen({ navigation, route }: ScreenProps<'Reminders'>)
               onChange={async (patch) => report(await actions.changeSchedule(patch))}
             />
             <ComingUp rule={rule} isOn={isOn} />
-            <Later>
-              <Record />
-              <PlatformLimit rule={rule} />
-            </Later>
+
+            <Record />
+            <PlatformLimit rule={rule} />
+
             {hintAt === 'test' ? (
               <PermissionNotice title={t('reminders.deniedTitle')} onAllowed={sendTest} />
             ) : (

@@ -15,7 +15,6 @@ import {
   Trash,
   Upload,
 } from '@/components/ui/icons';
-import { Later } from '@/components/ui/Later';
 import { PageScroll, TabPage, TabTitle } from '@/components/ui/Page';
 import { useNotify } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
@@ -128,27 +127,26 @@ export function SettingsScreen(): ReactElement {
           {useTracker().platform.lock && <LockRow />}
         </Group>
         <DataGroup />
-        <Later>
-          <Group title={t('settings.about')}>
-            <Row
-              glyph={ShieldCheck}
-              hue="green"
-              title={t('legal.privacy.title')}
-              onPress={() => navigate('Legal', { page: 'privacy' })}
-              testID="settings-privacy"
-            />
-            <Row
-              glyph={FileText}
-              hue="slate"
-              title={t('legal.terms.title')}
-              onPress={() => navigate('Legal', { page: 'terms' })}
-              testID="settings-terms"
-            />
-          </Group>
-          <Text variant="caption" className="text-center">
-            {t('settings.version', { version: expo.version })}
-          </Text>
-        </Later>
+
+        <Group title={t('settings.about')}>
+          <Row
+            glyph={ShieldCheck}
+            hue="green"
+            title={t('legal.privacy.title')}
+            onPress={() => navigate('Legal', { page: 'privacy' })}
+            testID="settings-privacy"
+          />
+          <Row
+            glyph={FileText}
+            hue="slate"
+            title={t('legal.terms.title')}
+            onPress={() => navigate('Legal', { page: 'terms' })}
+            testID="settings-terms"
+          />
+        </Group>
+        <Text variant="caption" className="text-center">
+          {t('settings.version', { version: expo.version })}
+        </Text>
       </PageScroll>
     </TabPage>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/Choice';
+import { useIsCramped } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { ChevronRight, Lock, type Glyph } from '@/components/ui/icons';
@@ -26,9 +27,10 @@ interface LabelProps {
 }
 
 function Label({ glyph, hue, title, subtitle }: LabelProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <>
-      <IconTile glyph={glyph} hue={hue} />
+      {!isCramped && <IconTile glyph={glyph} hue={hue} />}
       <View className="flex-1">
         <Text variant="item" className={cn(hue === 'loss' && 'text-loss')}>
           {title}

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Amount, widthInEms } from '@/components/Amount';
@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { usePageWidth, useTextScale } from '@/components/ui/Display';
 import { ErrorLine } from '@/components/ui/Field';
 import { useReveal } from '@/components/ui/FormScroll';
-import { View } from '@/components/ui/host';
+import { View, type ViewHandle } from '@/components/ui/host';
 import { Pencil } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
@@ -34,10 +34,22 @@ interface BalanceRowProps {
 
 /** Scrolls its row into view. */
 function InView(): ReactElement {
-  const view = useRef<View>(null);
+  const view = useRef<ViewHandle>(null);
   const reveal = useReveal();
-  useEffect(() => reveal(view.current), [reveal]);
-  return <View ref={view} collapsable={false} pointerEvents="none" className="absolute inset-0" />;
+  const [isDone, setDone] = useState(false);
+  function onLayout(): void {
+    reveal(view.current);
+    setDone(true);
+  }
+  return (
+    <View
+      ref={view}
+      collapsable={false}
+      onLayout={isDone ? undefined : onLayout}
+      pointerEvents="none"
+      className="absolute inset-0"
+    />
+  );
 }
 
 const NARROWEST_FIELD_EMS = 7;
@@ -65,7 +77,7 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
   const caption = <RowCaption {...entry} plan={reader.plan} />;
   const line = isStacked ? 'gap-1' : 'flex-row items-start justify-between gap-3';
   return (
-    <View className="relative gap-1 border-t border-line py-2 web:[contain:layout]" testID="snapshot-row">
+    <View className="gap-1 border-t border-line py-2" testID="snapshot-row">
       <View className={line}>
         <View className={cn(!isStacked && 'min-h-12 flex-1 justify-center')}>
           <Text variant="item">{name}</Text>

@@ -4,7 +4,7 @@ import { useFormat } from '@/components/Format';
 import { Pills, type Option } from '@/components/ui/Choice';
 import { ErrorLine, Field } from '@/components/ui/Field';
 import { View } from '@/components/ui/host';
-import { Text } from '@/components/ui/Text';
+import { Alert, Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { recentMonthEnd, snapshotDateError } from '@/domain/day';
 import { withDate, type RowSource, type SnapshotDraft } from '@/domain/draft';
@@ -35,9 +35,9 @@ function Taken({ plan: { date, saved, source } }: { plan: SheetPlan }): ReactNod
   const figures = { date: format.day(date), amount: saved ? format.money(saved.netWorth) : '' };
   const unlocked = source === 'saved' ? 'confirm.dateCorrected' : 'confirm.dateTaken';
   return (
-    <Text variant="caption" role="alert" className="font-dm-bold text-caution" testID="snapshot-date-taken">
+    <Alert variant="caption" className="font-dm-bold text-caution" testID="snapshot-date-taken">
       {t(saved ? unlocked : 'confirm.dateTakenLocked', figures)}
-    </Text>
+    </Alert>
   );
 }
 

@@ -76,8 +76,9 @@ const Summary = memo(function Summary({ pad, reader }: { pad: Pad; reader: Sheet
 
   const change = before ? totals.netWorth - before.netWorth : 0n;
   const hasRoomForChange =
+    !isCramped &&
     (widthInEms(format.money(totals.netWorth)) * 16 + widthInEms(format.signed(change)) * 12) * 0.85 <
-    pageWidth * 0.58;
+      pageWidth * 0.58;
   const summary =
     id === undefined ? (
       <>
@@ -96,7 +97,7 @@ const Summary = memo(function Summary({ pad, reader }: { pad: Pad; reader: Sheet
     ) : (
       <>
         <View className="flex-row justify-between gap-3 px-1">
-          <PadCaption numberOfLines={1} className="flex-1">
+          <PadCaption numberOfLines={1} className="flex-1" testID="keypad-account">
             {entries[inUse]?.row.accountName}
           </PadCaption>
           <PadCaption {...tally} className={cn(tally.className, 'max-w-[75%]')}>

@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useFormat } from '@/components/Format';
 import { usePad } from '@/components/keypad/pad';
@@ -8,7 +7,6 @@ import { NoteField } from '@/components/NoteField';
 import { Button } from '@/components/ui/Button';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { View } from '@/components/ui/host';
-import { useHasShown } from '@/components/ui/Later';
 import { useTapGuard } from '@/components/ui/Shield';
 import { useWords } from '@/components/Words';
 import { snapshotDateError } from '@/domain/day';
@@ -18,7 +16,6 @@ import { allowedRows, fieldToFix, rowField } from '@/domain/sheetEntries';
 import { isHeldBack } from '@/domain/sheetReach';
 import type { SheetRow } from '@/domain/sheetRows';
 import { noteTooLong } from '@/domain/text';
-import { useHeld } from '@/hooks/useHeld';
 import type { Outcome } from '@/store/core';
 
 import { BalanceRow } from './BalanceRow';
@@ -32,9 +29,6 @@ import { useDraft, type DraftKeeper } from './useDraft';
 import { createReader, useSheetFigures, type SheetFigures } from './useSheetFigures';
 import { useResumedDraft, type SheetStart } from './useSheetRows';
 import { failureText } from '../feedback';
-
-/** Drawn with the sheet. The rest follow after its first frame, or as soon as Next needs them. */
-const FIRST_ROWS = 8;
 
 interface SnapshotFormProps {
   start: SheetStart;
@@ -106,12 +100,6 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
     },
     [pad, guard],
   );
-  const hasShown = useHasShown();
-  const isNeeded = useStore(
-    pad.state,
-    ({ inUse }) => hasShown || fields.indexOf(inUse?.id ?? '') >= FIRST_ROWS,
-  );
-  const drawnCount = useHeld(isNeeded, !isNeeded) || firstDraft.day ? Infinity : FIRST_ROWS;
 
   function refusalOf({ entries, isEmpty }: SheetFigures): string | null {
     const dateError = !plan.isCorrection && snapshotDateError(plan.date, plan.today);
@@ -136,8 +124,8 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
       <FormScroll>
         {resumed.drops.length > 0 && <DroppedNotice drops={resumed.drops} plan={plan} />}
         <SheetDate {...{ reader, sendsHeldBack }} />
-        <View className="-mt-3 web:block">
-          {rows.slice(0, drawnCount).flatMap(({ accountId, kind }, index) => [
+        <View className="-mt-3">
+          {rows.flatMap(({ accountId, kind }, index) => [
             kind !== rows[index - 1]?.kind && <SheetHeading key={kind} kind={kind} reader={reader} />,
             <BalanceRow
               key={accountId}

@@ -1,5 +1,6 @@
 import { Fragment, useId, useMemo, type ReactElement } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Circle, Defs, Line, LinearGradient, Path, Stop, Svg, Text as SvgText } from 'react-native-svg';
 
 import { FONTS, type ColorName } from '@/constants/theme';
 import type { Day } from '@/domain/day';
@@ -9,7 +10,6 @@ import { useFormat } from '../Format';
 import { geometryOf, LABEL_SIZE, nearestIndex, type Geometry, type PlotSize } from './geometry';
 import { usePalette } from '../ui/Display';
 import { View } from '../ui/host';
-import { Circle, Defs, Line, LinearGradient, Path, Stop, Svg, SvgText } from '../ui/svg';
 
 /** One value per date. */
 export interface Series {

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import type { TextInput as TextInputHandle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { cn } from '@/utils/cn';
@@ -8,8 +9,8 @@ import type { Pad } from './pad';
 import { useTextScale } from '../ui/Display';
 import { FIELD_BOX, useInputProps } from '../ui/Field';
 import { useReveal } from '../ui/FormScroll';
-import { TextInput } from '../ui/host';
-import { focusWithoutKeyboard, hasFocus, onRetyped, select } from '../ui/platform';
+import { TextInput, View } from '../ui/host';
+import { FIELDS_CATCH_DRAGS, focusWithoutKeyboard, hasFocus, onRetyped, select } from '../ui/platform';
 import { useTapGuard } from '../ui/Shield';
 
 /** The box's padding and border, both sides together. */
@@ -42,7 +43,7 @@ interface AmountFieldProps {
 /** A real text field, for paste, hardware keyboards and screen readers, that the keypad types into. */
 export function AmountField(props: AmountFieldProps): ReactElement {
   const { pad, id, label, resting, width, size = 16, isEdited, invalid, className, testID, onSubmit } = props;
-  const input = useRef<TextInput>(null);
+  const input = useRef<TextInputHandle>(null);
   const typing = useStore(pad.state, ({ inUse }) => (inUse?.id === id ? inUse.typing : null));
   const reveal = useReveal();
   const guard = useTapGuard();
@@ -69,14 +70,13 @@ export function AmountField(props: AmountFieldProps): ReactElement {
   const text = typing?.text ?? resting;
   const points = size * Math.min(useTextScale(), 48 / size);
   const fitted = Math.min(points, sizeToFit(text, width));
-  return (
+  const field = (
     <TextInput
       ref={input}
       {...useInputProps(label, invalid)}
       value={text}
       inputMode="none"
       autoCorrect={false}
-      allowFontScaling={false}
       submitBehavior="submit"
       blurOnSubmit={false}
       onChangeText={(next) => pad.retype(id, next)}
@@ -88,7 +88,7 @@ export function AmountField(props: AmountFieldProps): ReactElement {
       onBlur={() => pad.didBlur(id, () => input.current !== null && hasFocus(input.current))}
       className={cn(
         FIELD_BOX,
-        'py-0 text-right font-dm-medium text-ink web:outline-none',
+        'py-0 text-right font-dm-medium text-ink',
         isEdited && 'border-accent-soft bg-accent-wash font-dm-bold',
         isInUse && 'border-accent bg-card font-dm-bold',
         invalid && 'border-loss',
@@ -97,5 +97,20 @@ export function AmountField(props: AmountFieldProps): ReactElement {
       style={{ width, height: Math.max(48, points * 1.25 + 20), fontSize: Math.max(SMALLEST_TEXT, fitted) }}
       testID={testID}
     />
+  );
+  if (!FIELDS_CATCH_DRAGS) return field;
+
+  // Until the field is in use this box takes its touches, and gives a drag up to the form.
+  return (
+    <View
+      pointerEvents={isInUse ? 'auto' : 'box-only'}
+      onStartShouldSetResponder={() => !isInUse}
+      onResponderRelease={() => {
+        pad.enter(id);
+        guard.raise('finger');
+      }}
+    >
+      {field}
+    </View>
   );
 }

@@ -7,7 +7,7 @@ import { Button, IconButton, type ButtonProps } from '../ui/Button';
 import { ErrorLine } from '../ui/Field';
 import { View } from '../ui/host';
 import { ArrowUp, ChevronDown } from '../ui/icons';
-import { Footer } from '../ui/Page';
+import { Footer, useInKeyboardsPlace } from '../ui/Page';
 import { KEEPS_FOCUS, NO_TAB_STOP } from '../ui/platform';
 import { useShield } from '../ui/Shield';
 import { useWords } from '../Words';
@@ -35,6 +35,7 @@ export function KeypadFooter({ pad, fields, children, error, save }: KeypadFoote
   const steps = isOpen && fields.length > 1;
   // The keys open under the finger, and Save takes the place of the key that closes them.
   useShield('finger', null, isOpen);
+  useInKeyboardsPlace(isOpen);
 
   const key = { ...NO_TAB_STOP, className: 'w-12 rounded-xl bg-field', style: { height } };
   const wide = { className: 'min-h-11 flex-1 px-1 py-0', keepsSize: true, style: { height } };

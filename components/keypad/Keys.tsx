@@ -55,7 +55,7 @@ export const Keys = memo(function Keys({ pad, height }: { pad: Pad; height: numb
         onPress={() => pad.press(key)}
         onLongPress={key === 'backspace' ? () => pad.press('clear') : undefined}
         className={cn(
-          'flex-1 select-none items-center justify-center rounded-xl active:bg-line active:opacity-100',
+          'flex-1 items-center justify-center rounded-xl',
           key in OPERATORS ? 'bg-accent-wash' : 'bg-field',
         )}
         style={{ height }}

@@ -8,7 +8,7 @@ import { widthInEms } from '../Amount';
 import { useFormat } from '../Format';
 import type { Pad } from './pad';
 import { useTextScale } from '../ui/Display';
-import { Text, type TextProps } from '../ui/Text';
+import { Alert, Text, type TextProps } from '../ui/Text';
 import { useWords } from '../Words';
 
 /** Above the keys, text grows only this much, so that the field in use keeps some room on a small screen. */
@@ -44,15 +44,15 @@ export function Reading({ pad, room, whenEmpty }: ReadingProps): ReactNode {
   const text = problem ?? `= ${format.field({ text: inUse.typing.text, rules: inUse.rules })}`;
   const fontSize = Math.min(problem ? 16 : 20, room / (widthInEms(text) * (problem ? 0.8 : 0.92)));
   return (
-    <Text
+    <Alert
       variant="strong"
-      aria-live="polite"
+      role="status"
       allowFontScaling={false}
       className={cn(error && (error === 'empty' ? 'text-muted' : 'text-loss'))}
       style={{ fontSize, lineHeight: 26 }}
       testID="keypad-reading"
     >
       {text}
-    </Text>
+    </Alert>
   );
 }

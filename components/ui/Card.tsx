@@ -1,10 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { HERO_GRADIENT, SHADOWS } from '@/constants/theme';
 import { cn } from '@/utils/cn';
 
-import { Gradient, View } from './host';
+import { View, type ViewProps } from './host';
 
 export function Card({ className, ...props }: ViewProps): ReactElement {
   return <View className={cn('rounded-2xl bg-card p-4', className)} style={SHADOWS.resting} {...props} />;
@@ -13,8 +14,8 @@ export function Card({ className, ...props }: ViewProps): ReactElement {
 /** The one saturated card of a screen. White text passes AA on all of it. */
 export function GradientCard({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View className="relative overflow-hidden rounded-3xl p-5" style={{ backgroundColor: HERO_GRADIENT[0] }}>
-      <Gradient
+    <View className="overflow-hidden rounded-3xl p-5" style={{ backgroundColor: HERO_GRADIENT[0] }}>
+      <LinearGradient
         colors={HERO_GRADIENT}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}

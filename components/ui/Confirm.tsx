@@ -5,7 +5,8 @@ import { Button } from './Button';
 import { IconTile } from './Icon';
 import { TriangleAlert, type Glyph } from './icons';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
+import { FocusedTitle, Text } from './Text';
+import { AmountSentence } from '../Amount';
 import { useWords } from '../Words';
 import { View } from './host';
 
@@ -51,10 +52,10 @@ function QuestionSheet({
         contentContainerStyle={{ alignItems: 'center', gap: 12, paddingHorizontal: 24, paddingTop: 20 }}
       >
         <IconTile glyph={glyph} hue={permanent ? 'loss' : 'caution'} size={64} />
-        <Text variant="title" level={1} className="text-center">
+        <FocusedTitle variant="title" className="text-center">
           {title}
-        </Text>
-        <Text className="text-center">{body}</Text>
+        </FocusedTitle>
+        <AmountSentence className="text-center">{body}</AmountSentence>
         {permanent && (
           <Text variant="caption" className="overflow-hidden rounded-lg bg-loss-wash px-3 py-1.5 text-loss">
             {t('cannotUndo')}

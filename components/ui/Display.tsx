@@ -4,21 +4,46 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 import { DARK, GUTTER, LIGHT, MAX_PAGE_WIDTH, type Palette } from '@/constants/theme';
 
 import { textScaleOf } from './platform';
+import { createStyles, type Style, type StyleOf } from './styles';
 
 /** Text grows with the user's setting up to this. */
 const LARGEST_TEXT_SCALE = 2;
 
-const DisplayContext = createContext({ palette: LIGHT, windowWidth: 0, textScale: 1 });
+interface Display {
+  palette: Palette;
+  styleOf: StyleOf;
+  windowWidth: number;
+  textScale: number;
+}
+
+const DisplayContext = createContext<Display>({
+  palette: LIGHT,
+  styleOf: () => ({}),
+  windowWidth: 0,
+  textScale: 1,
+});
 
 /** Listens to the system once, in place of every icon and amount listening for itself. */
 export function DisplayProvider({ children }: { children: ReactNode }): ReactElement {
   const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
   const { width: windowWidth, fontScale } = useWindowDimensions();
+  const styleOf = useMemo(() => createStyles(palette), [palette]);
   const display = useMemo(
-    () => ({ palette, windowWidth, textScale: Math.min(textScaleOf(fontScale), LARGEST_TEXT_SCALE) }),
-    [palette, windowWidth, fontScale],
+    () => ({
+      palette,
+      styleOf,
+      windowWidth,
+      textScale: Math.min(textScaleOf(fontScale), LARGEST_TEXT_SCALE),
+    }),
+    [palette, styleOf, windowWidth, fontScale],
   );
   return <DisplayContext value={display}>{children}</DisplayContext>;
+}
+
+/** The style that class names stand for. Its text grows with the user's setting, up to `mostScale`. */
+export function useStyle(className = '', mostScale = LARGEST_TEXT_SCALE): Style {
+  const { styleOf, textScale } = use(DisplayContext);
+  return styleOf(className, textScale < mostScale ? textScale : mostScale);
 }
 
 /** For colours that cannot be class names: icons, SVG, and hues chosen at run time. */

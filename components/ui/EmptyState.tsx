@@ -8,7 +8,7 @@ import { usePalette } from './Display';
 import { IconTile } from './Icon';
 import { TriangleAlert, type Glyph } from './icons';
 import { Notice } from './Notice';
-import { Text } from './Text';
+import { FocusedTitle, Text } from './Text';
 import { useWords } from '../Words';
 import { View } from './host';
 
@@ -31,12 +31,13 @@ export function EmptyState({
   level = 2,
   children,
 }: EmptyStateProps): ReactElement {
+  const Title = level === 1 ? FocusedTitle : Text;
   return (
     <View className="w-full max-w-[420px] items-center gap-3 self-center px-2 py-6">
       <IconTile glyph={glyph} hue={hue} size={64} />
-      <Text variant="heading" level={level} className="text-center">
+      <Title variant="heading" level={level} className="text-center">
         {title}
-      </Text>
+      </Title>
       <Text className="text-center">{body}</Text>
       <View className="mt-1 gap-2 self-stretch">{children}</View>
     </View>

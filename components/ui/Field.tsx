@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import type { TextInputProps } from 'react-native';
+import type { TextInput as TextInputHandle, TextInputProps } from 'react-native';
 
 import { cn } from '@/utils/cn';
 
@@ -8,7 +8,7 @@ import { useReveal } from './FormScroll';
 import { TextInput, View } from './host';
 import { Icon } from './Icon';
 import { CircleAlert } from './icons';
-import { Text } from './Text';
+import { Alert, Text } from './Text';
 
 export const FIELD_BOX = 'min-h-12 rounded-xl border border-line bg-field px-3.5';
 
@@ -30,19 +30,19 @@ export function useInputProps(
 interface InputProps extends TextInputProps {
   label: string;
   invalid?: boolean;
-  ref?: Ref<TextInput>;
+  className?: string;
+  ref?: Ref<TextInputHandle>;
 }
 
 export function Input({ label, invalid, ref, className, ...props }: InputProps): ReactElement {
-  const input = useRef<TextInput>(null);
-  useImperativeHandle(ref, () => input.current as TextInput, []);
+  const input = useRef<TextInputHandle>(null);
+  useImperativeHandle(ref, () => input.current as TextInputHandle, []);
   const [focused, setFocused] = useState(false);
   const reveal = useReveal();
   return (
     <TextInput
       ref={input}
       {...useInputProps(label, invalid)}
-      maxFontSizeMultiplier={2}
       onFocus={() => {
         setFocused(true);
         reveal(input.current);
@@ -51,7 +51,7 @@ export function Input({ label, invalid, ref, className, ...props }: InputProps):
       // No line height: iOS would push the text off centre.
       className={cn(
         FIELD_BOX,
-        'py-2.5 font-dm-medium text-[1rem] text-ink web:outline-none',
+        'py-2.5 font-dm-medium text-[16px] text-ink',
         focused && 'border-accent bg-card',
         invalid && 'border-loss',
         className,
@@ -66,9 +66,9 @@ export function ErrorLine({ message, testID }: { message?: string | null; testID
   return (
     <View className="flex-row gap-1.5">
       <Icon glyph={CircleAlert} color="loss" size={16} />
-      <Text variant="caption" role="alert" aria-live="polite" testID={testID} className="flex-1 text-loss">
+      <Alert variant="caption" testID={testID} className="flex-1 text-loss">
         {message}
-      </Text>
+      </Alert>
     </View>
   );
 }

@@ -2,13 +2,13 @@ import { createContext, use, useCallback, useRef, type ReactElement, type ReactN
 import { ScrollView, type TextInput } from 'react-native';
 
 import { useSnackbarRoom } from './floor';
-import { View } from './host';
+import { View, type ViewHandle } from './host';
 import { hasFocus } from './platform';
 
 /** Room kept around the focused field, for its label above and its error or the next row below. */
 const MARGIN = 72;
 
-type Field = TextInput | View;
+type Field = TextInput | ViewHandle;
 type Reveal = (field: Field | null) => void;
 const RevealContext = createContext<Reveal>(() => undefined);
 
@@ -17,7 +17,7 @@ export const useReveal = (): Reveal => use(RevealContext);
 /** Scrolls a form, and keeps its focused field in view as focus moves and as the keyboard opens. */
 export function FormScroll({ children }: { children: ReactNode }): ReactElement {
   const scroll = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
+  const content = useRef<ViewHandle>(null);
   const focused = useRef<Field | null>(null);
   const window = useRef({ top: 0, height: 0 });
 
@@ -39,7 +39,8 @@ export function FormScroll({ children }: { children: ReactNode }): ReactElement 
       scrollEventThrottle={16}
       onScroll={(event) => (window.current.top = event.nativeEvent.contentOffset.y)}
       onLayout={(event) => {
-        window.current.height = event.nativeEvent.layout.height;
+        // In a browser, a screen beneath another measures zero.
+        window.current.height = event.nativeEvent.layout.height || window.current.height;
         const field = focused.current;
         if (field && 'isFocused' in field && hasFocus(field)) reveal(field);
       }}

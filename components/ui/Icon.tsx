@@ -1,11 +1,11 @@
 import { createElement, memo, type ReactElement } from 'react';
+import { Circle, Line, Path, Rect, Svg } from 'react-native-svg';
 
 import { FIXED, type ColorName, type Hue } from '@/constants/theme';
 
 import { usePalette } from './Display';
 import { View } from './host';
 import type { Glyph } from './icons';
-import { Circle, Line, Path, Rect, Svg } from './svg';
 
 export type IconColor = ColorName | keyof typeof FIXED;
 

@@ -12,8 +12,8 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { View } from './host';
-import { beneathCover, markFocus, takeBack, takeFocus } from './platform';
+import { View, type ViewHandle } from './host';
+import { beneathCover, markFocus, takeBack, focusKeyboard } from './platform';
 import { useTapGuard } from './Shield';
 
 /** When the component goes, the focus returns to what opened it. */
@@ -32,12 +32,12 @@ interface CoverProps {
 /** Fills the screen, takes the focus and Back, and keeps a reminder from opening anything beneath. */
 export function Cover({ label, onBack, children }: CoverProps): ReactElement {
   const guard = useTapGuard();
-  const view = useRef<View>(null);
+  const view = useRef<ViewHandle>(null);
   const back = useRef(onBack);
   useLayoutEffect(() => void (back.current = onBack));
   useLayoutEffect(() => guard.hold(), [guard]);
   useLayoutEffect(() => takeBack(() => back.current()), []);
-  useLayoutEffect(() => void (view.current && takeFocus(view.current)), [label]);
+  useLayoutEffect(() => void (view.current && focusKeyboard(view.current)), [label]);
   useFocusReturn();
   return (
     <View

@@ -13,11 +13,10 @@ import {
 } from 'react';
 
 import { View } from './host';
-import { useHasShown } from './Later';
 import type { ListProps } from './List';
 
 const ROW_ESTIMATE = 74;
-/** Rows kept beyond each edge, from just after the first frame. */
+/** Rows kept beyond each edge. */
 const SPARE_ROWS = 24;
 
 const slot = (content: ComponentType | ReactElement | null | undefined): ReactNode =>
@@ -51,7 +50,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
     estimateSize: () => ROW_ESTIMATE,
     initialRect: { width: innerWidth, height: innerHeight },
     initialOffset: initialScrollIndex ? headerEstimate + initialScrollIndex * ROW_ESTIMATE : 0,
-    overscan: useHasShown(data.length > 0) ? SPARE_ROWS : 0,
+    overscan: SPARE_ROWS,
     scrollMargin: headerHeight,
     // A screen beneath another is not displayed, and everything in it measures zero.
     observeElementRect: (instance, report) =>

@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -39,13 +39,25 @@ export function TabTitle({ children }: { children: string }): ReactElement {
   );
 }
 
+const KeypadOpenContext = createContext<(isOpen: boolean) => void>(() => undefined);
+
 /** Android draws edge to edge and no longer resizes for the keyboard, so both systems pad. */
 export function AboveKeyboard({ children }: { children: ReactNode }): ReactElement {
+  const [isKeypadOpen, setKeypadOpen] = useState(false);
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      {children}
+    <KeyboardAvoidingView behavior="padding" enabled={!isKeypadOpen} style={{ flex: 1 }}>
+      <KeypadOpenContext value={setKeypadOpen}>{children}</KeypadOpenContext>
     </KeyboardAvoidingView>
   );
+}
+
+/** The keypad opens at the foot of the screen, where a keyboard that is still leaving uncovers it. */
+export function useInKeyboardsPlace(isOpen: boolean): void {
+  const setKeypadOpen = use(KeypadOpenContext);
+  useLayoutEffect(() => {
+    setKeypadOpen(isOpen);
+    return () => setKeypadOpen(false);
+  }, [isOpen, setKeypadOpen]);
 }
 
 /** Holds a screen's main action above the keyboard and the home bar. */

@@ -5,8 +5,9 @@ import type { OnProgress } from '@/utils/chunks';
 import { Bar } from './Bar';
 import { Card } from './Card';
 import { View } from './host';
+import { Cover, Layer } from './Layers';
 import { useTapGuard } from './Shield';
-import { Text } from './Text';
+import { FocusedTitle } from './Text';
 
 type WithProgress = <Result>(
   label: string,
@@ -45,23 +46,26 @@ export function ProgressProvider({ children }: { children: ReactNode }): ReactEl
     <ProgressContext value={withProgress}>
       {children}
       {shown && (
-        <View
-          accessibilityViewIsModal
-          className="absolute inset-0 items-center justify-center bg-black/45 px-8"
-        >
-          <Card
-            accessible
-            role="progressbar"
-            aria-label={shown.label}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={shown.percent}
-            className="w-full max-w-[360px] gap-3 p-6"
-          >
-            <Text variant="strong">{shown.label}</Text>
-            <Bar percent={shown.percent} />
-          </Card>
-        </View>
+        <Layer>
+          {/* A job cannot be left half done, so Back does nothing. */}
+          <Cover label={shown.label} onBack={() => undefined}>
+            <View className="flex-1 items-center justify-center bg-black/45 px-8">
+              <Card className="w-full max-w-[360px] gap-3 p-6">
+                <FocusedTitle variant="strong">{shown.label}</FocusedTitle>
+                <View
+                  accessible
+                  role="progressbar"
+                  aria-label={shown.label}
+                  aria-valuemin={0}
+                  aria-valuemax={100}
+                  aria-valuenow={shown.percent}
+                >
+                  <Bar percent={shown.percent} />
+                </View>
+              </Card>
+            </View>
+          </Cover>
+        </Layer>
       )}
     </ProgressContext>
   );

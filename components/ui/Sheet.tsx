@@ -10,7 +10,7 @@ import { X } from './icons';
 import { Cover, Layer } from './Layers';
 import { Rise } from './Rise';
 import { useShield } from './Shield';
-import { Text } from './Text';
+import { FocusedTitle } from './Text';
 import { useWords } from '../Words';
 import { View } from './host';
 
@@ -22,9 +22,9 @@ export function SheetHeader({ title, onClose }: { title: string; onClose(): void
   const t = useWords();
   return (
     <View className="w-full max-w-page flex-row items-center gap-3 self-center px-4 py-2">
-      <Text variant="title" level={1} className="flex-1">
+      <FocusedTitle variant="title" className="flex-1">
         {title}
-      </Text>
+      </FocusedTitle>
       <IconButton label={t('close')} glyph={X} onPress={onClose} className="bg-field" testID="sheet-close" />
     </View>
   );

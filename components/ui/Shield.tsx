@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { View } from './host';
-import { KEEPS_FOCUS } from './platform';
+import { KEEPS_FOCUS, LEFT_TO_RIGHT } from './platform';
 
 /** The second tap of a double tap comes within this time, and this many points of the first. */
 const SHIELD_MS = 400;
@@ -93,6 +93,7 @@ export function ShieldProvider({ children }: { children: ReactNode }): ReactElem
       <View
         role="main"
         className="flex-1 overflow-hidden bg-page"
+        style={LEFT_TO_RIGHT}
         onStartShouldSetResponderCapture={({ nativeEvent }) => {
           guard.noteTouch(nativeEvent.pageX, nativeEvent.pageY);
           return false;

@@ -1,13 +1,13 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { Animated } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { createStore, useStore } from 'zustand';
 
 import { cn } from '@/utils/cn';
 
 import { View } from './host';
 import { Icon } from './Icon';
 import type { Glyph } from './icons';
-import { useHasShown } from './Later';
 import { slide } from './motion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,28 +27,32 @@ const SLOP = 12;
 
 interface SwipeRowProps {
   actions: readonly RowAction[];
-  /** Names the item. A list reuses rows, and one that is given another item is closed. */
   id: string;
   /** Told whether the row is open, since a mouse drag also ends in a click on it. */
   children(isOpen: boolean): ReactElement;
 }
 
-/** Only one row is open at a time. */
-const lastOpened: { row?: object; close?(): void } = {};
+/** Only one row is open at a time. It goes by its item, so a row that a list reuses for another is closed. */
+const swiped = createStore<{ id: string | null; isOpen: boolean }>(() => ({ id: null, isOpen: false }));
 
-function SlidingRow({ actions, id, children }: SwipeRowProps): ReactElement {
+/** Swiping left uncovers actions. They must also be reachable some other way. */
+export function SwipeRow({ actions, id, children }: SwipeRowProps): ReactElement {
   const width = actions.length * ACTION_WIDTH;
-  // A new item gets a new position, at rest.
-  const row = useMemo(() => ({ id, x: new Animated.Value(0) }), [id]);
-  const [moved, setMoved] = useState<{ row: typeof row; isOpen: boolean } | null>(null);
-  const isMoved = moved?.row === row;
-  const isOpen = isMoved && moved.isOpen;
+  // One value for the life of the view: once the native driver has moved it, iOS ignores any other.
+  const [x] = useState(() => new Animated.Value(0));
+  const isMoved = useStore(swiped, (state) => state.id === id);
+  const isOpen = useStore(swiped, (state) => state.id === id && state.isOpen);
+  useLayoutEffect(() => {
+    if (!isMoved) return;
+    return () => {
+      x.setValue(0);
+      if (swiped.getState().id === id) swiped.setState({ id: null });
+    };
+  }, [isMoved, id, x]);
 
   function settle(open: boolean): void {
-    slide(row.x, open ? -width : 0);
-    if (open && lastOpened.row !== row) lastOpened.close?.();
-    if (open) Object.assign(lastOpened, { row, close: () => settle(false) });
-    setMoved((now) => (open ? { row, isOpen: true } : now?.row === row ? null : now));
+    swiped.setState({ id, isOpen: open });
+    slide(x, open ? -width : 0, () => !open && swiped.getState().id === id && swiped.setState({ id: null }));
   }
 
   const pan = Gesture.Pan()
@@ -56,9 +60,9 @@ function SlidingRow({ actions, id, children }: SwipeRowProps): ReactElement {
     .withTestId(`swipe-${id}`)
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
-    .onStart(() => setMoved({ row, isOpen }))
+    .onStart(() => swiped.setState({ id, isOpen }))
     .onUpdate(({ translationX }) =>
-      row.x.setValue(Math.max(-width, Math.min(0, translationX - (isOpen ? width : 0)))),
+      x.setValue(Math.max(-width, Math.min(0, translationX - (isOpen ? width : 0)))),
     )
     .onEnd(({ translationX }) => settle(translationX < (isOpen ? LATCH : -LATCH)));
 
@@ -80,17 +84,11 @@ function SlidingRow({ actions, id, children }: SwipeRowProps): ReactElement {
   );
 
   return (
-    <View className="relative overflow-hidden rounded-2xl">
+    <View className="overflow-hidden rounded-2xl">
       {isMoved && <View className="absolute inset-y-0 right-0 flex-row">{actions.map(button)}</View>}
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={{ transform: [{ translateX: row.x }] }}>{children(isMoved)}</Animated.View>
+        <Animated.View style={{ transform: [{ translateX: x }] }}>{children(isMoved)}</Animated.View>
       </GestureDetector>
     </View>
   );
-}
-
-/** Swiping left uncovers actions. They must also be reachable some other way. */
-export function SwipeRow(props: SwipeRowProps): ReactElement {
-  // The row is drawn first and learns to swipe just after, so launch does not wait for the gesture library.
-  return useHasShown() ? <SlidingRow {...props} /> : props.children(false);
 }

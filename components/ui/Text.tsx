@@ -1,15 +1,14 @@
-import type { ReactElement } from 'react';
-import type { TextProps as NativeTextProps } from 'react-native';
+import { useEffect, useRef, type ReactElement, type Ref } from 'react';
+import { AccessibilityInfo, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { cn } from '@/utils/cn';
-
-import { HostText } from './host';
+import { useStyle } from './Display';
+import { focusScreenReader } from './platform';
 
 const VARIANTS = {
-  display: 'font-dm-bold text-3xl text-ink web:text-[length:min(2rem,45px)] web:leading-tight',
-  headline: 'font-dm-bold text-2xl text-ink web:text-[length:min(1.5rem,34px)] web:leading-tight',
-  title: 'font-dm-bold text-xl text-ink web:text-[length:min(1.25rem,28px)] web:leading-[1.3]',
-  heading: 'font-dm-bold text-lg text-ink web:text-[length:min(1.125rem,25px)] web:leading-[1.3]',
+  display: 'font-dm-bold text-3xl text-ink',
+  headline: 'font-dm-bold text-2xl text-ink',
+  title: 'font-dm-bold text-xl text-ink',
+  heading: 'font-dm-bold text-lg text-ink',
   strong: 'font-dm-bold text-base text-ink',
   item: 'font-dm-medium text-base text-ink',
   body: 'font-dm-regular text-sm text-body',
@@ -19,22 +18,62 @@ const VARIANTS = {
 };
 
 /** Already large, these grow less with the user's text size, as the systems' own titles do. */
-const TITLES = ['display', 'headline', 'title', 'heading'];
+const MOST_SCALES: Partial<Record<keyof typeof VARIANTS, number>> = {
+  display: 1.4,
+  headline: 1.4,
+  title: 1.4,
+  heading: 1.4,
+};
 
 export interface TextProps extends NativeTextProps {
+  className?: string;
+  ref?: Ref<NativeText>;
   variant?: keyof typeof VARIANTS;
   /** Makes it a heading of this level. */
   level?: 1 | 2;
 }
 
-/** The only text component, so the typeface is never the system's. */
-export function Text({ variant = 'body', level, className, ...props }: TextProps): ReactElement {
+/** The only text component, so the typeface is never the system's. Its style already has the user's text size. */
+export function Text({
+  variant = 'body',
+  level,
+  className = '',
+  style,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
+  ...props
+}: TextProps): ReactElement {
+  const own = useStyle(
+    `${VARIANTS[variant]} ${className}`,
+    allowFontScaling ? (maxFontSizeMultiplier ?? MOST_SCALES[variant]) : 1,
+  );
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
+  return <NativeText {...heading} {...props} allowFontScaling={false} style={style ? [own, style] : own} />;
+}
+
+/** Has a phone's screen reader say this as it appears or changes. Only a browser does that for `role="alert"`. */
+export function useSpoken(text?: string | null | false): void {
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+}
+
+/** A message that must not go unnoticed. */
+export function Alert(props: TextProps & { children: string }): ReactElement {
+  useSpoken(props.children);
+  return <Text role="alert" {...props} />;
+}
+
+/** The title of what has just covered the screen. A screen reader moves to it, once it is there to move to. */
+export function FocusedTitle(props: TextProps & { children: string }): ReactElement {
+  const text = useRef<NativeText>(null);
   return (
-    <HostText
-      maxFontSizeMultiplier={TITLES.includes(variant) ? 1.4 : 2}
-      {...heading}
-      className={className ? cn(VARIANTS[variant], className) : VARIANTS[variant]}
+    <Text
+      key={props.children}
+      ref={text}
+      accessible
+      level={1}
+      onLayout={() => text.current && focusScreenReader(text.current)}
       {...props}
     />
   );

@@ -1,35 +1,35 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
 
-import { cn } from '@/utils/cn';
+import { useStyle } from './Display';
+import { pressedBySpace } from './platform';
 
 export interface TouchableProps extends Omit<PressableProps, 'children'> {
   children?: ReactNode;
+  className?: string;
   role?: 'button' | 'radio' | 'switch' | 'tab';
   style?: ViewStyle;
   onPress(): void;
   onLongPress?(): void;
 }
 
-const PRESSED: ViewStyle = { transform: [{ scale: 0.98 }] };
+const PRESSED: ViewStyle = { opacity: 0.7, transform: [{ scale: 0.98 }] };
 
 /** Everything that can be tapped: at least 44 points each way, with a role, and giving way when pressed. */
 export function Touchable({
   role = 'button',
   onPress,
-  className,
+  className = '',
   style,
   ...props
 }: TouchableProps): ReactElement {
-  const [isPressed, setPressed] = useState(false);
+  const own = useStyle(`min-h-11 min-w-11 ${className}`);
   return (
     <Pressable
       role={role}
       onPress={() => onPress()}
-      className={cn('min-h-11 min-w-11 active:opacity-70', className)}
-      style={isPressed ? { ...style, ...PRESSED } : style}
-      onPressIn={() => setPressed(true)}
-      onPressOut={() => setPressed(false)}
+      style={({ pressed }) => [own, style, pressed && PRESSED]}
+      {...(role !== 'button' && pressedBySpace(onPress))}
       {...props}
     />
   );

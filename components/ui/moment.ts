@@ -1,4 +1,7 @@
+import { Platform } from 'react-native';
+
 import { EARLIEST_DAY, type Day } from '@/domain/day';
+import { utcOffsetAt } from '@/domain/zone';
 
 export interface MomentFieldProps {
   mode: 'date' | 'time';
@@ -19,34 +22,39 @@ export interface MomentFieldProps {
 interface PickerProps {
   mode: 'date' | 'time';
   value: Date;
-  timeZoneName: 'UTC';
+  timeZoneName: string;
   minimumDate?: Date;
   maximumDate?: Date;
   onValueChange(event: unknown, date: Date): void;
 }
 
-const inUtc = (day: Day, time: string): Date => new Date(`${day}T${time}:00Z`);
-
 /** Any day will do to carry a bare time. */
 const SOME_DAY = '2024-01-10';
 
+const fixedZoneName = (offset: number): string =>
+  offset === 0 ? 'UTC' : `GMT${offset < 0 ? '-' : '+'}${new Date(Math.abs(offset)).toJSON().slice(11, 16)}`;
+
 /**
- * What both phones' pickers take. They work in UTC, because Hermes and the system disagree about the local time
- * of a past date wherever a zone's offset has changed since.
+ * What both phones' pickers take. They work at a fixed offset from UTC, because Hermes and the system disagree about
+ * the local time of a past date wherever a zone's offset has changed since. Android's calendar reads its latest day
+ * in the device's zone, so there the offset is the device's present one.
  */
 export function pickerProps({ mode, value, latest, onChange }: MomentFieldProps): PickerProps {
-  const both = { mode, timeZoneName: 'UTC' } as const;
+  const offset = Platform.OS === 'android' ? utcOffsetAt(Date.now()) : 0;
+  const at = (day: Day, time: string): Date => new Date(Date.parse(`${day}T${time}:00Z`) - offset);
+  const clockAt = (date: Date): string => new Date(date.getTime() + offset).toJSON();
+  const both = { mode, timeZoneName: fixedZoneName(offset) };
   if (mode === 'time')
     return {
       ...both,
-      value: inUtc(SOME_DAY, value),
-      onValueChange: (_, date) => onChange(date.toJSON().slice(11, 16)),
+      value: at(SOME_DAY, value),
+      onValueChange: (_, date) => onChange(clockAt(date).slice(11, 16)),
     };
   return {
     ...both,
-    value: inUtc(value, '12:00'),
-    minimumDate: inUtc(EARLIEST_DAY, '00:00'),
-    maximumDate: latest ? inUtc(latest, '23:59') : undefined,
-    onValueChange: (_, date) => onChange(date.toJSON().slice(0, 10)),
+    value: at(latest && value > latest ? latest : value, '12:00'),
+    minimumDate: at(EARLIEST_DAY, '00:00'),
+    maximumDate: latest ? at(latest, '23:59') : undefined,
+    onValueChange: (_, date) => onChange(clockAt(date).slice(0, 10)),
   };
 }

@@ -4,6 +4,7 @@ import {
   Keyboard,
   Platform,
   type PressableProps,
+  type Text,
   type TextInput,
   type View,
   type ViewProps,
@@ -42,8 +43,11 @@ export function takeBack(handler: () => void): () => void {
 
 export const beneathCover: ViewProps = { 'aria-hidden': true };
 
-/** Moves a screen reader into the view. */
-export const takeFocus = (view: View): void => AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+export const focusScreenReader = (text: Text): void =>
+  AccessibilityInfo.sendAccessibilityEvent(text, 'focus');
+
+/** Only a browser's Tab key needs this. */
+export const focusKeyboard = (_view: View): void => undefined;
 
 /** Gives the way to put the focus back where it is now. A phone does that by itself. */
 export const markFocus = (): (() => void) => () => undefined;
@@ -57,6 +61,11 @@ export const HAS_NATIVE_DRIVER = true;
 export const onRetyped = (_input: TextInput, _text: string, _handler: () => void): (() => void) | undefined =>
   undefined;
 
-/** A phone's navigator takes a screen that is out of sight off the display by itself. */
-export const OUT_OF_SIGHT: ViewStyle | undefined = undefined;
-export const STACK_PRESENTATION: 'card' | 'transparentModal' = 'card';
+/** A phone's keyboard presses whatever has the focus. */
+export const pressedBySpace = (_onPress: () => void): object | undefined => undefined;
+
+/** Android's one-line field keeps a drag to itself unless its text starts at the left, so the form would not scroll. */
+export const FIELDS_CATCH_DRAGS = Platform.OS === 'android';
+
+/** The text is English, so a phone set to Arabic or Hebrew must not mirror it, even on its first launch. */
+export const LEFT_TO_RIGHT: ViewStyle | undefined = { direction: 'ltr' };

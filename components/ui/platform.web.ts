@@ -9,14 +9,11 @@ export const textScaleOf = (): number =>
 
 const elementOf = (input: TextInput): HTMLInputElement => input as unknown as HTMLInputElement;
 
-/** This many characters fit in any amount field. */
-const ALWAYS_FITTING = 12;
-
 export function select(input: TextInput, { start, end }: Selection): void {
   const element = elementOf(input);
   element.setSelectionRange(start, end);
-  // A caret that a script has moved is not scrolled to. Scrolling costs a layout.
-  if (start > ALWAYS_FITTING && start === element.value.length) element.scrollLeft = 1e6;
+  // A caret that a script has moved is not scrolled to.
+  if (start === element.value.length) element.scrollLeft = 1e6;
 }
 
 export const SELECTION_LAGS = false;
@@ -40,7 +37,10 @@ export function takeBack(handler: () => void): () => void {
 
 export const beneathCover = { 'aria-hidden': true, inert: true };
 
-export function takeFocus(view: View): void {
+/** A browser's screen reader follows the keyboard. */
+export const focusScreenReader = (): void => undefined;
+
+export function focusKeyboard(view: View): void {
   const element = view as unknown as HTMLElement;
   element.tabIndex = -1;
   element.style.outline = 'none';
@@ -53,7 +53,8 @@ export function markFocus(): () => void {
   return () =>
     void requestAnimationFrame(() => {
       const isLost = document.activeElement === document.body;
-      if (isLost && before instanceof HTMLButtonElement) before.focus({ preventScroll: true });
+      if (isLost && before instanceof HTMLElement && !before.matches('input, textarea'))
+        before.focus({ preventScroll: true });
     });
 }
 
@@ -68,8 +69,16 @@ export function onRetyped(input: TextInput, text: string, handler: () => void): 
   return () => element.removeEventListener('input', listener);
 }
 
-/** Keeps a screen's styles and layout for its return, and keeps it from the Tab key meanwhile. */
-export const OUT_OF_SIGHT = { contentVisibility: 'hidden' };
+/** A browser does this by itself only for buttons. */
+export const pressedBySpace = (onPress: () => void): object => ({
+  onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress();
+  },
+});
 
-/** Under any other, the navigator hides the screen beneath with `display: none`, which throws its layout away. */
-export const STACK_PRESENTATION = 'transparentModal';
+export const FIELDS_CATCH_DRAGS = false;
+
+/** A page runs from left to right unless it says otherwise. */
+export const LEFT_TO_RIGHT = undefined;

@@ -57,8 +57,8 @@ export const purchases = {
   },
   legal: {
     publisher: 'Who we are',
-    contact:
-      'This app is published by {{publisher}}. Write to {{contact}} with any question about it or your data.',
+    publishedBy: 'This app is published by {{publisher}}.',
+    contact: 'Write to {{contact}} with any question about it or your data.',
     privacy: {
       title: 'Privacy',
       sections: [

@@ -6,6 +6,7 @@ import {
   type ProductId,
   type Subscription,
 } from '@/domain/entitlement';
+import { withSystemPrompt } from '@/modules/device-privacy';
 import type { NativeStore, StorePurchase } from '@/modules/store-billing';
 
 import type { Billing } from './types';
@@ -42,6 +43,7 @@ function ownershipOf(purchase: StorePurchase, now: Date): Ownership[] {
       expiresAt: expiry.toISOString(),
       willRenew: purchase.willRenew,
       expiryIsEstimate: reported === null,
+      hasSubscription: true,
     },
   ];
 }
@@ -94,7 +96,7 @@ export function createStoreBilling(native: NativeStore | null, clock: () => Date
     async purchase(productId) {
       try {
         await finishAll((await store().getPurchases()).filter(({ state }) => state === 'ended'));
-        const result = await store().purchase(STORE_IDS[productId]);
+        const result = await withSystemPrompt(() => store().purchase(STORE_IDS[productId]));
         if (result === 'unverified') return 'failed';
         return result === 'alreadyOwned' ? 'purchased' : result;
       } catch {
@@ -103,13 +105,13 @@ export function createStoreBilling(native: NativeStore | null, clock: () => Date
     },
 
     async restore() {
-      await store().sync();
+      await withSystemPrompt(() => store().sync());
       return (await owned()).flatMap(({ productId }) => productId ?? []);
     },
 
     getEntitlement: () =>
       owned().then(
-        ([best = OWNS_NOTHING]) => best,
+        (all) => ({ ...(all[0] ?? OWNS_NOTHING), hasSubscription: all.some((each) => each.hasSubscription) }),
         () => 'couldNotCheck',
       ),
 

@@ -1,8 +1,9 @@
+import { errorCodes, isErrorWithCode, saveDocuments } from '@react-native-documents/picker';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { Files } from './types';
+import type { Files, OutgoingFile } from './types';
 
 const OUTGOING = 'outgoing';
 /** Where expo-document-picker puts its copies. */
@@ -15,15 +16,12 @@ function removeFromCache(name: string): void {
   if (folder.exists) folder.delete();
 }
 
-/** The codes with which iOS and Android reject when the user picks no folder. */
-const CANCELLED = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
-
-/** iOS refuses a name that is taken, and an earlier backup must never be written over. */
-function freeName(folder: Directory, name: string): string {
-  const taken = new Set(folder.list().map((entry) => entry.name));
-  let free = name;
-  for (let number = 2; taken.has(free); number += 1) free = name.replace(/\.\w+$/, `-${number}$&`);
-  return free;
+function putInCache({ name, text }: OutgoingFile): string {
+  removeFromCache(OUTGOING);
+  const file = new File(Paths.cache, OUTGOING, name);
+  file.create({ intermediates: true });
+  file.write(text);
+  return file.uri;
 }
 
 export const deviceFiles: Files = {
@@ -39,30 +37,28 @@ export const deviceFiles: Files = {
     }
   },
 
-  async save({ name, mimeType, text }) {
-    const folder = await Directory.pickDirectoryAsync().catch((error: { code: string }) =>
-      CANCELLED.includes(error.code) ? null : Promise.reject(error),
-    );
-    if (!folder) return false;
-    const file = folder.createFile(freeName(folder, name), mimeType);
+  async save(file) {
     try {
-      file.write(text);
+      const options = {
+        sourceUris: [putInCache(file)],
+        fileName: file.name,
+        mimeType: file.mimeType,
+        copy: true,
+      };
+      const [{ error }] = await saveDocuments(options);
+      if (error) throw new Error(error);
+      return true;
     } catch (error) {
-      // Half a file would pass for a backup.
-      file.delete();
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return false;
       throw error;
+    } finally {
+      removeFromCache(OUTGOING);
     }
-    return true;
   },
 
-  async share({ name, mimeType, text }) {
-    // The receiving app may read after the sheet closes, so a file stays until the next one replaces it.
-    removeFromCache(OUTGOING);
-    const file = new File(Paths.cache, OUTGOING, name);
-    file.create({ intermediates: true });
-    file.write(text);
-    await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType] });
-  },
+  // The receiving app may read after the sheet closes, so the file stays until the next one replaces it.
+  share: async (file) =>
+    shareAsync(putInCache(file), { mimeType: file.mimeType, UTI: APPLE_TYPES[file.mimeType] }),
 
   clearCache: async () => [OUTGOING, PICKED].forEach(removeFromCache),
   keepStorage: async () => undefined,

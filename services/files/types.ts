@@ -13,7 +13,7 @@ export interface OutgoingFile {
 export interface Files {
   /** Lets the user choose a file and hands it to `read`. Null if they chose none. */
   pick<Result>(read: (file: PickedFile) => Promise<Result>): Promise<Result | null>;
-  /** Writes into a folder that the user picks; a browser downloads. False if they picked none. */
+  /** Opens the system's "save as"; a browser downloads. False if the user cancelled. */
   save(file: OutgoingFile): Promise<boolean>;
   /** Opens the share sheet, which never says what became of the file. A browser has none. */
   share?(file: OutgoingFile): Promise<void>;

@@ -3,6 +3,7 @@ export type LockAnswer = 'granted' | 'cancelled' | 'lockedOut' | 'unconfirmed' |
 
 /** The phone's own biometrics or passcode. */
 export interface DeviceLock {
-  /** Never rejects. */
+  /** Takes the place of any request that is still open. Never rejects. */
   ask(): Promise<LockAnswer>;
+  dismissSystemSheets(): void;
 }

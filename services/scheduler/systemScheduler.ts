@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { Day } from '@/domain/day';
 import { clockOf, datesInYear, momentOn, nextTimes, ruleId, type ReminderRule } from '@/domain/reminder';
+import { withSystemPrompt } from '@/modules/device-privacy';
 
 import type { ReminderText, Scheduler } from './types';
 
@@ -89,7 +90,11 @@ export function createSystemScheduler({ title, channelName }: ReminderText): Sch
     hasPermission: () => isAllowed(Notifications.getPermissionsAsync),
 
     requestPermission: () =>
-      isAllowed(() => Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })),
+      isAllowed(() =>
+        withSystemPrompt(() =>
+          Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
+        ),
+      ),
 
     onPermissionChange: () => () => undefined,
 

@@ -59,8 +59,8 @@ describe('iOS', () => {
 
   test('under it, the cover still hears when the app stops and starts being active', () => {
     const forwarder = textOf('node_modules/expo/ios/AppDelegates/SceneEventForwarder.swift');
-    const heard = textOf('modules/device-privacy/ios/AppSwitcherCover.swift').match(/(?<=func )\w+/g);
-    expect(heard).toHaveLength(2);
+    const heard = textOf('modules/device-privacy/ios/AppSwitcherCover.swift').match(/(?<=public func )\w+/g);
+    expect(heard).toHaveLength(3);
     for (const event of heard) expect(forwarder).toContain(`.${event}(`);
   });
 
@@ -145,6 +145,13 @@ describe('Android', () => {
   test('keeps the payment screen while the user is in their bank’s app', async () => {
     const [{ activity }] = (await androidXml('AndroidManifest.xml')).manifest.application;
     expect(attributes(activity)).toMatchObject([{ 'android:launchMode': 'singleTop' }]);
+  });
+
+  test('is never laid out from right to left, nor is iOS', () => {
+    expect(textOf('android/app/src/main/res/values/strings.xml')).toMatch(
+      /ExpoLocalization_supportsRTL[^>]*>false</,
+    );
+    expect(textOf('ios/NetWorth/Info.plist')).toMatch(/ExpoLocalization_supportsRTL<\/key>\s*<false/);
   });
 
   test('from 12, gives the cloud nothing and a new phone the database', async () => {

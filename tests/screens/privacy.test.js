@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 
 import {
   all,
@@ -114,6 +115,37 @@ describe('the lock', () => {
     expect([shows(words), isDrawn('net-worth'), device.timesAsked]).toEqual([true, false, 1]);
     await unlock();
     expect(textOf('net-worth')).toBe('15,500.00 EUR');
+  });
+
+  test('asks only while the app is active, and Unlock works after a request that never ends', async () => {
+    device.unlockError = new Promise(() => undefined);
+    const inBackground = jest.replaceProperty(
+      Object.assign(AppState, { currentState: 'active' }),
+      'currentState',
+      'background',
+    );
+    await launch(LOCKED);
+    inBackground.restore();
+    expect(device.timesAsked).toBe(0);
+    await returnToApp();
+    expect([device.timesAsked, isLocked()]).toEqual([1, true]);
+    device.nativeCalls = [];
+    await unlock();
+    expect([isLocked(), ...device.nativeCalls]).toEqual(
+      Platform.OS === 'android'
+        ? [false, 'cancelAuthenticate', 'expectPrompt true', 'authenticate', 'expectPrompt false']
+        : [false, 'expectPrompt true', 'authenticate', 'expectPrompt false'],
+    );
+  });
+
+  test('closes a share sheet as it locks', async () => {
+    await launch(LOCKED);
+    await taps('tab-settings', 'make-backup', 'Share');
+    for (const seconds of [30, 90]) {
+      await leaveApp();
+      await returnToApp(later(seconds));
+      expect(device.nativeCalls.includes('dismissSystemSheets')).toBe(seconds > 60);
+    }
   });
 
   test('a look at the bank’s app does not lock, a minute does, and typing survives', async () => {

@@ -189,3 +189,12 @@ test('and so does one on the Paywall, which stands by the button that was presse
   await setOnline(true);
   expect([all('paywall-message'), offers().length]).toEqual([[], 3]);
 });
+
+test('lifetime offers to manage a subscription only while there is one', async () => {
+  appStore.purchases = [purchaseOf('lifetime')];
+  await launch({ realStore: true });
+  await tap('tab-settings');
+  expect(shows('Manage subscription')).toBe(false);
+  await announce([purchaseOf('lifetime'), purchaseOf('weekly')]);
+  expect(shows('Manage subscription')).toBe(true);
+});

@@ -13,8 +13,6 @@ import { appStore } from './native/store';
 
 const asDefault = (value) => ({ __esModule: true, default: value });
 
-// Metro leaves it out of the bundles.
-jest.doMock('react-native-reanimated', () => ({}));
 jest.doMock('expo-sqlite/build/ExpoSQLite', () => asDefault(require('./native/sqlite').nativeModule));
 jest.doMock('expo-sqlite/build/SQLiteDevToolsClient', () => ({
   registerDatabaseForDevToolsAsync() {},
@@ -25,9 +23,11 @@ for (const [name, module] of Object.entries(nativeModules)) {
 }
 jest.doMock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 jest.doMock('@/modules/store-billing', () => require('./native/store'));
-jest.doMock('@/modules/device-privacy', () => ({
-  privacy: { excludeFromBackup: async (uri) => void device.excludedFromBackup.push(uri) },
-}));
+globalThis.expo.modules.DevicePrivacy = {
+  excludeFromBackup: async (uri) => void device.excludedFromBackup.push(uri),
+  expectPrompt: async (isExpected) => void device.nativeCalls.push(`expectPrompt ${isExpected}`),
+  dismissSystemSheets: async () => void device.nativeCalls.push('dismissSystemSheets'),
+};
 
 jest.doMock('@/utils/log', () => ({ logError: (_what, error) => void device.log.push(error) }));
 jest.doMock('expo-crypto', () => ({
@@ -46,7 +46,9 @@ jest.doMock('expo-sharing', () => ({
 jest.doMock('expo-local-authentication/build/ExpoLocalAuthentication', () =>
   asDefault({
     getEnrolledLevelAsync: async () => Number(device.hasPasscode),
+    cancelAuthenticate: async () => void device.nativeCalls.push('cancelAuthenticate'),
     async authenticateAsync() {
+      device.nativeCalls.push('authenticate');
       device.timesAsked += 1;
       const noPasscode = process.env.EXPO_OS === 'ios' ? 'passcode_not_set' : 'not_enrolled';
       const error = device.hasPasscode ? await device.unlockError : noPasscode;
@@ -55,16 +57,17 @@ jest.doMock('expo-local-authentication/build/ExpoLocalAuthentication', () =>
     },
   }),
 );
-beforeEach(() => {
-  const { Directory } = require('expo-file-system');
-  Directory.pickDirectoryAsync = async () => {
-    const code = process.env.EXPO_OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
-    if (!device.folder) throw Object.assign(new Error('Cancelled by the user'), { code });
-    const folder = new Directory(device.folder);
-    folder.create({ idempotent: true, intermediates: true });
-    return folder;
-  };
-});
+jest.doMock('@react-native-documents/picker', () => ({
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: (error) => 'code' in error,
+  async saveDocuments({ sourceUris: [uri], fileName: name }) {
+    if (device.saveAs === 'cancelled')
+      throw Object.assign(new Error('Cancelled'), { code: 'OPERATION_CANCELED' });
+    if (device.saveAs === 'full') return [{ error: 'No space left' }];
+    device.saved.push({ name, text: new (require('expo-file-system').File)(uri).textSync() });
+    return [{ error: null }];
+  },
+}));
 jest.doMock('expo-document-picker', () => ({
   async getDocumentAsync() {
     if (device.chooses === null) return { canceled: true, assets: null };
@@ -78,7 +81,10 @@ jest.doMock('expo-document-picker', () => ({
 
 for (const [name, action] of Object.entries({ Date: 'dateSetAction', Time: 'timeSetAction' })) {
   const dialog = {
-    open: async ({ value, timeZoneName }) => ({ action, ...workPicker(value, timeZoneName) }),
+    open: async ({ value, timeZoneName, maximumDate }) => ({
+      action,
+      ...workPicker(value, timeZoneName, maximumDate),
+    }),
     dismiss: async () => true,
   };
   for (const style of ['', 'Material']) {

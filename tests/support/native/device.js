@@ -18,6 +18,7 @@ const fresh = () => ({
   /** What the user sets the next picker to, as `YYYY-MM-DDTHH:mm`, and what the last one opened on. */
   picks: null,
   pickerShowed: null,
+  pickerLatest: null,
   /** The hours that the system's clock is ahead of UTC on a picker's date, which the engine need not agree with. */
   pickerOffset: 0,
   /** There is no layout here. A tall window lets a list show up to 200 rows. */
@@ -26,8 +27,10 @@ const fresh = () => ({
   chooses: null,
   /** Each file handed to the share sheet. */
   shared: [],
-  /** The folder that the user picks next, or null if they cancel. */
-  folder: 'file:///mock/picked',
+  /** How the next "save as" ends: `saved`, `cancelled` or `full`. */
+  saveAs: 'saved',
+  saved: [],
+  nativeCalls: [],
   hasPasscode: true,
   /** What the phone's own unlock gives next: null for success, an error's code, a rejection, or a promise of one. */
   unlockError: null,
@@ -40,8 +43,11 @@ const fresh = () => ({
 export const device = { ...fresh(), reset: () => Object.assign(device, fresh()) };
 
 /** Works a picker as the system does: in the zone that it is given, or else in the system's own. */
-export function workPicker(value, timeZoneName) {
-  const offset = timeZoneName === 'UTC' ? 0 : device.pickerOffset * 3_600_000;
+export function workPicker(value, timeZoneName, maximumDate) {
+  const offset = timeZoneName
+    ? -Date.parse(`1970-01-01 00:00 ${timeZoneName}`)
+    : device.pickerOffset * 3_600_000;
+  device.pickerLatest = maximumDate;
   device.pickerShowed = new Date(value + offset).toJSON().slice(0, 16);
   return { timestamp: Date.parse(`${device.picks}:00Z`) - offset, utcOffset: offset / 60_000 };
 }
