@@ -57,6 +57,7 @@ function drive(page) {
     tap,
     choose,
     waitFor: (target) => find(target).waitFor(),
+    read: (target) => find(target).textContent(),
     fill: (target, value, index) => find(target, index).fill(value),
     pickDate: (day) => id('snapshot-date').fill(day),
     restart: () => page.reload(),

@@ -41,6 +41,8 @@ async function tour(app, backup, look) {
   await tap('confirm-yes');
   await app.waitFor({ text: 'Backup restored' });
   await app.restart();
+  await visit('open-mix', 'mix-locked', 'unlock');
+  await back();
   await visit('tab-history', 'history-locked', 'history-row');
 
   await app.grantLifetime();
@@ -60,6 +62,15 @@ async function tour(app, backup, look) {
   await visit('account-save', 'real-estate-share', 'kind-share');
   await back();
   await see('dashboard-share', 'kind-column-cash');
+  await visit('open-mix', 'mix', 'mix-chart');
+  await visit('liquid-worth', 'mix-liquid', 'liquid-account');
+  await tap('sheet-close');
+  await tap('mix-target');
+  await fill('mix-target-investment', '85');
+  await visit('mix-target-save', 'mix-target-form', 'mix-target-error');
+  await fill('mix-target-real_estate', '15');
+  await visit('mix-target-save', 'mix-target', 'mix-drift-investment');
+  await back();
   await visit('tab-add', 'add', 'sheet-close');
   await tap('sheet-close');
   await visit('kind-column-cash', 'kind', 'balance-at-snapshot');

@@ -40,8 +40,15 @@ export const KIND_LOOKS: Record<Kind, { glyph: Glyph; hue: Hue }> = {
   other_debt: { glyph: Receipt, hue: 'slate' },
 };
 
-export function KindTile({ kind, size }: { kind: Kind; size?: number }): ReactElement {
-  return <IconTile {...KIND_LOOKS[kind]} size={size} />;
+export function KindTile({
+  kind,
+  ...props
+}: {
+  kind: Kind;
+  size?: number;
+  className?: string;
+}): ReactElement {
+  return <IconTile {...KIND_LOOKS[kind]} {...props} />;
 }
 
 /** Heads a kind's rows with its subtotal. */

@@ -28,8 +28,14 @@ export interface Account extends AccountFields {
   updatedAt: Instant;
 }
 
+/** What the user says of all of an account's history. The settings hold it, since that history outlives the account. */
+export interface AccountTraits {
+  /** Null follows the kind. */
+  isLiquid?: boolean | null;
+}
+
 /** Names only what the user changed. */
-export type AccountEdit = Partial<AccountFields & Pick<Account, 'archived'>>;
+export type AccountEdit = Partial<AccountFields & Pick<Account, 'archived'>> & AccountTraits;
 
 /** A factor comes with its kind, and with its product as the balance. */
 export const isValidEdit = ({ name, note = '', balance = 0n, kind = 'cash', factor }: AccountEdit): boolean =>

@@ -1,77 +1,86 @@
 import { daysBetween, shiftDays, type Day } from './day';
+import { liquidWorthOf, type LiquidOverrides } from './liquid';
 import { divideRounded, fromDecimal, toDecimal, type Money } from './money';
-import { twelveMonthsTo, type Position } from './position';
-import type { Snapshot } from './snapshot';
-import type { Totals } from './totals';
+import type { SnapshotLine } from './snapshot';
+import { totalsOf } from './totals';
 
-export const GOAL_TYPES = ['netWorth', 'debtFree'] as const;
+export const GOAL_TYPES = ['netWorth', 'liquid', 'debtFree'] as const;
 export type GoalType = (typeof GOAL_TYPES)[number];
 
 /** Its amounts are spelled as in files, since it is stored as JSON. */
 export interface Goal {
   type: GoalType;
-  /** Where the bar begins and ends. Debts count as negative, so both kinds of goal run upwards. */
+  /** Where the bar begins and ends. Debts count as negative, so every kind of goal runs upwards. */
   start: string;
   target: string;
   /** The user has dismissed the news that it is reached. */
   wasAnnounced: boolean;
 }
 
-export const standing = (type: GoalType, totals: Totals): Money =>
-  type === 'netWorth' ? totals.netWorth : -totals.totalLiabilities;
+/** The figure that a goal is set on. */
+export function standingOf(
+  type: GoalType,
+  lines: readonly SnapshotLine[],
+  overrides: LiquidOverrides,
+): Money {
+  if (type === 'liquid') return liquidWorthOf(lines, overrides);
+  const { netWorth, totalLiabilities } = totalsOf(lines);
+  return type === 'netWorth' ? netWorth : -totalLiabilities;
+}
 
 /** Null if the goal is met already. Debt-free has a target of zero. */
-export function newGoal(type: GoalType, amount: Money, totals: Totals): Goal | null {
-  const [now, target] = [standing(type, totals), type === 'netWorth' ? amount : 0n];
-  if (now >= target) return null;
-  return { type, start: toDecimal(now < 0n ? now : 0n), target: toDecimal(target), wasAnnounced: false };
+export function newGoal(type: GoalType, amount: Money, standing: Money): Goal | null {
+  const target = type === 'debtFree' ? 0n : amount;
+  if (standing >= target) return null;
+  return {
+    type,
+    start: toDecimal(standing < 0n ? standing : 0n),
+    target: toDecimal(target),
+    wasAnnounced: false,
+  };
 }
+
+export const isMet = (goal: Goal, standing: Money): boolean => standing >= fromDecimal(goal.target);
 
 export interface Progress {
   /** Rounded down, so that 100 means there. */
   percent: number;
   /** From the start of the bar. Negative after a step back. */
   covered: Money;
-  remaining: Money;
 }
 
-export function progressOf(goal: Goal, totals: Totals): Progress {
-  const [start, target, now] = [
-    fromDecimal(goal.start),
-    fromDecimal(goal.target),
-    standing(goal.type, totals),
-  ];
-  const percent = now >= target ? 100 : Math.max(0, Number(((now - start) * 100n) / (target - start)));
-  return { percent, covered: now - start, remaining: now >= target ? 0n : target - now };
+export function progressOf(goal: Goal, standing: Money): Progress {
+  const [start, target] = [fromDecimal(goal.start), fromDecimal(goal.target)];
+  const covered = standing - start;
+  return {
+    covered,
+    percent: isMet(goal, standing) ? 100 : Math.max(0, Number((covered * 100n) / (target - start))),
+  };
 }
-
-export const isMet = (goal: Goal, totals: Totals): boolean => progressOf(goal, totals).percent === 100;
 
 const SHORTEST_HISTORY_DAYS = 28;
 const LONGEST_WAIT_DAYS = 18_262n;
 
 export interface Forecast {
-  since: Day;
   perMonth: Money;
   /** Null when the pace leads away, or would take over 50 years. */
   date: Day | null;
 }
 
-/** Extends the last twelve months in a straight line. Null without four weeks of history. */
-export function forecastOf(
-  goal: Goal,
-  snapshots: readonly Snapshot[],
-  position: Pick<Position, 'totals' | 'date'>,
-  today: Day,
-): Forecast | null {
-  const now = { ...position.totals, date: position.date };
-  const [base = now] = twelveMonthsTo(now, snapshots);
-  const days = daysBetween(base.date, now.date);
+interface Point {
+  date: Day;
+  standing: Money;
+}
+
+/** Extends the line between two points. Null if they are under four weeks apart. */
+export function forecastOf(goal: Goal, from: Point, to: Point, today: Day): Forecast | null {
+  const days = daysBetween(from.date, to.date);
   if (days < SHORTEST_HISTORY_DAYS) return null;
-  const gain = standing(goal.type, now) - standing(goal.type, base);
-  const pace = { since: base.date, perMonth: divideRounded(gain * 365n, BigInt(days * 12)) };
-  const wait = gain > 0n ? divideRounded(progressOf(goal, now).remaining * BigInt(days), gain) : null;
-  if (wait === null || wait > LONGEST_WAIT_DAYS) return { ...pace, date: null };
-  const date = shiftDays(now.date, Number(wait));
-  return { ...pace, date: date < today ? today : date };
+  const gain = to.standing - from.standing;
+  const perMonth = divideRounded(gain * 365n, BigInt(days * 12));
+  const wait =
+    gain > 0n ? divideRounded((fromDecimal(goal.target) - to.standing) * BigInt(days), gain) : null;
+  if (wait === null || wait > LONGEST_WAIT_DAYS) return { perMonth, date: null };
+  const date = shiftDays(to.date, Number(wait));
+  return { perMonth, date: date < today ? today : date };
 }

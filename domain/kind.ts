@@ -35,6 +35,10 @@ export const worthOf = ({ kind, balance }: Holding): Money => effectOf(sideOf(ki
 export const isPaidOff = ({ kind, balance }: Holding): boolean =>
   sideOf(kind) === 'liability' && balance === 0n;
 
+/** The five kinds of asset always stand side by side. Any other joins only if it `matters`. */
+export const shownKinds = (side: Side, matters: (kind: Kind) => boolean): Kind[] =>
+  KINDS_OF[side].filter((kind) => (side === 'asset' && kind !== 'other_asset') || matters(kind));
+
 /** The kinds that have items, in display order, each with its items in the order given. */
 export const groupByKind = <Item extends { kind: Kind }>(
   items: readonly Item[],

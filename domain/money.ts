@@ -31,16 +31,19 @@ export const fromDecimal = (text: string): bigint => BigInt(text.replace('.', ''
 export const permilleChange = (from: Money, to: Money): bigint | null =>
   from === 0n ? null : divideRounded((to - from) * 1000n, abs(from));
 
-/** Whole percentages that add up to 100 (by largest remainder), or zeros when there is nothing to share. */
-export function shares(amounts: readonly Money[]): number[] {
-  const total = sum(amounts);
-  if (total === 0n) return amounts.map(() => 0);
-  const parts = amounts.map((amount) => ({
-    percent: Number((amount * 100n) / total),
-    remainder: (amount * 100n) % total,
+/** Splits a whole number by weights into parts that add up to it (by largest remainder), or zeros without any weight. */
+export function apportion(whole: bigint, weights: readonly bigint[]): bigint[] {
+  const total = sum(weights);
+  if (total === 0n) return weights.map(() => 0n);
+  const parts = weights.map((weight) => ({
+    size: (weight * whole) / total,
+    remainder: (weight * whole) % total,
   }));
-  const missing = 100 - parts.reduce((given, part) => given + part.percent, 0);
+  const missing = whole - sum(parts.map(({ size }) => size));
   const byRemainder = [...parts].sort((a, b) => Number(b.remainder - a.remainder));
-  for (const part of byRemainder.slice(0, missing)) part.percent += 1;
-  return parts.map((part) => part.percent);
+  for (const part of byRemainder.slice(0, Number(missing))) part.size += 1n;
+  return parts.map(({ size }) => size);
 }
+
+/** Whole percentages that add up to 100. */
+export const shares = (amounts: readonly Money[]): number[] => apportion(100n, amounts).map(Number);

@@ -88,3 +88,12 @@ export function missedMonths(earlier: Day, later: Day): Day[] {
   for (let end = monthEndBefore(later); end > monthEnd(earlier); end = monthEndBefore(end)) ends.push(end);
   return ends;
 }
+
+/** At most `count` of the points, evenly spread, with the first and the last among them. */
+export const thinnedTo = <Point>(count: number, points: readonly Point[]): readonly Point[] =>
+  points.length <= count
+    ? points
+    : Array.from(
+        { length: count },
+        (_, index) => points[Math.round((index * (points.length - 1)) / (count - 1))] as Point,
+      );

@@ -62,6 +62,9 @@ export function positionOf(
   };
 }
 
-/** The twelve months up to a live figure, oldest first. Takes that figure's history newest first. */
-export const twelveMonthsTo = <Point extends { date: Day }>(now: Point, history: readonly Point[]): Point[] =>
-  lastMonths([now, ...history.filter(({ date }) => date < now.date)], 12);
+/** The months up to a live figure, oldest first. Takes that figure's history newest first. */
+export const monthsUpTo = <Point extends { date: Day }>(
+  now: Point,
+  history: readonly Point[],
+  months = 12,
+): Point[] => lastMonths([now, ...history.filter(({ date }) => date < now.date)], months);

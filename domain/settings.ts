@@ -1,7 +1,9 @@
 import type { Instant } from './day';
 import type { Goal } from './goal';
+import type { LiquidOverrides } from './liquid';
 import type { DayOfMonth, Frequency, ReminderRule } from './reminder';
 import type { Reminder } from './reminderRecord';
+import type { TargetMix } from './targetMix';
 
 /** Each frequency keeps its own choices, so switching back and forth loses none. */
 export interface ReminderSchedule {
@@ -19,6 +21,8 @@ export interface Settings extends ReminderSchedule {
   baseCurrency: string;
   onboarded: boolean;
   goal: Goal | null;
+  targetMix: TargetMix | null;
+  liquidOverrides: LiquidOverrides;
   amountsHidden: boolean;
   lockEnabled: boolean;
   /** The user's wish, which outlasts a lapse or a revoked permission. */
@@ -42,6 +46,8 @@ export const DEFAULT_SETTINGS: Settings = {
   baseCurrency: 'USD',
   onboarded: false,
   goal: null,
+  targetMix: null,
+  liquidOverrides: {},
   amountsHidden: false,
   lockEnabled: false,
   reminderEnabled: false,

@@ -1,5 +1,5 @@
 import { KINDS_OF, type Holding, type Kind, type Side } from './kind';
-import { sum, type Money } from './money';
+import { shares, sum, type Money } from './money';
 
 export interface Totals {
   totalAssets: Money;
@@ -14,6 +14,12 @@ export function kindTotalsOf(holdings: readonly Holding[]): KindTotals {
   const byKind: KindTotals = {};
   for (const { kind, balance } of holdings) byKind[kind] = (byKind[kind] ?? 0n) + balance;
   return byKind;
+}
+
+/** Each kind's whole percentage of its side. */
+export function sharesOf(side: Side, byKind: KindTotals): Partial<Record<Kind, number>> {
+  const percents = shares(KINDS_OF[side].map((kind) => byKind[kind] ?? 0n));
+  return Object.fromEntries(KINDS_OF[side].map((kind, index) => [kind, percents[index]]));
 }
 
 export const makeTotals = (totalAssets: Money, totalLiabilities: Money): Totals => ({

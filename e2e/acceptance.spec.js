@@ -1,6 +1,7 @@
 const { LIFETIME } = require('../browser/driver');
 const { household, toBackup } = require('../browser/household');
 const { expect, test } = require('./support/test');
+const { followMixStory } = require('../tests/support/mixStory');
 
 async function withFullAccess(app, size) {
   await app.restore(toBackup(household(size)));
@@ -77,7 +78,7 @@ test('8 and 9: charts need two snapshots, and Compare counts a missing account a
   await expect(app.id('chart-point')).not.toHaveText(latest);
   await app.tap('open-compare');
   await expect(app.id('compare-row').filter({ hasText: 'Coins' })).toHaveText(
-    'Coins+2,000.000.00 → 2,000.00—',
+    'Coins Crypto0.002,000.00+2,000.00—',
   );
 });
 
@@ -112,3 +113,5 @@ test('12: Restore brings back a yearly plan with its expiry', async ({ app }) =>
   await app.tap('settings-restore');
   await expect(app.id('plan-status')).toHaveText(/^Yearly\. Expires \d+ \w+ \d{4}\./);
 });
+
+test('the mix, liquid net worth, the target and Compare match hand sums', ({ app }) => followMixStory(app));

@@ -151,14 +151,24 @@ test('the Tab key keeps each row clear of the tab bar, and goes on from it after
   await expect(rows.nth(5)).toBeFocused();
 });
 
-test('the five kinds are on the first screenful', async ({ app }) => {
-  await app.restore(toBackup(household({ accounts: 10, snapshots: 3 })));
-  const tabBar = await app.id('tab-add').boundingBox();
-  for (const kind of ['cash', 'investment', 'real_estate', 'vehicle', 'crypto']) {
-    const { y, height } = await app.id(`kind-column-${kind}`).boundingBox();
-    expect(y + height).toBeLessThan(tabBar.y);
-  }
-});
+for (const [worth, mortgage] of [
+  ['positive', 1],
+  ['negative', 900_000_00],
+])
+  test(`with a ${worth} net worth, the five kinds are on the first screenful of a small phone`, async ({
+    app,
+    page,
+  }) => {
+    const data = household({ accounts: 10, snapshots: 3 });
+    data.live.find(({ kind }) => kind === 'mortgage').cents = mortgage;
+    await page.setViewportSize({ width: 375, height: 667 });
+    await app.restore(toBackup(data));
+    const tabBar = await app.id('tab-add').boundingBox();
+    for (const kind of ['cash', 'investment', 'real_estate', 'vehicle', 'crypto']) {
+      const { y, height } = await app.id(`kind-column-${kind}`).boundingBox();
+      expect(y + height).toBeLessThan(tabBar.y);
+    }
+  });
 
 test('an account is added and a snapshot saved by keyboard alone', async ({ app, page }) => {
   async function press(testID, key = 'Enter') {

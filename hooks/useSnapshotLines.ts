@@ -1,10 +1,12 @@
 import { useCallback, useMemo } from 'react';
 
+import type { Day } from '@/domain/day';
 import type { AccountSpans } from '@/domain/movement';
-import type { FullSnapshot, LinesBySnapshot, Snapshot } from '@/domain/snapshot';
+import type { FullSnapshot, LinesBySnapshot, Snapshot, SnapshotLine } from '@/domain/snapshot';
+import { snapshotOn } from '@/domain/timeline';
 
 import { useLoaded, type Loaded } from './useLoaded';
-import { useActions, useAppState, useTimeline } from './useTracker';
+import { useActions, useAppState, usePosition, useTimeline } from './useTracker';
 
 /** The lines of up to three snapshots. Those of the last two are at hand at once. */
 export function useSnapshotLines(a?: Snapshot, b?: Snapshot, c?: Snapshot): Loaded<LinesBySnapshot> {
@@ -38,4 +40,12 @@ export function useAccountSpans(accountIds: readonly string[]): Loaded<AccountSp
   );
   const loaded = useLoaded(load);
   return load ? loaded : { ...loaded, value: NO_SPANS };
+}
+
+/** The lines on a day that the live figures or a visible snapshot stand for. */
+export function useLinesOn(date: Day): Loaded<readonly SnapshotLine[]> {
+  const [position, { visible }] = [usePosition(), useTimeline()];
+  const snapshot = date === position.date ? undefined : snapshotOn(visible, date);
+  const { value, ...loaded } = useSnapshotLines(snapshot);
+  return { ...loaded, value: snapshot ? value?.get(snapshot.id) : position.lines };
 }

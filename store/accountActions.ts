@@ -10,15 +10,18 @@ import {
   type Account,
   type AccountEdit,
   type AccountFields,
+  type AccountTraits,
 } from '@/domain/account';
 import { snapshotDateError, type Day } from '@/domain/day';
+import { omitting } from '@/domain/draft';
+import type { Settings } from '@/domain/settings';
 import type { Change } from '@/services/repository/types';
 
 import type { AppState, Core, Outcome, Refusal } from './core';
 
 export interface AccountActions {
   /** `date` is the day that its balance is for, if that is not today. */
-  addAccount(fields: AccountFields, date?: Day): Promise<Outcome>;
+  addAccount(fields: AccountFields & AccountTraits, date?: Day): Promise<Outcome>;
   /**
    * Changes only what `edit` names. `seen` is the account as the user saw it: a balance typed over one that
    * has changed since is refused as `stale`.
@@ -35,6 +38,15 @@ const activeCount = ({ accounts }: AppState): number => activeAccounts(accounts)
 const hasRoom = (state: AppState, activeBefore = activeCount(state)): boolean =>
   allowsActiveAccounts(state.access, activeBefore, activeCount(state) + 1);
 
+function withTraits(settings: Settings, id: string, { isLiquid }: AccountTraits): Settings {
+  const { liquidOverrides: overrides } = settings;
+  if (isLiquid === undefined || isLiquid === (overrides[id] ?? null)) return settings;
+  return {
+    ...settings,
+    liquidOverrides: isLiquid === null ? omitting(overrides, id) : { ...overrides, [id]: isLiquid },
+  };
+}
+
 function editChange(
   state: AppState,
   seen: Account,
@@ -45,7 +57,10 @@ function editChange(
   if (!account || (edit.balance !== undefined && stampOf(account) !== stampOf(seen))) return 'stale';
   if (!isValidEdit(edit)) return 'invalid';
   if (account.archived && edit.archived === false && !hasRoom(state, activeBefore)) return 'locked';
-  return { accounts: [editedAccount(account, edit, state.now)] };
+  return {
+    accounts: [editedAccount(account, edit, state.now)],
+    settings: withTraits(state.settings, account.id, edit),
+  };
 }
 
 export function accountActions({ write, services }: Core): AccountActions {
@@ -56,9 +71,8 @@ export function accountActions({ write, services }: Core): AccountActions {
       write((state) => {
         if (!isValidEdit(fields) || (date && snapshotDateError(date, state.today))) return 'invalid';
         if (!hasRoom(state)) return 'locked';
-        return {
-          accounts: [newAccount(services.newId(), fields, nextSortOrder(state.accounts), state.now, date)],
-        };
+        const account = newAccount(services.newId(), fields, nextSortOrder(state.accounts), state.now, date);
+        return { accounts: [account], settings: withTraits(state.settings, account.id, fields) };
       }),
 
     editAccount: (seen, edit) =>

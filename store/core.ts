@@ -1,12 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { activeAccounts } from '@/domain/account';
+import { activeAccounts, lineOf } from '@/domain/account';
 import { dayOf } from '@/domain/day';
-import { isMet } from '@/domain/goal';
+import { isMet, standingOf } from '@/domain/goal';
 import type { Settings } from '@/domain/settings';
 import type { SnapshotLine } from '@/domain/snapshot';
 import { countAfter } from '@/domain/timeline';
-import { totalsOf } from '@/domain/totals';
 import type { Billing } from '@/services/billing/types';
 import type { Files } from '@/services/files/types';
 import type { DeviceLock, LockAnswer } from '@/services/lock/types';
@@ -93,7 +92,8 @@ function withGoalRenewed(state: AppState, change: Change): Change {
   const settings = change.settings ?? state.settings;
   const { goal } = settings;
   if (!goal?.wasAnnounced || (change.clear && !change.settings)) return change;
-  return isMet(goal, totalsOf(activeAccounts(applyChange(state, change).accounts)))
+  const lines = activeAccounts(applyChange(state, change).accounts).map(lineOf);
+  return isMet(goal, standingOf(goal.type, lines, settings.liquidOverrides))
     ? change
     : { ...change, settings: { ...settings, goal: { ...goal, wasAnnounced: false } } };
 }

@@ -144,9 +144,9 @@ export function createApp(services: Services): App {
       return () => stops.forEach((stop) => stop());
     },
 
-    loadKindHistory(since) {
-      const earliest = visibleSince(store.getState());
-      return repository.kindHistory(since > earliest ? since : earliest).then(upToToday);
+    loadKindHistory(dates) {
+      const since = visibleSince(store.getState());
+      return repository.kindHistory(dates.filter((date) => date >= since)).then(upToToday);
     },
     loadAccountHistory: (accountId) =>
       repository.accountHistory(accountId, visibleSince(store.getState())).then(upToToday),

@@ -1,6 +1,7 @@
 import { EARLIEST_DAY, isNewer, shiftDays, type Day, type Instant } from '@/domain/day';
 import { hasFullAccess } from '@/domain/entitlement';
-import { isMet } from '@/domain/goal';
+import { isMet, standingOf, type GoalType } from '@/domain/goal';
+import type { Money } from '@/domain/money';
 import { planNotifications, type NotificationPlan } from '@/domain/notificationPlan';
 import { momentOn } from '@/domain/reminder';
 import { dueReminder, snoozeEnd, type Reminder } from '@/domain/reminderRecord';
@@ -16,8 +17,13 @@ export const visibleSince = ({ timeline }: AppState): Day =>
 export const wouldBeLocked = ({ access, timeline }: AppState, date: Day, id?: string): boolean =>
   timeline.past.filter((other) => other.date > date && other.id !== id).length >= access.visibleSnapshots;
 
-export const hasGoalNews = ({ settings: { goal }, position }: AppState): boolean =>
-  goal !== null && !goal.wasAnnounced && isMet(goal, position.totals);
+export const liveStanding = ({ position, settings }: AppState, type: GoalType): Money =>
+  standingOf(type, position.lines, settings.liquidOverrides);
+
+export function hasGoalNews(state: AppState): boolean {
+  const { goal } = state.settings;
+  return goal !== null && !goal.wasAnnounced && isMet(goal, liveStanding(state, goal.type));
+}
 
 export const remindersWanted = ({ settings, access }: AppState): boolean =>
   settings.reminderEnabled && access.reminders;

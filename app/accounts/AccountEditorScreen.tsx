@@ -17,6 +17,7 @@ import { useHeld } from '@/hooks/useHeld';
 import { useAppState } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
 
+import { LiquidSwitch } from './AccountSwitches';
 import { BalanceCard } from './BalanceCard';
 import { AccountHistory } from './BalanceHistory';
 import { NameAndKind } from './NameAndKind';
@@ -75,6 +76,7 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
           onNext={() => pad.enter(form.fields[0])}
         />
         <BalanceCard account={account} date={date} form={form} pad={pad} onSubmit={save} />
+        <LiquidSwitch form={form} />
         <NoteField
           ref={noteInput}
           value={form.values.note}

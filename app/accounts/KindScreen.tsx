@@ -13,13 +13,15 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
+import type { Day } from '@/domain/day';
 import { factorAt } from '@/domain/factor';
 import { shares } from '@/domain/money';
-import { useActions, usePosition } from '@/hooks/useTracker';
+import { monthsUpTo } from '@/domain/position';
+import { useKindHistory } from '@/hooks/useKindHistory';
+import { useActions, usePosition, useTimeline } from '@/hooks/useTracker';
 
 import { BalanceHistory, usePaging } from './BalanceHistory';
 import { Equity, KindSummary } from './KindSummary';
-import { useKindTotals } from './useHistory';
 import { useReport } from '../feedback';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -74,7 +76,9 @@ export function KindScreen({ navigation, route }: ScreenProps<'Kind'>): ReactEle
   const accounts = usePosition().active.filter((account) => account.kind === kind);
   const accountShares = shares(accounts.map((account) => account.balance));
   const paging = usePaging();
-  const loaded = useKindTotals(paging.shown + 1);
+  const { visible } = useTimeline();
+  const needed = Math.max(paging.shown + 1, monthsUpTo<{ date: Day }>(usePosition(), visible).length);
+  const loaded = useKindHistory(useMemo(() => visible.slice(0, needed), [visible, needed]));
   const history = useMemo(
     () => loaded.value?.map((point) => ({ ...point, kind, balance: point.byKind[kind] ?? 0n })),
     [loaded.value, kind],

@@ -13,11 +13,11 @@ import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { kindMoves } from '@/domain/comparison';
 import type { Day } from '@/domain/day';
-import { KINDS_OF, sideOf, type Kind } from '@/domain/kind';
+import { sideOf, type Kind } from '@/domain/kind';
 import { shares } from '@/domain/money';
 import { isAboutAYearBefore } from '@/domain/period';
 import { snapshotOn } from '@/domain/timeline';
-import type { KindTotals } from '@/domain/totals';
+import { sharesOf, type KindTotals } from '@/domain/totals';
 import { useSnapshotPair } from '@/hooks/useSnapshotLines';
 import { useAppState, usePosition, useTimeline } from '@/hooks/useTracker';
 
@@ -45,12 +45,8 @@ export function KindSummary({ kind, history }: { kind: Kind; history?: readonly 
   const { byKind } = usePosition();
   const balance = byKind[kind] ?? 0n;
   const period = usePeriod(history, { kind, balance });
-  const kinds = KINDS_OF[sideOf(kind)];
   const shareIn = (totals: KindTotals): string =>
-    format.share(
-      shares(kinds.map((each) => totals[each] ?? 0n))[kinds.indexOf(kind)] ?? 0,
-      totals[kind] ?? 0n,
-    );
+    format.share(sharesOf(sideOf(kind), totals)[kind] ?? 0, totals[kind] ?? 0n);
   const base = history?.find(({ date }) => period.length > 1 && date === period[0]?.date);
   const then =
     base &&

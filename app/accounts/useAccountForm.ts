@@ -28,6 +28,7 @@ interface AccountValues {
   name: string;
   kind: Kind;
   note: string;
+  isLiquid: boolean | null;
   mode: Mode;
   /** Set while only the kind keeps it from units, so that going back to a kind that has them brings them back. */
   awaitsUnits?: boolean;
@@ -70,13 +71,14 @@ export function useAccountForm(account: Account | undefined, firstKind: Kind, da
       name: account?.name ?? '',
       kind: account?.kind ?? firstKind,
       note: account?.note ?? '',
+      isLiquid: store.getState().settings.liquidOverrides[account?.id ?? ''] ?? null,
       mode: modeOf(account),
       typed: {},
     },
     validate,
     onSubmit: () => write(),
   });
-  const { name, kind, note, mode, typed, seen = account } = form.values;
+  const { name, kind, note, isLiquid, mode, typed, seen = account } = form.values;
   const fields = fieldsOf(mode);
   const balance = readBalance(mode, typed, account, format.rules);
 
@@ -85,8 +87,8 @@ export function useAccountForm(account: Account | undefined, firstKind: Kind, da
     if (!seen)
       return amount === undefined
         ? 'invalid'
-        : actions.addAccount({ name, kind, note, factor, balance: amount }, date);
-    const rest: AccountEdit = { name, kind, note, archived };
+        : actions.addAccount({ name, kind, note, isLiquid, factor, balance: amount }, date);
+    const rest: AccountEdit = { name, kind, note, isLiquid, archived };
     const outcome = await actions.editAccount(seen, { ...rest, ...balance.edit });
     // A reminder can open a snapshot over this form, which may give the account a newer balance.
     const newer = store.getState().accounts.find(({ id }) => id === seen.id);

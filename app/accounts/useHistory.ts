@@ -1,10 +1,9 @@
 import { useCallback, useMemo } from 'react';
 
-import { EARLIEST_DAY, type Day } from '@/domain/day';
+import type { Day } from '@/domain/day';
 import type { Holding } from '@/domain/kind';
-import { twelveMonthsTo } from '@/domain/position';
+import { monthsUpTo } from '@/domain/position';
 import type { KindTotals } from '@/domain/totals';
-import { useHeld } from '@/hooks/useHeld';
 import { useLoaded, type Loaded } from '@/hooks/useLoaded';
 import { useActions, usePosition, useTimeline } from '@/hooks/useTracker';
 
@@ -25,29 +24,8 @@ export function useAccountHistory(accountId: string): Loaded<readonly Point[]> {
   );
 }
 
-type KindTotalsByDate = readonly { date: Day; byKind: KindTotals }[];
-
-/** Each kind's totals over the last twelve months, and at least `count` snapshots back. Newest first. */
-export function useKindTotals(count: number): Loaded<KindTotalsByDate> {
-  const actions = useActions();
-  const { visible } = useTimeline();
-  const needed = Math.max(count, twelveMonthsTo<{ date: Day }>({ date: usePosition().date }, visible).length);
-  const since = (visible[needed - 1] ?? visible.at(-1))?.date ?? EARLIEST_DAY;
-  const loaded = useLoaded(
-    useCallback(
-      async () => (visible.length > 0 ? actions.loadKindHistory(since) : []),
-      [actions, visible, since],
-    ),
-  );
-  // What is shown stays while more is read.
-  return { ...loaded, value: useHeld(loaded.value, !loaded.value && !loaded.error) };
-}
-
 /** The twelve months up to the live balance, oldest first. */
 export function usePeriod(history: readonly Point[] | undefined, { kind, balance }: Holding): Point[] {
   const { date } = usePosition();
-  return useMemo(
-    () => twelveMonthsTo({ date, kind, balance }, history ?? []),
-    [history, date, kind, balance],
-  );
+  return useMemo(() => monthsUpTo({ date, kind, balance }, history ?? []), [history, date, kind, balance]);
 }

@@ -3,12 +3,11 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Amount, AmountSentence, toneOf } from '@/components/Amount';
 import { Plot, type Series } from '@/components/charts/Plot';
+import { PointStepper } from '@/components/charts/PointStepper';
 import { useFormat } from '@/components/Format';
-import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { usePageWidth } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
-import { ChevronLeft, ChevronRight } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
@@ -53,7 +52,7 @@ export function ChartCards({ snapshots }: { snapshots: readonly Snapshot[] }): R
     label: t('charts.plot', { title, from: format.day(first.date), to: format.day(last.date) }),
     dates,
     size: { width, height: 200, hasAxes: true },
-    marker: { index: selected, onMove: select },
+    marker: { date: point.date, onMove: (date: Day) => select(dates.indexOf(date)) },
   });
 
   return (
@@ -75,26 +74,10 @@ export function ChartCards({ snapshots }: { snapshots: readonly Snapshot[] }): R
           </AmountSentence>
         </View>
         <Plot {...plot(t('netWorth'))} lines={netWorth} testID="net-worth-chart" />
-        <View className="flex-row items-center">
-          <IconButton
-            label={t('charts.earlier')}
-            glyph={ChevronLeft}
-            disabled={point === first}
-            onPress={() => select(selected - 1)}
-            className="bg-field"
-          />
-          <View accessible role="status" className="flex-1 items-center" testID="chart-point">
-            <Text variant="caption">{format.day(point.date)}</Text>
-            <Amount value={point.netWorth} withCode size={20} room={width - 96} />
-          </View>
-          <IconButton
-            label={t('charts.later')}
-            glyph={ChevronRight}
-            disabled={point === last}
-            onPress={() => select(selected + 1)}
-            className="bg-field"
-          />
-        </View>
+        <PointStepper index={selected} count={dates.length} onMove={select}>
+          <Text variant="caption">{format.day(point.date)}</Text>
+          <Amount value={point.netWorth} withCode size={20} room={width - 96} />
+        </PointStepper>
       </Card>
       <Card className="gap-2 rounded-3xl">
         <Text variant="heading" level={2}>

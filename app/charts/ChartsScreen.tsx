@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Path, Svg } from 'react-native-svg';
 
+import { RangeChoice } from '@/components/charts/RangeChoice';
 import { LockedFeature } from '@/components/Locked';
 import { Button } from '@/components/ui/Button';
-import { Segmented } from '@/components/ui/Choice';
 import { usePalette } from '@/components/ui/Display';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
-import { ArrowLeftRight, Camera, ChartLine } from '@/components/ui/icons';
+import { ArrowLeftRight, Camera, ChartLine, ChartPie } from '@/components/ui/icons';
 import { PageScroll, TabPage, TabTitle } from '@/components/ui/Page';
 import { useWords } from '@/components/Words';
 import { lastMonths } from '@/domain/period';
@@ -16,10 +16,6 @@ import { useAppState, useTimeline } from '@/hooks/useTracker';
 import { ChartCards } from './ChartCards';
 import { useNavigator } from '../navigation/routes';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
-
-const RANGES = ['3M', '1Y', 'All'] as const;
-type Range = (typeof RANGES)[number];
-const MONTHS: Record<Range, number> = { '3M': 3, '1Y': 12, All: Infinity };
 
 /** A drawing, not the user's data. */
 function LockedPreview(): ReactElement {
@@ -39,12 +35,13 @@ function LockedPreview(): ReactElement {
   );
 }
 
-function Charts({ range, onRange }: { range: Range; onRange(range: Range): void }): ReactElement {
+function Charts(): ReactElement {
   const t = useWords();
   const navigator = useNavigator();
   const startSnapshot = useStartSnapshot();
   const all = useTimeline().visible;
-  const snapshots = useMemo(() => lastMonths(all, MONTHS[range]), [all, range]);
+  const [months, setMonths] = useState(Infinity);
+  const snapshots = useMemo(() => lastMonths(all, months), [all, months]);
 
   if (all.length < 2) {
     return (
@@ -55,17 +52,15 @@ function Charts({ range, onRange }: { range: Range; onRange(range: Range): void 
   }
   return (
     <>
-      <Segmented
-        label={t('charts.range')}
-        options={RANGES.map((each) => ({
-          value: each,
-          label: t(`charts.ranges.${each}`),
-          testID: `range-${each}`,
-        }))}
-        value={range}
-        onChange={onRange}
-      />
+      <RangeChoice months={months} onChange={setMonths} />
       <ChartCards snapshots={snapshots} />
+      <Button
+        look="secondary"
+        glyph={ChartPie}
+        label={t('mix.open')}
+        onPress={() => navigator.navigate('Mix')}
+        testID="charts-mix"
+      />
       <Button
         look="secondary"
         glyph={ArrowLeftRight}
@@ -80,12 +75,11 @@ function Charts({ range, onRange }: { range: Range; onRange(range: Range): void 
 export function ChartsScreen(): ReactElement {
   const t = useWords();
   const isUnlocked = useAppState((state) => state.access.charts);
-  const [range, setRange] = useState<Range>('All');
   return (
     <TabPage>
       <PageScroll>
         <TabTitle>{t('tabs.Charts')}</TabTitle>
-        {isUnlocked ? <Charts range={range} onRange={setRange} /> : <LockedPreview />}
+        {isUnlocked ? <Charts /> : <LockedPreview />}
       </PageScroll>
     </TabPage>
   );

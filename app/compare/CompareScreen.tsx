@@ -1,40 +1,33 @@
 import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Amount, AmountSentence } from '@/components/Amount';
-import { useFormat } from '@/components/Format';
-import { KindMoves } from '@/components/KindMoves';
 import { LockedFeature } from '@/components/Locked';
-import { SectionLabel } from '@/components/Row';
 import { IconButton } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState, Pending } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { ArrowLeftRight } from '@/components/ui/icons';
 import { Page, PageList, PageScroll } from '@/components/ui/Page';
-import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
-import { compareAccounts, compareKinds, kindMoves, type KindMove, type Pair } from '@/domain/comparison';
-import { permilleChange } from '@/domain/money';
+import { compareAccounts, compareKinds } from '@/domain/comparison';
 import type { FullSnapshot, Snapshot } from '@/domain/snapshot';
 import { unlockedSnapshots } from '@/domain/timeline';
 import { useSnapshotPair } from '@/hooks/useSnapshotLines';
 import { useAppState, useTimeline } from '@/hooks/useTracker';
 
-import { CompareRow } from './CompareRow';
+import { CompareSummary } from './CompareSummary';
+import { CompareRow, TableHeading, useColumns, type TableRow } from './CompareTable';
 import { Shortcuts } from './Shortcuts';
 import { SnapshotPicker } from './SnapshotPicker';
 import type { ScreenProps } from '../navigation/routes';
 
-/** A heading, a row, or what moved between kinds. */
-type Item = string | (Pair & { name: string }) | KindMove[];
+/** A heading, or a row. */
+type Item = string | TableRow;
 
 const itemsOf = (a: FullSnapshot, b: FullSnapshot, t: TFunction): Item[] => [
   t('compare.accounts'),
   ...compareAccounts(a.lines, b.lines, b.date >= a.date ? 'b' : 'a'),
   t('compare.kinds'),
   ...compareKinds(a.lines, b.lines).map((pair) => ({ ...pair, name: t(`kinds.${pair.kind}`) })),
-  b.date >= a.date ? kindMoves(a.lines, b.lines) : kindMoves(b.lines, a.lines),
   t('compare.totals'),
   { name: t('assets'), side: 'asset', a: a.totalAssets, b: b.totalAssets },
   { name: t('liabilities'), side: 'liability', a: a.totalLiabilities, b: b.totalLiabilities },
@@ -43,12 +36,11 @@ const itemsOf = (a: FullSnapshot, b: FullSnapshot, t: TFunction): Item[] => [
 
 function Table({ start }: { start: [Snapshot, Snapshot] }): ReactElement {
   const t = useWords();
-  const format = useFormat();
   const [[a, b], setPair] = useState(start);
   const loaded = useSnapshotPair(a, b);
   const [fullA, fullB] = loaded.value ?? [];
   const items = useMemo(() => (fullA && fullB ? itemsOf(fullA, fullB, t) : []), [fullA, fullB, t]);
-  const permille = permilleChange(a.netWorth, b.netWorth);
+  const columns = useColumns(items.filter((item) => typeof item !== 'string'));
   const header = (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center gap-1">
@@ -62,32 +54,24 @@ function Table({ start }: { start: [Snapshot, Snapshot] }): ReactElement {
         <SnapshotPicker letter="b" value={b} onChange={(chosen) => setPair([chosen === a ? b : a, chosen])} />
       </View>
       <Shortcuts a={a} b={b} onPair={setPair} />
-      <Card className="rounded-3xl" accessible testID="compare-change">
-        <Text variant="label">{t('detail.change')}</Text>
-        <Amount value={b.netWorth - a.netWorth} changeOf="asset" withCode size={30} />
-        <AmountSentence>
-          {`${format.amount(a.netWorth)} → ${format.amount(b.netWorth)}${permille === null ? '' : ` (${format.percent(permille)})`}`}
-        </AmountSentence>
-      </Card>
+      <CompareSummary a={a} b={b} full={loaded.value} />
       {!loaded.value && <Pending {...loaded} />}
     </View>
   );
   return (
     <PageList
-      headerEstimate={280}
+      headerEstimate={420}
       data={items}
       getItemType={(item) => typeof item}
       ListHeaderComponent={header}
-      renderItem={({ item }) => {
-        if (typeof item === 'string') return <SectionLabel>{item}</SectionLabel>;
-        return Array.isArray(item) ? (
-          <View>
-            <KindMoves moves={item} className="px-4" />
-          </View>
+      ListFooterComponent={loaded.value && <View className="h-4 rounded-b-3xl bg-card" />}
+      renderItem={({ item, index }) =>
+        typeof item === 'string' ? (
+          <TableHeading title={item} columns={columns} isFirst={index === 0} />
         ) : (
-          <CompareRow {...item} />
-        );
-      }}
+          <CompareRow row={item} columns={columns} />
+        )
+      }
     />
   );
 }

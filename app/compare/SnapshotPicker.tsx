@@ -1,12 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { ROW_CARD, RowBody } from '@/components/Row';
 import { View } from '@/components/ui/host';
-import { List } from '@/components/ui/List';
-import { Sheet, SheetHeader } from '@/components/ui/Sheet';
+import { Sheet, SheetHeader, SheetList } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useWords } from '@/components/Words';
@@ -28,7 +26,6 @@ export function SnapshotPicker({ letter, value, onChange }: SnapshotPickerProps)
   const t = useWords();
   const format = useFormat();
   const snapshots = unlockedSnapshots(useTimeline());
-  const { bottom } = useSafeAreaInsets();
   const [isOpen, setOpen] = useState(false);
   const label = t('compare.choose', { letter: t(`compare.${letter}`) });
   const close = (): void => setOpen(false);
@@ -46,12 +43,11 @@ export function SnapshotPicker({ letter, value, onChange }: SnapshotPickerProps)
         <Sheet tall label={label} onClose={close}>
           <SheetHeader title={label} onClose={close} />
           <View role="radiogroup" aria-label={label} className="flex-1">
-            <List
+            <SheetList
               data={snapshots}
               initialScrollIndex={Math.max(0, snapshots.indexOf(value) - ROWS_ABOVE)}
               extraData={value}
               keyExtractor={({ id }) => id}
-              contentContainerStyle={{ paddingLeft: 16, paddingRight: 16, paddingBottom: bottom + 16 }}
               renderItem={({ item }) => (
                 <Touchable
                   role="radio"

@@ -20,16 +20,16 @@ import { useAppState, usePosition } from '@/hooks/useTracker';
 import { hasGoalNews } from '@/store/selectors';
 
 import { AccountRow, type AccountRowProps } from './AccountRow';
-import { LiveBreakdown, Overview, sidesInOrder } from './Overview';
+import { LiveBreakdown, Overview } from './Overview';
 import { useNavigator } from '../navigation/routes';
 
 type Item = { key: string } & (
   | { type: 'heading'; kind: Kind; total: Money }
   | { type: 'account'; row: AccountRowProps }
-  | { type: 'breakdown'; side: Side }
+  | { type: 'breakdown' }
 );
 
-/** The leading side's breakdown is in the header. The other's stands above its own accounts. */
+/** The assets' breakdown is in the header. Someone who owes more than they own sees their debts' rows first. */
 function itemsOf({ active, byKind, totals, baseline, date }: Position, spans?: AccountSpans): Item[] {
   const before = baseline && linesByAccount(baseline.lines);
   function rowOf(account: Account): Item {
@@ -44,21 +44,16 @@ function itemsOf({ active, byKind, totals, baseline, date }: Position, spans?: A
       { type: 'heading', key: kind, kind, total: byKind[kind] ?? 0n },
       ...items.map(rowOf),
     ]);
-  const [first, second] = sidesInOrder(totals);
-  const rest = itemsOn(second);
-  const hasBreakdown = rest.length > 0 || second === 'asset';
-  return [
-    ...itemsOn(first),
-    ...(hasBreakdown ? [{ type: 'breakdown', key: second, side: second } as const] : []),
-    ...rest,
-  ];
+  const [assets, debts] = [itemsOn('asset'), itemsOn('liability')];
+  if (debts.length > 0) debts.unshift({ type: 'breakdown', key: 'breakdown' });
+  return totals.netWorth < 0n ? [...debts, ...assets] : [...assets, ...debts];
 }
 
 function renderItem({ item }: { item: Item }): ReactElement {
   if (item.type === 'heading') return <KindHeading kind={item.kind} total={item.total} />;
   return (
     <View className={item.type === 'breakdown' ? 'pt-3' : 'pb-2'}>
-      {item.type === 'breakdown' ? <LiveBreakdown side={item.side} /> : <AccountRow {...item.row} />}
+      {item.type === 'breakdown' ? <LiveBreakdown side="liability" /> : <AccountRow {...item.row} />}
     </View>
   );
 }

@@ -12,7 +12,6 @@ import { useWords } from '@/components/Words';
 import { monthEnd, shiftDays } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
 import type { Side } from '@/domain/kind';
-import type { Totals } from '@/domain/totals';
 import { useAppState, usePosition } from '@/hooks/useTracker';
 import { dueDay } from '@/store/selectors';
 
@@ -24,10 +23,6 @@ import { DueCard } from '../reminders/DueCard';
 import { RemindersStopped, ReminderTrouble } from '../reminders/ReminderNotices';
 import { UnfinishedCorrections, UnfinishedSnapshot } from '../snapshot/Unfinished';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
-
-/** Someone who owes more than they own sees their debts first. */
-export const sidesInOrder = ({ netWorth }: Totals): [Side, Side] =>
-  netWorth < 0n ? ['liability', 'asset'] : ['asset', 'liability'];
 
 /** The change since the last snapshot or, while nothing differs from it, the change that led up to it. */
 function LiveHero(): ReactElement {
@@ -81,6 +76,7 @@ export function LiveBreakdown({ side }: { side: Side }): ReactElement {
       onPress={(kind, isEmpty) =>
         isEmpty ? navigator.navigate('AccountEditor', { kind }) : navigator.navigate('Kind', { kind })
       }
+      onOpen={side === 'asset' ? () => navigator.navigate('Mix') : undefined}
       testIDPrefix="kind-column"
     />
   );
@@ -108,10 +104,9 @@ function FirstAccount(): ReactElement {
 export function Overview(): ReactElement {
   const t = useWords();
   const startSnapshot = useStartSnapshot();
-  const { active, totals } = usePosition();
+  const { active } = usePosition();
   const due = useAppState(dueDay);
   const hasDraft = useAppState((state) => NEW_SNAPSHOT in state.drafts);
-  const [side] = sidesInOrder(totals);
   const hasAccounts = active.length > 0;
   return (
     <View className="gap-3">
@@ -132,9 +127,8 @@ export function Overview(): ReactElement {
       )}
       <UnfinishedCorrections />
       {!hasAccounts && <FirstAccount />}
-      {side === 'liability' && <GoalCard />}
-      <LiveBreakdown side={side} />
-      {side === 'asset' && hasAccounts && <GoalCard />}
+      <LiveBreakdown side="asset" />
+      {hasAccounts && <GoalCard />}
     </View>
   );
 }

@@ -11,10 +11,13 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useWords } from '@/components/Words';
 import { SHADOWS } from '@/constants/theme';
-import { forecastOf, progressOf, type Goal } from '@/domain/goal';
-import { abs, fromDecimal } from '@/domain/money';
+import type { Day } from '@/domain/day';
+import { forecastOf, progressOf, standingOf, type Goal } from '@/domain/goal';
+import { abs, fromDecimal, type Money } from '@/domain/money';
+import { monthsUpTo } from '@/domain/position';
+import { useLinesOn } from '@/hooks/useSnapshotLines';
 import { useActions, useAppState, usePosition, useTimeline } from '@/hooks/useTracker';
-import { hasGoalNews } from '@/store/selectors';
+import { hasGoalNews, liveStanding } from '@/store/selectors';
 import { cn } from '@/utils/cn';
 
 import { useReport } from '../feedback';
@@ -26,18 +29,28 @@ export function useGoalName(): string | undefined {
   const format = useFormat();
   const goal = useAppState((state) => state.settings.goal);
   if (!goal) return undefined;
-  return goal.type === 'debtFree' ? t('goal.debtFree') : format.round(fromDecimal(goal.target));
+  return t(`goal.names.${goal.type}`, { amount: format.round(fromDecimal(goal.target)) });
 }
 
-function Outlook({ goal }: { goal: Goal }): ReactElement {
+function Outlook({ goal, standing }: { goal: Goal; standing: Money }): ReactElement {
   const t = useWords();
   const format = useFormat();
   const today = useAppState((state) => state.today);
-  const forecast = forecastOf(goal, useTimeline().visible, usePosition(), today);
+  const overrides = useAppState((state) => state.settings.liquidOverrides);
+  const now = { date: usePosition().date, standing };
+  const [{ date: since } = now] = monthsUpTo<{ date: Day }>(now, useTimeline().visible);
+  const lines = useLinesOn(since).value;
+  if (!lines) return <Text variant="caption"> </Text>;
+  const forecast = forecastOf(
+    goal,
+    { date: since, standing: standingOf(goal.type, lines, overrides) },
+    now,
+    today,
+  );
   if (!forecast) return <Text variant="caption">{t('goal.tooEarly')}</Text>;
-  const { since, perMonth, date } = forecast;
+  const { perMonth, date } = forecast;
   const pace =
-    goal.type === 'netWorth'
+    goal.type !== 'debtFree'
       ? t('goal.perMonth', { amount: format.signed(perMonth) })
       : t(perMonth < 0n ? 'goal.owedPerMonth' : 'goal.paidPerMonth', {
           amount: format.amount(abs(perMonth)),
@@ -59,7 +72,7 @@ export function GoalCard(): ReactElement {
   const navigator = useNavigator();
   const goal = useAppState((state) => state.settings.goal);
   const name = useGoalName() ?? '';
-  const { totals } = usePosition();
+  const standing = useAppState((state) => liveStanding(state, goal?.type ?? 'netWorth'));
   const open = (): void => navigator.navigate('Goal');
   if (!goal)
     return (
@@ -74,7 +87,7 @@ export function GoalCard(): ReactElement {
       />
     );
 
-  const { percent, covered } = progressOf(goal, totals);
+  const { percent, covered } = progressOf(goal, standing);
   const isDebt = goal.type === 'debtFree';
   return (
     <Touchable onPress={open} className="gap-2 rounded-3xl bg-card p-4" style={SHADOWS.resting} testID="goal">
@@ -88,8 +101,12 @@ export function GoalCard(): ReactElement {
             : `${percent}%`}
         </AmountSentence>
       </Spread>
-      <Bar percent={percent} isGain={isDebt || percent === 100} />
-      {percent === 100 ? <Text variant="caption">{t('goal.met')}</Text> : <Outlook goal={goal} />}
+      <Bar percent={percent} color={isDebt || percent === 100 ? 'green' : 'accent'} />
+      {percent === 100 ? (
+        <Text variant="caption">{t('goal.met')}</Text>
+      ) : (
+        <Outlook goal={goal} standing={standing} />
+      )}
     </Touchable>
   );
 }

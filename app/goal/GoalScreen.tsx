@@ -18,11 +18,11 @@ import { fieldText } from '@/domain/figures';
 import { GOAL_TYPES } from '@/domain/goal';
 import { fromDecimal } from '@/domain/money';
 import { useActions, useAppState, usePosition } from '@/hooks/useTracker';
-import type { Outcome } from '@/store/core';
+import { liveStanding } from '@/store/selectors';
 
 import { failureText } from '../feedback';
 import type { ScreenProps } from '../navigation/routes';
-import { useFormExit } from '../navigation/useFormExit';
+import { useFormWrite } from '../navigation/useFormExit';
 
 const FIELDS = ['target'];
 
@@ -34,28 +34,26 @@ export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
   const { totals } = usePosition();
   const [goal] = useState(useAppState((state) => state.settings.goal));
   const [type, setType] = useState(goal?.type ?? (totals.netWorth < 0n ? 'debtFree' : 'netWorth'));
+  const standing = useAppState((state) => liveStanding(state, type));
   const [typed, setTyped] = useState<string>();
-  const [outcome, setOutcome] = useState<Outcome>();
-  const [finish, busy] = useFormExit(typed !== undefined);
+  const { run, busy, outcome, forgetOutcome } = useFormWrite(typed !== undefined);
 
   const { rules } = format;
-  const { text } = fieldText(typed, goal?.type === 'netWorth' ? fromDecimal(goal.target) : undefined, rules);
-  const { amount, error } = type === 'netWorth' ? parseAmount(text, rules) : { amount: 0n, error: undefined };
+  const { text } = fieldText(
+    typed,
+    goal && goal.type !== 'debtFree' ? fromDecimal(goal.target) : undefined,
+    rules,
+  );
+  const { amount, error } = type !== 'debtFree' ? parseAmount(text, rules) : { amount: 0n, error: undefined };
   const pad = usePad({
     fields: FIELDS,
     read: () => ({ text, rules }),
     write(_id, next) {
       setTyped(next);
-      setOutcome(undefined);
+      forgetOutcome();
     },
   });
 
-  const run = (write: () => Promise<Outcome>): Promise<void> =>
-    finish(async () => {
-      const result = await write();
-      setOutcome(result);
-      return result === 'saved';
-    });
   const save = (): Promise<void> =>
     run(async () => {
       // Saving it as it is must not start its bar again.
@@ -64,7 +62,7 @@ export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
     });
 
   const message = outcome === 'invalid' && (error ? format.amountError(error) : t(`goal.already.${type}`));
-  const label = t('goal.target', { code: format.currency });
+  const label = t(type === 'liquid' ? 'goal.liquidTarget' : 'goal.target', { code: format.currency });
   return (
     <Page title={t('goal.title')} onBack={navigation.goBack}>
       <FormScroll>
@@ -79,10 +77,10 @@ export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
           onChange={(chosen) => {
             pad.leave();
             setType(chosen);
-            setOutcome(undefined);
+            forgetOutcome();
           }}
         />
-        {type === 'netWorth' && (
+        {type !== 'debtFree' && (
           <Field label={label}>
             <AmountField
               pad={pad}
@@ -101,7 +99,7 @@ export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
         <ErrorLine message={message || null} testID="goal-error" />
         <AmountSentence className="text-center">
           {t(`goal.now.${type}`, {
-            amount: format.money(type === 'netWorth' ? totals.netWorth : totals.totalLiabilities),
+            amount: format.money(type === 'debtFree' ? -standing : standing),
           })}
         </AmountSentence>
         {goal && (

@@ -22,6 +22,8 @@ import { HistoryScreen } from '../history/HistoryScreen';
 import { SnapshotDetailScreen } from '../history/SnapshotDetailScreen';
 import { SnapshotEditorScreen } from '../history/SnapshotEditorScreen';
 import { ImportScreen } from '../import/ImportScreen';
+import { MixScreen } from '../mix/MixScreen';
+import { TargetMixScreen } from '../mix/TargetMixScreen';
 import { LegalScreen } from '../paywall/LegalScreen';
 import { PaywallScreen } from '../paywall/PaywallScreen';
 import { RemindersScreen } from '../reminders/RemindersScreen';
@@ -87,6 +89,8 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="AccountEditor" getComponent={() => AccountEditorScreen} />
         <Stack.Screen name="Kind" getComponent={() => KindScreen} />
         <Stack.Screen name="Goal" getComponent={() => GoalScreen} />
+        <Stack.Screen name="Mix" getComponent={() => MixScreen} />
+        <Stack.Screen name="TargetMix" getComponent={() => TargetMixScreen} />
         <Stack.Screen name="Archive" getComponent={() => ArchiveScreen} />
         <Stack.Screen name="SnapshotConfirm" getComponent={() => SnapshotConfirmScreen} options={SHEET} />
         <Stack.Screen name="CorrectSnapshot" getComponent={() => CorrectSnapshotScreen} options={SHEET} />

@@ -20,6 +20,8 @@ export type Routes = {
   Kind: { kind: Kind };
   Archive: undefined;
   Goal: undefined;
+  Mix: undefined;
+  TargetMix: undefined;
   /** Opens on `date` in place of today. */
   SnapshotConfirm: { date: Day } | undefined;
   CorrectSnapshot: { snapshotId: string };

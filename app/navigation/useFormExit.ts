@@ -1,9 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import { useConfirm } from '@/components/ui/Confirm';
 import { useWords } from '@/components/Words';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import type { Outcome } from '@/store/core';
 
 import { useClose, useNavigator } from './routes';
 
@@ -47,4 +48,25 @@ export function useFormExit(
     stage.current = 'done';
     go();
   });
+}
+
+interface FormWrite {
+  /** Closes the form if the write is saved. */
+  run(write: () => Promise<Outcome>): Promise<void>;
+  busy: boolean;
+  /** How the last write ended. */
+  outcome?: Outcome;
+  forgetOutcome(): void;
+}
+
+export function useFormWrite(isDirty: boolean): FormWrite {
+  const [finish, busy] = useFormExit(isDirty);
+  const [outcome, setOutcome] = useState<Outcome>();
+  const run: FormWrite['run'] = (write) =>
+    finish(async () => {
+      const result = await write();
+      setOutcome(result);
+      return result === 'saved';
+    });
+  return { run, busy, outcome, forgetOutcome: () => setOutcome(undefined) };
 }

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
 import { Card } from '@/components/ui/Card';
-import { Radios, Segmented, SwitchRow, type ChoiceProps } from '@/components/ui/Choice';
+import { Radios, Segmented, SwitchLabel, SwitchRow, type ChoiceProps } from '@/components/ui/Choice';
 import { usePageWidth, useTextScale } from '@/components/ui/Display';
 import { Field } from '@/components/ui/Field';
-import { View } from '@/components/ui/host';
 import { MomentField } from '@/components/ui/MomentField';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
@@ -131,10 +130,10 @@ export function ScheduleCard({ schedule, onChange }: ScheduleCardProps): ReactEl
           onPress={() => onChange({ reminderFollowUp: !schedule.reminderFollowUp })}
           testID="reminder-follow-up"
         >
-          <View>
-            <Text variant="item">{t('reminders.followUp', { count: FOLLOW_UP_DAYS })}</Text>
-            <Text variant="caption">{t('reminders.followUpBody')}</Text>
-          </View>
+          <SwitchLabel
+            title={t('reminders.followUp', { count: FOLLOW_UP_DAYS })}
+            hint={t('reminders.followUpBody')}
+          />
         </SwitchRow>
       )}
     </Card>

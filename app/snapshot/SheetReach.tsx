@@ -2,8 +2,7 @@
 import type { ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
-import { SwitchRow } from '@/components/ui/Choice';
-import { View } from '@/components/ui/host';
+import { SwitchLabel, SwitchRow } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { isHeldBack, reachesAccount } from '@/domain/sheetReach';
@@ -46,15 +45,13 @@ export function SendToDashboard({
       className="mb-2 rounded-xl bg-field px-3 py-2"
       testID="snapshot-update-live"
     >
-      <View>
-        <Text variant="control">{t('confirm.sendToDashboard')}</Text>
-        <Text variant="caption" className="text-body">
-          {t(sendsHeldBack ? 'confirm.sent' : 'confirm.heldBack', {
-            names: format.names(names),
-            count: names.length,
-          })}
-        </Text>
-      </View>
+      <SwitchLabel
+        title={t('confirm.sendToDashboard')}
+        hint={t(sendsHeldBack ? 'confirm.sent' : 'confirm.heldBack', {
+          names: format.names(names),
+          count: names.length,
+        })}
+      />
     </SwitchRow>
   );
 }

@@ -27,7 +27,14 @@ function SheetFrame({ title, children }: { title: string; children: ReactNode })
 }
 
 /** Screens that may hold unsaved work when a reminder opens the sheet over them. */
-const FORMS: (keyof Routes)[] = ['AccountEditor', 'CorrectSnapshot', 'SnapshotEditor', 'Goal', 'Import'];
+const FORMS: (keyof Routes)[] = [
+  'AccountEditor',
+  'CorrectSnapshot',
+  'SnapshotEditor',
+  'Goal',
+  'TargetMix',
+  'Import',
+];
 
 export function SnapshotConfirmScreen({ navigation, route }: ScreenProps<'SnapshotConfirm'>): ReactElement {
   const t = useWords();

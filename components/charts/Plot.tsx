@@ -24,13 +24,21 @@ interface PlotProps {
   lines: readonly Series[];
   /** Shows sizes and not only changes, for lines that are compared. */
   fromZero?: boolean;
+  /** Each line then stands on the one before, as a solid band. `shares` takes tenths of a percent. */
+  stacked?: 'amounts' | 'shares';
   size: PlotSize;
   /** With it, one date is marked, and a tap marks the nearest. */
-  marker?: { index: number; onMove(index: number): void };
+  marker?: { date: Day; onMove(date: Day): void };
   testID: string;
 }
 
 const tenths = (position: number): number => Math.round(position * 10) / 10;
+
+function piledUp(lines: readonly Series[]): Money[][] {
+  const tops: Money[][] = [];
+  for (const { values } of lines) tops.push(values.map((value, at) => value + (tops.at(-1)?.[at] ?? 0n)));
+  return tops;
+}
 
 function Axes({ geometry, height }: { geometry: Geometry; height: number }): ReactElement {
   const palette = usePalette();
@@ -55,20 +63,59 @@ function Axes({ geometry, height }: { geometry: Geometry; height: number }): Rea
   );
 }
 
-export function Plot({ label, dates, lines, fromZero, size, marker, testID }: PlotProps): ReactElement {
+export function Plot({
+  label,
+  dates,
+  lines,
+  fromZero,
+  stacked,
+  size,
+  marker,
+  testID,
+}: PlotProps): ReactElement {
   const format = useFormat();
   const palette = usePalette();
   const fade = useId();
   const { width, height, hasAxes } = size;
 
   const { geometry, paths } = useMemo(() => {
-    const amounts = [...lines.flatMap(({ values }) => values), ...(fromZero ? [0n] : [])];
-    const scales = geometryOf(dates, amounts, { width, height, hasAxes }, format);
-    const pathOf = ({ values }: Series): string =>
+    const heights = stacked ? piledUp(lines) : lines.map(({ values }) => values);
+    const amounts = [...heights.flat(), ...(fromZero || stacked ? [0n] : [])];
+    const scales = geometryOf(dates, amounts, { width, height, hasAxes }, format, stacked === 'shares');
+    const pathOf = (values: readonly Money[]): string =>
       `M${values.map((value, index) => `${tenths(scales.xs[index] ?? 0)},${tenths(scales.y(value))}`).join('L')}`;
-    return { geometry: scales, paths: lines.map(pathOf) };
-  }, [dates, lines, fromZero, width, height, hasAxes, format]);
-  const { xs, y, bottom } = geometry;
+    return { geometry: scales, paths: heights.map(pathOf) };
+  }, [dates, lines, fromZero, stacked, width, height, hasAxes, format]);
+  const { xs, x, y, bottom } = geometry;
+
+  const areaUnder = (index: number): string => `${paths[index]}L${xs.at(-1)},${bottom}L${xs[0]},${bottom}Z`;
+
+  /** Each band is the whole area under its top, so the highest is drawn first. */
+  const drawBands = (): ReactElement => (
+    <>
+      {lines
+        .map(({ color }, index) => (
+          <Path
+            key={color}
+            d={areaUnder(index)}
+            fill={palette[color]}
+            stroke={palette.card}
+            strokeWidth={0.5}
+          />
+        ))
+        .reverse()}
+      {marker && (
+        <Line
+          x1={x(marker.date)}
+          x2={x(marker.date)}
+          y1={4}
+          y2={bottom}
+          stroke={palette.ink}
+          strokeWidth={2}
+        />
+      )}
+    </>
+  );
 
   function draw({ color: name, values }: Series, index: number): ReactElement {
     const color = palette[name];
@@ -80,10 +127,7 @@ export function Plot({ label, dates, lines, fromZero, size, marker, testID }: Pl
             <Stop offset={1} stopColor={color} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        <Path
-          d={`${paths[index]}L${xs.at(-1)},${bottom}L${xs[0]},${bottom}Z`}
-          fill={`url(#${fade + name})`}
-        />
+        <Path d={areaUnder(index)} fill={`url(#${fade + name})`} />
         <Path
           d={paths[index]}
           fill="none"
@@ -94,8 +138,8 @@ export function Plot({ label, dates, lines, fromZero, size, marker, testID }: Pl
         />
         {marker && (
           <Circle
-            cx={xs[marker.index]}
-            cy={y(values[marker.index] ?? 0n)}
+            cx={x(marker.date)}
+            cy={y(values[dates.indexOf(marker.date)] ?? 0n)}
             r={5}
             fill={palette.card}
             stroke={color}
@@ -110,7 +154,7 @@ export function Plot({ label, dates, lines, fromZero, size, marker, testID }: Pl
     <View accessible role="img" aria-label={label} testID={testID} collapsable={false}>
       <Svg width={width} height={height}>
         <Axes geometry={geometry} height={height} />
-        {lines.map(draw)}
+        {stacked ? drawBands() : lines.map(draw)}
       </Svg>
     </View>
   );
@@ -119,7 +163,7 @@ export function Plot({ label, dates, lines, fromZero, size, marker, testID }: Pl
   const tap = Gesture.Tap()
     .runOnJS(true)
     .withTestId(testID)
-    .onEnd(({ x }) => marker.onMove(nearestIndex(xs, x)));
+    .onEnd((touch) => marker.onMove(dates[nearestIndex(xs, touch.x)] ?? marker.date));
   return (
     <GestureDetector gesture={tap} touchAction="pan-y">
       {drawing}

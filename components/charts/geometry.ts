@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 
-import { daysBetween, type Day } from '@/domain/day';
+import { dayNumber, daysBetween, type Day } from '@/domain/day';
 import type { Money } from '@/domain/money';
 import type { Format } from '@/utils/format';
 
@@ -28,6 +28,7 @@ export interface Geometry {
   right: number;
   /** The position of each date. */
   xs: number[];
+  x(date: Day): number;
   y(amount: Money): number;
   xTicks: { at: number; label: string }[];
   yTicks: { at: number; label: string; isZero: boolean }[];
@@ -73,22 +74,25 @@ export function geometryOf(
   amounts: readonly Money[],
   { width, height, hasAxes }: PlotSize,
   format: Format,
+  inPermille = false,
 ): Geometry {
   // Doubles are exact enough for pixels. Every printed figure comes from a bigint.
   const values = amounts.map(Number);
   const [low, high] = [values.reduce((a, b) => Math.min(a, b)), values.reduce((a, b) => Math.max(a, b))];
   const padding = high - low < 400 ? Math.max(400, Math.abs(high) * 0.01) : 0;
-  const times = dates.map((date) => Date.parse(date));
-  const span = [times[0] ?? 0, times.at(-1) ?? 0];
+  function across(...range: number[]): Pick<Geometry, 'x' | 'xs'> {
+    const scale = scaleLinear([dates[0] ?? '', dates.at(-1) ?? ''].map(dayNumber), range);
+    const x = (date: Day): number => scale(dayNumber(date));
+    return { x, xs: dates.map(x) };
+  }
   const y = scaleLinear().domain([low === 0 ? 0 : low - padding, high + padding]);
   if (!hasAxes) {
     y.range([height - BARE_MARGIN, BARE_MARGIN]);
-    const xs = times.map(scaleLinear(span, [BARE_MARGIN, width - BARE_MARGIN]));
     return {
       left: 0,
       right: width,
       bottom: height,
-      xs,
+      ...across(BARE_MARGIN, width - BARE_MARGIN),
       y: (amount) => y(Number(amount)),
       xTicks: [],
       yTicks: [],
@@ -98,18 +102,21 @@ export function geometryOf(
   const bottom = height - MARGIN.bottom;
   y.range([bottom, MARGIN.top]).nice(4);
   const ticks = y.ticks(4);
-  const labels = amountLabels(
-    ticks.map((tick) => BigInt(Math.round(tick))),
-    format,
-  );
+  const labels = inPermille
+    ? ticks.map((tick) => `${tick / 10}%`)
+    : amountLabels(
+        ticks.map((tick) => BigInt(Math.round(tick))),
+        format,
+      );
   const left = Math.max(...labels.map(widthInEms)) * LABEL_SIZE * 0.9 + MARGIN.gap;
   const right = width - MARGIN.right;
 
-  const xs = times.map(scaleLinear(span, [left + MARGIN.gap, right]));
+  const { x, xs } = across(left + MARGIN.gap, right);
   return {
     left,
     right,
     bottom,
+    x,
     xs,
     y: (amount) => y(Number(amount)),
     xTicks: dateTicks(dates, xs, width, format),

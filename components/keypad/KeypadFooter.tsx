@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Keys } from './Keys';
 import { useFieldInUse, type Pad } from './pad';
 import { Button, IconButton, type ButtonProps } from '../ui/Button';
+import { useIsShortScreen } from '../ui/Display';
 import { ErrorLine } from '../ui/Field';
 import { View } from '../ui/host';
 import { ArrowUp, ChevronDown } from '../ui/icons';
@@ -11,9 +11,6 @@ import { Footer, useInKeyboardsPlace } from '../ui/Page';
 import { KEEPS_FOCUS, NO_TAB_STOP } from '../ui/platform';
 import { useShield } from '../ui/Shield';
 import { useWords } from '../Words';
-
-/** On a screen shorter than this, the keys are as low as a thumb allows. */
-const TALL_SCREEN = 700;
 
 interface KeypadFooterProps {
   pad: Pad;
@@ -29,7 +26,7 @@ interface KeypadFooterProps {
 export function KeypadFooter({ pad, fields, children, error, save }: KeypadFooterProps): ReactElement {
   const t = useWords();
   const id = useFieldInUse(pad);
-  const height = useWindowDimensions().height < TALL_SCREEN ? 44 : 52;
+  const height = useIsShortScreen() ? 44 : 52;
   const isOpen = id !== undefined;
   const isLast = id === fields.at(-1);
   const steps = isOpen && fields.length > 1;

@@ -27,9 +27,9 @@ export function GradientCard({ children }: { children: ReactNode }): ReactElemen
   );
 }
 
+export const SPREAD = 'flex-row flex-wrap items-center justify-between gap-x-3';
+
 /** A label and its value, which drops to the next line when both do not fit. */
 export function Spread({ className, ...props }: ViewProps): ReactElement {
-  return (
-    <View className={cn('flex-row flex-wrap items-center justify-between gap-x-3', className)} {...props} />
-  );
+  return <View className={cn(SPREAD, className)} {...props} />;
 }

@@ -98,6 +98,17 @@ interface SwitchRowProps extends Omit<TouchableProps, 'children'> {
   children: ReactElement;
 }
 
+export function SwitchLabel({ title, hint }: { title: string; hint: string }): ReactElement {
+  return (
+    <>
+      <Text variant="item">{title}</Text>
+      <Text variant="caption" className="text-body">
+        {hint}
+      </Text>
+    </>
+  );
+}
+
 /** The whole row is the switch. It shows `on` and never moves by itself. */
 export function SwitchRow({ on, children, className, ...props }: SwitchRowProps): ReactElement {
   return (

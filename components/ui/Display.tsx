@@ -8,12 +8,14 @@ import { createStyles, type Style, type StyleOf } from './styles';
 
 /** Text grows with the user's setting up to this. */
 const LARGEST_TEXT_SCALE = 2;
+const SHORTEST_TALL_SCREEN = 700;
 
 interface Display {
   palette: Palette;
   styleOf: StyleOf;
   windowWidth: number;
   textScale: number;
+  isShort: boolean;
 }
 
 const DisplayContext = createContext<Display>({
@@ -21,21 +23,24 @@ const DisplayContext = createContext<Display>({
   styleOf: () => ({}),
   windowWidth: 0,
   textScale: 1,
+  isShort: false,
 });
 
 /** Listens to the system once, in place of every icon and amount listening for itself. */
 export function DisplayProvider({ children }: { children: ReactNode }): ReactElement {
   const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth, height, fontScale } = useWindowDimensions();
+  const isShort = height < SHORTEST_TALL_SCREEN;
   const styleOf = useMemo(() => createStyles(palette), [palette]);
   const display = useMemo(
     () => ({
       palette,
       styleOf,
       windowWidth,
+      isShort,
       textScale: Math.min(textScaleOf(fontScale), LARGEST_TEXT_SCALE),
     }),
-    [palette, styleOf, windowWidth, fontScale],
+    [palette, styleOf, windowWidth, isShort, fontScale],
   );
   return <DisplayContext value={display}>{children}</DisplayContext>;
 }
@@ -51,6 +56,8 @@ export const usePalette = (): Palette => use(DisplayContext).palette;
 
 /** How much larger than usual the user wants text. */
 export const useTextScale = (): number => use(DisplayContext).textScale;
+
+export const useIsShortScreen = (): boolean => use(DisplayContext).isShort;
 
 export const useWindowWidth = (): number => use(DisplayContext).windowWidth;
 

@@ -43,11 +43,21 @@ export const Icon = memo(function Icon({
   );
 });
 
-export function IconTile({ glyph, hue, size = 40 }: { glyph: Glyph; hue: Hue; size?: number }): ReactElement {
+export function IconTile({
+  glyph,
+  hue,
+  size = 40,
+  className = '',
+}: {
+  glyph: Glyph;
+  hue: Hue;
+  size?: number;
+  className?: string;
+}): ReactElement {
   const backgroundColor = usePalette()[`${hue}-wash`];
   return (
     <View
-      className="items-center justify-center"
+      className={`items-center justify-center ${className}`}
       style={{ width: size, height: size, borderRadius: size * 0.35, backgroundColor }}
     >
       <Icon glyph={glyph} color={hue} size={Math.round(size * 0.47)} />

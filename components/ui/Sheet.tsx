@@ -8,6 +8,7 @@ import { cn } from '@/utils/cn';
 import { IconButton } from './Button';
 import { X } from './icons';
 import { Cover, Layer } from './Layers';
+import { List, type ListProps } from './List';
 import { Rise } from './Rise';
 import { useShield } from './Shield';
 import { FocusedTitle } from './Text';
@@ -66,5 +67,16 @@ export function Sheet({ label, tall, onClose, children }: SheetProps): ReactElem
         </View>
       </Cover>
     </Layer>
+  );
+}
+
+/** Fills a tall sheet. */
+export function SheetList<Item>(props: ListProps<Item>): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <List
+      contentContainerStyle={{ paddingLeft: 16, paddingRight: 16, paddingBottom: bottom + 16 }}
+      {...props}
+    />
   );
 }

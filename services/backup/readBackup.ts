@@ -10,6 +10,7 @@ import { KINDS, type Kind } from '@/domain/kind';
 import { fromDecimal, toDecimal, type Money } from '@/domain/money';
 import { FREQUENCIES, LATEST_FIXED_DAY } from '@/domain/reminder';
 import { makeSnapshot, newestFirst, type FullSnapshot } from '@/domain/snapshot';
+import { targetMixError } from '@/domain/targetMix';
 import { cleanNote, nameError, noteTooLong, repairedName } from '@/domain/text';
 import { inChunks, type OnProgress } from '@/utils/chunks';
 
@@ -109,6 +110,11 @@ const fileSchema = z.object({
   settings: z.object({
     baseCurrency: currency,
     goal: goalSchema.nullable().default(null),
+    targetMix: z
+      .record(z.enum(KINDS), z.number())
+      .refine((mix) => !targetMixError(mix))
+      .nullish(),
+    liquidOverrides: z.record(id, z.boolean()).optional(),
     reminderEnabled: z.boolean(),
     reminderEnabledAt: instant.nullable(),
     reminderBefore: z.object({ day, answeredFrom: day, isSkipped: z.boolean() }).nullish(),

@@ -10,6 +10,8 @@ import { BACKUP_FORMAT, BACKUP_VERSION, type Backup, type BackupSettings } from 
 const settingsJson = (settings: BackupSettings): BackupSettings => ({
   baseCurrency: settings.baseCurrency,
   goal: settings.goal,
+  targetMix: settings.targetMix,
+  liquidOverrides: settings.liquidOverrides,
   reminderEnabled: settings.reminderEnabled,
   reminderEnabledAt: settings.reminderEnabledAt,
   reminderRecord: settings.reminderRecord,

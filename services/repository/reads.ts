@@ -108,12 +108,13 @@ export const readLines = async (db: SQLiteDatabase, snapshotId: string): Promise
 
 export async function readKindHistory(
   db: SQLiteDatabase,
-  since: Day,
+  dates: readonly Day[],
 ): Promise<{ date: Day; byKind: KindTotals }[]> {
   const rows = await selectJson<[Day, Record<string, string>][]>(
     db,
-    `SELECT json_group_array(json_array(date, json(kind_totals)) ORDER BY date DESC) FROM snapshots WHERE date >= ?`,
-    since,
+    `SELECT json_group_array(json_array(date, json(kind_totals)) ORDER BY date DESC)
+     FROM snapshots WHERE date IN (SELECT value FROM json_each(?))`,
+    JSON.stringify(dates),
   );
   return rows.map(([date, texts]) => {
     const byKind: KindTotals = {};

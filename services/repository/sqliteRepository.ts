@@ -67,7 +67,7 @@ export function createSqliteRepository(): Repository {
       }),
 
     lines: (snapshotId) => read((db) => readLines(db, snapshotId)),
-    kindHistory: (since) => read((db) => readKindHistory(db, since)),
+    kindHistory: (dates) => read((db) => readKindHistory(db, dates)),
     accountHistory: (accountId, since) => read((db) => readAccountHistory(db, accountId, since)),
     accountSpans: (accountIds, until) => read((db) => readAccountSpans(db, accountIds, until)),
     fullSnapshots: (since, onProgress) => read((db) => readFullSnapshots(db, since, onProgress)),

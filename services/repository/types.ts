@@ -43,8 +43,8 @@ export interface Repository {
   load(): Promise<Stored>;
   commit(change: Change, onProgress?: OnProgress): Promise<void>;
   lines(snapshotId: string): Promise<SnapshotLine[]>;
-  /** Newest first, from the given day on. */
-  kindHistory(since: Day): Promise<{ date: Day; byKind: KindTotals }[]>;
+  /** Of the snapshots on these days, newest first. */
+  kindHistory(dates: readonly Day[]): Promise<{ date: Day; byKind: KindTotals }[]>;
   /** Newest first, from the given day on. */
   accountHistory(accountId: string, since: Day): Promise<(Holding & { date: Day })[]>;
   /** Only of those that a snapshot up to the given day holds. */

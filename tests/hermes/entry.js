@@ -133,8 +133,12 @@ async function years() {
     );
     say(
       'goal',
-      progressOf(settings.goal, snapshots[0]),
-      forecastOf(settings.goal, snapshots, state().position, today),
+      progressOf(settings.goal, snapshots[0].netWorth),
+      forecastOf(
+        settings.goal,
+        ...[snapshots.at(-1), snapshots[0]].map(({ date, netWorth }) => ({ date, standing: netWorth })),
+        today,
+      ),
     );
   }
   await actions.exportCsv('save');

@@ -5,6 +5,7 @@ import { household, toBackup } from '../../browser/household.js';
 import { createDevice } from '../../phone/device.mjs';
 import { drive } from '../../phone/driver.mjs';
 import { textOf } from '../../phone/text.mjs';
+import { followMixStory } from '../support/mixStory.js';
 
 for (const platform of ['ios', 'android']) {
   describe(platform, () => {
@@ -48,6 +49,17 @@ for (const platform of ['ios', 'android']) {
       assert.equal(await app.read('net-worth'), '4,857.00 GBP');
       await app.tap('tab-history');
       assert.match(await app.read('history-row'), /4,857.00 GBP First snapshot$/);
+    });
+
+    test('the mix, liquid net worth, the target and Compare match hand sums', async () => {
+      await launch();
+      await followMixStory(app);
+    });
+
+    test('the five columns are on the first screenful of a small phone', async () => {
+      await launchWithData({ width: 375, height: 667, insets: { top: 20, bottom: 0 } });
+      const { y, height } = await app.waitFor('kind-column-cash');
+      assert.ok(y + height < (await app.waitFor('tab-add')).y);
     });
 
     test('a reminder tapped while the app is not running opens the sheet, once', async () => {

@@ -100,7 +100,7 @@ test('8. an account missing from A compares from 0, without a percentage', async
   ];
   await launch({ plan: 'lifetime', snapshots });
   await taps('tab-history', 'history-row', 'snapshot-compare');
-  expect(textsOf('compare-row')).toContain('Coins +2,000.00 0.00 → 2,000.00 —');
+  expect(textsOf('compare-row')).toContain('Coins Crypto 0.00 2,000.00 +2,000.00 —');
 });
 
 test('9. charts need two snapshots', async () => {

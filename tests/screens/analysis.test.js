@@ -45,15 +45,25 @@ test('Compare uses the later name, marks a change of side, and swaps', async () 
   await launch({ plan: 'lifetime', snapshots: [a, b] });
   await taps('tab-charts', 'open-compare');
   expect(textsOf('compare-row')).toEqual([
-    'Overdraft −150.00 100.00 → −50.00 −150% Changed side, so debt shows as negative',
-    'Cash −100.00 100.00 → 0.00 −100%',
-    'Other debts +50.00 0.00 → 50.00 —',
-    'Assets −100.00 100.00 → 0.00 −100%',
-    'Liabilities +50.00 0.00 → 50.00 —',
-    'Net worth −150.00 100.00 → −50.00 −150%',
+    'Overdraft Other debt 100.00 −50.00 −150.00 −150% Changed side, so debt shows as negative',
+    'Cash 100.00 0.00 −100.00 −100%',
+    'Other debts 0.00 50.00 +50.00 —',
+    'Assets 100.00 0.00 −100.00 −100%',
+    'Liabilities 0.00 50.00 +50.00 —',
+    'Net worth 100.00 −50.00 −150.00 −150%',
   ]);
   await tap('Swap A and B');
-  expect(textsOf('compare-row')[0]).toMatch('Overdraft +150.00 −50.00 → 100.00 +300%');
+  expect(textsOf('compare-row')[0]).toMatch('Overdraft Other debt −50.00 100.00 +150.00 +300%');
+});
+
+test('one huge amount puts every row of Compare on two lines', async () => {
+  const accounts = [account('Tin', 'cash', 5), account('Tower', 'real_estate', 900_000_000_000)];
+  await launch({
+    plan: 'lifetime',
+    snapshots: [snapshot('2026-11-01', accounts), snapshot('2026-12-01', accounts)],
+  });
+  await taps('tab-charts', 'open-compare');
+  expect(textsOf('compare-row')[0]).toMatch('5.00 → 5.00');
 });
 
 test('Charts and Compare are locked on the free tier, and Compare locks again with a lapse', async () => {

@@ -149,7 +149,7 @@ async function expectSameFigures(app, life, history) {
 
   const charts = [3, 12].map((months) => lastMonths(timeline.visible, months));
   expect(charts.map(([first]) => first.date)).toEqual([3, 12].map(life.periodStart));
-  const kinds = await app.actions.loadKindHistory('');
+  const kinds = await app.actions.loadKindHistory(dates);
   const kindsOn = (day) =>
     Object.entries(kinds.find(({ date }) => date === day).byKind).map(([kind, balance]) => ({
       kind,

@@ -47,7 +47,7 @@ describe.each([
     expect(await repository.lines('unknown')).toEqual([]);
     expect(await repository.fullSnapshots('2026-01-31')).toEqual([MARCH, JANUARY]);
     expect(await repository.fullSnapshots('2026-02-01')).toEqual([MARCH]);
-    expect(await repository.kindHistory('2026-02-01')).toEqual([
+    expect(await repository.kindHistory(['2026-03-31'])).toEqual([
       { date: '2026-03-31', byKind: { loan: 0n, vehicle: 1_200_000n } },
     ]);
     expect(await repository.accountHistory('Cash', EARLIEST_DAY)).toEqual([
@@ -129,6 +129,8 @@ describe.each([
       '99999999999999.00',
       '99999999999999.01',
     ]);
-    expect((await repository.kindHistory(EARLIEST_DAY))[1].byKind).toEqual({ cash: 9_999_999_999_999_901n });
+    expect((await repository.kindHistory(['2026-04-30']))[0].byKind).toEqual({
+      cash: 9_999_999_999_999_901n,
+    });
   });
 });

@@ -36,8 +36,10 @@ export function createMemoryRepository() {
 
     lines: async (snapshotId) => linesById.get(snapshotId) ?? [],
 
-    kindHistory: async (since) =>
-      snapshotsSince(since).map(({ date, lines }) => ({ date, byKind: kindTotalsOf(lines) })),
+    kindHistory: async (dates) =>
+      snapshotsSince('')
+        .filter(({ date }) => dates.includes(date))
+        .map(({ date, lines }) => ({ date, byKind: kindTotalsOf(lines) })),
 
     accountHistory: async (accountId, since) =>
       snapshotsSince(since).flatMap(({ date, lines }) =>

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { SwitchLabel, SwitchRow } from '@/components/ui/Choice';
+import { useWords } from '@/components/Words';
+import { sideOf } from '@/domain/kind';
+import { isLiquidByDefault } from '@/domain/liquid';
+
+import type { AccountForm } from './useAccountForm';
+
+export function LiquidSwitch({ form }: { form: AccountForm }): ReactElement {
+  const t = useWords();
+  const { kind, isLiquid } = form.values;
+  const usual = isLiquidByDefault(kind);
+  const isOn = isLiquid ?? usual;
+  return (
+    <SwitchRow
+      on={isOn}
+      onPress={() => void form.setFieldValue('isLiquid', isOn === usual ? !isOn : null)}
+      testID="account-liquid"
+    >
+      <SwitchLabel title={t('account.liquid')} hint={t(`account.liquidHint.${sideOf(kind)}`)} />
+    </SwitchRow>
+  );
+}

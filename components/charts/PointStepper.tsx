@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { IconButton } from '../ui/Button';
+import { View } from '../ui/host';
+import { ChevronLeft, ChevronRight } from '../ui/icons';
+import { useWords } from '../Words';
+
+interface PointStepperProps {
+  index: number;
+  count: number;
+  onMove(index: number): void;
+  /** What the marked point reads. */
+  children: ReactNode;
+}
+
+export function PointStepper({ index, count, onMove, children }: PointStepperProps): ReactElement {
+  const t = useWords();
+  return (
+    <View className="flex-row items-center">
+      <IconButton
+        label={t('charts.earlier')}
+        glyph={ChevronLeft}
+        disabled={index === 0}
+        onPress={() => onMove(index - 1)}
+        className="bg-field"
+      />
+      <View accessible role="status" className="flex-1 items-center" testID="chart-point">
+        {children}
+      </View>
+      <IconButton
+        label={t('charts.later')}
+        glyph={ChevronRight}
+        disabled={index === count - 1}
+        onPress={() => onMove(index + 1)}
+        className="bg-field"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { Segmented } from '../ui/Choice';
+import { useWords } from '../Words';
+
+const MONTHS = { '3M': 3, '1Y': 12, All: Infinity };
+
+export function RangeChoice({
+  months,
+  onChange,
+}: {
+  months: number;
+  onChange(months: number): void;
+}): ReactElement {
+  const t = useWords();
+  return (
+    <Segmented
+      label={t('charts.range')}
+      options={(['3M', '1Y', 'All'] as const).map((range) => ({
+        value: MONTHS[range],
+        label: t(`charts.ranges.${range}`),
+        testID: `range-${range}`,
+      }))}
+      value={months}
+      onChange={onChange}
+    />
+  );
+}
