@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { Money } from '@/domain/money';
 import type { Totals } from '@/domain/totals';
@@ -13,16 +13,23 @@ import { TrendingDown, TrendingUp } from './ui/icons';
 import { Text } from './ui/Text';
 import { useWords } from './Words';
 
-export interface HeroNote {
+interface HeroNote {
   text: string;
   change: Money;
   testID?: string;
+  boxTestID?: string;
 }
 
 const PADDING = 20;
 const PILL_INSET = 40;
 
-function Pill({ text, change, testID, onGradient }: HeroNote & { onGradient: boolean }): ReactElement {
+function Pill({
+  text,
+  change,
+  testID,
+  boxTestID,
+  onGradient,
+}: HeroNote & { onGradient: boolean }): ReactElement {
   let [fill, ink, icon]: [string, string, IconColor] = ['bg-field', 'text-body', 'body'];
   // On coral, green or red would not be legible, so there the sign and the arrow say it.
   if (onGradient) [fill, ink, icon] = ['bg-black/25', 'text-white', 'white'];
@@ -34,6 +41,7 @@ function Pill({ text, change, testID, onGradient }: HeroNote & { onGradient: boo
         'mt-1.5 max-w-full flex-row items-center gap-1.5 self-start rounded-xl px-2.5 py-0.5',
         fill,
       )}
+      testID={boxTestID}
     >
       {change !== 0n && <Icon glyph={change > 0n ? TrendingUp : TrendingDown} color={icon} size={14} />}
       <AmountSentence
@@ -50,13 +58,13 @@ function Pill({ text, change, testID, onGradient }: HeroNote & { onGradient: boo
 interface HeroProps {
   totals: Totals;
   pill?: HeroNote;
-  /** A line beneath the pill, or in its place. */
-  quiet?: Omit<HeroNote, 'change'>;
+  /** A line beneath the pill, or in its place. It is given the colour that can be read there. */
+  caption?(className: string): ReactNode;
   testIDPrefix?: string;
 }
 
 /** The net worth. A negative one is red, which coral would swallow, so it gets a plain card. */
-export function Hero({ totals, pill, quiet, testIDPrefix = '' }: HeroProps): ReactElement {
+export function Hero({ totals, pill, caption, testIDPrefix = '' }: HeroProps): ReactElement {
   const t = useWords();
   const room = usePageWidth() - 2 * PADDING;
   const onGradient = totals.netWorth >= 0n;
@@ -85,11 +93,7 @@ export function Hero({ totals, pill, quiet, testIDPrefix = '' }: HeroProps): Rea
         testID={`${testIDPrefix}net-worth`}
       />
       {pill && <Pill {...pill} onGradient={onGradient} />}
-      {quiet && (
-        <Text variant="caption" className={cn('pt-1.5', onGradient && ink)} testID={quiet.testID}>
-          {quiet.text}
-        </Text>
-      )}
+      {caption?.(cn('pt-1.5', onGradient && ink))}
       <View className={cn('my-3 h-px', onGradient ? 'bg-white/20' : 'bg-line')} />
       <View className="flex-row flex-wrap gap-x-3 gap-y-2">
         {column('assets', totals.totalAssets)}

@@ -32,6 +32,7 @@ export interface Account extends AccountFields {
 export interface AccountTraits {
   /** Null follows the kind. */
   isLiquid?: boolean | null;
+  wasAlreadyHad?: boolean;
 }
 
 /** Names only what the user changed. */

@@ -1,5 +1,5 @@
 // How long ago an amount was last typed, as opposed to carried along by a snapshot.
-import { isNewer, shiftDays, type Day } from './day';
+import { daysBetween, EARLIEST_DAY, isNewer, shiftDays, type Day } from './day';
 import type { Holding, Kind } from './kind';
 import type { Money } from './money';
 
@@ -8,6 +8,25 @@ const VALUED_YEARLY: readonly Kind[] = ['real_estate', 'vehicle', 'other_asset']
 /** An age that a wrong clock has left unknown counts as old. */
 export const isStale = ({ kind, balance }: Holding, valuedOn: Day, today: Day): boolean =>
   balance > 0n && !isNewer(valuedOn, shiftDays(today, VALUED_YEARLY.includes(kind) ? -366 : -91), today);
+
+const BEHIND_DAYS = 28;
+
+/** An age is worth knowing when it is old, or four weeks behind that of the account typed last. */
+export const isAgeWorthKnowing = (
+  account: Holding & { valuedOn: Day },
+  lastTypedOn: Day,
+  today: Day,
+): boolean =>
+  isStale(account, account.valuedOn, today) ||
+  (account.balance > 0n &&
+    account.valuedOn < lastTypedOn &&
+    daysBetween(account.valuedOn, lastTypedOn) >= BEHIND_DAYS);
+
+export const lastTypedOn = (accounts: readonly { valuedOn: Day }[], today: Day): Day =>
+  accounts.reduce((last, { valuedOn }) => (isNewer(valuedOn, last, today) ? valuedOn : last), EARLIEST_DAY);
+
+/** Passing its row with Next counts as typing the same amount. */
+export const canStayTheSame = (kind: Kind): boolean => kind === 'cash' || kind === 'credit_card';
 
 /**
  * For data that did not record it: the first day of the unbroken run of this balance that leads up to `asOf`.

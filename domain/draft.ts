@@ -32,6 +32,8 @@ export interface SnapshotDraft {
   source: RowSource | null;
   /** By account id. */
   rows: Record<string, TypedRow>;
+  /** The ids of the accounts whose rows were passed with Next. That alone is nothing to lose. */
+  passed?: readonly string[];
   /** Null while untouched. */
   note: string | null;
   /** The saved note that `note` was typed over. */

@@ -62,6 +62,7 @@ const SHORTEST_HISTORY_DAYS = 28;
 const LONGEST_WAIT_DAYS = 18_262n;
 
 export interface Forecast {
+  /** In whole units. */
   perMonth: Money;
   /** Null when the pace leads away, or would take over 50 years. */
   date: Day | null;
@@ -77,7 +78,7 @@ export function forecastOf(goal: Goal, from: Point, to: Point, today: Day): Fore
   const days = daysBetween(from.date, to.date);
   if (days < SHORTEST_HISTORY_DAYS) return null;
   const gain = to.standing - from.standing;
-  const perMonth = divideRounded(gain * 365n, BigInt(days * 12));
+  const perMonth = divideRounded(gain * 365n, BigInt(days * 12), 100n);
   const wait =
     gain > 0n ? divideRounded((fromDecimal(goal.target) - to.standing) * BigInt(days), gain) : null;
   if (wait === null || wait > LONGEST_WAIT_DAYS) return { perMonth, date: null };

@@ -33,7 +33,12 @@ export const effectOf = (side: Side, amount: Money): Money => (side === 'asset' 
 export const worthOf = ({ kind, balance }: Holding): Money => effectOf(sideOf(kind), balance);
 
 export const isPaidOff = ({ kind, balance }: Holding): boolean =>
-  sideOf(kind) === 'liability' && balance === 0n;
+  balance === 0n && (kind === 'mortgage' || kind === 'loan');
+
+/** Paid off or sold. Other kinds pass through zero and carry on. */
+export const hasEnded = (holding: Holding): boolean =>
+  isPaidOff(holding) ||
+  (holding.balance === 0n && (holding.kind === 'real_estate' || holding.kind === 'vehicle'));
 
 /** The five kinds of asset always stand side by side. Any other joins only if it `matters`. */
 export const shownKinds = (side: Side, matters: (kind: Kind) => boolean): Kind[] =>

@@ -28,8 +28,9 @@ export interface Movement {
   /** Of the accounts that both snapshots hold. Together they are `kept.effect`. */
   assets: Money;
   debts: Money;
-  /** These five add up exactly to the change in net worth. */
+  /** These six add up exactly to the change in net worth. */
   kept: Movers;
+  newlyListed: Movers;
   added: Movers;
   backIn: Movers;
   closed: Movers;
@@ -50,7 +51,7 @@ function ranked(all: readonly Mover[]): Movers {
 }
 
 /** The dates of the first and the last snapshot that hold each account, by its id. */
-export type AccountSpans = ReadonlyMap<string, { first: Day; last: Day }>;
+export type AccountSpans = ReadonlyMap<string, { first: Day; firstLine: SnapshotLine; last: Day }>;
 
 export const wasListedBefore = (spans: AccountSpans, accountId: string, date: Day): boolean =>
   (spans.get(accountId)?.first ?? date) < date;
@@ -67,6 +68,7 @@ export function movementBetween(
   { lines: after, date }: FullSnapshot,
   accounts: readonly Account[],
   spans: AccountSpans,
+  alreadyHad: readonly string[],
 ): Movement {
   const [inBefore, inAfter] = [linesByAccount(before), linesByAccount(after)];
   const held = new Set(
@@ -81,13 +83,15 @@ export function movementBetween(
   }));
   const those = (wanted: (id: string) => boolean): Movers =>
     ranked(all.filter(({ accountId }) => wanted(accountId)));
+  const isFirst = (id: string): boolean => !inBefore.has(id) && !wasListedBefore(spans, id, date);
   const from = totalsOf(before.filter(({ accountId }) => inAfter.has(accountId)));
   const to = totalsOf(after.filter(({ accountId }) => inBefore.has(accountId)));
   return {
     assets: to.totalAssets - from.totalAssets,
     debts: from.totalLiabilities - to.totalLiabilities,
     kept: those((id) => inBefore.has(id) && inAfter.has(id)),
-    added: those((id) => !inBefore.has(id) && !wasListedBefore(spans, id, date)),
+    newlyListed: those((id) => isFirst(id) && alreadyHad.includes(id)),
+    added: those((id) => isFirst(id) && !alreadyHad.includes(id)),
     backIn: those((id) => !inBefore.has(id) && wasListedBefore(spans, id, date)),
     closed: those((id) => !inAfter.has(id) && !livedOn(id)),
     leftOut: those((id) => !inAfter.has(id) && livedOn(id)),

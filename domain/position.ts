@@ -28,7 +28,7 @@ export interface Position {
 }
 
 /** An empty account is as good as none, so archiving a paid-off card changes nothing. */
-function holdSame(a: readonly SnapshotLine[], b: readonly SnapshotLine[]): boolean {
+export function holdSame(a: readonly SnapshotLine[], b: readonly SnapshotLine[]): boolean {
   const holdsAny = ({ balance }: Holding): boolean => balance > 0n;
   const [inA, inB] = [a.filter(holdsAny), linesByAccount(b.filter(holdsAny))];
   return (

@@ -23,6 +23,8 @@ export interface Settings extends ReminderSchedule {
   goal: Goal | null;
   targetMix: TargetMix | null;
   liquidOverrides: LiquidOverrides;
+  /** The ids of the accounts that were added as "I already had this". */
+  alreadyHad: readonly string[];
   amountsHidden: boolean;
   lockEnabled: boolean;
   /** The user's wish, which outlasts a lapse or a revoked permission. */
@@ -40,6 +42,7 @@ export interface Settings extends ReminderSchedule {
   lastReminderTap: string | null;
   scheduledNotificationId: string | null;
   lastBackupAt: Instant | null;
+  backupPutOffAt: Instant | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -48,6 +51,7 @@ export const DEFAULT_SETTINGS: Settings = {
   goal: null,
   targetMix: null,
   liquidOverrides: {},
+  alreadyHad: [],
   amountsHidden: false,
   lockEnabled: false,
   reminderEnabled: false,
@@ -65,6 +69,7 @@ export const DEFAULT_SETTINGS: Settings = {
   lastReminderTap: null,
   scheduledNotificationId: null,
   lastBackupAt: null,
+  backupPutOffAt: null,
 };
 
 export function ruleOf(schedule: ReminderSchedule): ReminderRule {

@@ -1,5 +1,6 @@
 // What saving Snapshot Confirm does to the live balances. The sheet says this, and the store does it.
 import type { Account } from './account';
+import { canStayTheSame } from './age';
 import { isNewer } from './day';
 import { isValidFactor, productOf } from './factor';
 import { onSameSide } from './kind';
@@ -53,7 +54,7 @@ export const liveUpdates = (
   entries: readonly SheetEntry[],
   plan: SheetPlan,
   currency: string,
-  sendsHeldBack: boolean,
+  { sendsHeldBack, passed = [] }: { sendsHeldBack: boolean; passed?: readonly string[] },
 ): Account[] =>
   entries.flatMap((entry) => {
     const {
@@ -68,7 +69,8 @@ export const liveUpdates = (
     )
       return [];
     if (typed) return [withEntry(account, entry, amount, plan, currency)];
-    return amount === account.balance && account.balanceAsOf !== plan.date
-      ? [confirmedOn(account, plan.date)]
-      : [];
+    if (amount !== account.balance) return [];
+    if (canStayTheSame(account.kind) && passed.includes(account.id))
+      return [withBalance(account, account, plan.date)];
+    return account.balanceAsOf === plan.date ? [] : [confirmedOn(account, plan.date)];
   });

@@ -31,6 +31,7 @@ export function createDevice(options) {
     database: new Database(),
     files: new Map(),
     savedFiles: [],
+    printed: [],
     scheduled: new Map(),
     tappedNotification: null,
     ownsLifetime: false,

@@ -113,6 +113,7 @@ export function expoGlobal(device) {
     ExpoSQLite: sqlite(device),
     FileSystem: fileSystem(device),
     ExpoDocumentPicker: { getDocumentAsync: async () => ({ assets: [{ uri: PICKED_FILE }] }) },
+    ExpoPrint: { Orientation: {}, print: async ({ html }) => void device.printed.push(html) },
     ExpoCrypto: { getRandomValues: randomFillSync },
     ExpoCryptoAES: { EncryptionKey: class {}, SealedData: class {} },
     ExpoFontLoader: { getLoadedFonts: () => [], ...resolving('loadAsync') },

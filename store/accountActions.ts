@@ -20,8 +20,8 @@ import type { Change } from '@/services/repository/types';
 import type { AppState, Core, Outcome, Refusal } from './core';
 
 export interface AccountActions {
-  /** `date` is the day that its balance is for, if that is not today. */
-  addAccount(fields: AccountFields & AccountTraits, date?: Day): Promise<Outcome>;
+  /** Adds all of them or none. `date` is the day that their balances are for, if that is not today. */
+  addAccounts(added: readonly (AccountFields & AccountTraits)[], date?: Day): Promise<Outcome>;
   /**
    * Changes only what `edit` names. `seen` is the account as the user saw it: a balance typed over one that
    * has changed since is refused as `stale`.
@@ -38,13 +38,14 @@ const activeCount = ({ accounts }: AppState): number => activeAccounts(accounts)
 const hasRoom = (state: AppState, activeBefore = activeCount(state)): boolean =>
   allowsActiveAccounts(state.access, activeBefore, activeCount(state) + 1);
 
-function withTraits(settings: Settings, id: string, { isLiquid }: AccountTraits): Settings {
-  const { liquidOverrides: overrides } = settings;
-  if (isLiquid === undefined || isLiquid === (overrides[id] ?? null)) return settings;
-  return {
-    ...settings,
-    liquidOverrides: isLiquid === null ? omitting(overrides, id) : { ...overrides, [id]: isLiquid },
-  };
+function withTraits(settings: Settings, id: string, { isLiquid, wasAlreadyHad }: AccountTraits): Settings {
+  let { liquidOverrides, alreadyHad } = settings;
+  if (isLiquid !== undefined && isLiquid !== (liquidOverrides[id] ?? null))
+    liquidOverrides =
+      isLiquid === null ? omitting(liquidOverrides, id) : { ...liquidOverrides, [id]: isLiquid };
+  if (wasAlreadyHad !== undefined && wasAlreadyHad !== alreadyHad.includes(id))
+    alreadyHad = wasAlreadyHad ? [...alreadyHad, id] : alreadyHad.filter((other) => other !== id);
+  return { ...settings, liquidOverrides, alreadyHad };
 }
 
 function editChange(
@@ -67,12 +68,18 @@ export function accountActions({ write, services }: Core): AccountActions {
   let lastArchived: { account: Account; activeBefore: number } | null = null;
 
   return {
-    addAccount: (fields, date) =>
+    addAccounts: (added, date) =>
       write((state) => {
-        if (!isValidEdit(fields) || (date && snapshotDateError(date, state.today))) return 'invalid';
-        if (!hasRoom(state)) return 'locked';
-        const account = newAccount(services.newId(), fields, nextSortOrder(state.accounts), state.now, date);
-        return { accounts: [account], settings: withTraits(state.settings, account.id, fields) };
+        if (!added.every(isValidEdit) || (date && snapshotDateError(date, state.today))) return 'invalid';
+        if (!allowsActiveAccounts(state.access, activeCount(state), activeCount(state) + added.length))
+          return 'locked';
+        let { settings } = state;
+        const accounts = added.map((fields, index) => {
+          const id = services.newId();
+          settings = withTraits(settings, id, fields);
+          return newAccount(id, fields, nextSortOrder(state.accounts) + index, state.now, date);
+        });
+        return { accounts, settings };
       }),
 
     editAccount: (seen, edit) =>

@@ -51,7 +51,7 @@ export interface App {
   platform: {
     billing: Pick<Billing, 'isSandbox' | 'manageUrl'>;
     scheduler: Pick<Scheduler, 'limit'>;
-    files: Pick<Files, 'share'>;
+    files: Pick<Files, 'share' | 'print'>;
     lock: Services['lock'];
   };
 }

@@ -18,6 +18,7 @@ export interface DataActions {
   setCurrency(code: string): Promise<Outcome>;
   /** Resolves to whether the file is known to be saved, and only then counts as made. Rejects if that failed. */
   exportBackup(to: Destination, onProgress?: OnProgress): Promise<boolean>;
+  putOffBackup(): Promise<Outcome>;
   /** Null if the user chose no file. Rejects with a `FileError`. */
   pickBackup(onProgress?: OnProgress): Promise<Backup | null>;
   restoreBackup(backup: Backup, onProgress?: OnProgress): Promise<Outcome>;
@@ -66,6 +67,8 @@ export function dataActions(core: Core): DataActions {
       if (isSaved) await saveSettings(core, () => ({ lastBackupAt: createdAt }));
       return isSaved;
     },
+
+    putOffBackup: () => saveSettings(core, ({ now }) => ({ backupPutOffAt: now.toISOString() })),
 
     pickBackup: (onProgress) =>
       files.pick(async (file) => {

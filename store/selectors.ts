@@ -1,4 +1,5 @@
 import { EARLIEST_DAY, isNewer, shiftDays, type Day, type Instant } from '@/domain/day';
+import { NEW_SNAPSHOT } from '@/domain/draft';
 import { hasFullAccess } from '@/domain/entitlement';
 import { isMet, standingOf, type GoalType } from '@/domain/goal';
 import type { Money } from '@/domain/money';
@@ -25,8 +26,17 @@ export function hasGoalNews(state: AppState): boolean {
   return goal !== null && !goal.wasAnnounced && isMet(goal, liveStanding(state, goal.type));
 }
 
+export const hasLapseNews = ({ settings, access }: AppState): boolean =>
+  settings.reminderEnabled && !access.reminders && !settings.lapseAnnounced;
+
+export const hasUnfinishedSnapshot = ({ drafts, position }: AppState): boolean =>
+  NEW_SNAPSHOT in drafts && position.active.length > 0;
+
 export const remindersWanted = ({ settings, access }: AppState): boolean =>
   settings.reminderEnabled && access.reminders;
+
+export const hasReminderTrouble = (state: AppState): boolean =>
+  remindersWanted(state) && (state.reminderStatus === 'blocked' || state.reminderStatus === 'failed');
 
 /** The reminder that awaits its snapshot, snoozed or not. */
 export const awaitedReminder = (state: AppState): Reminder | undefined =>
@@ -52,11 +62,12 @@ export const offersReminders = ({ settings, snapshots }: AppState): boolean =>
 
 const SNAPSHOTS_WORTH_A_BACKUP = 3;
 
-/** How many snapshots no backup holds, once there are enough to mention. */
-export function unbackedCount({ settings: { lastBackupAt }, snapshots, now }: AppState): number {
+/** How many snapshots no backup holds, once enough have been saved since the last backup was made or put off. */
+export function unbackedCount({ settings, snapshots, now }: AppState): number {
   const instant = now.toISOString();
-  const isBackedUp = (savedAt: Instant): boolean =>
-    lastBackupAt !== null && lastBackupAt <= instant && !isNewer(savedAt, lastBackupAt, instant);
-  const count = snapshots.filter(({ createdAt }) => !isBackedUp(createdAt)).length;
-  return count >= SNAPSHOTS_WORTH_A_BACKUP ? count : 0;
+  const savedSince = (then: Instant | null): number =>
+    snapshots.filter(({ createdAt }) => then === null || then > instant || isNewer(createdAt, then, instant))
+      .length;
+  const count = savedSince(settings.lastBackupAt);
+  return Math.min(count, savedSince(settings.backupPutOffAt)) >= SNAPSHOTS_WORTH_A_BACKUP ? count : 0;
 }

@@ -79,10 +79,12 @@ function snapshotChange(
   };
   return {
     snapshots: [makeSnapshot(head, lines)],
-    accounts: liveUpdates(entries, plan, currency, sendsHeldBack).map((account) => ({
-      ...account,
-      updatedAt: head.createdAt,
-    })),
+    accounts: liveUpdates(entries, plan, currency, { sendsHeldBack, passed: draft.passed }).map(
+      (account) => ({
+        ...account,
+        updatedAt: head.createdAt,
+      }),
+    ),
     drafts: omitting(drafts, key),
     settings: {
       ...settings,

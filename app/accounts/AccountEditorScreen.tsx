@@ -17,7 +17,7 @@ import { useHeld } from '@/hooks/useHeld';
 import { useAppState } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
 
-import { LiquidSwitch } from './AccountSwitches';
+import { AlreadyHadSwitch, LiquidSwitch } from './AccountSwitches';
 import { BalanceCard } from './BalanceCard';
 import { AccountHistory } from './BalanceHistory';
 import { NameAndKind } from './NameAndKind';
@@ -42,6 +42,9 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
   const [finish, busy] = useFormExit(form.dirty);
   // Its own save would only redraw the history as the editor closes.
   const shown = useHeld(account, busy);
+  const isNewcomer = useAppState(({ position: { last, baseline } }) =>
+    accountId ? baseline?.lines.every((line) => line.accountId !== accountId) : last !== undefined,
+  );
   const pad = usePad({ fields: form.fields, read: form.field, write: form.type });
 
   function isValid(): boolean {
@@ -76,6 +79,12 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
           onNext={() => pad.enter(form.fields[0])}
         />
         <BalanceCard account={account} date={date} form={form} pad={pad} onSubmit={save} />
+        {(isNewcomer || form.initialValues.wasAlreadyHad) && (
+          <AlreadyHadSwitch
+            on={form.values.wasAlreadyHad}
+            onChange={(on) => void form.setFieldValue('wasAlreadyHad', on)}
+          />
+        )}
         <LiquidSwitch form={form} />
         <NoteField
           ref={noteInput}

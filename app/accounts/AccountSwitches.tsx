@@ -22,3 +22,20 @@ export function LiquidSwitch({ form }: { form: AccountForm }): ReactElement {
     </SwitchRow>
   );
 }
+
+export function AlreadyHadSwitch({
+  on,
+  count = 1,
+  onChange,
+}: {
+  on: boolean;
+  count?: number;
+  onChange(on: boolean): void;
+}): ReactElement {
+  const t = useWords();
+  return (
+    <SwitchRow on={on} onPress={() => onChange(!on)} testID="account-already-had">
+      <SwitchLabel title={t('account.alreadyHad', { count })} hint={t('account.alreadyHadHint')} />
+    </SwitchRow>
+  );
+}

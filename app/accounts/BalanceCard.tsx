@@ -16,6 +16,7 @@ import type { Day } from '@/domain/day';
 import { allowsUnits, type FactorMode, type Figure } from '@/domain/factor';
 import { sideOf } from '@/domain/kind';
 import { useHeld } from '@/hooks/useHeld';
+import { useAppState } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
 import type { BalanceField, Mode } from './balanceFields';
@@ -95,6 +96,7 @@ export function BalanceCard(props: BalanceCardProps): ReactElement {
   const error = useError(props)('amount');
   const room = usePageWidth() - 2 * CARD_PADDING;
   const scale = useTextScale();
+  const today = useAppState((state) => state.today);
   const { kind, mode } = form.values;
   const side = sideOf(kind);
   const code = format.currency;
@@ -166,6 +168,11 @@ export function BalanceCard(props: BalanceCardProps): ReactElement {
         }}
       />
       {mode !== 'amount' && <Figures {...props} mode={mode} />}
+      {account && (
+        <Text variant="caption" className="text-center" testID="account-age">
+          {t('dashboard.updated', { age: format.age(account.valuedOn, today) })}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import { View } from '@/components/ui/host';
 import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import { pairOf } from '@/domain/comparison';
-import { onSameSide } from '@/domain/kind';
+import { onSameSide, worthOf } from '@/domain/kind';
 import type { Loaded } from '@/hooks/useLoaded';
 import { useTimeline } from '@/hooks/useTracker';
 
@@ -27,11 +27,34 @@ export function usePaging(): { shown: number; onMore(): void } {
   return { shown, onMore: () => setShown(shown + PAGE) };
 }
 
-const Line = memo(function Line({ point, before }: { point: Point; before?: Point }): ReactElement {
-  const { a, b, side } = pairOf(before, point);
+/** Snapshots in a row with the same balance. `before` is the one that it changed from. */
+interface Run {
+  newest: Point;
+  oldest: Point;
+  before?: Point;
+}
+
+function runsOf(points: readonly Point[], shown: number): Run[] {
+  const runs: Run[] = [];
+  points.slice(0, shown).forEach((point, index) => {
+    const [run, before] = [runs.at(-1), points[index + 1]];
+    if (run && worthOf(run.oldest) === worthOf(point)) Object.assign(run, { oldest: point, before });
+    else runs.push({ newest: point, oldest: point, before });
+  });
+  return runs;
+}
+
+const Line = memo(function Line({ newest, oldest, before }: Run): ReactElement {
+  const t = useWords();
+  const format = useFormat();
+  const { a, b, side } = pairOf(before, oldest);
+  const to = format.day(newest.date);
   return (
-    <FigureLine label={useFormat().day(point.date)} testID="balance-at-snapshot">
-      <Amount value={point.balance} variant="control" />
+    <FigureLine
+      label={newest === oldest ? to : t('kindScreen.run', { from: format.day(oldest.date), to })}
+      testID="balance-at-snapshot"
+    >
+      <Amount value={newest.balance} variant="control" />
       {before && a !== b && <Amount value={b - a} changeOf={side} variant="caption" />}
     </FigureLine>
   );
@@ -56,8 +79,8 @@ export function BalanceHistory({ title, loaded, shown, onMore }: BalanceHistoryP
       {!points && <Pending {...loaded} />}
       {points?.[0] && (
         <Card className="mb-2 py-2">
-          {points.slice(0, shown).map((point, index) => (
-            <Line key={point.date} point={point} before={points[index + 1]} />
+          {runsOf(points, shown).map((run) => (
+            <Line key={run.newest.date} {...run} />
           ))}
           {points.length > shown && <Button small look="link" label={t('showOlder')} onPress={onMore} />}
         </Card>

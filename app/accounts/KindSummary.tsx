@@ -17,10 +17,11 @@ import { sideOf, type Kind } from '@/domain/kind';
 import { shares } from '@/domain/money';
 import { isAboutAYearBefore } from '@/domain/period';
 import { snapshotOn } from '@/domain/timeline';
-import { sharesOf, type KindTotals } from '@/domain/totals';
+import { kindTotalsOf, sharesOf, type KindTotals } from '@/domain/totals';
 import { useSnapshotPair } from '@/hooks/useSnapshotLines';
 import { useAppState, usePosition, useTimeline } from '@/hooks/useTracker';
 
+import { NewlyListedNote } from './NewlyListedNote';
 import { PeriodTrend } from './PeriodTrend';
 import { usePeriod, type KindPoint } from './useHistory';
 
@@ -67,6 +68,13 @@ export function KindSummary({ kind, history }: { kind: Kind; history?: readonly 
         </View>
       </View>
       <PeriodTrend title={t(`kinds.${kind}`)} period={period} />
+      {base && (
+        <NewlyListedNote
+          from={base.date}
+          figureOf={(lines) => kindTotalsOf(lines)[kind] ?? 0n}
+          className="-mt-3 text-right"
+        />
+      )}
       {base && <MovedSince kind={kind} date={base.date} />}
     </Card>
   );

@@ -13,7 +13,7 @@ export const modeOf = (account?: Account): Mode => account?.factor?.mode ?? 'amo
 export const fieldsOf = (mode: Mode): [BalanceField, ...BalanceField[]] =>
   mode === 'amount' ? [mode] : [`${mode}.value`, `${mode}.price`];
 
-/** An untouched field holds what is stored. */
+/** An untouched field holds what is stored. A new share is one of the amount so far. */
 export function balanceField(
   id: BalanceField,
   typed: Typed,
@@ -23,6 +23,7 @@ export function balanceField(
   if (id === 'amount') return fieldText(typed[id], account?.balance, rules);
   const [mode, figure] = id.split('.') as [FactorMode, Figure];
   const stored = account?.factor?.mode === mode ? factorAt(account.factor, account.balance) : undefined;
+  if (id === 'share.price' && !stored) return fieldText(typed[id] ?? typed.amount, account?.balance, rules);
   return fieldText(typed[id], stored?.[figure], figureRules(rules, mode, figure));
 }
 

@@ -29,6 +29,7 @@ interface AccountValues {
   kind: Kind;
   note: string;
   isLiquid: boolean | null;
+  wasAlreadyHad: boolean;
   mode: Mode;
   /** Set while only the kind keeps it from units, so that going back to a kind that has them brings them back. */
   awaitsUnits?: boolean;
@@ -72,23 +73,26 @@ export function useAccountForm(account: Account | undefined, firstKind: Kind, da
       kind: account?.kind ?? firstKind,
       note: account?.note ?? '',
       isLiquid: store.getState().settings.liquidOverrides[account?.id ?? ''] ?? null,
+      wasAlreadyHad: store.getState().settings.alreadyHad.includes(account?.id ?? ''),
       mode: modeOf(account),
       typed: {},
     },
     validate,
     onSubmit: () => write(),
   });
-  const { name, kind, note, isLiquid, mode, typed, seen = account } = form.values;
+  const { name, kind, note, isLiquid, wasAlreadyHad, mode, typed, seen = account } = form.values;
   const fields = fieldsOf(mode);
+  const field = (id: string): FieldText => balanceField(id as BalanceField, typed, account, format.rules);
   const balance = readBalance(mode, typed, account, format.rules);
 
   async function write(archived?: boolean): Promise<Outcome> {
     const { balance: amount, factor = null } = balance.edit;
+    const described = { name, kind, note, isLiquid, wasAlreadyHad };
     if (!seen)
       return amount === undefined
         ? 'invalid'
-        : actions.addAccount({ name, kind, note, isLiquid, factor, balance: amount }, date);
-    const rest: AccountEdit = { name, kind, note, isLiquid, archived };
+        : actions.addAccounts([{ ...described, factor, balance: amount }], date);
+    const rest: AccountEdit = { ...described, archived };
     const outcome = await actions.editAccount(seen, { ...rest, ...balance.edit });
     // A reminder can open a snapshot over this form, which may give the account a newer balance.
     const newer = store.getState().accounts.find(({ id }) => id === seen.id);
@@ -108,7 +112,7 @@ export function useAccountForm(account: Account | undefined, firstKind: Kind, da
     balance,
     write,
     submit: form.submitForm,
-    field: (id) => balanceField(id as BalanceField, typed, account, format.rules),
+    field,
     type: (id, text) =>
       void form.setValues((values) => ({
         seen: account,
@@ -124,7 +128,10 @@ export function useAccountForm(account: Account | undefined, firstKind: Kind, da
       next.awaitsUnits = (wantsUnits && next.mode !== 'units') || undefined;
       // Going back to a plain amount keeps the product that was showing.
       const product = mode === 'amount' || next.mode !== 'amount' ? undefined : balance.edit.balance;
-      if (product !== undefined) next.typed = { ...typed, amount: plainText(product, format.rules) };
+      if (product !== undefined) {
+        const figures = Object.fromEntries(fields.map((id) => [id, field(id).text]));
+        next.typed = { ...typed, ...figures, amount: plainText(product, format.rules) };
+      }
       void form.setValues(next);
     },
 

@@ -14,6 +14,7 @@ import type { Day } from '@/domain/day';
 import type { Snapshot } from '@/domain/snapshot';
 
 import { Readout, SIDE_COLORS } from './Readout';
+import { NewlyListedNote } from '../accounts/NewlyListedNote';
 
 const CARD_PADDING = 16;
 
@@ -72,6 +73,7 @@ export function ChartCards({ snapshots }: { snapshots: readonly Snapshot[] }): R
               date: format.day(first.date),
             })}
           </AmountSentence>
+          <NewlyListedNote from={first.date} to={last.date} />
         </View>
         <Plot {...plot(t('netWorth'))} lines={netWorth} testID="net-worth-chart" />
         <PointStepper index={selected} count={dates.length} onMove={select}>

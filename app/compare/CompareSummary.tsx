@@ -12,7 +12,9 @@ import { kindMoves } from '@/domain/comparison';
 import { shownKinds, type Kind } from '@/domain/kind';
 import { permilleChange } from '@/domain/money';
 import type { FullSnapshot, Snapshot } from '@/domain/snapshot';
-import { kindTotalsOf } from '@/domain/totals';
+import { kindTotalsOf, totalsOf } from '@/domain/totals';
+
+import { NewlyListedNote } from '../accounts/NewlyListedNote';
 
 function Kinds({ a, b }: { a: FullSnapshot; b: FullSnapshot }): ReactElement {
   const t = useWords();
@@ -72,6 +74,11 @@ export function CompareSummary({
         <AmountSentence>
           {`${format.amount(a.netWorth)} → ${format.amount(b.netWorth)}${permille === null ? '' : ` (${format.percent(permille)})`}`}
         </AmountSentence>
+        {a.date < b.date ? (
+          <NewlyListedNote from={a.date} to={b.date} />
+        ) : (
+          <NewlyListedNote from={b.date} to={a.date} figureOf={(lines) => -totalsOf(lines).netWorth} />
+        )}
       </View>
       {full?.[0] && full[1] && <Kinds a={full[0]} b={full[1]} />}
     </Card>

@@ -14,7 +14,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import { isStale } from '@/domain/age';
-import { isPaidOff, type Side } from '@/domain/kind';
+import { hasEnded, isPaidOff, type Side } from '@/domain/kind';
 import type { Money } from '@/domain/money';
 import { useAppState } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
@@ -27,13 +27,6 @@ function Age({ account }: { account: Account }): ReactElement {
   const format = useFormat();
   const today = useAppState((state) => state.today);
   const stale = isStale(account, account.valuedOn, today);
-  if (isPaidOff(account)) {
-    return (
-      <Text variant="caption" className="text-gain">
-        {t('dashboard.paidOff')}
-      </Text>
-    );
-  }
   return (
     <View className="flex-row items-center gap-1">
       {stale && (
@@ -51,12 +44,18 @@ function Age({ account }: { account: Account }): ReactElement {
 export interface AccountRowProps {
   account: Account;
   /** A word for an account that the snapshot measured from lacks. */
-  change: Money | 'new' | 'backIn';
+  change: Money | 'new' | 'newlyListed' | 'backIn';
+  showsAge: boolean;
   /** Says which way is better. */
   side: Side;
 }
 
-export const AccountRow = memo(function AccountRow({ account, change, side }: AccountRowProps): ReactElement {
+export const AccountRow = memo(function AccountRow({
+  account,
+  change,
+  side,
+  showsAge,
+}: AccountRowProps): ReactElement {
   const t = useWords();
   const navigator = useNavigator();
   const removal = useAccountRemoval();
@@ -79,7 +78,18 @@ export const AccountRow = memo(function AccountRow({ account, change, side }: Ac
             testID="account-row"
           >
             <KindTile kind={account.kind} />
-            <RowBody title={account.name} subtitle={<Age account={account} />}>
+            <RowBody
+              title={account.name}
+              subtitle={
+                isPaidOff(account) ? (
+                  <Text variant="caption" className="text-gain">
+                    {t('dashboard.paidOff')}
+                  </Text>
+                ) : (
+                  showsAge && <Age account={account} />
+                )
+              }
+            >
               <Amount value={account.balance} />
               {typeof change === 'string' ? (
                 <Text variant="caption">{t(`dashboard.${change}`)}</Text>
@@ -88,7 +98,7 @@ export const AccountRow = memo(function AccountRow({ account, change, side }: Ac
               )}
             </RowBody>
           </Touchable>
-          {isPaidOff(account) && (
+          {hasEnded(account) && (
             <Button
               small
               look="link"

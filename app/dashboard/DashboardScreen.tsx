@@ -9,7 +9,9 @@ import type { ListRef } from '@/components/ui/List';
 import { PageList, TabPage } from '@/components/ui/Page';
 import { useWords } from '@/components/Words';
 import { activeAccounts, type Account } from '@/domain/account';
+import { isAgeWorthKnowing, lastTypedOn } from '@/domain/age';
 import { pairOf } from '@/domain/comparison';
+import type { Day } from '@/domain/day';
 import { groupByKind, sideOf, type Kind, type Side } from '@/domain/kind';
 import type { Money } from '@/domain/money';
 import { accountsInOne, wasListedBefore, type AccountSpans } from '@/domain/movement';
@@ -30,14 +32,25 @@ type Item = { key: string } & (
 );
 
 /** The assets' breakdown is in the header. Someone who owes more than they own sees their debts' rows first. */
-function itemsOf({ active, byKind, totals, baseline, date }: Position, spans?: AccountSpans): Item[] {
+function itemsOf(
+  { active, byKind, totals, baseline, date }: Position,
+  today: Day,
+  alreadyHad: readonly string[],
+  spans?: AccountSpans,
+): Item[] {
   const before = baseline && linesByAccount(baseline.lines);
+  const typedOn = lastTypedOn(active, today);
   function rowOf(account: Account): Item {
     const line = before?.get(account.id);
     const { a, b, side } = pairOf(line, account);
-    const arrival = before && spans && (wasListedBefore(spans, account.id, date) ? 'backIn' : 'new');
+    const first = alreadyHad.includes(account.id) ? 'newlyListed' : 'new';
+    const arrival = before && spans && (wasListedBefore(spans, account.id, date) ? 'backIn' : first);
     const change = line ? b - a : (arrival ?? 0n);
-    return { type: 'account', key: account.id, row: { account, side, change } };
+    return {
+      type: 'account',
+      key: account.id,
+      row: { account, side, change, showsAge: isAgeWorthKnowing(account, typedOn, today) },
+    };
   }
   const itemsOn = (side: Side): Item[] =>
     groupByKind(active.filter(({ kind }) => sideOf(kind) === side)).flatMap(({ kind, items }) => [
@@ -82,11 +95,17 @@ export function DashboardScreen(): ReactElement {
   const spans = useAccountSpans(
     useMemo(() => accountsInOne(baseline?.lines ?? lines, lines), [baseline, lines]),
   ).value;
-  const items = useMemo(() => itemsOf(position, spans), [position, spans]);
+  const today = useAppState((state) => state.today);
+  const alreadyHad = useAppState((state) => state.settings.alreadyHad);
+  const items = useMemo(
+    () => itemsOf(position, today, alreadyHad, spans),
+    [position, today, alreadyHad, spans],
+  );
   const list = useRef<ListRef>(null);
   useScrollToTop(list);
-  const hasNews = useAppState(hasGoalNews);
-  useEffect(() => void (hasNews && list.current?.scrollToOffset({ offset: 0 })), [hasNews]);
+  const awaitsFirstSnapshot = position.active.length > 0 && !position.last;
+  const isTopWanted = useAppState(hasGoalNews) || awaitsFirstSnapshot;
+  useEffect(() => void (isTopWanted && list.current?.scrollToOffset({ offset: 0 })), [isTopWanted]);
   return (
     <TabPage>
       <PageList

@@ -2,52 +2,34 @@ import type { ReactElement } from 'react';
 
 import { Breakdown } from '@/components/Breakdown';
 import { useFormat } from '@/components/Format';
-import { Hero } from '@/components/Hero';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
-import { Camera, Plus, Wallet } from '@/components/ui/icons';
+import { Camera, ListPlus, Plus, Wallet } from '@/components/ui/icons';
+import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { monthEnd, shiftDays } from '@/domain/day';
-import { NEW_SNAPSHOT } from '@/domain/draft';
 import type { Side } from '@/domain/kind';
 import { useAppState, usePosition } from '@/hooks/useTracker';
-import { dueDay } from '@/store/selectors';
+import type { AppState } from '@/store/core';
+import {
+  dueDay,
+  hasGoalNews,
+  hasLapseNews,
+  hasReminderTrouble,
+  hasUnfinishedSnapshot,
+} from '@/store/selectors';
 
 import { Greeting } from './Greeting';
+import { LiveHero } from './LiveHero';
 import { GoalCard, GoalReached } from '../goal/GoalCard';
 import { useStartImport } from '../import/useStartImport';
 import { useNavigator } from '../navigation/routes';
 import { DueCard } from '../reminders/DueCard';
 import { RemindersStopped, ReminderTrouble } from '../reminders/ReminderNotices';
-import { UnfinishedCorrections, UnfinishedSnapshot } from '../snapshot/Unfinished';
+import { UnfinishedCorrection, UnfinishedSnapshot } from '../snapshot/Unfinished';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
-
-/** The change since the last snapshot or, while nothing differs from it, the change that led up to it. */
-function LiveHero(): ReactElement {
-  const t = useWords();
-  const format = useFormat();
-  const today = useAppState((state) => state.today);
-  const { totals, last, isAtRest, baseline } = usePosition();
-  const testID = 'snapshot-change';
-  if (!last) return <Hero totals={totals} quiet={{ text: t('dashboard.noSnapshots'), testID }} />;
-  const date = format.recentDay(last.date, today);
-  const from = baseline ?? last;
-  const [change, amount] = [format.change(from.netWorth, totals.netWorth), totals.netWorth - from.netWorth];
-  if (!isAtRest)
-    return (
-      <Hero totals={totals} pill={{ text: t('dashboard.since', { change, date }), change: amount, testID }} />
-    );
-  const text = t('dashboard.between', { change, from: format.recentDay(from.date, today), to: date });
-  return (
-    <Hero
-      totals={totals}
-      pill={amount === 0n ? undefined : { text, change: amount, testID: 'previous-change' }}
-      quiet={{ text: t('dashboard.unchanged', { date }), testID }}
-    />
-  );
-}
 
 export function LiveBreakdown({ side }: { side: Side }): ReactElement {
   const t = useWords();
@@ -94,38 +76,63 @@ function FirstAccount(): ReactElement {
           onPress={() => navigator.navigate('AccountEditor')}
           testID="add-first-account"
         />
+        <Button
+          look="tinted"
+          label={t('several.open')}
+          glyph={ListPlus}
+          onPress={() => navigator.navigate('AddSeveral')}
+          testID="add-several"
+        />
         <Button small look="link" label={t('csv.import')} onPress={useStartImport()} />
       </EmptyState>
     </Card>
   );
 }
 
+/** One card at a time. News comes first, since one tap dismisses it. */
+function cardOf(
+  state: AppState,
+): 'goalReached' | 'remindersStopped' | 'due' | 'draft' | 'reminderTrouble' | 'correction' {
+  if (hasGoalNews(state)) return 'goalReached';
+  if (hasLapseNews(state)) return 'remindersStopped';
+  if (dueDay(state)) return 'due';
+  if (hasUnfinishedSnapshot(state)) return 'draft';
+  return hasReminderTrouble(state) ? 'reminderTrouble' : 'correction';
+}
+
 /** All that stands above the accounts. */
 export function Overview(): ReactElement {
   const t = useWords();
   const startSnapshot = useStartSnapshot();
-  const { active } = usePosition();
+  const hasAccounts = useAppState(({ position }) => position.active.length > 0);
+  const hasSnapshots = useAppState(({ snapshots }) => snapshots.length > 0);
   const due = useAppState(dueDay);
-  const hasDraft = useAppState((state) => NEW_SNAPSHOT in state.drafts);
-  const hasAccounts = active.length > 0;
+  const card = useAppState(cardOf);
   return (
     <View className="gap-3">
       <Greeting />
-      <ReminderTrouble />
-      <RemindersStopped />
-      {due && <DueCard due={due} />}
-      <GoalReached />
+      {card === 'reminderTrouble' && <ReminderTrouble />}
+      {card === 'goalReached' && <GoalReached />}
+      {card === 'remindersStopped' && <RemindersStopped />}
+      {card === 'due' && due && <DueCard due={due} />}
       <LiveHero />
-      {hasAccounts && hasDraft && <UnfinishedSnapshot testID={due ? undefined : 'save-snapshot'} />}
-      {hasAccounts && !hasDraft && !due && (
-        <Button
-          label={t('dashboard.saveSnapshot')}
-          glyph={Camera}
-          onPress={startSnapshot}
-          testID="save-snapshot"
-        />
+      {card === 'draft' && <UnfinishedSnapshot />}
+      {hasAccounts && card !== 'due' && card !== 'draft' && (
+        <View className="gap-1.5">
+          <Button
+            label={t('dashboard.saveSnapshot')}
+            glyph={Camera}
+            onPress={startSnapshot}
+            testID="save-snapshot"
+          />
+          {!hasSnapshots && (
+            <Text variant="caption" className="text-center text-body">
+              {t('dashboard.firstSnapshot')}
+            </Text>
+          )}
+        </View>
       )}
-      <UnfinishedCorrections />
+      {card === 'correction' && <UnfinishedCorrection />}
       {!hasAccounts && <FirstAccount />}
       <LiveBreakdown side="asset" />
       {hasAccounts && <GoalCard />}

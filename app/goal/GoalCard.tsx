@@ -15,10 +15,12 @@ import type { Day } from '@/domain/day';
 import { forecastOf, progressOf, standingOf, type Goal } from '@/domain/goal';
 import { abs, fromDecimal, type Money } from '@/domain/money';
 import { monthsUpTo } from '@/domain/position';
+import { useNewlyListed } from '@/hooks/useNewlyListed';
 import { useLinesOn } from '@/hooks/useSnapshotLines';
 import { useActions, useAppState, usePosition, useTimeline } from '@/hooks/useTracker';
-import { hasGoalNews, liveStanding } from '@/store/selectors';
+import { liveStanding } from '@/store/selectors';
 import { cn } from '@/utils/cn';
+import { withPlus } from '@/utils/formatAmount';
 
 import { useReport } from '../feedback';
 import { useNavigator } from '../navigation/routes';
@@ -40,10 +42,12 @@ function Outlook({ goal, standing }: { goal: Goal; standing: Money }): ReactElem
   const now = { date: usePosition().date, standing };
   const [{ date: since } = now] = monthsUpTo<{ date: Day }>(now, useTimeline().visible);
   const lines = useLinesOn(since).value;
-  if (!lines) return <Text variant="caption"> </Text>;
+  // What the user already had counts as there from the start.
+  const newlyListed = useNewlyListed({ from: since });
+  if (!lines || !newlyListed) return <Text variant="caption"> </Text>;
   const forecast = forecastOf(
     goal,
-    { date: since, standing: standingOf(goal.type, lines, overrides) },
+    { date: since, standing: standingOf(goal.type, [...lines, ...newlyListed], overrides) },
     now,
     today,
   );
@@ -51,9 +55,9 @@ function Outlook({ goal, standing }: { goal: Goal; standing: Money }): ReactElem
   const { perMonth, date } = forecast;
   const pace =
     goal.type !== 'debtFree'
-      ? t('goal.perMonth', { amount: format.signed(perMonth) })
+      ? t('goal.perMonth', { amount: withPlus(perMonth, format.round(perMonth)) })
       : t(perMonth < 0n ? 'goal.owedPerMonth' : 'goal.paidPerMonth', {
-          amount: format.amount(abs(perMonth)),
+          amount: format.round(abs(perMonth)),
         });
   const figures = { pace, date: format.day(since) };
   return (
@@ -118,7 +122,7 @@ export function GoalReached(): ReactNode {
   const actions = useActions();
   const goal = useAppState((state) => state.settings.goal);
   const report = useReport();
-  if (!useAppState(hasGoalNews) || !goal) return null;
+  if (!goal) return null;
   return (
     <Notice
       glyph={Target}

@@ -11,12 +11,13 @@ import { Notice } from '@/components/ui/Notice';
 import { PageList, TabPage, TabTitle } from '@/components/ui/Page';
 import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
-import { useAppState, useTimeline } from '@/hooks/useTracker';
+import { useActions, useAppState, useTimeline } from '@/hooks/useTracker';
 import { offersReminders, unbackedCount } from '@/store/selectors';
 
 import { historyItems, type HistoryItem } from './historyItems';
 import { FutureRow, HistoryRow, LockedRow, MissedRow } from './HistoryRow';
 import { YearHeading } from './YearHeading';
+import { useReport } from '../feedback';
 import { useExport, withNewPhoneWarning } from '../files/useExport';
 import { useNavigator, type TabRoutes } from '../navigation/routes';
 import { ReminderOffer } from '../reminders/ReminderOffer';
@@ -24,6 +25,8 @@ import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 
 function BackupHint({ count }: { count: number }): ReactElement {
   const t = useWords();
+  const actions = useActions();
+  const report = useReport();
   return (
     <Notice
       glyph={Download}
@@ -36,7 +39,15 @@ function BackupHint({ count }: { count: number }): ReactElement {
         look="link"
         label={t('backup.make')}
         onPress={useExport('exportBackup')}
-        className="-my-3 ml-6"
+        className="-my-2 grow"
+      />
+      <Button
+        small
+        look="link"
+        label={t('history.notNow')}
+        onPress={async () => report(await actions.putOffBackup())}
+        className="-my-2 grow"
+        testID="backup-later"
       />
     </Notice>
   );

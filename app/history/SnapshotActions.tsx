@@ -5,17 +5,26 @@ import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { View } from '@/components/ui/host';
 import { Trash } from '@/components/ui/icons';
+import { useNotify } from '@/components/ui/Snackbar';
 import { useWords } from '@/components/Words';
-import { type Snapshot } from '@/domain/snapshot';
+import type { Snapshot, SnapshotLine } from '@/domain/snapshot';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
-import { useActions, useAppState } from '@/hooks/useTracker';
+import { useAppState, useTracker } from '@/hooks/useTracker';
+import { statementHtml } from '@/services/statement';
 
 import { useReport } from '../feedback';
 import { useClose, useNavigator } from '../navigation/routes';
 
-export function SnapshotActions({ snapshot }: { snapshot: Snapshot }): ReactElement {
+export function SnapshotActions({
+  snapshot,
+  lines,
+}: {
+  snapshot: Snapshot;
+  lines?: readonly SnapshotLine[];
+}): ReactElement {
   const t = useWords();
-  const actions = useActions();
+  const { actions, platform } = useTracker();
+  const notify = useNotify();
   const navigator = useNavigator();
   const confirm = useConfirm();
   const report = useReport();
@@ -36,6 +45,12 @@ export function SnapshotActions({ snapshot }: { snapshot: Snapshot }): ReactElem
     )
       return;
     if (report(await actions.deleteSnapshot(snapshot.id), t('detail.deleted'))) close();
+  });
+  const [print, isPrinting] = useSingleFlight(async () => {
+    if (!lines) return;
+    await platform.files
+      .print(statementHtml({ ...snapshot, lines }, format.revealed()))
+      .catch(() => notify({ text: t('statement.failed') }));
   });
   const look = { small: true, look: 'secondary', className: 'grow basis-[8rem] px-2' } as const;
   return (
@@ -58,6 +73,15 @@ export function SnapshotActions({ snapshot }: { snapshot: Snapshot }): ReactElem
         onPress={() => navigator.navigate('SnapshotEditor', params)}
         testID="snapshot-edit"
       />
+      {lines && (
+        <Button
+          {...look}
+          label={t('statement.open')}
+          busy={isPrinting}
+          onPress={print}
+          testID="snapshot-statement"
+        />
+      )}
       <Button
         {...look}
         look="dangerLink"

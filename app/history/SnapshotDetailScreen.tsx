@@ -24,7 +24,7 @@ import { useTimeline } from '@/hooks/useTracker';
 import { SnapshotActions } from './SnapshotActions';
 import { WhatMoved } from './WhatMoved';
 import type { ScreenProps } from '../navigation/routes';
-import { UnfinishedCorrections } from '../snapshot/Unfinished';
+import { UnfinishedCorrection } from '../snapshot/Unfinished';
 
 function Analysis({ snapshot, before }: { snapshot: FullSnapshot; before?: FullSnapshot }): ReactElement {
   const kinds = {
@@ -71,12 +71,14 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
       {snapshot.currency !== format.currency && (
         <Notice glyph={Info} tone="caution" body={t('detail.savedUnder', { code: snapshot.currency })} />
       )}
-      <UnfinishedCorrections of={snapshot.id} />
+      <UnfinishedCorrection of={snapshot.id} />
       {full && fullBefore && spans.value && (
         <WhatMoved before={fullBefore} after={full} spans={spans.value} />
       )}
       {!loaded.value && <Pending {...loaded} />}
-      {(loaded.value || loaded.error !== undefined) && <SnapshotActions snapshot={snapshot} />}
+      {(loaded.value || loaded.error !== undefined) && (
+        <SnapshotActions snapshot={snapshot} lines={full?.lines} />
+      )}
       {full && loaded.value && <Analysis snapshot={full} before={fullBefore} />}
     </View>
   );

@@ -12,7 +12,7 @@ import type { FullSnapshot } from '@/domain/snapshot';
 import { useAppState } from '@/hooks/useTracker';
 
 /** Accounts that only one of the two snapshots holds. They did not grow or shrink, so they stand apart. */
-const APART = ['added', 'backIn', 'closed', 'leftOut'] as const;
+const APART = ['newlyListed', 'added', 'backIn', 'closed', 'leftOut'] as const;
 
 interface PartProps {
   label: string;
@@ -73,7 +73,8 @@ interface WhatMovedProps {
 export function WhatMoved({ before, after, spans }: WhatMovedProps): ReactElement {
   const t = useWords();
   const accounts = useAppState((state) => state.accounts);
-  const movement = movementBetween(before, after, accounts, spans);
+  const alreadyHad = useAppState((state) => state.settings.alreadyHad);
+  const movement = movementBetween(before, after, accounts, spans, alreadyHad);
   const { assets, debts } = movement;
   const apart = APART.filter((name) => movement[name].named.length > 0);
   // Money may only have moved into a new account or out of a closed one, so then no part is a gain or a loss.

@@ -15,6 +15,7 @@ import { permilleChange } from '@/domain/money';
 import type { Snapshot } from '@/domain/snapshot';
 import { useAppState } from '@/hooks/useTracker';
 
+import { NewlyListedNote } from '../accounts/NewlyListedNote';
 import { useNavigator } from '../navigation/routes';
 
 /** The card's padding, its arrow and the gaps. */
@@ -63,6 +64,7 @@ export const YearHeading = memo(function YearHeading({ year, period }: YearHeadi
         <Text variant="caption" className="text-body">
           {t('dashboard.since', since).trim()}
         </Text>
+        <NewlyListedNote from={first.date} to={last.date} className="text-body" />
       </View>
       {trendWidth > 0 && (
         <Trend

@@ -16,6 +16,7 @@ import { isLiquid, liquidWorthOf } from '@/domain/liquid';
 import type { SnapshotLine } from '@/domain/snapshot';
 import { useAppState, usePosition } from '@/hooks/useTracker';
 
+import { NewlyListedNote } from '../accounts/NewlyListedNote';
 import { useNavigator } from '../navigation/routes';
 
 function WhichCount({ onOpen, onClose }: { onOpen(accountId: string): void; onClose(): void }): ReactElement {
@@ -89,6 +90,7 @@ export function LiquidCard({
               {t('dashboard.since', { change: format.signed(change), date: format.day(since) })}
             </AmountSentence>
           )}
+          {linesThen && <NewlyListedNote from={since} figureOf={(some) => liquidWorthOf(some, overrides)} />}
         </RowBody>
         <Icon glyph={ChevronRight} color="muted" />
       </Touchable>

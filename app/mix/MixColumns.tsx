@@ -11,11 +11,13 @@ import { kindMoves } from '@/domain/comparison';
 import type { Day } from '@/domain/day';
 import { shownKinds, sideOf, type Kind } from '@/domain/kind';
 import type { SnapshotLine } from '@/domain/snapshot';
-import { kindTotalsOf, sharesOf } from '@/domain/totals';
+import { kindTotalsOf, sharesOf, totalsOf } from '@/domain/totals';
 import { useHeld } from '@/hooks/useHeld';
 import type { Loaded } from '@/hooks/useLoaded';
 import { useLinesOn } from '@/hooks/useSnapshotLines';
+import { usePosition } from '@/hooks/useTracker';
 
+import { NewlyListedNote } from '../accounts/NewlyListedNote';
 import { useNavigator } from '../navigation/routes';
 
 interface MixColumnsProps {
@@ -30,6 +32,7 @@ export function MixColumns({ date, since, start }: MixColumnsProps): ReactElemen
   const t = useWords();
   const format = useFormat();
   const navigator = useNavigator();
+  const liveDate = usePosition().date;
   const chosen = useLinesOn(date);
   const [linesBefore, lines] = [start.value, chosen.value];
   const read = useMemo(
@@ -71,6 +74,14 @@ export function MixColumns({ date, since, start }: MixColumnsProps): ReactElemen
         <Text variant="caption" className="px-3 pt-2" testID="mix-since">
           {t('mix.changeSince', { date: format.day(shown.since) })}
         </Text>
+      )}
+      {hasChanges && (
+        <NewlyListedNote
+          from={shown.since}
+          to={shown.date < liveDate ? shown.date : undefined}
+          figureOf={(some) => totalsOf(some).totalAssets}
+          className="px-3"
+        />
       )}
       <KindMoves
         moves={kindMoves(shown.linesBefore, shown.lines).filter(({ from, to }) =>

@@ -3,7 +3,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/Button';
 import { View } from '@/components/ui/host';
 import { IconTile } from '@/components/ui/Icon';
-import { Camera, Plus, Wallet, type Glyph } from '@/components/ui/icons';
+import { Camera, ListPlus, Plus, Wallet, type Glyph } from '@/components/ui/icons';
 import { Sheet, SheetHeader } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -23,7 +23,7 @@ function AddSheet({ onClose }: { onClose(): void }): ReactElement {
         onClose();
         go();
       }}
-      className="flex-1 items-center gap-2 py-3"
+      className="grow basis-[5.5rem] items-center gap-2 py-3"
     >
       <IconTile glyph={glyph} hue={hue} size={64} />
       <Text variant="item" className="text-center">
@@ -34,8 +34,9 @@ function AddSheet({ onClose }: { onClose(): void }): ReactElement {
   return (
     <Sheet label={t('tabs.add')} onClose={onClose}>
       <SheetHeader title={t('tabs.add')} onClose={onClose} />
-      <View className="flex-row px-4">
+      <View className="flex-row flex-wrap px-4">
         {choice(t('account.newTitle'), Wallet, 'green', () => navigator.navigate('AccountEditor'))}
+        {choice(t('several.open'), ListPlus, 'violet', () => navigator.navigate('AddSeveral'))}
         {choice(t('dashboard.saveSnapshot'), Camera, 'brick', startSnapshot)}
       </View>
     </Sheet>

@@ -29,6 +29,7 @@ import { PaywallScreen } from '../paywall/PaywallScreen';
 import { RemindersScreen } from '../reminders/RemindersScreen';
 import { CurrencyScreen } from '../settings/CurrencyScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { AddSeveralScreen } from '../several/AddSeveralScreen';
 import { CorrectSnapshotScreen, SnapshotConfirmScreen } from '../snapshot/SnapshotConfirmScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -87,6 +88,7 @@ export function Navigator(): ReactElement {
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="AccountEditor" getComponent={() => AccountEditorScreen} />
+        <Stack.Screen name="AddSeveral" getComponent={() => AddSeveralScreen} />
         <Stack.Screen name="Kind" getComponent={() => KindScreen} />
         <Stack.Screen name="Goal" getComponent={() => GoalScreen} />
         <Stack.Screen name="Mix" getComponent={() => MixScreen} />

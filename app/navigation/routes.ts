@@ -17,6 +17,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `date` is the day that a new account's balance is for, if that is not today. */
   AccountEditor: { accountId?: string; kind?: Kind; date?: Day } | undefined;
+  AddSeveral: undefined;
   Kind: { kind: Kind };
   Archive: undefined;
   Goal: undefined;

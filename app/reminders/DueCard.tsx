@@ -8,7 +8,7 @@ import { useWords } from '@/components/Words';
 import { dayOf, type Day } from '@/domain/day';
 import { nextTimes } from '@/domain/reminder';
 import { useAppState, useTracker } from '@/hooks/useTracker';
-import { notificationPlan, snoozeTime } from '@/store/selectors';
+import { hasUnfinishedSnapshot, notificationPlan, snoozeTime } from '@/store/selectors';
 
 import { useReport } from '../feedback';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
@@ -51,7 +51,7 @@ export function DueCard({ due }: { due: Day }): ReactElement {
     >
       <Button
         small
-        label={t('dashboard.saveSnapshot')}
+        label={t(useAppState(hasUnfinishedSnapshot) ? 'draft.continueSnapshot' : 'dashboard.saveSnapshot')}
         onPress={useStartSnapshot()}
         className="w-full"
         testID="save-snapshot"

@@ -64,14 +64,11 @@ export function ReminderTrouble(): ReactElement | null {
 }
 
 /** Says that a lapse has stopped reminders, until that is dismissed. */
-export function RemindersStopped(): ReactElement | null {
+export function RemindersStopped(): ReactElement {
   const t = useWords();
   const actions = useActions();
   const navigator = useNavigator();
-  const hasStopped = useAppState(({ settings, access }) => settings.reminderEnabled && !access.reminders);
-  const wasAnnounced = useAppState(({ settings }) => settings.lapseAnnounced);
   const report = useReport();
-  if (!hasStopped || wasAnnounced) return null;
   return (
     <Notice
       glyph={BellOff}

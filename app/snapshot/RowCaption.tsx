@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { toneOf } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
@@ -18,17 +18,18 @@ interface RowCaptionProps extends CheckedEntry {
 
 const NOTE_SHOWN = 60;
 
-/** What a row started from, how far it has moved, and what else helps to fill it in. */
-export function RowCaption({ row, amount, error, typed, plan, needsCheck }: RowCaptionProps): ReactElement {
+/** What a row started from and how far it has moved, once it has, and what else helps to fill it in. */
+export function RowCaption({ row, amount, error, typed, plan, needsCheck }: RowCaptionProps): ReactNode {
   const t = useWords();
   const format = useFormat();
   const { start, kind, account } = row;
   const isLater = startsLater(row, plan);
   const change = !start || amount === undefined || isLater ? 0n : amount - start.balance;
-  const was = start && {
-    amount: format.amount(start.balance),
-    date: format.day(start.day),
-  };
+  const was = start &&
+    (isLater || amount !== start.balance) && {
+      amount: format.amount(start.balance),
+      date: format.day(start.day),
+    };
   // Only a live balance knows its age.
   const valuedOn = start?.day === account?.balanceAsOf ? account?.valuedOn : undefined;
   const remarks = [
@@ -42,6 +43,7 @@ export function RowCaption({ row, amount, error, typed, plan, needsCheck }: RowC
     account?.archived && t('confirm.archived'),
     account?.note && shortened(account.note.replace(/\s+/g, ' '), NOTE_SHOWN),
   ].filter(Boolean);
+  if (!was && remarks.length === 0) return null;
   return (
     <Text variant="caption">
       {was && t(isLater ? 'confirm.onDate' : 'confirm.was', was)}

@@ -90,6 +90,7 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
         );
     },
     onLeave: keeper.flush,
+    onNext: keeper.pass,
   });
   const unfold = useCallback(
     (id: string) => {

@@ -66,7 +66,7 @@ export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetPro
       async () => {
         // First, or a write still waiting for its pause would bring the draft back after the save.
         void keeper.flush();
-        const result = await saveSnapshot({ ...keeper.state.getState(), date }, sendsHeldBack);
+        const result = await saveSnapshot({ ...keeper.whole(), date }, sendsHeldBack);
         setOutcome(result === 'failed' ? result : undefined);
         if (result === 'saved') keeper.stop();
         return result === 'saved';

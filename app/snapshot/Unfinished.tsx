@@ -5,13 +5,15 @@ import { Button } from '@/components/ui/Button';
 import { Pencil } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { useWords } from '@/components/Words';
-import { unlockedSnapshots } from '@/domain/timeline';
-import { useAppState, useTimeline } from '@/hooks/useTracker';
+import { NEW_SNAPSHOT } from '@/domain/draft';
+import { newestFirst } from '@/domain/snapshot';
+import { findUnlocked } from '@/domain/timeline';
+import { useAppState } from '@/hooks/useTracker';
 
 import { useStartSnapshot } from './useStartSnapshot';
 import { useNavigator } from '../navigation/routes';
 
-export function UnfinishedSnapshot({ testID }: { testID?: string }): ReactElement {
+export function UnfinishedSnapshot(): ReactElement {
   const t = useWords();
   return (
     <Notice glyph={Pencil} title={t('draft.newTitle')} body={t('draft.body')} testID="snapshot-draft">
@@ -20,35 +22,38 @@ export function UnfinishedSnapshot({ testID }: { testID?: string }): ReactElemen
         label={t('draft.continue')}
         onPress={useStartSnapshot()}
         className="grow"
-        testID={testID}
+        testID="save-snapshot"
       />
     </Notice>
   );
 }
 
-/** One notice for each, or only for the snapshot given. */
-export function UnfinishedCorrections({ of }: { of?: string }): ReactNode {
+/** Of the snapshot given, or else of the newest that has one. */
+export function UnfinishedCorrection({ of }: { of?: string }): ReactNode {
   const t = useWords();
   const format = useFormat();
   const navigator = useNavigator();
-  const drafts = useAppState((state) => state.drafts);
-  return unlockedSnapshots(useTimeline())
-    .filter(({ id }) => id in drafts && id === (of ?? id))
-    .map(({ id, date }) => (
-      <Notice
-        key={id}
-        glyph={Pencil}
-        title={t('draft.correctionTitle', { date: format.day(date) })}
-        body={t('draft.body')}
-        testID="correction-draft"
-      >
-        <Button
-          small
-          look="tinted"
-          label={t('draft.continue')}
-          onPress={() => navigator.navigate('CorrectSnapshot', { snapshotId: id })}
-          className="grow"
-        />
-      </Notice>
-    ));
+  const snapshot = useAppState(
+    ({ drafts, timeline }) =>
+      Object.keys(drafts)
+        .flatMap((id) => (id === (of ?? id) && id !== NEW_SNAPSHOT && findUnlocked(timeline, id)) || [])
+        .sort(newestFirst)[0],
+  );
+  if (!snapshot) return null;
+  return (
+    <Notice
+      glyph={Pencil}
+      title={t('draft.correctionTitle', { date: format.day(snapshot.date) })}
+      body={t('draft.body')}
+      testID="correction-draft"
+    >
+      <Button
+        small
+        look="tinted"
+        label={t('draft.continue')}
+        onPress={() => navigator.navigate('CorrectSnapshot', { snapshotId: snapshot.id })}
+        className="grow"
+      />
+    </Notice>
+  );
 }

@@ -15,6 +15,9 @@ export interface DraftKeeper {
   hasFixedDate: boolean;
   /** Dates the draft today. One that holds nothing any more is forgotten. */
   edit(change: (draft: SnapshotDraft) => SnapshotDraft): void;
+  pass(accountId: string): void;
+  /** The draft with the rows that were passed, which a blank one does not hold. */
+  whole(): SnapshotDraft;
   /** The milliseconds since the draft was last in use. */
   idleFor(now: Date): number;
   /** Writes what is unwritten. False if that failed. */
@@ -29,6 +32,7 @@ function createKeeper({ store, actions }: App, key: string, firstDate?: Day): Dr
   let latest = store.getState().drafts[key] ?? BLANK_DRAFT;
   const state = createStore(() => latest);
   let written = latest;
+  let passed = latest.passed ?? [];
   let usedAt = latest.day === store.getState().today ? store.getState().now.getTime() : -Infinity;
   let isStopped = false;
   let writing = Promise.resolve(true);
@@ -46,24 +50,32 @@ function createKeeper({ store, actions }: App, key: string, firstDate?: Day): Dr
     return writing;
   }
 
-  return {
+  const keeper: DraftKeeper = {
     state,
     hasFixedDate: key !== NEW_SNAPSHOT,
     flush,
     idleFor: (now) => now.getTime() - usedAt,
+    whole: () => ({ ...latest, passed }),
+    pass(accountId) {
+      if (passed.includes(accountId) || accountId in latest.rows) return;
+      passed = [...passed, accountId];
+      if (latest !== BLANK_DRAFT) keeper.edit((draft) => draft);
+    },
     stop: () => void (isStopped = true),
     edit(change) {
       const { today, now } = store.getState();
       usedAt = now.getTime();
       const opensOn = firstDate ?? today;
       const next = change(latest);
+      if (next === BLANK_DRAFT) passed = [];
       const date = key === NEW_SNAPSHOT ? (next.date ?? opensOn) : null;
-      latest = holdsInput(next, opensOn) ? { ...next, day: today, date } : BLANK_DRAFT;
+      latest = holdsInput(next, opensOn) ? { ...next, day: today, date, passed } : BLANK_DRAFT;
       state.setState(latest, true);
       clearTimeout(timer);
       timer = setTimeout(flush, PAUSE_MS);
     },
   };
+  return keeper;
 }
 
 /**

@@ -28,6 +28,7 @@ interface AmountFieldProps {
   label: string;
   /** What it shows while it is not in use. */
   resting: string;
+  placeholder?: string;
   /** The box keeps this width whatever is typed. Long text shrinks. */
   width: number;
   /** The size of its text in points. */
@@ -75,6 +76,7 @@ export function AmountField(props: AmountFieldProps): ReactElement {
       ref={input}
       {...useInputProps(label, invalid)}
       value={text}
+      placeholder={isInUse ? undefined : props.placeholder}
       inputMode="none"
       autoCorrect={false}
       submitBehavior="submit"

@@ -15,6 +15,8 @@ export interface PadForm {
   read(id: string): FieldText;
   write(id: string, text: string): void;
   onLeave?(): void;
+  /** Next was pressed in this field. */
+  onNext?(id: string): void;
 }
 
 export interface InUse {
@@ -91,7 +93,9 @@ function createPad(firstForm: PadForm): Pad {
     },
 
     step(by) {
-      const id = form.fields[form.fields.indexOf(current()?.id ?? '') + by];
+      const from = current()?.id;
+      if (from && by === 1) form.onNext?.(from);
+      const id = form.fields[form.fields.indexOf(from ?? '') + by];
       if (id !== undefined) pad.enter(id);
       else if (by === 1) pad.leave();
     },

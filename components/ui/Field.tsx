@@ -30,11 +30,13 @@ export function useInputProps(
 interface InputProps extends TextInputProps {
   label: string;
   invalid?: boolean;
+  /** It reads as plain text until it has the focus. */
+  isBare?: boolean;
   className?: string;
   ref?: Ref<TextInputHandle>;
 }
 
-export function Input({ label, invalid, ref, className, ...props }: InputProps): ReactElement {
+export function Input({ label, invalid, isBare, ref, className, ...props }: InputProps): ReactElement {
   const input = useRef<TextInputHandle>(null);
   useImperativeHandle(ref, () => input.current as TextInputHandle, []);
   const [focused, setFocused] = useState(false);
@@ -52,6 +54,7 @@ export function Input({ label, invalid, ref, className, ...props }: InputProps):
       className={cn(
         FIELD_BOX,
         'py-2.5 font-dm-medium text-[16px] text-ink',
+        isBare && 'border-transparent bg-transparent',
         focused && 'border-accent bg-card',
         invalid && 'border-loss',
         className,

@@ -39,6 +39,7 @@ export { __iconData as House } from 'lucide-react-native/icons/house';
 export { __iconData as Info } from 'lucide-react-native/icons/info';
 export { __iconData as Landmark } from 'lucide-react-native/icons/landmark';
 export { __iconData as LayoutDashboard } from 'lucide-react-native/icons/layout-dashboard';
+export { __iconData as ListPlus } from 'lucide-react-native/icons/list-plus';
 export { __iconData as Lock } from 'lucide-react-native/icons/lock';
 export { __iconData as Minus } from 'lucide-react-native/icons/minus';
 export { __iconData as Pencil } from 'lucide-react-native/icons/pencil';

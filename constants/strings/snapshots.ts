@@ -57,6 +57,7 @@ export const snapshots = {
     typedEarlier: 'You worked on this on an earlier day.',
     dated: 'If you continue, the snapshot is dated {{date}}.',
     continue: 'Continue',
+    continueSnapshot: 'Continue your snapshot',
     restart: 'Start again',
     dropped: 'You have since entered something else for this date, so this was dropped: {{items}}.',
     note: 'the note “{{note}}”',
@@ -83,6 +84,7 @@ export const snapshots = {
     lockedTitle_one: '1 older snapshot is locked',
     lockedTitle_other: '{{count}} older snapshots are locked',
     lockedBody: 'Your whole history is kept. Full Access shows all of it.',
+    notNow: 'Not now',
     backupHint: '{{count}} snapshots are in no backup, so they exist only on this device.',
   },
   detail: {
@@ -99,6 +101,7 @@ export const snapshots = {
     grew: '{{name}} grew',
     change: 'Change in net worth',
     totals: {
+      newlyListed: 'Accounts newly listed',
       added: 'Accounts added',
       backIn: 'Accounts back in',
       closed: 'Accounts closed',
@@ -106,6 +109,7 @@ export const snapshots = {
     },
     groups: {
       kept: 'Moved most',
+      newlyListed: 'Newly listed',
       added: 'Added',
       backIn: 'Back in',
       closed: 'Closed',
@@ -125,6 +129,17 @@ export const snapshots = {
     deleteTitle: 'Delete this snapshot?',
     deleteBody: 'The snapshot of {{date}} leaves your history. Your accounts do not change.',
     deleted: 'Snapshot deleted',
+  },
+  statement: {
+    open: 'Print a statement',
+    title: 'Statement of net worth on {{date}}',
+    about:
+      'All amounts are in {{currency}}. The figures are self-reported, and no bank or other institution has verified them.',
+    savedUnder: 'They were saved under {{code}}, and have not been converted.',
+    note: 'Note: {{note}}',
+    totalAssets: 'Total assets',
+    totalLiabilities: 'Total liabilities',
+    failed: 'Could not print, try again',
   },
   charts: {
     range: 'Range',

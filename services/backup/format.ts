@@ -15,6 +15,7 @@ export type BackupSettings = Omit<
   | 'lockEnabled'
   | 'lapseAnnounced'
   | 'lastBackupAt'
+  | 'backupPutOffAt'
   | 'lastReminderTap'
   | 'reminderAwaitsPermission'
   | 'scheduledNotificationId'

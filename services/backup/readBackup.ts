@@ -115,6 +115,7 @@ const fileSchema = z.object({
       .refine((mix) => !targetMixError(mix))
       .nullish(),
     liquidOverrides: z.record(id, z.boolean()).optional(),
+    alreadyHad: z.array(id).refine(allDiffer).optional(),
     reminderEnabled: z.boolean(),
     reminderEnabledAt: instant.nullable(),
     reminderBefore: z.object({ day, answeredFrom: day, isSkipped: z.boolean() }).nullish(),

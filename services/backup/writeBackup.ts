@@ -12,6 +12,7 @@ const settingsJson = (settings: BackupSettings): BackupSettings => ({
   goal: settings.goal,
   targetMix: settings.targetMix,
   liquidOverrides: settings.liquidOverrides,
+  alreadyHad: settings.alreadyHad,
   reminderEnabled: settings.reminderEnabled,
   reminderEnabledAt: settings.reminderEnabledAt,
   reminderRecord: settings.reminderRecord,

@@ -1,6 +1,7 @@
 import { errorCodes, isErrorWithCode, saveDocuments } from '@react-native-documents/picker';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { Files, OutgoingFile } from './types';
@@ -10,6 +11,9 @@ const OUTGOING = 'outgoing';
 const PICKED = 'DocumentPicker';
 
 const APPLE_TYPES = { 'application/json': 'public.json', 'text/csv': 'public.comma-separated-values-text' };
+
+/** In points. Android takes its margins from the page's own style. */
+const APPLE_MARGINS = { top: 51, right: 51, bottom: 51, left: 51 };
 
 function removeFromCache(name: string): void {
   const folder = new Directory(Paths.cache, name);
@@ -59,6 +63,12 @@ export const deviceFiles: Files = {
   // The receiving app may read after the sheet closes, so the file stays until the next one replaces it.
   share: async (file) =>
     shareAsync(putInCache(file), { mimeType: file.mimeType, UTI: APPLE_TYPES[file.mimeType] }),
+
+  // Given HTML, neither system writes a file. iOS rejects when the user cancels.
+  print: (html) =>
+    printAsync({ html, margins: APPLE_MARGINS }).catch((error: unknown) => {
+      if (!isErrorWithCode(error) || error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    }),
 
   clearCache: async () => [OUTGOING, PICKED].forEach(removeFromCache),
   keepStorage: async () => undefined,

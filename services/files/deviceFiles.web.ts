@@ -21,6 +21,15 @@ export const deviceFiles: Files = {
     return true;
   },
 
+  // expo-print would print the app's own page.
+  async print(html) {
+    const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, inert: true });
+    frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
+    await new Promise((onload) => document.body.append(Object.assign(frame, { onload })));
+    frame.contentWindow?.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
+    frame.contentWindow?.print();
+  },
+
   clearCache: async () => undefined,
   keepStorage: async () => void (await navigator.storage.persist()),
 };

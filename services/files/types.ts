@@ -17,6 +17,8 @@ export interface Files {
   save(file: OutgoingFile): Promise<boolean>;
   /** Opens the share sheet, which never says what became of the file. A browser has none. */
   share?(file: OutgoingFile): Promise<void>;
+  /** Opens the system's print dialog, which also saves a PDF. Cancelling it is no error. */
+  print(html: string): Promise<void>;
   /** Deletes the copies that sharing and picking left in the cache. */
   clearCache(): Promise<void>;
   /** Asks the platform not to evict the app's data. Only a browser would. */

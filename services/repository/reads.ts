@@ -50,8 +50,10 @@ const SNAPSHOTS = `
     json_array(id, date, currency, note, created_at, total_assets, total_liabilities) ORDER BY date DESC
   ) FROM snapshots`;
 
+const LINE = 'json_array(account_id, account_name, kind, balance, json(factor))';
+
 const linesOf = (snapshotId: string): string => `
-  SELECT json_group_array(json_array(account_id, account_name, kind, balance, json(factor)) ORDER BY position)
+  SELECT json_group_array(${LINE} ORDER BY position)
   FROM snapshot_lines WHERE snapshot_id = ${snapshotId}`;
 
 const RECENT_LINES = `
@@ -144,16 +146,21 @@ export async function readAccountSpans(
   accountIds: readonly string[],
   until: Day,
 ): Promise<AccountSpans> {
-  const end = (order: 'ASC' | 'DESC'): string => `
-    SELECT date FROM snapshots CROSS JOIN snapshot_lines ON snapshot_id = snapshots.id AND account_id = wanted.value
+  const end = (order: 'ASC' | 'DESC', column: string): string => `
+    SELECT ${column} FROM snapshots CROSS JOIN snapshot_lines ON snapshot_id = snapshots.id AND account_id = wanted.value
     WHERE date <= ?1 ORDER BY date ${order} LIMIT 1`;
-  const rows = await selectJson<[string, Day | null, Day][]>(
+  const rows = await selectJson<[[Day, LineRow] | null, Day][]>(
     db,
-    `SELECT json_group_array(json_array(wanted.value, (${end('ASC')}), (${end('DESC')}))) FROM json_each(?2) AS wanted`,
+    `SELECT json_group_array(json_array(json((${end('ASC', `json_array(date, ${LINE})`)})), (${end('DESC', 'date')})))
+     FROM json_each(?2) AS wanted`,
     until,
     JSON.stringify(accountIds),
   );
-  return new Map(rows.flatMap(([id, first, last]) => (first ? [[id, { first, last }]] : [])));
+  return new Map(
+    rows.flatMap(([start, last]) =>
+      start ? [[start[1][0], { first: start[0], firstLine: toLine(start[1]), last }]] : [],
+    ),
+  );
 }
 
 export async function readFullSnapshots(

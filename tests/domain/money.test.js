@@ -100,6 +100,7 @@ test('movers are largest first, and add up exactly to the change in net worth', 
         { lines: after, date: '2027-01-01' },
         [{ id: 'a' }, { id: 'b' }],
         new Map([['c', { first: '2026-01-01', last: '2027-01-02' }]]),
+        ['d'],
       );
       const partsOf = ({ named, otherEffect }) => [...named.map(({ effect }) => effect), otherEffect];
       expect(add(Object.values(groups).flatMap(partsOf))).toBe(worth(after) - worth(before));

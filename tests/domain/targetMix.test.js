@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { KINDS } from '@/domain/kind';
 import { isLiquidByDefault, liquidWorthOf } from '@/domain/liquid';

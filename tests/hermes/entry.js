@@ -87,13 +87,15 @@ async function years() {
     ['=Pension', 'investment'],
     ['Prêt', 'loan'],
   ])
-    await actions.addAccount({
-      name,
-      kind,
-      balance: 99_999_999_999_999n / BigInt(name.length),
-      note: '',
-      factor: null,
-    });
+    await actions.addAccounts([
+      {
+        name,
+        kind,
+        balance: 99_999_999_999_999n / BigInt(name.length),
+        note: '',
+        factor: null,
+      },
+    ]);
   say('goal', await actions.setGoal('netWorth', 10n ** 14n), await actions.switchReminders(true));
   for (let step = 0; step < 73; step += 1) {
     now = momentOn(shiftDays(dayOf(now), 10), ['00:10', '02:30', '09:00', '23:50'][step % 4]);

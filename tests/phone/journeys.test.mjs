@@ -51,6 +51,24 @@ for (const platform of ['ios', 'android']) {
       assert.match(await app.read('history-row'), /4,857.00 GBP First snapshot$/);
     });
 
+    test('five accounts take seven taps, and their statement prints and leaves no file', async () => {
+      await launch();
+      await taps('onboarding-next', 'onboarding-done', 'add-several');
+      const amounts = {
+        checking: '2500',
+        pension: '48000',
+        home: '300000',
+        mortgage: '210000',
+        'credit-card': '400.50',
+      };
+      for (const [row, amount] of Object.entries(amounts)) await app.fill(`several-${row}`, amount);
+      await app.tap('several-save');
+      assert.equal(await app.read('net-worth'), '140,099.50 GBP');
+      await taps('save-snapshot', 'snapshot-save', 'history-row', 'snapshot-statement');
+      assert.match(device.printed[0], /Net worth \(GBP\).*140,099.50/);
+      assert.equal(device.files.size, 0);
+    });
+
     test('the mix, liquid net worth, the target and Compare match hand sums', async () => {
       await launch();
       await followMixStory(app);

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { DARK, LIGHT } from '@/constants/theme';
+import { LIGHT } from '@/constants/theme';
 
 import {
   addAccount,

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { all, backUp, launch, fill, start, relaunch, shows, tap, taps, textOf, wait } from '../support/app';

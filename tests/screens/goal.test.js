@@ -22,7 +22,7 @@ test('a net worth goal extends the last twelve months, and is a link until it is
   await relaunch();
   // 30,000 to go at 12,000 a year is 913 days from 31 December 2026.
   expect(textOf('goal')).toBe(
-    'Goal: 90,000 66% About July 2029, at your pace since 31 Dec 2025: +1,000.00 a month',
+    'Goal: 90,000 66% About July 2029, at your pace since 31 Dec 2025: +1,000 a month',
   );
   await taps('tab-settings', 'settings-goal', 'goal-remove', 'tab-dashboard');
   expect(textOf('goal')).toBe('Set a goal');
@@ -37,7 +37,7 @@ test('on the free tier the pace comes from the three visible snapshots', async (
   await aimAt('2,730');
   // 730 in 73 days is 10 a day, so 100 days more.
   expect(textOf('goal')).toBe(
-    'Goal: 2,730 63% About April 2027, at your pace since 25 Oct 2026: +304.17 a month',
+    'Goal: 2,730 63% About April 2027, at your pace since 25 Oct 2026: +304 a month',
   );
 });
 
@@ -48,7 +48,7 @@ test.each([
   [
     'a pace that leads away',
     [snapshot('2026-01-06', cash(1120))],
-    /No date at your pace since 6 Jan 2026: −10.00 a month/,
+    /No date at your pace since 6 Jan 2026: −10 a month/,
   ],
   ['over 50 years', [snapshot('2026-01-06', cash(998.01))], /No date/],
   ['50 years', [snapshot('2026-01-06', cash(998))], /About December 2076/],
@@ -74,7 +74,7 @@ test('debt-free counts what is paid off, and reaching it is said once', async ()
   await taps('goal', 'goal-save');
   // 6,000 in a year, so 7,000 takes 426 days.
   expect(textOf('goal')).toBe(
-    'Goal: debt-free 3,000.00 paid off About March 2028, at your pace since 6 Jan 2026: 500.00 paid off a month',
+    'Goal: debt-free 3,000.00 paid off About March 2028, at your pace since 6 Jan 2026: 500 paid off a month',
   );
   expect(all('goal-reached')).toEqual([]);
   await setBalance('Loan', '0');

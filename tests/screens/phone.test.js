@@ -114,7 +114,7 @@ describe('a list in a phone-sized window, which reuses its rows', () => {
       act(() => fireGestureHandler(getByGestureTestId(id), [{ translationX: 0 }, { translationX: -120 }]));
     expect(screen.getAllByText('Delete')).toHaveLength(1);
     const count = await scrollThrough('account-row', 60, (text, row) => {
-      const [, number, amount] = /^Pot (\d+) .* (\d+)\.00$/.exec(text);
+      const [, number, amount] = /^Pot (\d+) (\d+)\.00$/.exec(text);
       expect(Number(amount)).toBe(100 + Number(number));
       let swipe = row;
       while (!swipe.props.actions) swipe = swipe.parent;

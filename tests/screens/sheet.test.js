@@ -40,7 +40,7 @@ test('edited rows look edited, show their notes, and the footer leads to the row
   expect(all('check-this')).toEqual([]);
   await keys('+ 1 → 94000 →');
   expect(textsOf('snapshot-row')).toEqual([
-    'Cash was 5,000.00 · Bank app, second tab',
+    'Cash Bank app, second tab',
     'Flat was 200,000.00 +30,001.00 Check this',
     'Mortgage was 95,000.00 −1,000.00',
   ]);
@@ -108,8 +108,8 @@ describe('filling in the past', () => {
     await fill('Mortgage', '195000');
     await tap('start-earlier');
     expect(textsOf('snapshot-row')).toEqual([
-      'Cash was 900.00',
-      'Shut was 50.00',
+      'Cash',
+      'Shut',
       'House Left out',
       'Mortgage was 199,000.00 −4,000.00',
     ]);

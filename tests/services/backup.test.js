@@ -113,7 +113,7 @@ describe('what we write reads back', () => {
   test('half an emoji is cleaned on entry, and repaired where an earlier release kept it', async () => {
     const app = await install();
     const name = `${'x'.repeat(39)}\ud83d`;
-    await app.actions.addAccount({ name, kind: 'cash', balance: 1n, note: '\ufffdhi', factor: null });
+    await app.actions.addAccounts([{ name, kind: 'cash', balance: 1n, note: '\ufffdhi', factor: null }]);
     expect(app.state().accounts).toMatchObject([{ name: 'x'.repeat(39), note: 'hi' }]);
 
     await app.saveSnapshot();
@@ -127,7 +127,7 @@ describe('what we write reads back', () => {
     const json = JSON.parse(await app.backUp());
     [1e300, -0.5, 2 ** 53].forEach((sortOrder, index) => Object.assign(json.accounts[index], { sortOrder }));
     await app.restore(JSON.stringify(json));
-    await app.actions.addAccount({ name: 'New', kind: 'cash', balance: 1n, note: '', factor: null });
+    await app.actions.addAccounts([{ name: 'New', kind: 'cash', balance: 1n, note: '', factor: null }]);
     expect(await app.restore(await app.backUp())).toBe('saved');
     expect(app.state().accounts.map(({ name }) => name)).toEqual(['Car', 'Visa', 'Cash', 'New']);
   });

@@ -204,6 +204,6 @@ test('a write that fails is logged with its cause', async () => {
   const app = await launchFromStart();
   sqlite.failOnce(/COMMIT/);
   expect(await GROWING.snapshot(app)).toBe('failed');
-  expect(await app.actions.addAccount(null)).toBe('failed');
+  expect(await app.actions.addAccounts([null])).toBe('failed');
   expect(device.log.map((error) => error.name)).toEqual(['Error', 'TypeError']);
 });

@@ -70,7 +70,7 @@ const SHEET_STEPS = {
 const STEPS = {
   ...SHEET_STEPS,
   add: (app, { live, today }, { fields }) => [
-    app.actions.addAccount(fields),
+    app.actions.addAccounts([fields]),
     () =>
       live.push({
         ...fields,
@@ -164,7 +164,7 @@ async function expectSameFigures(app, life, history) {
       sum(rows.map(({ row }) => changeOver([row.before, row.snapshot]))),
       inSum(compareAccounts(a.lines, b.lines, 'b')),
       inSum(compareKinds(a.lines, b.lines)),
-      sum(Object.values(movementBetween(a, b, accounts, new Map())).map(({ effect = 0n }) => effect)),
+      sum(Object.values(movementBetween(a, b, accounts, new Map(), [])).map(({ effect = 0n }) => effect)),
       worth(kindsOn(b.date)) - worth(kindsOn(a.date)),
     ];
     expect(new Set(figures)).toEqual(new Set([worth(life.frozen[b.date]) - worth(life.frozen[a.date])]));

@@ -58,8 +58,8 @@ describe.each([
   });
 
   test('finds the first and the last snapshot of each account, up to a day', async () => {
-    expect([...(await repository.accountSpans(['Cash', 'Visa', 'unknown'], '2026-03-31'))]).toEqual([
-      ['Cash', { first: '2026-01-31', last: '2026-03-31' }],
+    expect([...(await repository.accountSpans(['Cash', 'Visa', 'unknown'], '2026-03-31'))]).toMatchObject([
+      ['Cash', { first: '2026-01-31', last: '2026-03-31', firstLine: { kind: 'cash' } }],
       ['Visa', { first: '2026-01-31', last: '2026-01-31' }],
     ]);
     expect((await repository.accountSpans(['Car'], '2026-03-30')).size).toBe(0);

@@ -10,7 +10,7 @@ const cash = (name) => ({ name, kind: 'cash', balance: 1n, note: '' });
 
 test('writes started together build on each other', async () => {
   const app = await install({ full: false });
-  const added = await Promise.all([...'ABCDEF'].map((name) => app.actions.addAccount(cash(name))));
+  const added = await Promise.all([...'ABCDEF'].map((name) => app.actions.addAccounts([cash(name)])));
   expect(added).toEqual([...Array(5).fill('saved'), 'locked']);
   expect(await Promise.all([app.saveSnapshot(), app.saveSnapshot()])).toEqual(['saved', 'dateTaken']);
   expect(app.remembered()).toEqual(await app.repository.load());
@@ -25,7 +25,7 @@ test.each([
   ['leaving an account out today', (app) => app.saveSnapshot({ typed: { Cash: '' } })],
   ['no lines', (app) => app.saveSnapshot({ date: '2025-01-01', typed: { Cash: '', Car: '', Visa: '' } })],
   ['a long note', (app) => app.saveSnapshot({ note: 'x'.repeat(201) })],
-  ['a long name', (app) => app.actions.addAccount(cash('x'.repeat(41)))],
+  ['a long name', (app) => app.actions.addAccounts([cash('x'.repeat(41))])],
   [
     'a balance past the maximum',
     (app) => app.actions.editAccount(app.named('Cash'), { balance: MAX_BALANCE + 1n }),
@@ -65,7 +65,7 @@ test('after a lapse an archive can be undone past the limit, but not otherwise r
   expect(await app.actions.editAccount(app.named('A'), { archived: false })).toBe('locked');
   expect(await app.actions.undoArchive()).toBe('saved');
   expect(await app.actions.editAccount(app.named('A'), { archived: false })).toBe('saved');
-  expect(await app.actions.addAccount(cash('H'))).toBe('locked');
+  expect(await app.actions.addAccounts([cash('H')])).toBe('locked');
 });
 
 test('the free tier can neither read nor correct a locked snapshot', async () => {

@@ -39,6 +39,14 @@ jest.doMock('expo-localization', () => ({
   getCalendars: () => [device.calendar],
   useCalendars: () => [device.calendar],
 }));
+jest.doMock('expo-print/build/ExponentPrint', () =>
+  asDefault({
+    async print({ html }) {
+      if (device.printError) throw Object.assign(new Error('Not printed'), { code: device.printError });
+      device.printed.push(html);
+    },
+  }),
+);
 jest.doMock('expo-sharing', () => ({
   shareAsync: async (uri) =>
     void device.shared.push({ uri, text: new (require('expo-file-system').File)(uri).textSync() }),

@@ -51,10 +51,11 @@ export function createMemoryRepository() {
     accountSpans: async (accountIds, until) =>
       new Map(
         accountIds.flatMap((id) => {
-          const dates = snapshotsSince('')
-            .filter(({ date, lines }) => date <= until && lines.some(({ accountId }) => accountId === id))
-            .map(({ date }) => date);
-          return dates.length > 0 ? [[id, { first: dates.at(-1), last: dates[0] }]] : [];
+          const held = snapshotsSince('')
+            .map(({ date, lines }) => [date, lines.find(({ accountId }) => accountId === id)])
+            .filter(([date, line]) => date <= until && line);
+          const [first, firstLine] = held.at(-1) ?? [];
+          return first ? [[id, { first, firstLine, last: held[0][0] }]] : [];
         }),
       ),
 

@@ -30,6 +30,9 @@ const fresh = () => ({
   /** How the next "save as" ends: `saved`, `cancelled` or `full`. */
   saveAs: 'saved',
   saved: [],
+  printed: [],
+  /** The code that printing fails with next. */
+  printError: null,
   nativeCalls: [],
   hasPasscode: true,
   /** What the phone's own unlock gives next: null for success, an error's code, a rejection, or a promise of one. */
