@@ -4,9 +4,13 @@ import type { Outcome } from '@/store/core';
 import type { ReminderOutcome } from '@/store/reminderActions';
 import { i18n } from '@/utils/i18n';
 
-const FAILURES = { notScheduled: 'reminders.notScheduled', denied: 'reminders.cannotSnooze' } as const;
+const CAUSES = {
+  notScheduled: 'reminders.notScheduled',
+  denied: 'reminders.cannotSnooze',
+  noCopy: 'goBack.noCopy',
+} as const;
 const whyNot = (outcome: ReminderOutcome): string =>
-  i18n.t(outcome === 'notScheduled' || outcome === 'denied' ? FAILURES[outcome] : 'saveFailed');
+  i18n.t(outcome in CAUSES ? CAUSES[outcome as keyof typeof CAUSES] : 'saveFailed');
 
 /** For beside a form's Save button, where a refusal has a message or a screen of its own. */
 export const failureText = (outcome: Outcome | undefined): string | null =>

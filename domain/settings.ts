@@ -1,5 +1,6 @@
 import type { Instant } from './day';
 import type { Goal } from './goal';
+import type { KeptCopy } from './keptCopy';
 import type { LiquidOverrides } from './liquid';
 import type { DayOfMonth, Frequency, ReminderRule } from './reminder';
 import type { Reminder } from './reminderRecord';
@@ -43,6 +44,7 @@ export interface Settings extends ReminderSchedule {
   scheduledNotificationId: string | null;
   lastBackupAt: Instant | null;
   backupPutOffAt: Instant | null;
+  keptCopy: KeptCopy | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -70,6 +72,7 @@ export const DEFAULT_SETTINGS: Settings = {
   scheduledNotificationId: null,
   lastBackupAt: null,
   backupPutOffAt: null,
+  keptCopy: null,
 };
 
 export function ruleOf(schedule: ReminderSchedule): ReminderRule {

@@ -18,6 +18,7 @@ import type { Settings } from '@/domain/settings';
 import type { Change } from '@/services/repository/types';
 
 import type { AppState, Core, Outcome, Refusal } from './core';
+import type { Undo } from './undo';
 
 export interface AccountActions {
   /** Adds all of them or none. `date` is the day that their balances are for, if that is not today. */
@@ -27,16 +28,14 @@ export interface AccountActions {
    * has changed since is refused as `stale`.
    */
   editAccount(seen: Account, edit: AccountEdit): Promise<Outcome>;
-  /** Brings back the account archived last, even past the free limit, as a lapsed user may have been. */
-  undoArchive(): Promise<Outcome>;
   deleteAccount(id: string): Promise<Outcome>;
   moveAccount(id: string, step: -1 | 1): Promise<Outcome>;
 }
 
 const activeCount = ({ accounts }: AppState): number => activeAccounts(accounts).length;
 
-const hasRoom = (state: AppState, activeBefore = activeCount(state)): boolean =>
-  allowsActiveAccounts(state.access, activeBefore, activeCount(state) + 1);
+const hasRoomFor = (state: AppState, count: number): boolean =>
+  allowsActiveAccounts(state.access, activeCount(state), activeCount(state) + count);
 
 function withTraits(settings: Settings, id: string, { isLiquid, wasAlreadyHad }: AccountTraits): Settings {
   let { liquidOverrides, alreadyHad } = settings;
@@ -48,31 +47,23 @@ function withTraits(settings: Settings, id: string, { isLiquid, wasAlreadyHad }:
   return { ...settings, liquidOverrides, alreadyHad };
 }
 
-function editChange(
-  state: AppState,
-  seen: Account,
-  edit: AccountEdit,
-  activeBefore?: number,
-): Change | Refusal {
+function editChange(state: AppState, seen: Account, edit: AccountEdit): Change | Refusal {
   const account = state.accounts.find(({ id }) => id === seen.id);
   if (!account || (edit.balance !== undefined && stampOf(account) !== stampOf(seen))) return 'stale';
   if (!isValidEdit(edit)) return 'invalid';
-  if (account.archived && edit.archived === false && !hasRoom(state, activeBefore)) return 'locked';
+  if (account.archived && edit.archived === false && !hasRoomFor(state, 1)) return 'locked';
   return {
     accounts: [editedAccount(account, edit, state.now)],
     settings: withTraits(state.settings, account.id, edit),
   };
 }
 
-export function accountActions({ write, services }: Core): AccountActions {
-  let lastArchived: { account: Account; activeBefore: number } | null = null;
-
+export function accountActions({ write, services }: Core, { writeUndoably }: Undo): AccountActions {
   return {
     addAccounts: (added, date) =>
       write((state) => {
         if (!added.every(isValidEdit) || (date && snapshotDateError(date, state.today))) return 'invalid';
-        if (!allowsActiveAccounts(state.access, activeCount(state), activeCount(state) + added.length))
-          return 'locked';
+        if (!hasRoomFor(state, added.length)) return 'locked';
         let { settings } = state;
         const accounts = added.map((fields, index) => {
           const id = services.newId();
@@ -82,20 +73,17 @@ export function accountActions({ write, services }: Core): AccountActions {
         return { accounts, settings };
       }),
 
-    editAccount: (seen, edit) =>
-      write((state) => {
-        if (edit.archived) lastArchived = { account: seen, activeBefore: activeCount(state) };
-        return editChange(state, seen, edit);
-      }),
+    async editAccount(seen, edit) {
+      const { archived, ...typed } = edit;
+      if (!archived) return write((state) => editChange(state, seen, edit));
+      // What was typed is saved first, so that Undo takes back the archiving alone.
+      const outcome = await write((state) =>
+        Object.keys(typed).length > 0 ? editChange(state, seen, typed) : {},
+      );
+      return outcome === 'saved' ? writeUndoably((state) => editChange(state, seen, { archived })) : outcome;
+    },
 
-    undoArchive: () =>
-      write((state) =>
-        lastArchived
-          ? editChange(state, lastArchived.account, { archived: false }, lastArchived.activeBefore)
-          : 'stale',
-      ),
-
-    deleteAccount: (id) => write(() => ({ deleteAccountId: id })),
+    deleteAccount: (id) => writeUndoably(() => ({ deleteAccountId: id })),
 
     moveAccount: (id, step) => write(({ accounts }) => ({ accounts: moveWithinKind(accounts, id, step) })),
   };

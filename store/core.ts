@@ -11,7 +11,7 @@ import type { Files } from '@/services/files/types';
 import type { DeviceLock, LockAnswer } from '@/services/lock/types';
 import type { Network } from '@/services/network';
 import { applyChange, NOTHING_STORED } from '@/services/repository/applyChange';
-import type { Change, OpenFailure, Repository, Stored } from '@/services/repository/types';
+import type { Change, OpenFailure, Repository, Salvage, Stored } from '@/services/repository/types';
 import type { Scheduler } from '@/services/scheduler/types';
 import type { OnProgress } from '@/utils/chunks';
 import { logError } from '@/utils/log';
@@ -38,6 +38,8 @@ export type ReminderStatus = 'off' | 'active' | 'blocked' | 'failed';
 
 export interface AppState extends Stored, Derived {
   status: 'opening' | 'ready' | OpenFailure;
+  /** What can still be read, once the status is `damaged`. */
+  salvage: Salvage | null;
   /** Null until the first sync. */
   reminderStatus: ReminderStatus | null;
   /** The user's last request for permission was refused, and it has not been granted since. */
@@ -55,9 +57,9 @@ export interface AppState extends Stored, Derived {
 /**
  * `locked` needs Full Access. `dateTaken` would give a date two snapshots. `invalid` breaks a rule that the
  * form shows. `stale` was typed over something that has changed, or gone, since. `tooLarge` would not fit
- * in a backup.
+ * in a backup. `noCopy` could not first keep a copy to go back to.
  */
-export type Refusal = 'locked' | 'dateTaken' | 'invalid' | 'stale' | 'tooLarge';
+export type Refusal = 'locked' | 'dateTaken' | 'invalid' | 'stale' | 'tooLarge' | 'noCopy';
 export type Outcome = 'saved' | 'failed' | Refusal;
 
 export interface Core {
@@ -104,6 +106,7 @@ export function createCore(services: Services): Core {
     ...NOTHING_STORED,
     ...derive(NOTHING_STORED, services.clock()),
     status: 'opening',
+    salvage: null,
     reminderStatus: null,
     notificationsDenied: false,
     reminderTapped: false,

@@ -7,17 +7,21 @@ import type { Billing } from '@/services/billing/types';
 import type { Files } from '@/services/files/types';
 import { OpenError, type Repository } from '@/services/repository/types';
 import type { Scheduler } from '@/services/scheduler/types';
+import { logError } from '@/utils/log';
 
 import { accountActions, type AccountActions } from './accountActions';
 import { billingActions, type BillingActions } from './billingActions';
 import { createCore, type AppState, type Services } from './core';
+import { lookForDamage } from './damage';
 import { dataActions, type DataActions } from './dataActions';
 import { goalActions, type GoalActions } from './goalActions';
 import { importActions, type ImportActions } from './importActions';
+import { tidyCopies } from './keptCopy';
 import { privacyActions, type PrivacyActions } from './privacyActions';
 import { reminderActions, type ReminderActions } from './reminderActions';
 import { awaitedReminder, visibleSince } from './selectors';
 import { snapshotActions, type SnapshotActions } from './snapshotActions';
+import { createUndo, type Undo } from './undo';
 
 export interface Actions
   extends
@@ -28,9 +32,14 @@ export interface Actions
     DataActions,
     GoalActions,
     ImportActions,
-    PrivacyActions {
+    PrivacyActions,
+    Pick<Undo, 'undo'> {
   /** Reads what launch needs. May be tried again after a failure. */
   open(): Promise<void>;
+  /** The quick check for damage, which follows launch. */
+  checkIntegrity(): Promise<void>;
+  /** The thorough one: after a crash, or `isKnownDamaged` on the user's word. */
+  lookForDamage(isKnownDamaged?: boolean): Promise<void>;
   /** Catches up with the clock, the system and the store: after launch and on each return to the foreground. */
   resume(): Promise<void>;
   /** Moves the time on. */
@@ -57,6 +66,7 @@ export interface App {
 }
 
 const ignore = (): void => undefined;
+const logCheckFailure = (error: unknown): void => logError('The database could not be checked', error);
 
 export function createApp(services: Services): App {
   const core = createCore(services);
@@ -65,6 +75,7 @@ export function createApp(services: Services): App {
   const reminders = reminderActions(core);
   const billing = billingActions(core);
   const privacy = privacyActions(core);
+  const undo = createUndo(core);
 
   let firstZone: string | null = null;
   let zone: string | null = null;
@@ -95,39 +106,53 @@ export function createApp(services: Services): App {
       services.scheduler.dismissDelivered().catch(ignore);
   }
 
+  async function load(): Promise<void> {
+    const stored = await repository.load();
+    const recentLines = await core.readRecentLines(stored);
+    const lock = stored.settings.lockEnabled ? 'locked' : 'open';
+    update({ ...stored, recentLines, status: 'ready', salvage: null, lock });
+  }
+
   const upToToday = <Point extends { date: Day }>(points: Point[]): Point[] =>
     points.filter(({ date }) => date <= store.getState().today);
 
   const actions: Actions = {
-    ...accountActions(core),
-    ...snapshotActions(core),
+    ...accountActions(core, undo),
+    ...snapshotActions(core, undo),
     ...dataActions(core),
     ...goalActions(core),
     ...importActions(core),
     ...reminders,
     ...billing,
     ...privacy,
+    undo: undo.undo,
 
     async open() {
       try {
-        const stored = await repository.load();
-        const recentLines = await core.readRecentLines(stored);
-        update({
-          ...stored,
-          recentLines,
-          status: 'ready',
-          lock: stored.settings.lockEnabled ? 'locked' : 'open',
-        });
-        if (stored.settings.lockEnabled) void privacy.unlock();
+        await load().catch((error: unknown) =>
+          // Anything but an `OpenError` comes from stored values that make no sense.
+          error instanceof OpenError && error.reason !== 'damaged'
+            ? Promise.reject(error)
+            : lookForDamage(core, true),
+        );
+        if (store.getState().lock === 'locked') void privacy.unlock();
       } catch (error) {
         update({ status: error instanceof OpenError ? error.reason : 'unavailable' });
       }
     },
 
+    checkIntegrity: () =>
+      repository
+        .isIntact()
+        .then((isIntact) => (isIntact ? undefined : lookForDamage(core, true)))
+        .catch(logCheckFailure),
+
+    lookForDamage: (isKnownDamaged) => lookForDamage(core, isKnownDamaged).catch(logCheckFailure),
+
     async resume() {
       privacy.comeBack();
       catchUpWithClock();
-      await Promise.all([reminders.syncReminders(), billing.checkEntitlement()]);
+      await Promise.all([reminders.syncReminders(), billing.checkEntitlement(), tidyCopies(core)]);
     },
 
     tick: () => void (catchUpWithClock() && reminders.syncReminders()),

@@ -18,6 +18,7 @@ import { applyChange } from '@/services/repository/applyChange';
 import type { OnProgress } from '@/utils/chunks';
 
 import type { Core, Outcome } from './core';
+import { writeKeepingCopy } from './keptCopy';
 
 export interface ImportActions {
   /** Lets the user choose a file, and holds its text. Gives a number for it, or null if they chose none. */
@@ -39,7 +40,8 @@ function isComplete({ file, choices }: ImportPlan): boolean {
   );
 }
 
-export function importActions({ store, services, write }: Core): ImportActions {
+export function importActions(core: Core): ImportActions {
+  const { store, services } = core;
   let held = { pick: 0, text: '' };
 
   return {
@@ -59,17 +61,22 @@ export function importActions({ store, services, write }: Core): ImportActions {
     },
 
     importHistory: (plan, onProgress) =>
-      write(async (state) => {
-        if (!isComplete(plan) || outcomeOf(plan, state, state.now).balanceCount > BALANCE_LIMIT)
-          return 'invalid';
-        const change = await importChange(plan, state, state.now, services.newId);
-        const after = applyChange(state, change);
-        const [activeBefore, activeAfter] = [state, after].map(
-          ({ accounts }) => activeAccounts(accounts).length,
-        );
-        if (!allowsActiveAccounts(state.access, activeBefore ?? 0, activeAfter ?? 0)) return 'locked';
-        const kept = await services.repository.measureLines(change.snapshots.map(({ id }) => id));
-        return outgrowsBackup(after, change.snapshots, kept) ? 'tooLarge' : change;
-      }, onProgress),
+      writeKeepingCopy(
+        core,
+        'import',
+        async (state) => {
+          if (!isComplete(plan) || outcomeOf(plan, state, state.now).balanceCount > BALANCE_LIMIT)
+            return 'invalid';
+          const change = await importChange(plan, state, state.now, services.newId);
+          const after = applyChange(state, change);
+          const [activeBefore, activeAfter] = [state, after].map(
+            ({ accounts }) => activeAccounts(accounts).length,
+          );
+          if (!allowsActiveAccounts(state.access, activeBefore ?? 0, activeAfter ?? 0)) return 'locked';
+          const kept = await services.repository.measureLines(change.snapshots.map(({ id }) => id));
+          return outgrowsBackup(after, change.snapshots, kept) ? 'tooLarge' : change;
+        },
+        onProgress,
+      ),
   };
 }

@@ -2,6 +2,7 @@ import { EARLIEST_DAY, isNewer, shiftDays, type Day, type Instant } from '@/doma
 import { NEW_SNAPSHOT } from '@/domain/draft';
 import { hasFullAccess } from '@/domain/entitlement';
 import { isMet, standingOf, type GoalType } from '@/domain/goal';
+import { lastDayOf, type KeptCopy } from '@/domain/keptCopy';
 import type { Money } from '@/domain/money';
 import { planNotifications, type NotificationPlan } from '@/domain/notificationPlan';
 import { momentOn } from '@/domain/reminder';
@@ -71,3 +72,7 @@ export function unbackedCount({ settings, snapshots, now }: AppState): number {
   const count = savedSince(settings.lastBackupAt);
   return Math.min(count, savedSince(settings.backupPutOffAt)) >= SNAPSHOTS_WORTH_A_BACKUP ? count : 0;
 }
+
+/** The copy that Settings can go back to. */
+export const keptCopyOf = ({ settings: { keptCopy }, today }: AppState): KeptCopy | null =>
+  keptCopy && today <= lastDayOf(keptCopy) ? keptCopy : null;

@@ -19,6 +19,7 @@ import { findUnlocked, snapshotOn } from '@/domain/timeline';
 import type { Change } from '@/services/repository/types';
 
 import type { AppState, Core, Outcome, Refusal } from './core';
+import type { Undo } from './undo';
 
 export interface SnapshotRequest {
   /** The id of the snapshot being corrected, or `NEW_SNAPSHOT`. */
@@ -94,7 +95,7 @@ function snapshotChange(
   };
 }
 
-export function snapshotActions({ store, write, services }: Core): SnapshotActions {
+export function snapshotActions({ store, write, services }: Core, { writeUndoably }: Undo): SnapshotActions {
   const loadLines: SnapshotActions['loadLines'] = async (snapshots) => {
     const { timeline, recentLines } = store.getState();
     const lines = new Map<string, readonly SnapshotLine[]>();
@@ -117,7 +118,8 @@ export function snapshotActions({ store, write, services }: Core): SnapshotActio
       return typeof change === 'string' ? null : (change.snapshots?.[0] ?? null);
     },
 
-    saveSnapshot: (request) => write((state) => changeFor(state, request)),
+    saveSnapshot: (request) =>
+      (request.replace ? writeUndoably : write)((state) => changeFor(state, request)),
 
     relabelSnapshot: (id, label) =>
       write(async ({ accounts, snapshots, today }) => {
@@ -133,7 +135,8 @@ export function snapshotActions({ store, write, services }: Core): SnapshotActio
         return { relabelSnapshot, accounts: followSnapshot(accounts, lines, snapshot.date, date) };
       }),
 
-    deleteSnapshot: (id) => write(({ drafts }) => ({ deleteSnapshotId: id, drafts: omitting(drafts, id) })),
+    deleteSnapshot: (id) =>
+      writeUndoably(({ drafts }) => ({ deleteSnapshotId: id, drafts: omitting(drafts, id) })),
 
     keepDraft: (key, draft) =>
       write(({ drafts }) => {

@@ -7,6 +7,7 @@ import { i18n } from './i18n';
 const STYLES = {
   full: { day: 'numeric', month: 'short', year: 'numeric' },
   short: { day: 'numeric', month: 'short' },
+  dayAndLongMonth: { day: 'numeric', month: 'long' },
   greeting: { weekday: 'long', day: 'numeric', month: 'long' },
   upcoming: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   monthYear: { month: 'short', year: 'numeric' },

@@ -10,6 +10,7 @@ import type { Outcome } from '@/store/core';
 
 import { useReport } from '../feedback';
 import { useNavigator } from '../navigation/routes';
+import { useUndo } from '../useUndo';
 
 /** Stands in for the plain write, so that the editor can save what was typed along with it. */
 type Write = (archived: boolean) => Promise<Outcome>;
@@ -28,6 +29,11 @@ export function useAccountRemoval(): AccountRemoval {
   const confirm = useConfirm();
   const tell = useReport();
   const navigator = useNavigator();
+  const undo = useUndo();
+  const undoFor =
+    ({ name }: Account) =>
+    (): void =>
+      void undo(t('archive.broughtBack', { name }));
 
   function withEffect(account: Account, body: string): string {
     const worth = account.archived ? 0n : worthOf(account);
@@ -35,9 +41,8 @@ export function useAccountRemoval(): AccountRemoval {
     return `${t(worth > 0n ? 'account.effectDown' : 'account.effectUp', { amount: format.money(abs(worth)) })} ${body}`;
   }
 
-  function report(outcome: Outcome, text: string, undo?: () => void): boolean {
-    if (outcome !== 'locked')
-      return tell(outcome, { text, action: undo && { label: t('undo'), onPress: undo } });
+  function report(outcome: Outcome, text: string, onUndo?: () => void): boolean {
+    if (outcome !== 'locked') return tell(outcome, { text, onUndo });
     navigator.navigate('Paywall', { accountLimit: true });
     return false;
   }
@@ -60,9 +65,7 @@ export function useAccountRemoval(): AccountRemoval {
         glyph: Archive,
       };
       if (balance > 0n && !(await confirm(question))) return false;
-      const undo = async (): Promise<boolean> =>
-        report(await actions.undoArchive(), t('archive.broughtBack', { name }));
-      return report(await write(true), t('account.archived', { name }), () => void undo());
+      return report(await write(true), t('account.archived', { name }), undoFor(account));
     },
 
     async remove(account) {
@@ -72,10 +75,11 @@ export function useAccountRemoval(): AccountRemoval {
         body: withEffect(account, t('account.deleteBody')),
         yes: t('delete'),
         glyph: Trash,
-        permanent: true,
+        deletes: true,
       };
       return (
-        (await confirm(question)) && report(await actions.deleteAccount(id), t('account.deleted', { name }))
+        (await confirm(question)) &&
+        report(await actions.deleteAccount(id), t('account.deleted', { name }), undoFor(account))
       );
     },
   };

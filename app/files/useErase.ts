@@ -22,7 +22,7 @@ export function useErase(): () => Promise<void> {
         body: t(`erase.${step}Body`, { contents }),
         yes: t(`erase.${step}Yes`),
       };
-      if (!(await confirm({ ...question, glyph: Trash, permanent: true }))) return;
+      if (!(await confirm({ ...question, glyph: Trash, deletes: true, permanent: true }))) return;
     }
     report(await actions.eraseAll(), null);
   });

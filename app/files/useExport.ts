@@ -23,7 +23,7 @@ const DESTINATIONS = { other: 'save', yes: 'share', no: null } as const;
 /** Makes a backup or a CSV file, and puts it where the user says. */
 export function useExport(action: 'exportBackup' | 'exportCsv'): () => Promise<void> {
   const t = useWords();
-  const { actions, platform } = useTracker();
+  const { store, actions, platform } = useTracker();
   const format = useFormat();
   const choose = useChoice();
   const withProgress = useProgress();
@@ -45,10 +45,13 @@ export function useExport(action: 'exportBackup' | 'exportCsv'): () => Promise<v
   const [start] = useSingleFlight(async () => {
     const to = await destination();
     if (!to) return;
+    const { salvage } = store.getState();
     try {
       const isSaved = await withProgress(t('backup.making'), (onProgress) => actions[action](to, onProgress));
       if (isSaved) notify({ text: t(isBackup ? 'backup.saved' : 'csv.saved') });
     } catch (error) {
+      // Damage that this has just found has a screen of its own.
+      if (store.getState().salvage !== salvage) return;
       notify({ text: error instanceof FileError ? fileMessage(error, format) : t('backup.saveFailed') });
     }
   });

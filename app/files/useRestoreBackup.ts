@@ -5,12 +5,25 @@ import { useProgress } from '@/components/ui/Progress';
 import { useWords } from '@/components/Words';
 import { activeAccounts } from '@/domain/account';
 import { dayOf } from '@/domain/day';
+import { countNewerThan, KEPT_COPY_DAYS } from '@/domain/keptCopy';
 import { totalsOf } from '@/domain/totals';
 import { useTracker } from '@/hooks/useTracker';
 import type { Backup } from '@/services/backup';
+import type { Format } from '@/utils/format';
 
 import { useReport } from '../feedback';
 import { fileMessage } from './fileMessage';
+
+export const describeBackup = (
+  backup: Backup,
+  format: Format,
+): Record<'date' | 'contents' | 'netWorth', string> => ({
+  date: format.day(dayOf(new Date(backup.createdAt))),
+  contents: format.contents(backup),
+  netWorth: format
+    .inCurrency(backup.settings.baseCurrency)
+    .money(totalsOf(activeAccounts(backup.accounts)).netWorth),
+});
 
 /** Picks a file, checks it, shows what it holds and what it replaces, then restores all of it or none. */
 export function useRestoreBackup(): () => Promise<void> {
@@ -21,46 +34,32 @@ export function useRestoreBackup(): () => Promise<void> {
   const report = useReport();
   const withProgress = useProgress();
 
-  const hasData = (): boolean => store.getState().accounts.length + store.getState().snapshots.length > 0;
-
-  function preview(backup: Backup): string {
+  function ask(backup: Backup): Promise<boolean> {
     const state = store.getState();
-    const netWorth = format
-      .inCurrency(backup.settings.baseCurrency)
-      .money(totalsOf(activeAccounts(backup.accounts)).netWorth);
-    return [
-      t('backup.holds', {
-        date: format.day(dayOf(new Date(backup.createdAt))),
-        contents: format.contents(backup),
-        netWorth,
-      }),
-      hasData() && t('backup.replaces', { contents: format.contents(state) }),
-      state.status === 'damaged' && t('backup.setsAside'),
-    ]
-      .filter(Boolean)
-      .join(' ');
+    const stored = state.salvage ?? state;
+    const hasData = stored.accounts.length + stored.snapshots.length > 0;
+    const newerCount = countNewerThan(backup, stored, state.now);
+    const body = [
+      t('backup.holds', describeBackup(backup, format)),
+      newerCount > 0 && t('backup.older', { count: newerCount }),
+      hasData && t('backup.replaces', { contents: format.contents(stored) }),
+      state.salvage ? t('backup.setsAside') : hasData && t('goBack.offer', { days: KEPT_COPY_DAYS }),
+    ];
+    return confirm({
+      title: t('backup.confirmTitle'),
+      body: body.filter(Boolean).join(' '),
+      yes: t('backup.confirmYes'),
+      glyph: Upload,
+      deletes: hasData,
+    });
   }
 
   // Not single-flight: a file picker that is dismissed does not always say so.
   return async () => {
     const backup = await withProgress(t('backup.reading'), actions.pickBackup).catch((error: unknown) => {
-      void confirm({
-        title: t('backup.refused'),
-        body: fileMessage(error, format),
-      });
+      void confirm({ title: t('backup.refused'), body: fileMessage(error, format) });
     });
-    if (!backup) return;
-    const permanent = hasData();
-    if (
-      !(await confirm({
-        title: t('backup.confirmTitle'),
-        body: preview(backup),
-        yes: t('backup.confirmYes'),
-        glyph: Upload,
-        permanent,
-      }))
-    )
-      return;
+    if (!backup || !(await ask(backup))) return;
     const outcome = await withProgress(t('backup.restoring'), (onProgress) =>
       actions.restoreBackup(backup, onProgress),
     );

@@ -14,6 +14,7 @@ import { statementHtml } from '@/services/statement';
 
 import { useReport } from '../feedback';
 import { useClose, useNavigator } from '../navigation/routes';
+import { useUndo } from '../useUndo';
 
 export function SnapshotActions({
   snapshot,
@@ -28,6 +29,7 @@ export function SnapshotActions({
   const navigator = useNavigator();
   const confirm = useConfirm();
   const report = useReport();
+  const undo = useUndo();
   const close = useClose();
   const format = useFormat();
   const canCompare = useAppState((state) => state.access.compare);
@@ -40,11 +42,12 @@ export function SnapshotActions({
         body,
         yes: t('delete'),
         glyph: Trash,
-        permanent: true,
+        deletes: true,
       }))
     )
       return;
-    if (report(await actions.deleteSnapshot(snapshot.id), t('detail.deleted'))) close();
+    const onUndo = (): void => void undo(t('detail.broughtBack', { date: format.day(snapshot.date) }));
+    if (report(await actions.deleteSnapshot(snapshot.id), { text: t('detail.deleted'), onUndo })) close();
   });
   const [print, isPrinting] = useSingleFlight(async () => {
     if (!lines) return;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useConfirm } from '@/components/ui/Confirm';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TriangleAlert } from '@/components/ui/icons';
 import { PageScroll, TabPage } from '@/components/ui/Page';
@@ -10,21 +9,11 @@ import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useActions } from '@/hooks/useTracker';
 import type { OpenFailure } from '@/services/repository/types';
 
-import { useReport } from '../feedback';
-import { useRestoreBackup } from '../files/useRestoreBackup';
-
-export function OpenFailureScreen({ reason }: { reason: OpenFailure }): ReactElement {
+export function OpenFailureScreen({ reason }: { reason: Exclude<OpenFailure, 'damaged'> }): ReactElement {
   const t = useWords();
   const actions = useActions();
-  const confirm = useConfirm();
-  const report = useReport();
   const [retry, isRetrying] = useSingleFlight(actions.open);
-  const [startAfresh] = useSingleFlight(async () => {
-    const { afresh, afreshTitle, afreshBody } = t('openFailure.damaged', { returnObjects: true });
-    if (await confirm({ title: afreshTitle, body: afreshBody, yes: afresh }))
-      report(await actions.startAfresh());
-  });
-  const restore = useRestoreBackup();
+  const [treatAsDamaged] = useSingleFlight(() => actions.lookForDamage(true));
   return (
     <TabPage>
       <PageScroll centered>
@@ -36,21 +25,13 @@ export function OpenFailureScreen({ reason }: { reason: OpenFailure }): ReactEle
           body={t(`openFailure.${reason}.body`)}
         >
           <Button label={t('retry')} busy={isRetrying} onPress={retry} testID="open-retry" />
-          {reason === 'damaged' && (
-            <>
-              <Button
-                label={t('backup.restore')}
-                look="secondary"
-                onPress={restore}
-                testID="restore-backup"
-              />
-              <Button
-                label={t('openFailure.damaged.afresh')}
-                look="link"
-                onPress={startAfresh}
-                testID="start-afresh"
-              />
-            </>
+          {reason === 'newer' && (
+            <Button
+              label={t('openFailure.newer.upToDate')}
+              look="link"
+              onPress={treatAsDamaged}
+              testID="open-up-to-date"
+            />
           )}
         </EmptyState>
       </PageScroll>

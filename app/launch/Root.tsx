@@ -5,7 +5,6 @@ import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { CrashBoundary } from '@/components/Crash';
 import { FormatProvider } from '@/components/Format';
 import { ConfirmProvider } from '@/components/ui/Confirm';
 import { DisplayProvider } from '@/components/ui/Display';
@@ -16,14 +15,19 @@ import { SnackbarProvider } from '@/components/ui/Snackbar';
 import { WordsProvider } from '@/components/Words';
 import { useHeld } from '@/hooks/useHeld';
 import { useLifecycle } from '@/hooks/useLifecycle';
-import { TrackerContext, useAppState } from '@/hooks/useTracker';
+import { TrackerContext, useActions, useAppState } from '@/hooks/useTracker';
 import type { App } from '@/store/createApp';
 import { describeLocale } from '@/utils/deviceLocale';
 
+import { CrashBoundary } from './CrashBoundary';
+import { DamageScreen } from './DamageScreen';
 import { LockGate, useLockLiftedNotice } from './LockGate';
 import { OpenFailureScreen } from './OpenFailureScreen';
 import { Navigator } from '../navigation/Navigator';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
+
+/** By then the first screen has read what it needs. */
+const INTEGRITY_CHECK_DELAY_MS = 1000;
 
 function Opened(): ReactNode {
   useLifecycle();
@@ -38,10 +42,22 @@ function Opened(): ReactNode {
 /** Nothing shows until the database has answered, so a net worth of zero is never a guess. */
 function Gate(): ReactNode {
   const status = useAppState((state) => state.status);
+  const salvage = useAppState((state) => state.salvage);
+  const { checkIntegrity } = useActions();
   const isWaiting = status === 'opening';
   useEffect(() => void (isWaiting || hideSplash()), [isWaiting]);
+  useEffect(() => {
+    const timer = status === 'ready' ? setTimeout(checkIntegrity, INTEGRITY_CHECK_DELAY_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [status, checkIntegrity]);
   if (isWaiting) return null;
-  return status === 'ready' ? <Opened /> : <OpenFailureScreen reason={status} />;
+  if (status === 'damaged') return salvage && <DamageScreen salvage={salvage} />;
+  if (status !== 'ready') return <OpenFailureScreen reason={status} />;
+  return (
+    <CrashBoundary>
+      <Opened />
+    </CrashBoundary>
+  );
 }
 
 function Surfaces({ children }: { children: ReactNode }): ReactElement {
@@ -57,9 +73,7 @@ function Surfaces({ children }: { children: ReactNode }): ReactElement {
           <LayersProvider>
             <ProgressProvider>
               <SnackbarProvider>
-                <ConfirmProvider>
-                  <CrashBoundary>{children}</CrashBoundary>
-                </ConfirmProvider>
+                <ConfirmProvider>{children}</ConfirmProvider>
               </SnackbarProvider>
             </ProgressProvider>
           </LayersProvider>

@@ -2,12 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { createStore } from 'zustand/vanilla';
 
-import { CrashBoundary } from '@/components/Crash';
 import { FormatContext, useFormat } from '@/components/Format';
 import { useFloor } from '@/components/ui/floor';
 import { useFocusReturn } from '@/components/ui/Layers';
 import { useShield } from '@/components/ui/Shield';
 import { StateContext, useTracker } from '@/hooks/useTracker';
+
+import { CrashBoundary } from '../launch/CrashBoundary';
 
 /** A screen comes up under the finger, and when it goes another is revealed. */
 export function StackScene({ onBack, children }: { onBack(): void; children: ReactNode }): ReactElement {

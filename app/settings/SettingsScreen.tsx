@@ -22,7 +22,9 @@ import { useWords } from '@/components/Words';
 import { findCurrency } from '@/domain/currency';
 import { dayOf } from '@/domain/day';
 import { useTracker, useAppState, useTimeline } from '@/hooks/useTracker';
+import { keptCopyOf } from '@/store/selectors';
 
+import { GoBackRow } from './GoBackRow';
 import { PlanCard } from './PlanCard';
 import { Group, LockRow, Row } from './rows';
 import { useErase } from '../files/useErase';
@@ -38,6 +40,7 @@ function DataGroup(): ReactElement {
   const format = useFormat();
   const notify = useNotify();
   const lastBackupAt = useAppState((state) => state.settings.lastBackupAt);
+  const keptCopy = useAppState(keptCopyOf);
   const visibleCount = useTimeline().visible.length;
   const { lockedCount } = useTimeline();
   const exportCsv = useExport('exportCsv');
@@ -77,6 +80,7 @@ function DataGroup(): ReactElement {
         onPress={() => (visibleCount > 0 ? exportCsv() : notify({ text: t('csv.exportEmpty') }))}
         testID="export-csv"
       />
+      {keptCopy && <GoBackRow copy={keptCopy} />}
       <Row glyph={Trash} hue="loss" title={t('erase.action')} onPress={useErase()} testID="erase-all" />
     </Group>
   );

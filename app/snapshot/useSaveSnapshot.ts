@@ -13,6 +13,8 @@ import type { Outcome } from '@/store/core';
 import { wouldBeLocked } from '@/store/selectors';
 import type { SnapshotRequest } from '@/store/snapshotActions';
 
+import { useUndo } from '../useUndo';
+
 type Save = (
   draft: SnapshotDraft & { date: Day },
   sendsHeldBack: boolean,
@@ -25,6 +27,7 @@ export function useSaveSnapshot(key: string): Save {
   const format = useFormat();
   const confirm = useConfirm();
   const notify = useNotify();
+  const undo = useUndo();
 
   async function askAndReplace(request: SnapshotRequest): Promise<Outcome | 'declined'> {
     const next = await actions.previewSnapshot(request);
@@ -65,7 +68,11 @@ export function useSaveSnapshot(key: string): Save {
       .map(({ name }) => name);
     const saved =
       paidOff.length > 0 ? t('confirm.savedPaidOff', { names: format.names(paidOff) }) : t('confirm.saved');
-    notify({ text: wouldBeLocked(before, draft.date) ? t('confirm.savedLocked') : saved });
+    const onUndo = (): void => void undo(t('detail.broughtBack', { date: format.day(draft.date) }));
+    notify({
+      text: wouldBeLocked(before, draft.date) ? t('confirm.savedLocked') : saved,
+      ...(first === 'dateTaken' && { onUndo }),
+    });
     return 'saved';
   };
 }

@@ -17,7 +17,9 @@ export interface Question {
   yes?: string;
   no?: string;
   glyph?: Glyph;
-  /** Shown in red, with a warning that it cannot be undone. */
+  /** Shown in red. */
+  deletes?: boolean;
+  /** Warns that it cannot be undone. */
   permanent?: boolean;
   /** A third answer, which leads, and which `useChoice` tells apart from no. */
   other?: string;
@@ -44,14 +46,14 @@ function QuestionSheet({
   onAnswer(answer: Answer): void;
 }): ReactElement {
   const t = useWords();
-  const { title, body, yes, no, glyph = TriangleAlert, permanent, other, discards } = question;
+  const { title, body, yes, no, glyph = TriangleAlert, deletes, permanent, other, discards } = question;
   const besideOther = discards ? 'dangerLink' : 'link';
   return (
     <Sheet label={title} onClose={() => onAnswer('no')}>
       <ScrollView
         contentContainerStyle={{ alignItems: 'center', gap: 12, paddingHorizontal: 24, paddingTop: 20 }}
       >
-        <IconTile glyph={glyph} hue={permanent ? 'loss' : 'caution'} size={64} />
+        <IconTile glyph={glyph} hue={deletes ? 'loss' : 'caution'} size={64} />
         <FocusedTitle variant="title" className="text-center">
           {title}
         </FocusedTitle>
@@ -80,7 +82,7 @@ function QuestionSheet({
           {yes && (
             <Button
               label={yes}
-              look={other ? besideOther : permanent ? 'danger' : 'primary'}
+              look={other ? besideOther : deletes ? 'danger' : 'primary'}
               onPress={() => onAnswer('yes')}
               className="grow"
               testID="confirm-yes"

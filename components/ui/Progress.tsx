@@ -27,13 +27,20 @@ export function ProgressProvider({ children }: { children: ReactNode }): ReactEl
   const withProgress = useCallback<WithProgress>(
     async (label, job) => {
       // A job starts with its first report: the file picker before it may be dismissed without a word.
-      let running: { since: number; release(): void } | undefined;
+      let running: { timer: ReturnType<typeof setTimeout>; release(): void } | undefined;
+      let [percent, isQuiet] = [0, true];
+      const show = (): void => {
+        isQuiet = false;
+        setShown({ label, percent });
+      };
       try {
         return await job((fraction) => {
-          running ??= { since: Date.now(), release: guard.hold() };
-          if (Date.now() - running.since > QUIET_MS) setShown({ label, percent: Math.round(fraction * 100) });
+          running ??= { timer: setTimeout(show, QUIET_MS), release: guard.hold() };
+          percent = Math.round(fraction * 100);
+          if (!isQuiet) show();
         });
       } finally {
+        clearTimeout(running?.timer);
         setShown(null);
         // What follows a job, such as a question about its file, is then up before anything else can open.
         guard.raise('whole');

@@ -8,14 +8,15 @@ import { reportSnackbarHeight, useFloorHeight } from './floor';
 import { View } from './host';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useWords } from '../Words';
 
 export interface Message {
   text: string;
-  action?: { label: string; onPress(): void };
+  onUndo?(): void;
 }
 
 const SHOWN_MS = 4000;
-const SHOWN_WITH_ACTION_MS = 8000;
+const SHOWN_WITH_UNDO_MS = 8000;
 
 /** Null takes the current message away. */
 type Notify = (message: Message | null) => void;
@@ -24,6 +25,7 @@ const NotifyContext = createContext<Notify>(() => undefined);
 export const useNotify = (): Notify => use(NotifyContext);
 
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
+  const t = useWords();
   const [message, setMessage] = useState<Message | null>(null);
   const bottom = Math.max(useSafeAreaInsets().bottom, useFloorHeight()) + 8;
 
@@ -32,7 +34,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
     AccessibilityInfo.announceForAccessibility(message.text);
     // A newer message may be set just before this fires.
     const expire = (): void => setMessage((current) => (current === message ? null : current));
-    const timer = setTimeout(expire, message.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const timer = setTimeout(expire, message.onUndo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [message]);
 
@@ -47,23 +49,24 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
       >
         {message && (
           <View
-            pointerEvents={message.action ? 'auto' : 'none'}
+            pointerEvents={message.onUndo ? 'auto' : 'none'}
             className="min-h-12 w-full flex-row items-center gap-2 rounded-xl bg-navy-light pl-4 pr-2"
             style={{ maxWidth: MAX_PAGE_WIDTH }}
             onLayout={({ nativeEvent }) => reportSnackbarHeight(nativeEvent.layout.height)}
             testID="snackbar"
           >
             <Text className="flex-1 py-3 font-dm-medium text-white">{message.text}</Text>
-            {message.action && (
+            {message.onUndo && (
               <Touchable
                 onPress={() => {
                   setMessage(null);
-                  message.action?.onPress();
+                  message.onUndo?.();
                 }}
                 className="justify-center px-2"
+                testID="undo"
               >
                 <Text variant="control" className="text-coral">
-                  {message.action.label}
+                  {t('undo')}
                 </Text>
               </Touchable>
             )}

@@ -7,6 +7,8 @@ export const common = {
   delete: 'Delete',
   retry: 'Try again',
   undo: 'Undo',
+  undoTooLate: 'This has changed again since, so it was not undone',
+  undoPastLimit: 'It was not undone: the free plan has no room for another account',
   showOlder: 'Show older',
   loading: 'Loading',
   saveFailed: 'Could not save, try again',
@@ -120,18 +122,34 @@ export const common = {
     title: 'Something went wrong',
     body: 'This screen could not be shown. What you saved is safe.',
   },
+  damage: {
+    title: 'Your data file is damaged',
+    unreadable:
+      'It could not be read, and it has not been changed. If you restore a backup or start afresh, the damaged file is set aside, not deleted.',
+    readable:
+      '{{contents}} can be read. Whichever way you go on, the damaged file is set aside, not deleted.',
+    nothingLost: 'Nothing was found missing.',
+    lostSnapshots_one: 'The snapshot of {{dates}} cannot be read.',
+    lostSnapshots_other: '{{count}} snapshots cannot be read: {{dates}}.',
+    lostAccounts: '{{accounts}} cannot be read.',
+    lostSettings: 'Your settings cannot be read. Check your currency, and set your goal and reminders again.',
+    lostDrafts: 'An unfinished snapshot cannot be read.',
+    perhapsMore: 'There may have been more accounts or snapshots.',
+    checkSnapshots_one: 'Check the date and note of the snapshot of {{dates}}.',
+    checkSnapshots_other: 'Check the dates and notes of {{count}} snapshots: {{dates}}.',
+    checkAccounts: 'Check these accounts, which may be back at their last snapshot: {{names}}.',
+    backUp: 'Back up what can be read',
+    carryOn: 'Carry on with what can be read',
+    afresh: 'Start afresh',
+    afreshTitle: 'Start with an empty app?',
+    afreshBody:
+      'The damaged file is set aside on this device, not deleted. You can still restore a backup later.',
+  },
   openFailure: {
-    damaged: {
-      title: 'Your data file is damaged',
-      body: 'It could not be read, and it has not been changed. If you restore a backup or start afresh, the damaged file is set aside, not deleted.',
-      afresh: 'Start afresh',
-      afreshTitle: 'Start with an empty app?',
-      afreshBody:
-        'The damaged file is set aside on this device, not deleted. You can still restore a backup later.',
-    },
     newer: {
       title: 'Your data is from a newer version',
-      body: 'Update the app to open it. Nothing has been changed.',
+      body: 'Update the app to open it. If there is no update, the file is damaged. Nothing has been changed.',
+      upToDate: 'The app is up to date',
     },
     busy: {
       title: 'Open in another tab',

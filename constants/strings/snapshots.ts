@@ -129,6 +129,7 @@ export const snapshots = {
     deleteTitle: 'Delete this snapshot?',
     deleteBody: 'The snapshot of {{date}} leaves your history. Your accounts do not change.',
     deleted: 'Snapshot deleted',
+    broughtBack: 'The snapshot of {{date}} is back as it was',
   },
   statement: {
     open: 'Print a statement',

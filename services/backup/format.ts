@@ -16,6 +16,7 @@ export type BackupSettings = Omit<
   | 'lapseAnnounced'
   | 'lastBackupAt'
   | 'backupPutOffAt'
+  | 'keptCopy'
   | 'lastReminderTap'
   | 'reminderAwaitsPermission'
   | 'scheduledNotificationId'

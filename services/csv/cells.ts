@@ -4,6 +4,7 @@ import { isDate } from './dates';
 import {
   BALANCE_LIMIT,
   CELL_LENGTH_LIMIT,
+  COLUMN_LIMIT,
   FILLED_CELL_LIMIT,
   FILLED_LINE_LIMIT,
   LINE_LENGTH_LIMIT,
@@ -65,7 +66,7 @@ export function toLines(fileText: string): Line[] {
   const text = newline === '\n' ? fileText : fileText.split(newline).join('\n');
   refuseLongLines(text);
   const lines: Line[] = [];
-  let [row, filled] = [0, 0];
+  let [row, filled, pieces] = [0, 0, 0];
 
   function take(raw: string[]): void {
     row += 1;
@@ -79,6 +80,7 @@ export function toLines(fileText: string): Line[] {
       end = index + 1;
       filled += 1;
     }
+    if (end > COLUMN_LIMIT) throw new FileError('tooManyColumns', { limit: COLUMN_LIMIT });
     if (filled > FILLED_CELL_LIMIT || lines.length > FILLED_LINE_LIMIT)
       throw new FileError('tooManyBalances', { limit: BALANCE_LIMIT });
     if (end > 0 && !raw.every(isRule)) lines.push({ row, cells: raw.slice(0, end), width });
@@ -89,11 +91,15 @@ export function toLines(fileText: string): Line[] {
     delimiter: delimiterOf(text),
     newline: '\n',
     chunkSize: PIECE,
-    chunk({ data, errors: [error] }: Papa.ParseResult<string[]>) {
+    chunk({ data, errors: [error], meta }: Papa.ParseResult<string[]>) {
       // A fault in a piece's unfinished last row is only where it was cut. That row is parsed again.
       if (error && (error.row ?? 0) < data.length)
         throw new FileError('badQuotes', { row: row + (error.row ?? 0) + 1 });
       data.forEach(take);
+      pieces += 1;
+      // Only an open quotation mark carries a row past the longest line.
+      if (Math.min(pieces * PIECE, text.length) - meta.cursor > LINE_LENGTH_LIMIT)
+        throw new FileError('badQuotes', { row: row + 1 });
       // Papa reads the next piece from within this one, which would keep every row alive.
       data.length = 0;
     },

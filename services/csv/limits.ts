@@ -9,6 +9,8 @@ export const DATE_LIMIT = 200_000;
 /** Counted while parsing. There is room for a date and a name beside each balance, and for headings. */
 export const FILLED_CELL_LIMIT = 3 * BALANCE_LIMIT + 10_000;
 export const FILLED_LINE_LIMIT = BALANCE_LIMIT + 10_000;
+/** As many as a spreadsheet has. */
+export const COLUMN_LIMIT = 16_384;
 export const CELL_LENGTH_LIMIT = 5000;
 export const LINE_LENGTH_LIMIT = 500_000;
 

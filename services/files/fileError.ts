@@ -35,6 +35,7 @@ export type FileProblem =
   | 'mixedCurrencies'
   | 'tooManyAccounts'
   | 'tooManyBalances'
+  | 'tooManyColumns'
   | 'tooManyDates';
 
 /** Why a file was refused, with what its message needs in order to point at the place. */

@@ -1,11 +1,15 @@
-import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+import { type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
-import { databaseFile } from './databaseFile';
+import { databaseFolder } from './databaseFolder';
 import { MIGRATIONS } from './migrations';
-import { DATABASE_NAME, OpenError } from './types';
+import { OpenError } from './types';
 
-/** `secure_delete` zeroes removed rows. There is no write-ahead log, which would keep them readable. */
-const PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;';
+/**
+ * `secure_delete` zeroes removed rows. There is no write-ahead log or temporary file, which would keep them readable.
+ * The cache may grow to 32 MB, so that a job on the whole history reads and writes each page once.
+ */
+const PRAGMAS = `PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -32768;`;
 
 /** expo-sqlite's own shortcuts hide a statement's failure behind that of their clean-up. */
 async function withStatement<Result>(
@@ -45,9 +49,11 @@ export async function inTransaction<Result>(
   }
 }
 
+export const versionOf = async (db: SQLiteDatabase): Promise<number> =>
+  (await selectRow<{ user_version: number }>(db, 'PRAGMA user_version'))?.user_version ?? 0;
+
 export async function migrate(db: SQLiteDatabase, migrations: readonly string[]): Promise<void> {
-  const row = await selectRow<{ user_version: number }>(db, 'PRAGMA user_version');
-  const version = row?.user_version ?? 0;
+  const version = await versionOf(db);
   if (version > migrations.length) throw new OpenError('newer');
   for (const [index, sql] of migrations.entries()) {
     if (index < version) continue;
@@ -55,25 +61,46 @@ export async function migrate(db: SQLiteDatabase, migrations: readonly string[])
   }
 }
 
-const DAMAGE = /malformed|not a database|corrupt|no such (table|column)|already exists/i;
+const DAMAGE =
+  /malformed|not a database|corrupt|unsupported file format|readonly database|no such|unknown function|already exists|duplicate column|mismatch|JSON|integer overflow|too big/i;
 
 /** Goes by SQLite's messages, because its error codes arrive garbled on Android. */
-export function asOpenError(error: unknown): OpenError {
-  if (error instanceof OpenError) return error;
-  // A `SyntaxError` comes from a stored value that does not parse.
-  const isDamage = error instanceof SyntaxError || DAMAGE.test(String(error));
-  return new OpenError(isDamage ? 'damaged' : 'unavailable', error);
-}
+export const isDamage = (error: unknown): boolean =>
+  error instanceof OpenError ? error.reason === 'damaged' : DAMAGE.test(String(error));
+
+/** While opening, only a migration writes, and only a damaged row makes it break a constraint. */
+export const asOpenError = (error: unknown): OpenError =>
+  error instanceof OpenError
+    ? error
+    : new OpenError(
+        isDamage(error) || /constraint failed/.test(String(error)) ? 'damaged' : 'unavailable',
+        error,
+      );
+
+/** To SQLite an empty file is a new database. This mark tells one that is being made from one that was cut to nothing. */
+const BEING_MADE = 'being-made';
+
+const markAsBeingMade = (): Promise<void> => databaseFolder.write(BEING_MADE, BEING_MADE, '');
 
 export async function openConnection(): Promise<SQLiteDatabase> {
-  await databaseFile.claim();
-  const db = await openDatabaseAsync(DATABASE_NAME);
+  await databaseFolder.claim();
+  if (!(await databaseFolder.hasDatabase())) await markAsBeingMade();
+  const isBeingMade = await databaseFolder.has(BEING_MADE, BEING_MADE);
+  const db = await databaseFolder.openDatabase();
   try {
     await db.execAsync(PRAGMAS);
+    if (!isBeingMade && (await versionOf(db)) === 0) throw new OpenError('damaged');
     await migrate(db, MIGRATIONS);
+    if (isBeingMade) await databaseFolder.remove(BEING_MADE);
     return db;
   } catch (error) {
     await db.closeAsync();
     throw error;
   }
+}
+
+/** The database must be closed. */
+export async function setDatabaseAside(): Promise<void> {
+  await databaseFolder.setDatabaseAside();
+  await markAsBeingMade();
 }

@@ -1,108 +1,54 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import type { Account } from '@/domain/account';
 import type { Day } from '@/domain/day';
-import { factorFromJson, type FactorJson, type FactorMode } from '@/domain/factor';
 import type { Holding, Kind } from '@/domain/kind';
 import type { AccountSpans } from '@/domain/movement';
 import type { FullSnapshot, Snapshot, SnapshotLine } from '@/domain/snapshot';
-import { makeTotals, type KindTotals } from '@/domain/totals';
+import { type KindTotals } from '@/domain/totals';
 import { inChunks, type OnProgress } from '@/utils/chunks';
 
 import { NOTHING_STORED } from './applyChange';
-import { selectRow } from './connection';
-import type { Stored } from './types';
+import { OpenError, type Stored } from './types';
 import { upgradeSettings } from '../earlierSettings';
+import {
+  ACCOUNT,
+  LINE,
+  linesOf,
+  selectJson,
+  SNAPSHOT,
+  toAccount,
+  toLine,
+  toSnapshot,
+  type AccountRow,
+  type LineRow,
+  type SnapshotRow,
+} from './rows';
 
-// Each read returns one JSON value: a single string crosses from SQLite to JavaScript far faster than rows do.
-async function selectJson<Value>(
-  db: SQLiteDatabase,
-  expression: string,
-  ...params: string[]
-): Promise<Value> {
-  const row = await selectRow<{ json: string }>(db, `SELECT (${expression}) AS json`, ...params);
-  return JSON.parse(row?.json ?? '') as Value;
-}
-
-type AccountRow = Omit<Account, 'balance' | 'archived' | 'factor'> & {
-  balance: number;
-  archived: number;
-  factor: [FactorMode, string, string] | [null];
-};
-type SnapshotRow = [id: string, date: Day, currency: string, note: string, createdAt: string, string, string];
-type LineRow = [
-  accountId: string,
-  accountName: string,
-  kind: Kind,
-  balance: number,
-  factor: FactorJson | null,
-];
-
-const ACCOUNTS = `
-  SELECT json_group_array(json_object(
-    'id', id, 'name', name, 'kind', kind, 'balance', balance, 'note', note, 'archived', archived,
-    'sortOrder', sort_order, 'balanceAsOf', balance_as_of, 'createdAt', created_at, 'updatedAt', updated_at,
-    'valuedOn', valued_on, 'factorSince', factor_since, 'factor', json_array(factor_mode, factor_value, factor_price)
-  ) ORDER BY sort_order, id) FROM accounts`;
-
-const SNAPSHOTS = `
-  SELECT json_group_array(
-    json_array(id, date, currency, note, created_at, total_assets, total_liabilities) ORDER BY date DESC
-  ) FROM snapshots`;
-
-const LINE = 'json_array(account_id, account_name, kind, balance, json(factor))';
-
-const linesOf = (snapshotId: string): string => `
-  SELECT json_group_array(${LINE} ORDER BY position)
-  FROM snapshot_lines WHERE snapshot_id = ${snapshotId}`;
-
+const ACCOUNTS = `SELECT json_group_array(${ACCOUNT} ORDER BY sort_order, id) FROM accounts`;
+const SNAPSHOTS = `SELECT json_group_array(${SNAPSHOT} ORDER BY date DESC) FROM snapshots`;
 const RECENT_LINES = `
   SELECT json_group_array(json_array(recent.id, json((${linesOf('recent.id')}))))
   FROM (SELECT id FROM snapshots ORDER BY date DESC LIMIT 2) AS recent`;
 const DOCUMENTS = 'SELECT json_group_object(name, json(value)) FROM documents';
-
-const toAccount = (row: AccountRow): Account => ({
-  ...row,
-  balance: BigInt(row.balance),
-  archived: row.archived === 1,
-  factor: row.factor[0] && {
-    mode: row.factor[0],
-    value: BigInt(row.factor[1]),
-    price: BigInt(row.factor[2]),
-  },
-});
-
-const toSnapshot = ([id, date, currency, note, createdAt, assets, liabilities]: SnapshotRow): Snapshot => ({
-  id,
-  date,
-  currency,
-  note,
-  createdAt,
-  ...makeTotals(BigInt(assets), BigInt(liabilities)),
-});
-
-const toLine = ([accountId, accountName, kind, balance, factor]: LineRow): SnapshotLine => ({
-  accountId,
-  accountName,
-  kind,
-  balance: BigInt(balance),
-  ...(factor && { factor: factorFromJson(factor) }),
-});
 
 export async function readStored(db: SQLiteDatabase): Promise<Stored> {
   const parts = [ACCOUNTS, SNAPSHOTS, RECENT_LINES, DOCUMENTS].map((query) => `json((${query}))`);
   const [accounts, snapshots, lines, documents] = await selectJson<
     [AccountRow[], SnapshotRow[], [string, LineRow[]][], Partial<Stored>]
   >(db, `json_array(${parts.join()})`);
-  // A document from an earlier release lacks the fields added since, which take their defaults.
-  return {
-    settings: upgradeSettings(documents.settings ?? {}),
-    entitlement: { ...NOTHING_STORED.entitlement, ...documents.entitlement },
-    drafts: documents.drafts ?? NOTHING_STORED.drafts,
-    accounts: accounts.map(toAccount),
-    snapshots: snapshots.map(toSnapshot),
-    recentLines: new Map(lines.map(([id, rows]) => [id, rows.map(toLine)])),
-  };
+  try {
+    // A document from an earlier release lacks the fields added since, which take their defaults.
+    return {
+      settings: upgradeSettings(documents.settings ?? {}),
+      entitlement: { ...NOTHING_STORED.entitlement, ...documents.entitlement },
+      drafts: documents.drafts ?? NOTHING_STORED.drafts,
+      accounts: accounts.map(toAccount),
+      snapshots: snapshots.map(toSnapshot),
+      recentLines: new Map(lines.map(([id, rows]) => [id, rows.map(toLine)])),
+    };
+  } catch (error) {
+    throw new OpenError('damaged', error);
+  }
 }
 
 export const readLines = async (db: SQLiteDatabase, snapshotId: string): Promise<SnapshotLine[]> =>
@@ -167,8 +113,11 @@ export async function readFullSnapshots(
   db: SQLiteDatabase,
   since: Day,
   onProgress?: OnProgress,
+  until: Day = '9999-12-31',
 ): Promise<FullSnapshot[]> {
-  const heads = (await selectJson<SnapshotRow[]>(db, `${SNAPSHOTS} WHERE date >= ?`, since)).map(toSnapshot);
+  const heads = (
+    await selectJson<SnapshotRow[]>(db, `${SNAPSHOTS} WHERE date BETWEEN ? AND ?`, since, until)
+  ).map(toSnapshot);
   const usualLineCount = (await readLines(db, heads[0]?.id ?? '')).length;
   const snapshots: FullSnapshot[] = [];
   const readChunk = async (chunk: Snapshot[]): Promise<void> => {

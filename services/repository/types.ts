@@ -1,3 +1,5 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
 import type { Account } from '@/domain/account';
 import type { Day } from '@/domain/day';
 import type { Drafts } from '@/domain/draft';
@@ -50,22 +52,51 @@ export interface Repository {
   /** Only of those that a snapshot up to the given day holds. */
   accountSpans(accountIds: readonly string[], until: Day): Promise<AccountSpans>;
   /** Newest first, from the given day on. */
-  fullSnapshots(since: Day, onProgress?: OnProgress): Promise<FullSnapshot[]>;
+  fullSnapshots(since: Day, onProgress?: OnProgress, until?: Day): Promise<FullSnapshot[]>;
   /** How many lines there are outside these snapshots, and the bytes of their ids, names and factors as JSON. */
   measureLines(exceptIds: readonly string[]): Promise<{ count: number; bytes: number }>;
-  /** Deletes the damaged databases that were set aside. */
-  discardSetAside(): Promise<void>;
+  /** A quick check, all in SQL, of the file's structure and of each snapshot's totals. */
+  isIntact(): Promise<boolean>;
+  /** Checks every record. Null if nothing is damaged. Otherwise only a change that clears is taken from then on. */
+  salvage(isKnownDamaged: boolean): Promise<Salvage | null>;
+  sideFiles: SideFiles;
+}
+
+/** All that can be read of a damaged database, and what cannot. */
+export interface Salvage extends Pick<Stored, 'accounts' | 'settings' | 'entitlement' | 'drafts'> {
+  snapshots: readonly FullSnapshot[];
+  lost: {
+    snapshotDates: Day[];
+    accountCount: number;
+    settings: boolean;
+    drafts: boolean;
+    /** The lists of what there was are damaged too. */
+    perhapsMore: boolean;
+  };
+  /** These were pieced together, and may lack a note or a later edit. */
+  toCheck: { snapshotDates: Day[]; accountNames: string[] };
 }
 
 export const DATABASE_NAME = 'net-worth.db';
+/** The subfolder that holds damaged databases. */
+export const SET_ASIDE = 'set-aside';
+
+/** Text files in subfolders beside the database, and as private as it is. */
+export interface SideFiles {
+  has(subfolder: string, name: string): Promise<boolean>;
+  read(subfolder: string, name: string): Promise<string>;
+  write(subfolder: string, name: string, text: string): Promise<void>;
+  remove(subfolder: string): Promise<void>;
+}
 
 /** What each platform does around the database's file. */
-export interface DatabaseFile {
-  /** Runs before the file is opened. */
+export interface DatabaseFolder extends SideFiles {
+  /** Runs before anything else. */
   claim(): Promise<void>;
+  hasDatabase(): Promise<boolean>;
+  openDatabase(): Promise<SQLiteDatabase>;
   /** Keeps the closed file elsewhere, so that the next open starts afresh. */
-  setAside(): Promise<void>;
-  discardSetAside(): Promise<void>;
+  setDatabaseAside(): Promise<void>;
 }
 
 export type OpenFailure = 'damaged' | 'newer' | 'busy' | 'unavailable';

@@ -4,9 +4,10 @@ import type { Account } from '@/domain/account';
 import { factorToJson } from '@/domain/factor';
 import type { FullSnapshot, SnapshotLine } from '@/domain/snapshot';
 import { kindTotalsOf } from '@/domain/totals';
-import { inChunks, type OnProgress } from '@/utils/chunks';
+import { inChunks, stage, type OnProgress } from '@/utils/chunks';
 
 import { run } from './connection';
+import { selectJson } from './rows';
 import type { Change } from './types';
 
 /** Each column by name, with the way to get it from an item, so their order in the table does not matter. */
@@ -71,8 +72,10 @@ const LINE_COLUMNS: Columns<{ snapshotId: string; position: number; line: Snapsh
 };
 
 async function putSnapshots(db: SQLiteDatabase, snapshots: FullSnapshot[]): Promise<void> {
-  const ids = JSON.stringify(snapshots.map((snapshot) => snapshot.id));
-  await run(db, 'DELETE FROM snapshots WHERE id IN (SELECT value FROM json_each(?))', ids);
+  await deleteSnapshots(
+    db,
+    snapshots.map(({ id }) => id),
+  );
   await putRows(db, 'INSERT INTO snapshots', SNAPSHOT_COLUMNS, snapshots);
   const lines = snapshots.flatMap((snapshot) =>
     snapshot.lines.map((line, position) => ({ snapshotId: snapshot.id, position, line })),
@@ -80,11 +83,32 @@ async function putSnapshots(db: SQLiteDatabase, snapshots: FullSnapshot[]): Prom
   await putRows(db, 'INSERT INTO snapshot_lines', LINE_COLUMNS, lines);
 }
 
-const CLEAR = `
-  DELETE FROM snapshot_lines;
-  DELETE FROM snapshots;
-  DELETE FROM accounts;
-  DELETE FROM documents WHERE name <> 'entitlement';`;
+const deleteSnapshots = (db: SQLiteDatabase, ids: string[]): Promise<unknown> =>
+  run(db, 'DELETE FROM snapshots WHERE id IN (SELECT value FROM json_each(?))', JSON.stringify(ids));
+
+/** Zeroing a long history takes about as long as writing it, so it too goes in pieces. */
+async function clear(db: SQLiteDatabase, onProgress: OnProgress): Promise<void> {
+  const sizes = await selectJson<[id: string, lineCount: number][]>(
+    db,
+    `SELECT json_group_array(json_array(snapshot_id, size))
+     FROM (SELECT snapshot_id, count(*) AS size FROM snapshot_lines GROUP BY snapshot_id)`,
+  );
+  await inChunks(
+    sizes,
+    ([, lineCount]) => lineCount,
+    async (chunk) =>
+      void (await deleteSnapshots(
+        db,
+        chunk.map(([id]) => id),
+      )),
+    onProgress,
+  );
+  await db.execAsync(`
+    DELETE FROM snapshot_lines;
+    DELETE FROM snapshots;
+    DELETE FROM accounts;
+    DELETE FROM documents WHERE name <> 'entitlement';`);
+}
 
 /** The caller holds the transaction. */
 export async function writeChange(
@@ -92,7 +116,8 @@ export async function writeChange(
   change: Change,
   onProgress?: OnProgress,
 ): Promise<void> {
-  if (change.clear) await db.execAsync(CLEAR);
+  const clearedAt = change.clear ? 0.3 : 0;
+  if (change.clear) await clear(db, stage(onProgress, 0, clearedAt));
   if (change.deleteAccountId) await run(db, 'DELETE FROM accounts WHERE id = ?', change.deleteAccountId);
   if (change.deleteSnapshotId) await run(db, 'DELETE FROM snapshots WHERE id = ?', change.deleteSnapshotId);
   await putRows(db, 'REPLACE INTO accounts', ACCOUNT_COLUMNS, change.accounts ?? []);
@@ -100,7 +125,7 @@ export async function writeChange(
     change.snapshots ?? [],
     (snapshot) => snapshot.lines.length,
     (chunk) => putSnapshots(db, chunk),
-    onProgress,
+    stage(onProgress, clearedAt, 1),
   );
   if (change.relabelSnapshot) {
     const { id, date, note } = change.relabelSnapshot;

@@ -63,7 +63,7 @@ test('after a lapse an archive can be undone past the limit, but not otherwise r
   });
   await app.actions.editAccount(app.named('A'), { archived: true });
   expect(await app.actions.editAccount(app.named('A'), { archived: false })).toBe('locked');
-  expect(await app.actions.undoArchive()).toBe('saved');
+  expect(await app.actions.undo()).toBe('saved');
   expect(await app.actions.editAccount(app.named('A'), { archived: false })).toBe('saved');
   expect(await app.actions.addAccounts([cash('H')])).toBe('locked');
 });

@@ -1,5 +1,6 @@
 import { kindTotalsOf } from '@/domain/totals';
 import { applyChange, NOTHING_STORED } from '@/services/repository/applyChange';
+import { databaseFolder } from '@/services/repository/databaseFolder';
 
 /** One contract test holds it and SQLite to the same behaviour. */
 export function createMemoryRepository() {
@@ -59,7 +60,8 @@ export function createMemoryRepository() {
         }),
       ),
 
-    fullSnapshots: async (since) => snapshotsSince(since),
+    fullSnapshots: async (since, _onProgress, until = '9999') =>
+      snapshotsSince(since).filter(({ date }) => date <= until),
     async measureLines(exceptIds) {
       const lines = [...linesById].flatMap(([id, own]) => (exceptIds.includes(id) ? [] : own));
       const text = lines
@@ -67,6 +69,8 @@ export function createMemoryRepository() {
         .join('');
       return { count: lines.length, bytes: new TextEncoder().encode(text).length };
     },
-    discardSetAside: async () => undefined,
+    isIntact: async () => true,
+    salvage: async () => null,
+    sideFiles: databaseFolder,
   };
 }

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
-import { Button } from './ui/Button';
-import { EmptyState } from './ui/EmptyState';
-import { View } from './ui/host';
-import { TriangleAlert } from './ui/icons';
-import { useWords } from './Words';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { View } from '@/components/ui/host';
+import { TriangleAlert } from '@/components/ui/icons';
+import { useWords } from '@/components/Words';
+import { useTracker } from '@/hooks/useTracker';
 
 function Crash({ resetErrorBoundary, onBack }: FallbackProps & { onBack?(): void }): ReactElement {
   const t = useWords();
@@ -19,9 +20,13 @@ function Crash({ resetErrorBoundary, onBack }: FallbackProps & { onBack?(): void
   );
 }
 
-/** Keeps a crash inside its screen, which offers a retry instead of going blank. */
+/** Keeps a crash inside its screen, which offers a retry instead of going blank. Damaged data may be its cause. */
 export function CrashBoundary({ children, onBack }: { children: ReactNode; onBack?(): void }): ReactElement {
+  const { store, actions } = useTracker();
+  const onError = (): void => void (store.getState().settings.onboarded && actions.lookForDamage());
   return (
-    <ErrorBoundary fallbackRender={(props) => <Crash {...props} onBack={onBack} />}>{children}</ErrorBoundary>
+    <ErrorBoundary onError={onError} fallbackRender={(props) => <Crash {...props} onBack={onBack} />}>
+      {children}
+    </ErrorBoundary>
   );
 }

@@ -1,4 +1,4 @@
-// Takes a CSV file on standard input as far as the change that would be written, and prints how that ended.
+// Takes a CSV file or a backup on standard input as far as the change that would be written, and prints how that ended.
 require('sucrase/register/ts');
 const { readFileSync } = require('node:fs');
 const Module = require('node:module');
@@ -8,18 +8,22 @@ const resolve = Module._resolveFilename;
 Module._resolveFilename = (name, ...rest) =>
   resolve(name.replace(/^@\//, join(__dirname, '../../')), ...rest);
 
+const { readBackup } = require('@/services/backup');
 const { answerUse, importChange, outcomeOf, propose, readFile } = require('@/services/csv');
 const { NOTHING_STORED } = require('@/services/repository/applyChange');
 
-async function balancesIn(text) {
+async function readCsv(text) {
   const file = await readFile(text, {}, { today: '2027-01-06', taken: [] });
   const choices = propose(file, [], '2027-01-06').map((choice, at) =>
     choice.use ? choice : answerUse(choice, file.columns[at], 'asset'),
   );
   const plan = { file, choices, replace: false };
   outcomeOf(plan, NOTHING_STORED, new Date());
-  const { snapshots } = await importChange(plan, NOTHING_STORED, new Date(), () => crypto.randomUUID());
-  return `${snapshots.reduce((count, { lines }) => count + lines.length, 0)} balances`;
+  return importChange(plan, NOTHING_STORED, new Date(), () => crypto.randomUUID());
 }
 
-balancesIn(readFileSync(0, 'utf8')).then(console.log, (error) => console.log(error.problem ?? error));
+({ csv: readCsv, backup: readBackup })[process.argv[2]](readFileSync(0, 'utf8')).then(
+  ({ snapshots }) =>
+    console.log(`${snapshots.reduce((count, { lines }) => count + lines.length, 0)} balances`),
+  (error) => console.log(error.problem ?? error),
+);

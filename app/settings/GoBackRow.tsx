@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import { useFormat } from '@/components/Format';
+import { useConfirm } from '@/components/ui/Confirm';
+import { History } from '@/components/ui/icons';
+import { useProgress } from '@/components/ui/Progress';
+import { useWords } from '@/components/Words';
+import { dayOf } from '@/domain/day';
+import { KEPT_COPY_DAYS, lastDayOf, missingFrom, type KeptCopy } from '@/domain/keptCopy';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useTracker } from '@/hooks/useTracker';
+
+import { Row } from './rows';
+import { useReport } from '../feedback';
+import { describeBackup } from '../files/useRestoreBackup';
+
+export function GoBackRow({ copy }: { copy: KeptCopy }): ReactElement {
+  const t = useWords();
+  const { store, actions } = useTracker();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const report = useReport();
+  const withProgress = useProgress();
+  const title = t(`goBack.before.${copy.before}`, {
+    date: format.day(dayOf(new Date(copy.madeAt)), 'dayAndLongMonth'),
+  });
+
+  const [goBack] = useSingleFlight(async () => {
+    const kept = await withProgress(t('goBack.reading'), (onProgress) =>
+      actions.readKeptCopy(copy, onProgress),
+    ).catch(() => null);
+    if (!kept) return void confirm({ title: t('goBack.unreadable'), body: t('nothingChanged') });
+    const changed = missingFrom(kept, store.getState());
+    const body = [
+      t('goBack.holds', describeBackup(kept, format)),
+      changed.accounts.length + changed.snapshots.length > 0 &&
+        t('goBack.loses', { contents: format.contents(changed) }),
+      t('goBack.keepsCopy', { days: KEPT_COPY_DAYS }),
+    ];
+    const question = { title: `${title}?`, body: body.filter(Boolean).join(' '), yes: t('goBack.yes') };
+    if (!(await confirm({ ...question, glyph: History, deletes: true }))) return;
+    const outcome = await withProgress(t('goBack.running'), (onProgress) =>
+      actions.restoreBackup(kept, onProgress),
+    );
+    report(outcome, t('goBack.done'));
+  });
+
+  return (
+    <Row
+      glyph={History}
+      hue="amber"
+      title={title}
+      subtitle={t('goBack.until', { date: format.day(lastDayOf(copy)) })}
+      onPress={goBack}
+      testID="go-back"
+    />
+  );
+}
