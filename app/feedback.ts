@@ -8,13 +8,15 @@ const CAUSES = {
   notScheduled: 'reminders.notScheduled',
   denied: 'reminders.cannotSnooze',
   noCopy: 'goBack.noCopy',
+  invalid: 'saveRefused',
+  tooLarge: 'csv.outgrowsBackup',
 } as const;
 const whyNot = (outcome: ReminderOutcome): string =>
   i18n.t(outcome in CAUSES ? CAUSES[outcome as keyof typeof CAUSES] : 'saveFailed');
 
-/** For beside a form's Save button, where a refusal has a message or a screen of its own. */
+/** For beside a form's Save button. The two refusals that it leaves out have a screen or a question of their own. */
 export const failureText = (outcome: Outcome | undefined): string | null =>
-  outcome === 'failed' || outcome === 'stale' ? whyNot(outcome) : null;
+  !outcome || ['saved', 'locked', 'dateTaken'].includes(outcome) ? null : whyNot(outcome);
 
 /** Says that a write failed or, with `saved`, that it did not. Null takes the last message away. Gives which it was. */
 export function useReport(): (outcome: ReminderOutcome, saved?: Message | string | null) => boolean {

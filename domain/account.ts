@@ -1,10 +1,10 @@
 import { dayOf, type Day, type Instant } from './day';
-import { allowsUnits, givesBalance, isValidFactor, type Factor } from './factor';
-import { sideOf, type Holding } from './kind';
+import { allowsUnits, factorAt, givesBalance, isValidFactor, type Factor } from './factor';
+import { sideOf, type Holding, type Kind } from './kind';
 import { withBalance } from './liveBalance';
 import { MAX_BALANCE } from './money';
 import type { SnapshotLine } from './snapshot';
-import { cleanName, cleanNote, nameError, noteTooLong } from './text';
+import { cleanName, cleanNote, nameError, noteTooLong, repairedName } from './text';
 
 /** What the Account Editor edits. */
 export interface AccountFields extends Holding {
@@ -38,16 +38,26 @@ export interface AccountTraits {
 /** Names only what the user changed. */
 export type AccountEdit = Partial<AccountFields & Pick<Account, 'archived'>> & AccountTraits;
 
-/** A factor comes with its kind, and with its product as the balance. */
-export const isValidEdit = ({ name, note = '', balance = 0n, kind = 'cash', factor }: AccountEdit): boolean =>
-  (name === undefined || nameError(name) === null) &&
-  !noteTooLong(note) &&
+/** A factor comes with its product as the balance. */
+export const isValidBalance = ({ balance = 0n, factor }: Pick<AccountEdit, 'balance' | 'factor'>): boolean =>
   balance >= 0n &&
   balance <= MAX_BALANCE &&
-  (!factor ||
-    (isValidFactor(factor) &&
-      givesBalance(factor, balance) &&
-      (factor.mode === 'share' || allowsUnits(kind))));
+  (!factor || (isValidFactor(factor) && givesBalance(factor, balance)));
+
+const suitsKind = ({ mode }: Factor, kind: Kind): boolean => mode === 'share' || allowsUnits(kind);
+
+export const isValidEdit = ({ name, note = '', kind = 'cash', ...held }: AccountEdit): boolean =>
+  (name === undefined || nameError(name) === null) &&
+  !noteTooLong(note) &&
+  isValidBalance(held) &&
+  (!held.factor || suitsKind(held.factor, kind));
+
+/** A stored factor may be older than the balance or the kind, so it is used only through `currentFactor`. */
+export const isValidAccount = ({ name, note, balance }: Account): boolean =>
+  isValidEdit({ name: repairedName(name), note, balance });
+
+export const currentFactor = ({ factor, kind, balance }: Account): Factor | null =>
+  factor && suitsKind(factor, kind) ? factorAt(factor, balance) : null;
 
 /** Differs once there is newer word on the account's balance. */
 export const stampOf = ({ kind, balance, balanceAsOf, archived, factor }: Account): string =>

@@ -18,6 +18,15 @@ export interface ReminderSchedule {
   reminderFollowUp: boolean;
 }
 
+/** What a spreadsheet's column became when it was last imported. */
+export interface ImportMatch {
+  heading: string;
+  /** Null if it was left out. */
+  accountId: string | null;
+  /** Its values are the whole, of which the account is a share. */
+  isWhole: boolean;
+}
+
 export interface Settings extends ReminderSchedule {
   baseCurrency: string;
   onboarded: boolean;
@@ -26,6 +35,7 @@ export interface Settings extends ReminderSchedule {
   liquidOverrides: LiquidOverrides;
   /** The ids of the accounts that were added as "I already had this". */
   alreadyHad: readonly string[];
+  importMatches: readonly ImportMatch[];
   amountsHidden: boolean;
   lockEnabled: boolean;
   /** The user's wish, which outlasts a lapse or a revoked permission. */
@@ -54,6 +64,7 @@ export const DEFAULT_SETTINGS: Settings = {
   targetMix: null,
   liquidOverrides: {},
   alreadyHad: [],
+  importMatches: [],
   amountsHidden: false,
   lockEnabled: false,
   reminderEnabled: false,

@@ -80,17 +80,18 @@ export const startsLater = ({ start }: SheetRow, { date, today }: SheetPlan): bo
   start !== null && isNewer(start.day, date, today);
 
 /**
- * The rows that more often hold a slip than news. They moved by over a tenth of assets and debts together, or by
- * over a thousandth while becoming five times larger or smaller.
+ * Whether an amount more often is a slip than news. It moved by over a tenth of `gross`, which is assets and debts
+ * together, or by over a thousandth while becoming five times larger or smaller.
  */
+export function isWorthChecking(before: Money | undefined, amount: Money | undefined, gross: Money): boolean {
+  if (before === undefined || amount === undefined || amount === before || gross === 0n) return false;
+  const isFivefold = before > 0n && amount > 0n && (amount >= before * 5n || amount * 5n <= before);
+  return abs(amount - before) * (isFivefold ? 1000n : 10n) > gross;
+}
+
 export function entriesToCheck(entries: readonly SheetEntry[]): SheetEntry[] {
   const gross = sum(entries.map(({ row }) => row.start?.balance ?? 0n));
-  return entries.filter(({ row, amount }) => {
-    const before = row.start?.balance;
-    if (before === undefined || amount === undefined || amount === before || gross === 0n) return false;
-    const isFivefold = before > 0n && amount > 0n && (amount >= before * 5n || amount * 5n <= before);
-    return abs(amount - before) * (isFivefold ? 1000n : 10n) > gross;
-  });
+  return entries.filter(({ row, amount }) => isWorthChecking(row.start?.balance, amount, gross));
 }
 
 /** The account has been given another live balance since this row was typed in. */

@@ -1,7 +1,8 @@
 // The rows of Snapshot Confirm, before anything is typed.
 import type { Account } from './account';
+import { currentFactor } from './account';
 import { isNewer, type Day } from './day';
-import { factorAt, productOf, type Factor } from './factor';
+import { productOf, type Factor } from './factor';
 import { onSameSide } from './kind';
 import type { Money } from './money';
 import type { SheetPlan } from './sheetPlan';
@@ -30,7 +31,7 @@ function liveStart(
   currency: string,
 ): Start {
   const { balance, balanceAsOf: day, factorSince } = account;
-  const factor = account.factor && factorAt(account.factor, balance);
+  const factor = currentFactor(account);
   const held = isNewer(factorSince, plan.date, plan.today) ? lastLine?.factor : undefined;
   if (!factor || held?.mode !== factor.mode) return { start: { balance, day }, factor };
   const then = { ...factor, value: held.value };

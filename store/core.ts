@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { activeAccounts, lineOf } from '@/domain/account';
+import { activeAccounts, isValidAccount, isValidBalance, lineOf } from '@/domain/account';
 import { dayOf } from '@/domain/day';
 import { isMet, standingOf } from '@/domain/goal';
 import type { Settings } from '@/domain/settings';
@@ -89,6 +89,10 @@ export const saveSettings = (
     return Object.keys(changed).length > 0 ? { settings: { ...state.settings, ...changed } } : {};
   });
 
+/** Every way in passes this: a form, an import and a restore. */
+const isValid = ({ accounts = [], snapshots = [] }: Change): boolean =>
+  accounts.every(isValidAccount) && snapshots.every(({ lines }) => lines.every(isValidBalance));
+
 /** A goal that is no longer met can be announced again. */
 function withGoalRenewed(state: AppState, change: Change): Change {
   const settings = change.settings ?? state.settings;
@@ -133,6 +137,7 @@ export function createCore(services: Services): Core {
       update();
       const built = await build(store.getState());
       if (typeof built === 'string') return built;
+      if (!isValid(built)) return 'invalid';
       const change = withGoalRenewed(store.getState(), built);
       const recentLines = await readRecentLines(applyChange(store.getState(), change));
       if (Object.keys(change).length > 0) await services.repository.commit(change, onProgress);

@@ -8,10 +8,11 @@ import {
   isAnswered,
   outcomeOf,
   readFile,
+  type Column,
   type ImportFile,
   type ImportPlan,
-  type Spelling,
-  type SpellingQuestion,
+  type FormatAnswers,
+  type FormatQuestion,
 } from '@/services/csv';
 import { textWithin } from '@/services/files/fileError';
 import { applyChange } from '@/services/repository/applyChange';
@@ -24,19 +25,17 @@ export interface ImportActions {
   /** Lets the user choose a file, and holds its text. Gives a number for it, or null if they chose none. */
   pickCsv(): Promise<number | null>;
   /** Reads the file that is held. Rejects with a `FileError`. */
-  readCsv(spelling: Spelling, onProgress?: OnProgress): Promise<ImportFile | SpellingQuestion>;
+  readCsv(answers: FormatAnswers, onProgress?: OnProgress): Promise<ImportFile | FormatQuestion>;
   dropCsv(pick: number): void;
   /** A plan with an open question is `invalid`. */
   importHistory(plan: ImportPlan, onProgress?: OnProgress): Promise<Outcome>;
 }
 
 function isComplete({ file, choices }: ImportPlan): boolean {
-  const counted = choices.filter(({ use }) => use === 'account');
-  const ids = counted.flatMap(({ accountId }) => accountId ?? []);
+  const ids = choices.flatMap(({ use, accountId }) => (use === 'account' && accountId) || []);
   return (
-    choices.every(
-      (choice, index) => isAnswered(choice) && !(choice.use === 'account' && file.columns[index]?.isTooLarge),
-    ) && new Set(ids).size === ids.length
+    new Set(ids).size === ids.length &&
+    choices.every((choice, index) => isAnswered(file.columns[index] as Column, choice))
   );
 }
 
@@ -51,9 +50,9 @@ export function importActions(core: Core): ImportActions {
         return held.pick;
       }),
 
-    readCsv(spelling, onProgress) {
+    readCsv(answers, onProgress) {
       const { today, snapshots } = store.getState();
-      return readFile(held.text, spelling, { today, taken: snapshots.map(({ date }) => date) }, onProgress);
+      return readFile(held.text, answers, { today, taken: snapshots.map(({ date }) => date) }, onProgress);
     },
 
     dropCsv(pick) {
@@ -65,9 +64,8 @@ export function importActions(core: Core): ImportActions {
         core,
         'import',
         async (state) => {
-          if (!isComplete(plan) || outcomeOf(plan, state, state.now).balanceCount > BALANCE_LIMIT)
-            return 'invalid';
-          const change = await importChange(plan, state, state.now, services.newId);
+          if (!isComplete(plan) || outcomeOf(plan, state).counts.balances > BALANCE_LIMIT) return 'invalid';
+          const change = await importChange(plan, state, services.newId);
           const after = applyChange(state, change);
           const [activeBefore, activeAfter] = [state, after].map(
             ({ accounts }) => activeAccounts(accounts).length,

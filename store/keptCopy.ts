@@ -93,7 +93,7 @@ export async function writeKeepingCopy(
   const outcome = await core.write(
     async (state) => {
       const change = await build(state);
-      if (typeof change === 'string' || Object.keys(change).length === 0 || !hasDataToKeep(state))
+      if (typeof change === 'string' || !(change.clear || change.snapshots?.length) || !hasDataToKeep(state))
         return change;
       copiedAt = state.snapshots.length / (state.snapshots.length + (change.snapshots?.length ?? 0) + 1);
       const keptCopy = await fromSoundData(core, () =>

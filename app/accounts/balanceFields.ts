@@ -1,14 +1,15 @@
 // The Account Editor's amount fields. Each way of keeping a balance has its own, so switching loses nothing.
 import type { Account, AccountFields } from '@/domain/account';
+import { currentFactor } from '@/domain/account';
 import { parseAmount, type AmountError, type AmountRules } from '@/domain/amountText';
-import { factorAt, type FactorMode, type Figure } from '@/domain/factor';
+import { type FactorMode, type Figure } from '@/domain/factor';
 import { fieldText, figureRules, readProduct, type FieldText } from '@/domain/figures';
 
 export type Mode = 'amount' | FactorMode;
 export type BalanceField = 'amount' | `${FactorMode}.${Figure}`;
 export type Typed = Partial<Record<BalanceField, string>>;
 
-export const modeOf = (account?: Account): Mode => account?.factor?.mode ?? 'amount';
+export const modeOf = (account?: Account): Mode => (account && currentFactor(account)?.mode) ?? 'amount';
 
 export const fieldsOf = (mode: Mode): [BalanceField, ...BalanceField[]] =>
   mode === 'amount' ? [mode] : [`${mode}.value`, `${mode}.price`];
@@ -22,7 +23,7 @@ export function balanceField(
 ): FieldText {
   if (id === 'amount') return fieldText(typed[id], account?.balance, rules);
   const [mode, figure] = id.split('.') as [FactorMode, Figure];
-  const stored = account?.factor?.mode === mode ? factorAt(account.factor, account.balance) : undefined;
+  const stored = account?.factor?.mode === mode ? currentFactor(account) : null;
   if (id === 'share.price' && !stored) return fieldText(typed[id] ?? typed.amount, account?.balance, rules);
   return fieldText(typed[id], stored?.[figure], figureRules(rules, mode, figure));
 }

@@ -1,60 +1,57 @@
 import type { ReactElement } from 'react';
 
+import { Amount } from '@/components/Amount';
 import { KindTile } from '@/components/kinds';
-import { ROW_CARD } from '@/components/Row';
-import { View } from '@/components/ui/host';
+import { RowBody } from '@/components/Row';
 import { Icon, IconTile } from '@/components/ui/Icon';
-import { ChevronDown, CircleAlert, X } from '@/components/ui/icons';
-import { Text } from '@/components/ui/Text';
+import { ChevronRight, CircleAlert, Minus } from '@/components/ui/icons';
 import { Touchable } from '@/components/ui/Touchable';
 import { useWords } from '@/components/Words';
 import { NAME_LIMIT, shortened } from '@/domain/text';
 import { useAppState } from '@/hooks/useTracker';
-import type { Choice, Column } from '@/services/csv';
-import { cn } from '@/utils/cn';
+import { arrivesArchived, type Choice, type Column, type ImportFile } from '@/services/csv';
 
-import { useReason } from './useReason';
-
-interface ColumnRowProps {
+export interface ColumnProps {
+  file: ImportFile;
   column: Column;
   choice: Choice;
-  onPress(): void;
+  onAnswer(answer: Partial<Choice>): void;
 }
 
-/** What a column will become, and why. */
-export function ColumnRow({ column, choice, onPress }: ColumnRowProps): ReactElement {
+/** A column's last value, and what it becomes. */
+export function ColumnRow({
+  file,
+  column,
+  choice,
+  checksSums,
+  onPress,
+}: ColumnProps & { checksSums: boolean; onPress(): void }): ReactElement {
   const t = useWords();
-  const why = useReason()(choice.reason);
-  const { use, kind, accountId, isArchived } = choice;
+  const { use, kind, accountId } = choice;
   const name = useAppState(({ accounts }) => accounts.find(({ id }) => id === accountId)?.name);
-  const asAccount = [
-    name ? t('csv.sameAs', { name }) : `${t('csv.newAccount')} · ${t(`kind.${kind}`)}`,
-    !name && why,
-    isArchived && t('csv.archived'),
-  ];
+  const isArchived = useAppState((state) => arrivesArchived(file, column, choice, state));
+  const what = name ? t('csv.sameAs', { name }) : t('csv.newAccount', { kind: t(`kind.${kind}`) });
   const captions = {
-    account: asAccount.filter(Boolean).join(' · '),
-    leaveOut: `${t('csv.leftOut')}: ${why}`,
+    account: isArchived ? t('csv.archived', { what }) : what,
+    leaveOut: t(checksSums ? 'csv.checksSums' : 'csv.leftOut'),
   };
+  const value = column.values[column.last];
   return (
     <Touchable
       onPress={onPress}
-      disabled={column.isTooLarge}
-      className={cn(ROW_CARD, 'mb-2')}
+      disabled={value === undefined}
+      className="flex-row items-center gap-3"
       testID="import-account"
     >
       {use === 'account' ? (
         <KindTile kind={kind} />
       ) : (
-        <IconTile glyph={use ? X : CircleAlert} hue={use ? 'slate' : 'caution'} />
+        <IconTile glyph={use ? Minus : CircleAlert} hue={use ? 'slate' : 'caution'} />
       )}
-      <View className="flex-1">
-        <Text variant="strong" className={cn(use === 'leaveOut' && 'text-muted')}>
-          {shortened(column.name, NAME_LIMIT)}
-        </Text>
-        <Text variant="caption">{use ? captions[use] : t('csv.unanswered')}</Text>
-      </View>
-      {!column.isTooLarge && <Icon glyph={ChevronDown} color="muted" />}
+      <RowBody title={shortened(column.name, NAME_LIMIT)} subtitle={use ? captions[use] : t('csv.whatIsIt')}>
+        {value !== undefined && <Amount value={value} />}
+      </RowBody>
+      {value !== undefined && <Icon glyph={ChevronRight} color="muted" size={16} />}
     </Touchable>
   );
 }

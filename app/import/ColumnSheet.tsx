@@ -9,34 +9,26 @@ import { Sheet, SheetHeader } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
-import type { Day } from '@/domain/day';
 import { NAME_LIMIT, shortened } from '@/domain/text';
-import { answerClosed, answerUse, asAccount, asKind, type Choice, type Column } from '@/services/csv';
+import { useAppState } from '@/hooks/useTracker';
+import { arrivesArchived, asAccount, asNew } from '@/services/csv';
 
-interface ColumnSheetProps {
-  column: Column;
-  choice: Choice;
-  /** The date of its last value, if that is not the file's last. */
-  stopsOn?: Day;
-  /** The accounts that no other column continues. */
-  accounts: readonly Account[];
-  onChange(choice: Choice): void;
-  onClose(): void;
-}
+import type { ColumnProps } from './ColumnRow';
 
 type Use = 'new' | 'existing' | 'leaveOut';
 
 /** Makes a column any kind of account, matches it to one of the user's, or leaves it out. */
 export function ColumnSheet({
+  file,
   column,
   choice,
-  stopsOn,
-  accounts,
-  onChange,
+  onAnswer,
   onClose,
-}: ColumnSheetProps): ReactElement {
+}: ColumnProps & { onClose(): void }): ReactElement {
   const t = useWords();
   const format = useFormat();
+  const accounts = useAppState((state) => state.accounts);
+  const isArchived = useAppState((state) => arrivesArchived(file, column, choice, state));
   const name = shortened(column.name, NAME_LIMIT);
   const [use, setUse] = useState<Use | undefined>(
     choice.use === 'account' ? (choice.accountId ? 'existing' : 'new') : choice.use,
@@ -45,8 +37,8 @@ export function ColumnSheet({
 
   function choose(chosen: Use | undefined): void {
     setUse(chosen);
-    if (chosen === 'new') onChange(asKind(choice, column, choice.kind));
-    if (chosen === 'leaveOut') onChange(answerUse(choice, column, chosen));
+    if (chosen === 'new') onAnswer(asNew(choice.kind));
+    if (chosen === 'leaveOut') onAnswer({ use: chosen });
   }
 
   return (
@@ -68,7 +60,7 @@ export function ColumnSheet({
             value={choice.kind}
             onChange={(kind) => {
               setUse('new');
-              onChange(asKind(choice, column, kind));
+              onAnswer(asNew(kind));
             }}
           />
         )}
@@ -80,24 +72,24 @@ export function ColumnSheet({
               label: `${own} · ${t(`kind.${kind}`)}`,
             }))}
             value={choice.use === 'account' ? choice.accountId : undefined}
-            onChange={(id) =>
-              onChange(asAccount(choice, column, accounts.find((account) => account.id === id) as Account))
-            }
+            onChange={(id) => onAnswer(asAccount(accounts.find((account) => account.id === id) as Account))}
           />
         )}
-        {choice.use === 'account' && stopsOn && (
+        {choice.use === 'account' && choice.stopsEarly && (
           <SwitchRow
             on={choice.isClosed === true}
-            onPress={() => onChange(answerClosed(choice, !choice.isClosed))}
+            onPress={() => onAnswer({ isClosed: !choice.isClosed })}
             testID="import-closed"
           >
-            <Text className="text-ink">{t('csv.closedAfter', { date: format.day(stopsOn) })}</Text>
+            <Text className="text-ink">
+              {t('csv.closedAfter', { date: format.day(file.dates[column.last] ?? '') })}
+            </Text>
           </SwitchRow>
         )}
         {choice.use === 'account' && (
           <SwitchRow
-            on={!choice.isArchived}
-            onPress={() => onChange({ ...choice, isArchived: !choice.isArchived })}
+            on={!isArchived}
+            onPress={() => onAnswer({ isArchived: !isArchived })}
             testID="import-active"
           >
             <Text className="text-ink">{t('csv.counts')}</Text>

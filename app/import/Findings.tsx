@@ -8,28 +8,51 @@ import { Notice } from '@/components/ui/Notice';
 import { useWords } from '@/components/Words';
 import { activeAccounts } from '@/domain/account';
 import type { Day } from '@/domain/day';
+import { abs } from '@/domain/money';
 import { NAME_LIMIT, NOTE_LIMIT, shortened } from '@/domain/text';
 import { useAppState } from '@/hooks/useTracker';
-import { isAnswered, type ImportOutcome, type ImportPlan } from '@/services/csv';
+import {
+  arrivesArchived,
+  type Choice,
+  type Column,
+  type ImportOutcome,
+  type ImportPlan,
+} from '@/services/csv';
 
-const LISTED = 8;
+const MOST_TO_CHECK = 3;
 
-const listOf = (names: readonly string[]): string =>
-  [
-    ...names.slice(0, LISTED).map((name) => shortened(name, NAME_LIMIT)),
-    ...(names.length > LISTED ? ['…'] : []),
-  ].join(', ');
-
-/** How the file's own total differs from our sum, in words. */
-export function useMismatch({ mismatch }: ImportOutcome): Pick<Question, 'title' | 'body'> | undefined {
+/** A total that differs and, unless the totals vouch for them, odd last values. */
+export function useWarning(
+  outcome?: ImportOutcome,
+): (Pick<Question, 'title' | 'body'> & { testID: string }) | undefined {
   const t = useWords();
   const format = useFormat();
-  if (!mismatch) return undefined;
-  const { count, date, name, theirs, ours, culprit } = mismatch;
-  const figures = { name, date: format.day(date), theirs: format.amount(theirs), ours: format.amount(ours) };
+  const { amount, day } = format;
+  const toCheck = (outcome?.toCheck ?? []).slice(0, MOST_TO_CHECK).map(({ name, date, value, beside }) =>
+    t('csv.toCheck', {
+      name: shortened(name, NAME_LIMIT),
+      date: day(date),
+      value: amount(value),
+      beside: amount(beside),
+    }),
+  );
+  if (!outcome?.mismatch)
+    return toCheck.length > 0 && !outcome?.sumsMatch
+      ? { title: t('csv.checkThis'), body: toCheck.join(' '), testID: 'import-check' }
+      : undefined;
+  const { count, date, name, theirs, ours, culprit } = outcome.mismatch;
+  const figures = {
+    name,
+    date: day(date),
+    theirs: amount(theirs),
+    ours: amount(ours),
+    difference: amount(abs(theirs - ours)),
+  };
+  const cause = culprit ? t('csv.culprit', { name: shortened(culprit, NAME_LIMIT) }) : t('csv.noCulprit');
   return {
     title: t('csv.mismatchTitle', { count }),
-    body: `${t('csv.mismatchBody', figures)} ${culprit ? t('csv.culprit', { name: listOf([culprit]) }) : t('csv.noCulprit')}`,
+    body: [t('csv.mismatchBody', figures), cause, ...toCheck].join(' '),
+    testID: 'import-mismatch',
   };
 }
 
@@ -39,52 +62,45 @@ interface FindingsProps {
   taken: ReadonlySet<Day>;
 }
 
+const entriesOf = <Key extends string, Value>(record: Record<Key, Value>): [Key, Value][] =>
+  Object.entries(record) as [Key, Value][];
+
 /** What the user should know about this file before it is written. */
 export function Findings({ plan: { file, choices, replace }, outcome, taken }: FindingsProps): ReactElement {
   const t = useWords();
   const format = useFormat();
-  const accounts = useAppState((state) => state.accounts);
-  const mismatch = useMismatch(outcome);
-  const isSettled = choices.every(isAnswered);
-  const counted = choices.filter(({ use }) => use === 'account');
-  const absent = activeAccounts(accounts).filter(
-    ({ id }) => !counted.some(({ accountId }) => accountId === id),
-  );
-  const rounded = file.columns.reduce(
-    (count, column, index) => count + (choices[index]?.use === 'account' ? column.roundedCount : 0),
-    0,
-  );
-  const lostNotes = replace ? 0 : [...file.notes.keys()].filter((date) => taken.has(date)).length;
-  const outdated = counted.filter(
-    ({ isArchived, isClosed, accountId }) => isArchived && !isClosed && !accountId,
-  );
+  const state = useAppState((all) => all);
+  const warning = useWarning(outcome);
+  const listed = (names: string[]): string => format.names(names.map((name) => shortened(name, NAME_LIMIT)));
+  const continued = new Set(choices.map(({ use, accountId }) => use === 'account' && accountId));
+  const isOutdated = (choice: Choice, index: number): boolean =>
+    choice.use === 'account' &&
+    !choice.accountId &&
+    !choice.isClosed &&
+    arrivesArchived(file, file.columns[index] as Column, choice, state);
+  const counts = {
+    ...file.counts,
+    keptDateNotes: replace ? 0 : [...file.notes.keys()].filter((date) => taken.has(date)).length,
+    gaps: outcome.counts.gaps,
+    rounded: outcome.counts.rounded,
+    outdated: state.accounts.length > 0 ? choices.filter(isOutdated).length : 0,
+  };
+  const lists = {
+    ...file.passedOver,
+    crossing: outcome.crossing,
+    absent: activeAccounts(state.accounts).flatMap(({ id, name }) => (continued.has(id) ? [] : name)),
+  };
   const remarks = [
-    isSettled && outcome.sumsMatch && t('csv.totalsAgree'),
+    outcome.sumsMatch && t('csv.totalsAgree'),
     file.isUndated && t('csv.undated'),
-    file.futureCount > 0 && t('csv.future', { count: file.futureCount }),
-    file.totalOnlyCount > 0 && t('csv.totalOnly', { count: file.totalOnlyCount }),
-    file.unread.length > 0 && t('csv.unread', { names: listOf(file.unread) }),
-    file.droppedNotes.length > 0 && t('csv.droppedNotes', { names: listOf(file.droppedNotes) }),
-    lostNotes > 0 && t('csv.keptDateNotes', { count: lostNotes }),
-    file.shortenedNoteCount > 0 &&
-      t('csv.shortenedNotes', { count: file.shortenedNoteCount, limit: NOTE_LIMIT }),
-    outcome.gapCount > 0 && t('csv.gaps', { count: outcome.gapCount }),
-    rounded > 0 && t('csv.rounded', { count: rounded }),
-    accounts.length > 0 && outdated.length > 0 && t('csv.outdated', { count: outdated.length }),
-    absent.length > 0 && t('csv.absent', { names: listOf(absent.map(({ name }) => name)) }),
+    ...entriesOf(counts).map(([what, count]) => count > 0 && t(`csv.${what}`, { count, limit: NOTE_LIMIT })),
+    ...entriesOf(lists).map(
+      ([what, names]) => names.length > 0 && t(`csv.${what}`, { names: listed(names) }),
+    ),
   ].filter(Boolean);
   return (
     <View className="gap-2">
-      {isSettled && mismatch && (
-        <Notice glyph={TriangleAlert} tone="caution" {...mismatch} testID="import-mismatch" />
-      )}
-      {outcome.crossing.length > 0 && !file.isOwnExport && !outcome.sumsMatch && (
-        <Notice
-          glyph={TriangleAlert}
-          tone="caution"
-          body={t('csv.crossing', { names: listOf(outcome.crossing) })}
-        />
-      )}
+      {warning && <Notice glyph={TriangleAlert} tone="caution" {...warning} />}
       {!file.currencies.includes(format.currency) && (
         <Notice
           glyph={TriangleAlert}

@@ -5,28 +5,31 @@ import { PadCaption } from '@/components/keypad/Reading';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { ErrorLine } from '@/components/ui/Field';
+import { View } from '@/components/ui/host';
 import { Footer } from '@/components/ui/Page';
 import { useProgress } from '@/components/ui/Progress';
 import { useNotify } from '@/components/ui/Snackbar';
 import { useWords } from '@/components/Words';
+import type { Day } from '@/domain/day';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
-import { useActions } from '@/hooks/useTracker';
-import { BALANCE_LIMIT, isAnswered, type ImportOutcome, type ImportPlan } from '@/services/csv';
+import { useActions, useAppState } from '@/hooks/useTracker';
+import { BALANCE_LIMIT, type ImportOutcome, type ImportPlan } from '@/services/csv';
 import type { Outcome } from '@/store/core';
 
-import { useMismatch } from './Findings';
+import { useWarning } from './Findings';
 import { failureText } from '../feedback';
 import { useNavigator } from '../navigation/routes';
 
 interface ImportFooterProps {
   plan: ImportPlan;
-  outcome: ImportOutcome;
-  /** How many snapshots it writes. */
-  count: number;
+  /** There is none while a question is open. */
+  outcome?: ImportOutcome;
+  openCount: number;
+  taken: ReadonlySet<Day>;
 }
 
 /** What the Dashboard will read, and the button, which waits for every answer. */
-export function ImportFooter({ plan, outcome, count }: ImportFooterProps): ReactElement {
+export function ImportFooter({ plan, outcome, openCount, taken }: ImportFooterProps): ReactElement {
   const t = useWords();
   const actions = useActions();
   const format = useFormat();
@@ -34,13 +37,16 @@ export function ImportFooter({ plan, outcome, count }: ImportFooterProps): React
   const confirm = useConfirm();
   const notify = useNotify();
   const withProgress = useProgress();
-  const mismatch = useMismatch(outcome);
+  const warning = useWarning(outcome);
+  const now = useAppState(({ position }) => position.totals.netWorth);
+  const count = outcome?.netWorths.filter(({ date }) => plan.replace || !taken.has(date)).length ?? 0;
   const [result, setResult] = useState<Outcome>();
   const snapshots = format.counted('snapshots', count);
 
   const [start, busy] = useSingleFlight(async () => {
     if (!navigator.isFocused()) return;
-    if (mismatch && count > 0 && !(await confirm({ ...mismatch, yes: t('csv.anyway') }))) return;
+    if (warning && outcome?.mismatch && count > 0 && !(await confirm({ ...warning, yes: t('csv.anyway') })))
+      return;
     const ended = await withProgress(t('csv.importing'), (onProgress) =>
       actions.importHistory(plan, onProgress),
     );
@@ -51,26 +57,30 @@ export function ImportFooter({ plan, outcome, count }: ImportFooterProps): React
     navigator.popTo('Tabs', { screen: 'History' });
   });
 
-  const isSettled = plan.choices.every(isAnswered);
+  const balanceCount = outcome?.counts.balances ?? 1;
   const obstacle =
-    (isSettled && outcome.balanceCount === 0 && t('csv.nothingCounted')) ||
-    (outcome.balanceCount > BALANCE_LIMIT &&
-      t('csv.tooManyBalances', { limit: format.count(BALANCE_LIMIT) }));
-  const failure = result === 'tooLarge' ? t('csv.outgrowsBackup') : failureText(result);
-  const { now, after } = outcome.dashboard;
-  const figures = { now: format.amount(now), after: format.amount(after) };
-  const isBlocked = !isSettled || obstacle !== false;
+    (balanceCount === 0 && t('csv.nothingCounted')) ||
+    (balanceCount > BALANCE_LIMIT && t('csv.tooManyBalances', { limit: format.count(BALANCE_LIMIT) }));
+  const after = outcome?.dashboard.after ?? now;
+  const dashboard = t(
+    !outcome ? 'csv.dashboardWaits' : now === after ? 'csv.dashboardStays' : 'csv.dashboardChanges',
+    { now: format.amount(now), after: format.amount(after) },
+  );
+  const isBlocked = !outcome || obstacle !== false;
+  const action = count > 0 || isBlocked ? t('csv.confirm', { snapshots }) : t('csv.confirmNothing');
   return (
     <Footer>
-      <PadCaption className="text-body" testID="import-dashboard">
-        {t(
-          !isSettled ? 'csv.dashboardWaits' : now === after ? 'csv.dashboardStays' : 'csv.dashboardChanges',
-          figures,
-        )}
-      </PadCaption>
-      <ErrorLine message={obstacle || failure} />
+      <View>
+        <PadCaption className="text-body" testID="import-dashboard">
+          {dashboard}
+        </PadCaption>
+        <PadCaption className={warning ? 'text-caution' : 'text-body'}>
+          {warning ? t('csv.seeBelow', { warning: warning.title }) : t('csv.canGoBack')}
+        </PadCaption>
+      </View>
+      <ErrorLine message={obstacle || failureText(result)} />
       <Button
-        label={count > 0 || isBlocked ? t('csv.confirm', { snapshots }) : t('csv.confirmNothing')}
+        label={outcome ? action : t('csv.questionsLeft', { count: openCount })}
         busy={busy}
         disabled={isBlocked}
         onPress={start}

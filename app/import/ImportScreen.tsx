@@ -10,7 +10,7 @@ import { useWords } from '@/components/Words';
 import { NAME_LIMIT, shortened } from '@/domain/text';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useActions } from '@/hooks/useTracker';
-import type { Spelling, SpellingQuestion } from '@/services/csv';
+import type { FormatAnswers, FormatQuestion } from '@/services/csv';
 
 import { Preview } from './Preview';
 import { useStartImport } from './useStartImport';
@@ -18,17 +18,22 @@ import { fileMessage } from '../files/fileMessage';
 import type { ScreenProps } from '../navigation/routes';
 
 /** Each answer shows what the example would then mean. */
-function Ask({
+function FormatPrompt({
   question,
   onAnswer,
 }: {
-  question: SpellingQuestion;
-  onAnswer(answer: Spelling): void;
+  question: FormatQuestion;
+  onAnswer(answer: FormatAnswers): void;
 }): ReactElement {
   const t = useWords();
   // Hidden, the two readings would look alike.
   const format = useFormat().revealed();
-  function answersTo(asked: SpellingQuestion): { answer: Spelling; label: string }[] {
+  function answersTo(asked: FormatQuestion): { answer: FormatAnswers; label: string }[] {
+    if (asked.about === 'rows')
+      return (['balances', 'transactions'] as const).map((rows) => ({
+        answer: { rows },
+        label: t(`csv.rowsAre.${rows}`),
+      }));
     if (asked.about === 'amountColumn')
       return asked.columns.map(({ index, name }) => ({
         answer: { amountColumn: index },
@@ -36,7 +41,7 @@ function Ask({
       }));
     if (asked.about === 'dateOrder')
       return (['dayFirst', 'monthFirst'] as const).map((dateOrder) => {
-        const day = asked.readings[dateOrder];
+        const day = asked.meanings[dateOrder];
         return {
           answer: { dateOrder },
           label: t(`csv.${dateOrder}`, { reading: day ? format.day(day) : asked.example }),
@@ -45,14 +50,17 @@ function Ask({
     return (['.', ','] as const).map((decimalMark) => ({
       answer: { decimalMark },
       label: t(decimalMark === '.' ? 'csv.point' : 'csv.comma', {
-        reading: format.amount(asked.readings[decimalMark]),
+        reading: format.amount(asked.meanings[decimalMark]),
       }),
     }));
   }
   const words =
     question.about === 'amountColumn'
       ? { title: t('csv.amountColumn'), body: t('csv.amountColumnBody') }
-      : { title: t(`csv.${question.about}`, { example: question.example }), body: t('csv.unsettled') };
+      : {
+          title: t(`csv.${question.about}`, { example: 'example' in question ? question.example : '' }),
+          body: t('csv.unsettled'),
+        };
   return (
     <EmptyState glyph={FileSpreadsheet} {...words}>
       {answersTo(question).map(({ answer, label }, index) => (
@@ -62,13 +70,13 @@ function Ask({
   );
 }
 
-function Reading(): ReactElement {
+function ChosenFile(): ReactElement {
   const t = useWords();
   const actions = useActions();
   const format = useFormat();
   const withProgress = useProgress();
   const startImport = useStartImport();
-  const [answers, setAnswers] = useState<Spelling>({});
+  const [answers, setAnswers] = useState<FormatAnswers>({});
   const loaded = useLoaded(
     useCallback(
       () => withProgress(t('csv.reading'), (onProgress) => actions.readCsv(answers, onProgress)),
@@ -82,7 +90,9 @@ function Reading(): ReactElement {
   if (value && 'dates' in value) return <Preview file={value}>{reconsider}</Preview>;
   return (
     <PageScroll>
-      {value && <Ask question={value} onAnswer={(answer) => setAnswers({ ...answers, ...answer })} />}
+      {value && (
+        <FormatPrompt question={value} onAnswer={(answer) => setAnswers({ ...answers, ...answer })} />
+      )}
       {error !== undefined && (
         <EmptyState
           glyph={TriangleAlert}
@@ -107,7 +117,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
   // Keyed on the file, so that another one starts without the last one's answers.
   return (
     <Page title={t('csv.title')} onBack={navigation.goBack}>
-      <Reading key={pick} />
+      <ChosenFile key={pick} />
     </Page>
   );
 }

@@ -1,152 +1,131 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
-import { SectionLabel } from '@/components/Row';
-import { Button } from '@/components/ui/Button';
-import { Spread } from '@/components/ui/Card';
+import { useFormat } from '@/components/Format';
+import { View } from '@/components/ui/host';
 import { PageList } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
-import { sideOf } from '@/domain/kind';
 import { useTracker, useAppState } from '@/hooks/useTracker';
 import {
-  answerUse,
   isAnswered,
   outcomeOf,
   propose,
+  questionsOf,
+  totalColumns,
+  withChoice,
   type Choice,
   type Column,
   type ImportFile,
 } from '@/services/csv';
+import { cn } from '@/utils/cn';
 
-import { ColumnRow } from './ColumnRow';
+import { BulkAnswers } from './BulkAnswers';
+import { ColumnQuestions } from './ColumnQuestions';
+import { ColumnRow, type ColumnProps } from './ColumnRow';
 import { ColumnSheet } from './ColumnSheet';
 import { Dates } from './Dates';
 import { Findings } from './Findings';
 import { ImportFooter } from './ImportFooter';
-import { QuestionCard } from './QuestionCard';
 
-interface Item {
-  type: 'use' | 'closed' | 'findings' | 'column';
-  /** The column's. */
-  index: number;
-}
-
-function itemsOf(proposed: readonly Choice[]): Item[] {
-  const questions = proposed.flatMap(({ use, isClosed }, index): Item[] => [
-    ...(use ? [] : [{ type: 'use', index } as const]),
-    ...(isClosed === undefined && use !== 'leaveOut' ? [{ type: 'closed', index } as const] : []),
-  ]);
-  return [
-    ...questions,
-    { type: 'findings', index: 0 },
-    ...proposed.map((_, index): Item => ({ type: 'column', index })),
-  ];
-}
-
-const keyOf = ({ type, index }: Item): string => `${type} ${index}`;
-
-/** All that an import would write, before any of it is. The reader proposes, and the user decides. */
+/** One list of the file's columns, and all that importing them would write. */
 export function Preview({ file, children }: { file: ImportFile; children: ReactNode }): ReactElement {
   const t = useWords();
+  const format = useFormat();
   const { store } = useTracker();
   const accounts = useAppState((state) => state.accounts);
   const snapshots = useAppState((state) => state.snapshots);
-  const today = useAppState((state) => state.today);
-  const [proposed] = useState(() => propose(file, accounts, today));
+  const [proposed] = useState(() => propose(file, store.getState()));
   const [choices, setChoices] = useState(proposed);
   const [replace, setReplace] = useState(false);
-  /** The index of the column whose sheet is open. */
-  const [opened, setOpened] = useState<number>();
+  const [openedIndex, setOpenedIndex] = useState<number>();
 
+  const { dates, columns } = file;
   const plan = useMemo(() => ({ file, choices, replace }), [file, choices, replace]);
+  const openCount = columns.filter((column, index) => !isAnswered(column, choices[index] as Choice)).length;
   const outcome = useMemo(
-    () => outcomeOf(plan, { ...store.getState(), accounts, snapshots }, store.getState().now),
-    [plan, store, accounts, snapshots],
+    () => (openCount > 0 ? undefined : outcomeOf(plan, { ...store.getState(), accounts, snapshots })),
+    [openCount, plan, store, accounts, snapshots],
   );
-  const taken = useMemo(() => new Set(snapshots.map(({ date }) => date)), [snapshots]);
-  const items = useMemo(() => itemsOf(proposed), [proposed]);
-  const isSettled = choices.every(isAnswered);
-  const dates = isSettled ? outcome.netWorths.map(({ date }) => date) : file.dates;
+  const taken = new Set(snapshots.map(({ date }) => date));
+  const totals = totalColumns(plan);
 
-  const partsOf = (index: number) => {
-    const column = file.columns[index] as Column;
-    return {
-      column,
-      choice: choices[index] as Choice,
-      date: file.dates[column.last] ?? '',
-      onChange: (choice: Choice) =>
-        setChoices((all) => all.map((each, at) => (at === index ? choice : each))),
+  const propsOf = (index: number): ColumnProps => ({
+    file,
+    column: columns[index] as Column,
+    choice: choices[index] as Choice,
+    onAnswer: (answer) => setChoices((all) => withChoice(all, index, answer)),
+  });
+
+  function renderItem({ item: column, index }: { item: Column; index: number }): ReactElement {
+    const props = propsOf(index);
+    const first = questionsOf(column, proposed[index] as Choice);
+    const open = questionsOf(column, props.choice);
+    const asked = {
+      use: first.use || open.use,
+      cells: first.cells || open.cells,
+      end: first.end || open.end,
     };
-  };
-
-  function renderItem({ item: { type, index } }: { item: Item }): ReactElement {
-    if (type === 'column') return <ColumnRow {...partsOf(index)} onPress={() => setOpened(index)} />;
-    if (type !== 'findings')
-      return <QuestionCard {...partsOf(index)} about={type} reason={(proposed[index] as Choice).reason} />;
+    const isQuestion = Object.values(asked).includes(true);
+    // Only the lines above take an account off offer, so an answer moves nothing above the finger.
+    const spokenFor = new Set(
+      choices.map(
+        ({ use, accountId }, at) =>
+          use === 'account' && at !== index && (at < index || proposed[at]?.use) && accountId,
+      ),
+    );
     return (
-      <>
-        <Findings plan={plan} outcome={outcome} taken={taken} />
-        <SectionLabel>{t('csv.columns')}</SectionLabel>
-      </>
+      <View
+        className={cn(
+          'mb-2 gap-2 rounded-2xl border bg-card p-3',
+          isAnswered(column, props.choice) ? 'border-card' : 'border-accent',
+        )}
+        testID={isQuestion ? 'import-question' : undefined}
+      >
+        <ColumnRow {...props} checksSums={totals.includes(column)} onPress={() => setOpenedIndex(index)} />
+        {isQuestion && (
+          <ColumnQuestions
+            {...props}
+            asked={asked}
+            accounts={accounts.filter(
+              ({ id, archived }) => !spokenFor.has(id) && (!archived || id === proposed[index]?.accountId),
+            )}
+          />
+        )}
+      </View>
     );
   }
 
-  // One whose name suggests a debt stays a question.
-  const mayBeAsset = ({ use, kind }: Choice): boolean => !use && sideOf(kind) === 'asset';
-  const questionCount = items.findIndex(({ type }) => type === 'findings');
-  const header =
-    questionCount === 0 ? null : (
-      <Spread>
-        <SectionLabel>{t('csv.questions', { count: questionCount })}</SectionLabel>
-        {proposed.filter(mayBeAsset).length > 1 && (
-          <Button
-            small
-            look="link"
-            label={t('csv.restAreAssets')}
-            onPress={() =>
-              setChoices(
-                choices.map((choice, index) =>
-                  mayBeAsset(choice) ? answerUse(choice, file.columns[index] as Column, 'asset') : choice,
-                ),
-              )
-            }
-            testID="import-rest-assets"
-          />
-        )}
-      </Spread>
-    );
-  const footer = (
-    <>
-      {isSettled && dates.length > 0 && (
-        <Dates netWorths={outcome.netWorths} taken={taken} replace={replace} onReplace={setReplace} />
-      )}
-      {children}
-    </>
-  );
-  const sheet = opened === undefined ? undefined : partsOf(opened);
-  const isFree = (id: string): boolean =>
-    !choices.some(({ use, accountId }, index) => index !== opened && use === 'account' && accountId === id);
+  const span = {
+    count: dates.length,
+    total: format.count(dates.length),
+    first: format.day(dates[0] ?? ''),
+    last: format.day(dates.at(-1) ?? ''),
+  };
   return (
     <>
       <PageList
-        data={items}
-        keyExtractor={keyOf}
-        getItemType={({ type }) => type}
+        data={columns}
+        keyExtractor={(_, index) => String(index)}
         renderItem={renderItem}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
+        ListHeaderComponent={
+          <View className="pb-3">
+            <Text>{t('csv.span', span)}</Text>
+            <BulkAnswers plan={plan} proposed={proposed} onChange={setChoices} />
+          </View>
+        }
+        ListFooterComponent={
+          <>
+            {outcome && <Findings plan={plan} outcome={outcome} taken={taken} />}
+            {outcome && (
+              <Dates netWorths={outcome.netWorths} taken={taken} replace={replace} onReplace={setReplace} />
+            )}
+            {children}
+          </>
+        }
       />
-      <ImportFooter
-        plan={plan}
-        outcome={outcome}
-        count={dates.filter((date) => replace || !taken.has(date)).length}
-      />
-      {sheet && (
-        <ColumnSheet
-          {...sheet}
-          stopsOn={sheet.date === file.dates.at(-1) ? undefined : sheet.date}
-          accounts={accounts.filter(({ id }) => isFree(id))}
-          onClose={() => setOpened(undefined)}
-        />
+      <ImportFooter plan={plan} outcome={outcome} openCount={openCount} taken={taken} />
+      {openedIndex !== undefined && (
+        <ColumnSheet {...propsOf(openedIndex)} onClose={() => setOpenedIndex(undefined)} />
       )}
     </>
   );

@@ -31,10 +31,12 @@ export function GoBackRow({ copy }: { copy: KeptCopy }): ReactElement {
     ).catch(() => null);
     if (!kept) return void confirm({ title: t('goBack.unreadable'), body: t('nothingChanged') });
     const changed = missingFrom(kept, store.getState());
+    const lost = (['accounts', 'snapshots'] as const).flatMap((what) =>
+      changed[what].length > 0 ? format.counted(what, changed[what].length) : [],
+    );
     const body = [
       t('goBack.holds', describeBackup(kept, format)),
-      changed.accounts.length + changed.snapshots.length > 0 &&
-        t('goBack.loses', { contents: format.contents(changed) }),
+      lost.length > 0 && t('goBack.loses', { contents: format.names(lost) }),
       t('goBack.keepsCopy', { days: KEPT_COPY_DAYS }),
     ];
     const question = { title: `${title}?`, body: body.filter(Boolean).join(' '), yes: t('goBack.yes') };

@@ -12,6 +12,7 @@ export const common = {
   showOlder: 'Show older',
   loading: 'Loading',
   saveFailed: 'Could not save, try again',
+  saveRefused: 'Could not save: an amount, a name or a date is outside the app’s limits',
   loadFailed: 'Could not read this part of your history. Nothing was changed.',
   nothingChanged: 'Nothing was changed.',
   cannotUndo: 'This cannot be undone',

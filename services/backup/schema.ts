@@ -138,6 +138,9 @@ export const fileSchema = z.object({
       .nullish(),
     liquidOverrides: recordOf(id, z.boolean()).optional(),
     alreadyHad: listOf(id).refine(allDiffer).optional(),
+    importMatches: listOf(
+      z.object({ heading: z.string(), accountId: id.nullable(), isWhole: z.boolean() }),
+    ).optional(),
     reminderEnabled: z.boolean(),
     reminderEnabledAt: instant.nullable(),
     reminderBefore: z.object({ day, answeredFrom: day, isSkipped: z.boolean() }).nullish(),

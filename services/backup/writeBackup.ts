@@ -13,6 +13,7 @@ const settingsJson = (settings: BackupSettings): BackupSettings => ({
   targetMix: settings.targetMix,
   liquidOverrides: settings.liquidOverrides,
   alreadyHad: settings.alreadyHad,
+  importMatches: settings.importMatches,
   reminderEnabled: settings.reminderEnabled,
   reminderEnabledAt: settings.reminderEnabledAt,
   reminderRecord: settings.reminderRecord,

@@ -2,23 +2,39 @@ import type { Day } from '@/domain/day';
 import type { Kind } from '@/domain/kind';
 import type { Money } from '@/domain/money';
 
-import type { DateOrder } from './dates';
-import type { DecimalMark } from './numbers';
+import type { DateOrder } from './table/dates';
+import type { DecimalMark } from './table/numbers';
 import type { Role } from './words';
 
-/** What the user says about how to read the file, where it cannot. */
-export interface Spelling {
+/** What the user says about a file that can be read in more than one way. */
+export interface FormatAnswers {
   dateOrder?: DateOrder;
   decimalMark?: DecimalMark;
   /** The index of the column that holds the balances, in a file with a line for each account. */
   amountColumn?: number;
+  rows?: 'balances' | 'transactions';
 }
 
-/** A cell that can be read two ways, with what each would make of it, or the columns that may hold the balances. */
-export type SpellingQuestion =
-  | { about: 'dateOrder'; example: string; readings: Record<DateOrder, Day | null> }
-  | { about: 'decimalMark'; example: string; readings: Record<DecimalMark, Money> }
-  | { about: 'amountColumn'; columns: { index: number; name: string }[] };
+export type FormatQuestion =
+  | { about: 'dateOrder'; example: string; meanings: Record<DateOrder, Day | null> }
+  | { about: 'decimalMark'; example: string; meanings: Record<DecimalMark, Money> }
+  | { about: 'amountColumn'; columns: { index: number; name: string }[] }
+  | { about: 'rows' };
+
+/** Stops the reading of a file until the user has answered. */
+export class NeedsAnswer extends Error {
+  constructor(readonly question: FormatQuestion) {
+    super(question.about);
+  }
+}
+
+/** A cell with its place, so that a message can name it. */
+export interface Cell {
+  text: string;
+  row: number;
+  /** The heading of its column. */
+  column: string;
+}
 
 /** What a file says about a column besides its numbers. */
 export interface Heading {
@@ -37,12 +53,12 @@ export interface Heading {
 export interface Column extends Heading {
   /** By date, signed as the file has them. */
   values: (Money | undefined)[];
-  /** The index of its last value. */
+  /** The index of its latest value, or -1 if none can be read. */
   last: number;
-  /** How many of its values had more than two decimals. */
-  roundedCount: number;
-  /** It holds something larger than any balance, so it can only be a total. */
-  isTooLarge: boolean;
+  /** The index of the value that stands last in the file, where a cut would fall. */
+  lastWritten: number;
+  counts: { positive: number; negative: number; rounded: number };
+  unreadable?: { first: Cell; count: number; earliest: number };
 }
 
 /** A spreadsheet, read into dates and numbers. Nothing is decided about it yet. */
@@ -51,41 +67,33 @@ export interface ImportFile {
   dates: Day[];
   columns: Column[];
   notes: Map<Day, string>;
-  isOwnExport: boolean;
   /** It names no date, and is taken as today's. */
   isUndated: boolean;
-  futureCount: number;
-  /** The dates that are skipped because they hold a total and no balances. */
-  totalOnlyCount: number;
-  /** The headings of what holds no amounts, such as percentages or text. */
-  unread: string[];
-  /** The headings of notes that have no place in a snapshot. */
-  droppedNotes: string[];
-  shortenedNoteCount: number;
   /** The codes that the file's currency marks could mean; every code if it has none. */
   currencies: string[];
+  /** How many dates were skipped for each reason, and how many notes were cut. */
+  counts: Record<'future' | 'unfilled' | 'totalOnly' | 'shortenedNotes', number>;
+  /** The headings of what holds no amounts or has no place in a snapshot, and the numbers of rows without a date. */
+  passedOver: Record<'unread' | 'droppedNotes' | 'undatedRows', string[]>;
 }
-
-/** Why a column starts as it does. `formula` and `of` name other columns. */
-export type Reason =
-  | { by: 'tag' | 'type' | 'section' | 'match' | 'name' | 'negative' | 'inTotal' | 'standIn' | 'user' }
-  | { by: 'total' | 'notInTotal' | 'label' | 'unknown' | 'unprovenTotal' | 'view' }
-  | { by: 'equals' | 'nearly'; formula: string }
-  | { by: 'change' | 'factor'; of: string };
 
 /** What a column will become. */
 export interface Choice {
   /** Undefined until the user has answered. */
   use: 'account' | 'leaveOut' | undefined;
-  reason: Reason;
   kind: Kind;
-  /** What its values are multiplied by to give their effect on net worth. */
-  sign: 1n | -1n;
   /** The user's account that it continues. */
   accountId?: string;
-  /** It stops counting after its last value. Undefined until the user has answered. */
-  isClosed: boolean | undefined;
-  isArchived: boolean;
+  /** Its values are the whole, of which that account is a share. */
+  isWhole?: boolean;
+  /** It is a total that counts in place of the accounts that the file lacks. */
+  isStandIn: boolean;
+  stopsEarly: boolean;
+  /** Whether it stops counting after its last value. */
+  isClosed?: boolean;
+  takesUnreadableAsEmpty?: boolean;
+  /** The user's word, which overrides `arrivesArchived`. */
+  isArchived?: boolean;
 }
 
 export interface ImportPlan {

@@ -33,6 +33,10 @@ function firstMatch<Key extends string>(
 
 const whole = (pattern: string): RegExp => new RegExp(`^(?:${pattern})$`);
 
+/** Japanese has no spaces, so its words match anywhere. */
+const word = (pattern: string, ...japanese: string[]): RegExp =>
+  new RegExp([`\\b(?:${pattern})\\b`, ...japanese].join('|'));
+
 const TOTAL = '(?:grand |sub ?)?totals?|sum|summe|gesamt|totaal|totale|合計';
 const ASSETS = 'assets?|aktiva|actifs?|activos|資産';
 const DEBTS = 'liabilit(?:y|ies)|debts?|passiva|schulden|verbindlichkeiten|passifs?|dettes|pasivos|負債';
@@ -81,8 +85,18 @@ const matcher =
 
 /** "Total debt" claims to be a sum. "Debt" might be one account. */
 export const saysTotal = matcher(new RegExp(`(?:^| )(?:${TOTAL})(?: |$)`));
-/** "Monthly savings" is more often what is put by than what is there. */
-export const namesFlow = matcher(new RegExp(`^(?:${PERIODIC}) `));
+/** "Interest on savings" and "Savings goal" name a kind, and are no balance. */
+export const namesFlow = matcher(
+  word(
+    `${PERIODIC}|interest|paid|equity|income|spending|loss(?:es)?|` +
+      '(?:contribution|change|movement|gain|return|dividend|fee|expense|rate|price|target|goal|payment|limit)s?',
+  ),
+);
+export const namesBalance = matcher(
+  word('accounts?|balance|value|konto(?:name|stand)?|saldo|solde|wert|compte|cuenta|conto', '口座|残高'),
+);
+export const namesPayee = matcher(word('description|payee|merchant|memo'));
+export const namesMovement = matcher(whole('amount|betrag|montant|debit|credit|(?:money|paid) (?:in|out)'));
 export const namesYear = matcher(whole(YEAR));
 /** Numbers that only label a line. */
 export const namesLabel = matcher(whole(LABELS));
@@ -92,19 +106,30 @@ export const namesInstitution = matcher(whole('institution|bank|provider|broker|
 
 /** In order of precedence: a "car loan" is a loan. */
 const KIND_WORDS: Record<Kind, RegExp> = {
-  mortgage: /mortgage|home loan|heloc|hypothe|hipoteca|baufinanz|住宅ローン/,
-  credit_card:
-    /(?:credit|rewards?|store) ?card|\b(?:visa|amex|mastercard|cc)\b(?! debit)|kreditkarte|^cards?$|カード/,
-  loan: /\bloans?\b|line of credit|kredit|darlehen|\bpret\b|prestamo|ローン/,
-  other_debt: new RegExp(`\\b(?:${DEBTS}|overdraft|owed?)\\b`),
-  crypto: /crypto|krypto|bitcoin|ethereum|coinbase|\b(?:btc|eth)\b/,
-  investment:
-    /invest|pension|broker|retire|\b40[13] ?[kb]\b|\b(?:ira|roth|isa|sipp|etfs?|super|hsa|529)\b|stock|shares|(?:index|mutual|bond) fund|\bbonds?\b|depot|aktien|fonds|rente|証券|投資/,
-  cash: /cash|checking|chequing|current|saving|bank|wallet|emergency|deposit|debit|konto|tagesgeld|festgeld|spar|livret|預金|現金/,
-  real_estate:
-    /\b(?:house|home|flat|apartment|condo|property|land|real estate|haus|maison)\b|wohnung|immobil|不動産/,
-  vehicle: /\b(?:cars?|vehicles?|auto|truck|van|motorbike|motorcycle|boat|voiture)\b|fahrzeug|車/,
-  other_asset: new RegExp(`\\b(?:${ASSETS})\\b`),
+  mortgage: word('mortgages?|home loan|heloc|hypothe(?:ek|k|que)|hipoteca|baufinanzierung', '住宅ローン'),
+  credit_card: word(
+    '(?:credit|rewards?|store) ?cards?|(?:visa|amex|mastercard|cc)(?! debit)|kreditkarten?|^cards?$',
+    'カード',
+  ),
+  loan: word('loans?|line of credit|(?:auto|raten|studien)?kredite?|darlehen|pret|prestamo', 'ローン'),
+  other_debt: word(`${DEBTS}|overdraft|owed?`),
+  crypto: word('[ck]rypto(?:currency|currencies)?|bitcoin|ethereum|coinbase|btc|eth'),
+  investment: word(
+    'invest(?:ments?|ing)|pensions?|broker(?:age)?|retirement|40[13] ?[kb]|ira|roth|isa|sipp|etfs?|super|hsa|529|' +
+      'stocks?|shares|(?:index|mutual|bond) funds?|bonds?|(?:aktien|wertpapier)?depot|aktien|fonds|rente',
+    '証券|投資',
+  ),
+  cash: word(
+    'cash|checking|chequing|current|savings?|bank|wallet|emergency|deposits?|debit|' +
+      '(?:giro|spar|bank)?konto|(?:tages|fest|bar)geld(?:konto)?|sparbuch|livret',
+    '預金|現金',
+  ),
+  real_estate: word(
+    'house|home|flat|apartment|condo|property|land|real estate|haus|maison|wohnung|immobili(?:en?|er)',
+    '不動産',
+  ),
+  vehicle: word('cars?|vehicles?|auto|truck|van|motorbike|motorcycle|boat|voiture|fahrzeuge?', '車'),
+  other_asset: word(ASSETS),
 };
 
 export const kindIn = (text: string): Kind | undefined => firstMatch(KIND_WORDS, text);

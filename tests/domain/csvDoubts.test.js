@@ -13,18 +13,6 @@ test.each([
     '100000.00',
   ],
   [
-    'a subtotal rounded to whole units',
-    'Date,401k,Roth IRA,Investments / 2026-07-31,40000.25,9000.4,49001 / 2026-08-31,41000.6,9100.7,50101',
-    { Investments: 'leaveOut' },
-    '50101.30',
-  ],
-  [
-    'a subtotal with one slip',
-    'Date,Retirement,401k,IRA / 2026-06-30,4900,4000,900 / 2026-07-31,5060,4100,910 / 2026-08-31,5120,4200,920',
-    { Retirement: 'leaveOut' },
-    '5120.00',
-  ],
-  [
     'what follows a section after a blank row',
     ',Oct 2026,Nov 2026 / Debts,, / Visa,300,320 / ,, / Kids,, / Emma,510,530',
     { Emma: 'asset' },
@@ -50,16 +38,22 @@ test.each([
   ],
   ['coins beside their value', 'Date,BTC,BTC value / 2026-07-31,0.5,30000', { BTC: 'leaveOut' }, '30000.00'],
   [
-    'a whole beside my half',
-    'Date,House,House (my half) / 2026-07-31,300000,150000',
-    { House: 'leaveOut', 'House (my half)': 'asset' },
-    '150000.00',
+    'part of a word',
+    'Date,Cashflow,Kaspar / 2026-07-31,300,20',
+    { Cashflow: 'leaveOut', Kaspar: 'liability' },
+    '-20.00',
   ],
   [
-    'two valuations beside their mean',
-    'Date,House (A),House (B),House (avg) / 2026-07-31,300000,320000,310000',
-    { 'House (A)': 'leaveOut', 'House (B)': 'leaveOut', 'House (avg)': 'asset' },
-    '310000.00',
+    'a cell taken as empty',
+    'Date,Cash,Car / 2026-06-30,1,20 / 2026-07-31,tbc,30 / 2026-08-31,3,40',
+    { Cash: 'empty' },
+    '43.00',
+  ],
+  [
+    'a column with no readable cell',
+    'Date,Cash,Savings / 2026-10-31,1,12k / 2026-11-30,2,13k',
+    { Savings: 'leaveOut' },
+    '2.00',
   ],
   [
     'a target, and what is put by each month',
@@ -75,15 +69,13 @@ test.each([
   ],
 ])('%s', async (_, rows, answers, netWorth) => {
   const { asked, outcome } = await preview(rows, answers);
-  expect(asked.map((name) => name.replace(' ends', ''))).toEqual(Object.keys(answers));
+  expect(asked.map((name) => name.replace(/ (ends|cells)$/, ''))).toEqual(Object.keys(answers));
   expect(toDecimal(outcome.netWorths.at(-1).netWorth)).toBe(netWorth);
 });
 
 test.each([
   ['sideBySide', 'Assets,Value,Liabilities,Balance / House,300000,Mortgage,200000', {}],
   ['noAmountColumn', 'Item,Value,Owed / House,300000,200000 / Savings,5000,', { names: 'Value, Owed' }],
-  ['badAmount', 'Date,Cash,Dad / 2026-10-31,1,12k / 2026-11-30,2,13k', { text: '12k' }],
-  ['badAmount', 'Date,Cash,Savings / 2026-10-31,1,about 500 or so', { column: 'Savings' }],
 ])('%s: %s', async (problem, rows, details) => {
   await expect(preview(rows)).rejects.toMatchObject({ problem, details });
 });
@@ -99,7 +91,7 @@ test('gaps that are filled, and values that change sides, are pointed out', asyn
   const { outcome } = await preview(
     'Date,Mortgage,Visa / 2026-07-31,-2000,4 / 2026-08-31,1990, / 2026-09-30,1980,5',
   );
-  expect(outcome).toMatchObject({ gapCount: 1, crossing: ['Mortgage'] });
+  expect(outcome).toMatchObject({ counts: { gaps: 1 }, crossing: ['Mortgage'] });
 });
 
 test('which of two columns holds the balances is asked', async () => {
@@ -109,15 +101,15 @@ test('which of two columns holds the balances is asked', async () => {
     'Account number',
     'Amount',
   ]);
-  const { file, outcome } = await app.preview(text, { spelling: { amountColumn: 3 } });
-  expect([file.unread, outcome.netWorths[0].netWorth]).toEqual([['Account number'], 2000n]);
+  const { file, outcome } = await app.preview(text, { format: { amountColumn: 3 } });
+  expect([file.passedOver.unread, outcome.netWorths[0].netWorth]).toEqual([['Account number'], 2000n]);
 });
 
 test('remarks are listed as not kept, with digits in them or only one', async () => {
   const { file } = await preview(
     'Date,Savings,Events,Why / 2026-10-31,20,paid 500 tax, / 2026-11-30,22,new job,bonus',
   );
-  expect(file.droppedNotes).toEqual(['Events', 'Why']);
+  expect(file.passedOver.droppedNotes).toEqual(['Events', 'Why']);
 });
 
 test.each([
@@ -127,5 +119,39 @@ test.each([
   const { file, outcome } = await preview(
     `Date,Checking,Savings,Net worth / 2026-09-30,,,${total} / 2026-10-31,1000,20000,21000`,
   );
-  expect([file.totalOnlyCount, outcome.sumsMatch]).toEqual([totalOnlyCount, sumsMatch]);
+  expect([file.counts.totalOnly, outcome.sumsMatch]).toEqual([totalOnlyCount, sumsMatch]);
+});
+
+test.each([
+  ['Account,Jan 2025,Feb 2025 / Cash,1,tbc', { row: 2, column: 'Feb 2025', text: 'tbc' }],
+  ['Date;A;B;Cash / 2025-01-31;1,50;2,50;3.50', { row: 2, column: 'Cash', text: '3.50' }],
+  ['Date,A,Cash / 2025-01-31,1,1.23457E+11', { text: '1.23457E+11' }],
+  ['Date,A,Cash / 2025-01-31,1,1000000000000', { text: '1000000000000' }],
+  ['Date,A,Savings / 2026-10-31,1,about 500 or so', { column: 'Savings' }],
+])('the cell that cannot be read in %j is named', async (rows, cell) => {
+  expect((await preview(rows)).file.columns.at(-1).unreadable.first).toMatchObject(cell);
+});
+
+test('rows without a date are skipped, and listed', async () => {
+  const { file } = await preview('Date,Cash / 2025-01-31,1 / ,2 / Total 2025,3');
+  expect([file.dates, file.passedOver.undatedRows]).toEqual([['2025-01-31'], ['3', '4']]);
+});
+
+test.each(['Date,Name,Amount', 'Date,Description,Balance'])(
+  'rows under %s are asked about',
+  async (header) => {
+    const [app, text] = [await install(), `${header}\n2026-10-30,Checking,5\n2026-10-31,Savings,7`];
+    expect((await app.preview(text)).question).toEqual({ about: 'rows' });
+    expect((await app.preview(text, { format: { rows: 'balances' } })).file.columns).toHaveLength(2);
+    await expect(app.preview(text, { format: { rows: 'transactions' } })).rejects.toMatchObject({
+      problem: 'transactions',
+    });
+  },
+);
+
+test.each([
+  ['Date,Cash,House / 2026-10-31,5000,200000 / 2026-11-30,5100,19', '2026-11-30'],
+  ['Date,Cash,House / 2026-12-31,5200,200000 / 2026-11-30,5100,200000 / 2026-10-31,5000,19', '2026-10-31'],
+])('a cut inside the last cell is pointed out: %s', async (rows, date) => {
+  expect((await preview(rows)).outcome.toCheck).toMatchObject([{ name: 'House', date, value: 1900n }]);
 });

@@ -96,7 +96,9 @@ test('any export reads back to the same totals, on a new install and over its ow
     fc.asyncProperty(anyHousehold, async (household) => {
       const source = await install(household);
       const [expected, text] = [totals(source), await exported(source)];
-      expect(await source.importCsv(text, { replace: true })).toBe('saved');
+      expect(await source.importCsv(text, { replace: true, answers: { __proto__: null, '*': 'new' } })).toBe(
+        'saved',
+      );
       expect(totals(source)).toEqual(expected);
 
       const fresh = await install();

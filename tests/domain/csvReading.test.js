@@ -1,7 +1,10 @@
+import * as fc from 'fast-check';
+import { readdirSync, readFileSync } from 'node:fs';
+
 import { data } from '@/constants/strings/data';
 import { shiftDays } from '@/domain/day';
 import { toDecimal } from '@/domain/money';
-import { answerUse, outcomeOf, propose, readFile } from '@/services/csv';
+import { importChange, isSumOrFlow, outcomeOf, propose, readFile } from '@/services/csv';
 import { NOTHING_STORED } from '@/services/repository/applyChange';
 
 import { NOW } from '../support/data';
@@ -10,13 +13,15 @@ import { install } from '../support/headless';
 const TODAY = '2027-01-06';
 const read = (text) => readFile(text, {}, { today: TODAY, taken: [] });
 
-/** What is asked counts as an asset that is still held. */
+/** What is asked counts as suggested and still held, unless it is a sum or a flow. */
 async function reading(text) {
   const file = await read(text);
-  const choices = propose(file, [], '2027-01-06').map((choice, at) =>
-    choice.use ? choice : answerUse(choice, file.columns[at], 'asset'),
-  );
-  const { netWorths } = outcomeOf({ file, choices, replace: false }, NOTHING_STORED, NOW);
+  const household = { ...NOTHING_STORED, now: NOW };
+  const choices = propose(file, household).map((choice, at) => ({
+    ...choice,
+    use: choice.use ?? (isSumOrFlow(file.columns[at]) ? 'leaveOut' : 'account'),
+  }));
+  const { netWorths } = outcomeOf({ file, choices, replace: false }, household);
   return {
     netWorths: Object.fromEntries(netWorths.map(({ date, netWorth }) => [date, toDecimal(netWorth)])),
     accounts: choices.flatMap(({ use, kind }, at) =>
@@ -151,11 +156,10 @@ test('what is passed over is listed', async () => {
     await read(`Date,Cash,Note,Why\n2025-01-31,1,${long},bonus\n2025-02-28,2,,sold it\n2099-01-31,0,,`),
   ).toMatchObject({
     notes: new Map([['2025-01-31', `${long.slice(0, 199)}…`]]),
-    shortenedNoteCount: 1,
-    droppedNotes: ['Why'],
-    futureCount: 1,
+    counts: { shortenedNotes: 1, future: 1 },
+    passedOver: { droppedNotes: ['Why'] },
   });
-  expect((await read('Account,Jan 2025,Notes\nCash,1,joint')).droppedNotes).toEqual(['Notes']);
+  expect((await read('Account,Jan 2025,Notes\nCash,1,joint')).passedOver.droppedNotes).toEqual(['Notes']);
 });
 
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
@@ -171,15 +175,9 @@ test.each([
   ],
   ['badDate', 'Date,A\n2025-01-31,1\n\n2025-02-30,2', { row: 4, column: 'Date', text: '2025-02-30' }],
   ['badDate', 'Date,A\n13/01/2025,1\n14/01/2025,1\n01/15/2025,2', { row: 4, text: '01/15/2025' }],
-  ['badDate', 'Date,A\n2025-01-31,1\n,2', { row: 3, column: 'Date' }],
   ['futureDate', 'Date,A\n2027-01-07,1', { row: 2, text: '2027-01-07' }],
-  ['badAmount', 'Account,Jan 2025,Feb 2025\nA,1,tbc', { row: 2, column: 'Feb 2025', text: 'tbc' }],
-  ['badAmount', 'Date;A;B;C\n2025-01-31;1,50;2,50;3.50', { row: 2, column: 'C', text: '3.50' }],
-  ['badAmount', 'Date,A,B\n2025-01-31,1,1.23457E+11', { row: 2, column: 'B' }],
-  ['amountTooLarge', 'Date,A\n2025-01-31,1000000000000', { row: 2, column: 'A' }],
   ['twoBalances', 'Date,A\n2025-01-31,1\n2025-01-31,2', { row: 3, name: 'A' }],
   ['extraCells', 'Date,A\n2025-01-31,1,200', { row: 2 }],
-  ['unnamed', 'Date,A,\n2025-01-31,1,2', { row: 2, column: 'C' }],
   ['cellTooLong', `Date,A\n2025-01-31,1${' '.repeat(30_000)}1`, { row: 2, limit: 5000 }],
   ['cellTooLong', `Date,${'%'.repeat(40_000)}\n2025-01-31,1`, { row: 1 }],
   ['lineTooLong', `Date,A\n2025-01-31,1${','.repeat(600_000)}`, { limit: 500_000 }],
@@ -189,20 +187,16 @@ test.each([
   ['noAmountColumn', 'Date,Account,X,Y\n2025-01-31,A,1,2', {}],
   ['noHeader', '2025-01-31,1\n2025-02-28,2', {}],
   ['noDates', 'Name,Height\nA,1', {}],
-  ['noDates', '', {}],
+  ['empty', '', {}],
+  ['empty', ' \n,,\n', {}],
+  ['isJson', '[{"date":"2025-01-31","cash":1}]', {}],
+  ['undatedColumns', 'Account,Before,Now\nCash,1,2', { names: 'Before, Now' }],
+  ['unnamed', 'Date,Account,Balance\n2025-01-31,A,1\n2025-01-31,,2', { row: 3 }],
+  ['transactions', 'Date,Payee,Debit,Credit\n2025-01-31,Bakery,8,\n2025-02-01,Work,,900', {}],
   ['noBalances', 'Date,A\n2025-01-31,\n2025-02-28,', {}],
   ['notUtf8', Buffer.from('Date,Vermögen\n2025-01-31,1', 'latin1').toString(), {}],
   ['notUtf8', Buffer.from('Date,A\n2025-01-31,1', 'utf16le').toString(), {}],
   ['tooManyAccounts', wide(1001), { limit: 1000 }],
-  [
-    'tooManyBalances',
-    [
-      wide(1000),
-      ...times(499, (n) => `${shiftDays('2021-01-01', n)},1`),
-      `2026-01-01,${times(1000, () => 1)}`,
-    ].join('\n'),
-    { limit: 500_000 },
-  ],
 ])('refusal %#: %s, with all that its message needs', async (problem, text, details) => {
   const error = await read(text).catch((thrown) => thrown);
   expect(error).toMatchObject({ problem, details });
@@ -211,9 +205,51 @@ test.each([
   );
 });
 
-test('closed accounts do not count towards the limit of balances', async () => {
+test.each([
+  ['closed', 'saved'],
+  ['open', 'invalid'],
+])('the limit of balances counts those that are carried on: %s', async (end, outcome) => {
   const rows = times(500, (n) => `${shiftDays('2021-01-01', n)},1`);
-  expect((await read([wide(1000), ...rows].join('\n'))).dates).toHaveLength(501);
+  expect(
+    await (await install()).importCsv([wide(1000), ...rows].join('\n'), { answers: { '*': ['asset', end] } }),
+  ).toBe(outcome);
+});
+
+test('a mangled file is read, asked about or refused with a cause', async () => {
+  const folder = `${__dirname}/../fixtures/import`;
+  const samples = readdirSync(folder).map((name) => readFileSync(`${folder}/${name}`, 'utf8'));
+  const anyEdit = fc.tuple(
+    fc.nat(),
+    fc.nat(12),
+    fc.constantFrom(...'",;\n-.0 9%(é', '', 'Total', '#REF!', '2025-01-31', '[cash]'),
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...samples),
+      fc.array(anyEdit, { maxLength: 5 }),
+      async (sample, edits) => {
+        const text = edits.reduce(
+          (all, [place, cut, added]) =>
+            all.slice(0, place % sample.length) + added + all.slice((place % sample.length) + cut),
+          sample,
+        );
+        const file = await read(text).catch((error) => expect(data.fileErrors).toHaveProperty(error.problem));
+        if (!file?.dates) return;
+        const household = { ...NOTHING_STORED, now: NOW };
+        const choices = propose(file, household).map((choice, at) => ({
+          ...choice,
+          use: choice.use ?? (file.columns[at].last < 0 ? 'leaveOut' : 'account'),
+        }));
+        const plan = { file, choices, replace: false };
+        const { snapshots, accounts } = await importChange(plan, household, () => 'id');
+        expect(snapshots).toMatchObject(outcomeOf(plan, household).netWorths);
+        expect(
+          accounts.filter(({ name, balanceAsOf, valuedOn }) => !name || !balanceAsOf || !valuedOn),
+        ).toEqual([]);
+      },
+    ),
+    { numRuns: 3000 },
+  );
 });
 
 test('a long file reads the same wherever its pieces are cut', async () => {

@@ -9,21 +9,20 @@ Module._resolveFilename = (name, ...rest) =>
   resolve(name.replace(/^@\//, join(__dirname, '../../')), ...rest);
 
 const { readBackup } = require('@/services/backup');
-const { answerUse, importChange, outcomeOf, propose, readFile } = require('@/services/csv');
+const { BALANCE_LIMIT, importChange, outcomeOf, propose, readFile } = require('@/services/csv');
 const { NOTHING_STORED } = require('@/services/repository/applyChange');
 
 async function readCsv(text) {
   const file = await readFile(text, {}, { today: '2027-01-06', taken: [] });
-  const choices = propose(file, [], '2027-01-06').map((choice, at) =>
-    choice.use ? choice : answerUse(choice, file.columns[at], 'asset'),
-  );
+  const household = { ...NOTHING_STORED, now: new Date() };
+  const choices = propose(file, household).map((choice) => ({ ...choice, use: choice.use ?? 'account' }));
   const plan = { file, choices, replace: false };
-  outcomeOf(plan, NOTHING_STORED, new Date());
-  return importChange(plan, NOTHING_STORED, new Date(), () => crypto.randomUUID());
+  if (outcomeOf(plan, household).counts.balances > BALANCE_LIMIT) throw new Error('tooManyBalances');
+  return importChange(plan, household, () => crypto.randomUUID());
 }
 
 ({ csv: readCsv, backup: readBackup })[process.argv[2]](readFileSync(0, 'utf8')).then(
   ({ snapshots }) =>
     console.log(`${snapshots.reduce((count, { lines }) => count + lines.length, 0)} balances`),
-  (error) => console.log(error.problem ?? error),
+  (error) => console.log(error.message),
 );

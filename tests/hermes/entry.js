@@ -8,7 +8,7 @@ import { momentOn, nextTimes } from '@/domain/reminder';
 import { stateOf } from '@/domain/reminderRecord';
 import { beginTyping, pressKey } from '@/domain/typing';
 import { createSandboxBilling } from '@/services/billing/sandboxBilling';
-import { answerUse, outcomeOf, propose } from '@/services/csv';
+import { outcomeOf, propose } from '@/services/csv';
 import { createApp } from '@/store/createApp';
 import { dueDay, notificationPlan } from '@/store/selectors';
 import { createFormat } from '@/utils/format';
@@ -159,13 +159,15 @@ async function reading(text) {
   await actions.pickCsv();
   const file = await actions.readCsv({}).catch(({ message }) => ({ message }));
   if (!file.dates) return say('import', file);
-  const proposed = propose(file, [], state().today);
-  const choices = proposed.map((choice, at) => ({
-    ...(choice.use ? choice : answerUse(choice, file.columns[at], 'asset')),
+  const proposed = propose(file, state());
+  const choices = proposed.map((choice) => ({
+    ...choice,
+    use: choice.use ?? 'account',
     isClosed: choice.isClosed ?? false,
+    takesUnreadableAsEmpty: true,
   }));
   const plan = { file, choices, replace: false };
-  say('import', proposed, outcomeOf(plan, state(), now), await actions.importHistory(plan));
+  say('import', proposed, outcomeOf(plan, state()), await actions.importHistory(plan));
   say('imported', state().accounts, await repository.fullSnapshots(''));
 }
 

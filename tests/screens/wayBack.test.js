@@ -63,7 +63,7 @@ test('an older backup says what it lacks, and Settings goes back after a restart
   expect(textOf('go-back')).toBe('Go back to before the restore of 6 January Possible until 5 Feb 2027');
   await tap('go-back');
   expect(pageText()).toMatch(
-    'You then had 3 accounts and 6 snapshots, with a net worth of 15,500.00 EUR. You lose what has been added or changed since, in 1 account and 0 snapshots.',
+    'You then had 3 accounts and 6 snapshots, with a net worth of 15,500.00 EUR. You lose what has been added or changed since: 1 account.',
   );
   await taps('confirm-yes', 'tab-history');
   expect(all('history-row')).toHaveLength(6);

@@ -137,7 +137,9 @@ describe('what we write reads back', () => {
     const before = await app.everything();
     const names = Array.from({ length: 150 }, (_, n) => `${'👨‍👩‍👧‍👦'.repeat(30)}${n} [cash]`);
     const rows = Array.from({ length: 900 }, (_, n) => `${shiftDays('2020-01-01', n)}${',1'.repeat(150)}`);
-    expect(await app.importCsv([`Date,${names}`, ...rows].join('\n'))).toBe('tooLarge');
+    expect(await app.importCsv([`Date,${names}`, ...rows].join('\n'), { answers: { '*': 'new' } })).toBe(
+      'tooLarge',
+    );
     expect(await app.everything()).toEqual(before);
   });
 

@@ -31,7 +31,7 @@ const GROWING = {
   snapshot: save({ date: '2027-01-06' }),
   replace: save({ date: '2026-12-01', replace: true }),
   correction: save({ key: '2026-09-01' }),
-  import: (app) => app.importCsv(CSV, { replace: true }),
+  import: (app) => app.importCsv(CSV, { replace: true, answers: { '*': 'new' } }),
   restore: (app) => app.restore(backup),
 };
 const WRITES = {

@@ -96,6 +96,15 @@ test.each(['net-worth.db', 'backup.json'])('release 3 keeps what it added in its
   const app = await open('3', name);
   const share = { mode: 'share', value: 5_000_000_000n, price: 50_000_000n };
   expect((await app.history()).map(({ lines }) => lines[1].factor)).toEqual([share, undefined]);
+  expect(app.state().settings).toMatchObject({
+    targetMix: { cash: 10, real_estate: 90 },
+    liquidOverrides: { 'id-000001': false },
+    alreadyHad: ['id-000002'],
+    importMatches: [
+      { heading: 'flat', accountId: 'id-000002', isWhole: true },
+      { heading: 'interest', accountId: null, isWhole: false },
+    ],
+  });
 });
 
 test.each(['net-worth.db', 'backup.json'])('release 2 keeps factors and the goal in its %s', async (name) => {

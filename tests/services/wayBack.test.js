@@ -49,7 +49,7 @@ test('any change, taken back, leaves the data as it was', async () => {
       },
       undo,
     ],
-    import: [(app) => app.importCsv(CSV, { replace: true }), goBack],
+    import: [(app) => app.importCsv(CSV, { replace: true, answers: { '*': 'new' } }), goBack],
     restore: [(app) => app.restore(other), goBack],
   };
   const step = fc.tuple(fc.constantFrom(...Object.keys(CHANGES)), fc.nat(999), fc.boolean());
@@ -128,15 +128,15 @@ test.each([
 ])('nothing starts if the copy %s, and the earlier copy stays', async (_, failingWrite) => {
   const app = await install(DATA);
   const [backup, first] = [await app.backUp(), await contents(app)];
-  await app.importCsv(CSV);
+  await app.importCsv(CSV, { answers: { '*': 'new' } });
   const before = await app.everything();
   const { sideFiles } = app.repository;
   const { write } = sideFiles;
   const spy = jest.spyOn(sideFiles, 'write').mockImplementation((...file) => failingWrite(write, ...file));
-  expect([await app.restore(backup), await app.importCsv(CSV, { replace: true })]).toEqual([
-    'noCopy',
-    'noCopy',
-  ]);
+  expect([
+    await app.restore(backup),
+    await app.importCsv(CSV, { replace: true, answers: { '*': 'new' } }),
+  ]).toEqual(['noCopy', 'noCopy']);
   spy.mockRestore();
   expect([await app.everything(), app.state().status]).toEqual([before, 'ready']);
   await goBack(app);
@@ -144,7 +144,7 @@ test.each([
 });
 
 test('the copy holds no entitlement, goes after 30 days, and goes with Erase all data', async () => {
-  await (await install(DATA)).importCsv(CSV);
+  await (await install(DATA)).importCsv(CSV, { answers: { '*': 'new' } });
   expect(copyFiles().join()).toMatch(/December/);
   expect(copyFiles().join()).not.toMatch(/fullAccess|lifetime/);
   for (const [day, count] of [
@@ -155,7 +155,7 @@ test('the copy holds no entitlement, goes after 30 days, and goes with Erase all
     expect(copyFiles()).toHaveLength(count);
   }
   const app = await launch();
-  await app.importCsv(CSV, { replace: true });
+  await app.importCsv(CSV, { replace: true, answers: { '*': 'new' } });
   await app.actions.eraseAll();
   expect([copyFiles(), app.state().settings.keptCopy]).toEqual([[], null]);
 });

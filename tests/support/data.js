@@ -42,3 +42,11 @@ export const HOUSEHOLD = [
 export const FIVE_MONTHS = ['08', '09', '10', '11', '12'].map((month, index) =>
   snapshot(`2026-${month}-01`, [account('Cash', 'cash', 1111 * (index + 1))]),
 );
+
+/** Worth 79,600. */
+export const FOUR_ACCOUNTS = [
+  account('Chase Checking', 'cash', 4200),
+  account('Ally Savings', 'cash', 15_300),
+  account('Vanguard Brokerage', 'investment', 61_000),
+  account('Sapphire Visa', 'credit_card', 900),
+];

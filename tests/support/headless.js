@@ -1,9 +1,10 @@
 /** The whole app but its screens: the real store on real SQL. */
 import { EARLIEST_DAY } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
+import { sideOf } from '@/domain/kind';
 import { toDecimal } from '@/domain/money';
 import { createSandboxBilling } from '@/services/billing/sandboxBilling';
-import { answerClosed, answerUse, outcomeOf, propose } from '@/services/csv';
+import { asAccount, asNew, kindOn, outcomeOf, propose, questionsOf } from '@/services/csv';
 import { createSqliteRepository } from '@/services/repository/sqliteRepository';
 import { createApp } from '@/store/createApp';
 
@@ -51,30 +52,38 @@ export async function launch({ files = createMemoryFiles(), clock = () => NOW, .
 
   const history = () => repository.fullSnapshots(EARLIEST_DAY);
 
-  /** `answers` has a word for each question, by its column's name: asset, liability, leaveOut, open or closed. */
-  async function preview(text, { spelling = {}, answers = {}, replace = false } = {}) {
+  /** `answers` has words for each column: asset, liability, leaveOut, an account's name, whole, empty, open or closed. */
+  async function preview(text, { format = {}, answers = {}, replace = false } = {}) {
     files.chosen = text;
     await actions.pickCsv();
-    const file = await actions.readCsv(spelling);
+    const file = await actions.readCsv(format);
     if (!file.dates) return { question: file };
     const asked = [];
-    const choices = propose(file, store.getState().accounts, store.getState().today).map(
-      (proposed, index) => {
-        const column = file.columns[index];
-        const [use, end] = [
-          ['asset', 'liability', 'leaveOut'],
-          ['open', 'closed'],
-        ].map((words) => [answers[column.name]].flat().find((word) => words.includes(word)));
-        let choice = proposed;
-        if (!choice.use) asked.push(column.name);
-        if (!choice.use && use) choice = answerUse(choice, column, use);
-        if (choice.use === 'leaveOut' || choice.isClosed !== undefined) return choice;
-        asked.push(`${column.name} ends`);
-        return end ? answerClosed(choice, end === 'closed') : choice;
-      },
-    );
+    const choices = propose(file, store.getState()).map((proposed, index) => {
+      const column = file.columns[index];
+      const words = [answers[column.name] ?? answers['*']].flat();
+      const choice = { ...proposed };
+      if (!choice.use) {
+        asked.push(column.name);
+        const account = store.getState().accounts.find(({ name }) => words.includes(name));
+        const side = words.includes('new')
+          ? sideOf(choice.kind)
+          : ['asset', 'liability'].find((each) => words.includes(each));
+        if (account) Object.assign(choice, asAccount(account, words.includes('whole')));
+        if (side)
+          Object.assign(choice, asNew(sideOf(choice.kind) === side ? choice.kind : kindOn(side, column)));
+        if (words.includes('leaveOut')) choice.use = 'leaveOut';
+      }
+      const { cells, end } = questionsOf(column, choice);
+      if (cells) asked.push(`${column.name} cells`);
+      if (cells && words.includes('empty')) choice.takesUnreadableAsEmpty = true;
+      if (end) asked.push(`${column.name} ends`);
+      if (end && (words.includes('open') || words.includes('closed')))
+        choice.isClosed = words.includes('closed');
+      return choice;
+    });
     const plan = { file, choices, replace };
-    return { ...plan, asked, outcome: outcomeOf(plan, store.getState(), clock()) };
+    return { ...plan, asked, outcome: outcomeOf(plan, store.getState()) };
   }
 
   return {

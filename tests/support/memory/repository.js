@@ -1,6 +1,15 @@
 import { kindTotalsOf } from '@/domain/totals';
 import { applyChange, NOTHING_STORED } from '@/services/repository/applyChange';
-import { databaseFolder } from '@/services/repository/databaseFolder';
+
+function createSideFiles() {
+  const folders = new Map();
+  return {
+    has: async (folder, name) => folders.get(folder)?.[name] !== undefined,
+    read: async (folder, name) => folders.get(folder)[name],
+    write: async (folder, name, text) => void folders.set(folder, { ...folders.get(folder), [name]: text }),
+    remove: async (folder) => void folders.delete(folder),
+  };
+}
 
 /** One contract test holds it and SQLite to the same behaviour. */
 export function createMemoryRepository() {
@@ -71,6 +80,6 @@ export function createMemoryRepository() {
     },
     isIntact: async () => true,
     salvage: async () => null,
-    sideFiles: databaseFolder,
+    sideFiles: createSideFiles(),
   };
 }

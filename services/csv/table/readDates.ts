@@ -2,8 +2,8 @@ import { shiftDays, yearOf, type Day } from '@/domain/day';
 
 import { provenOrder, toDay, writtenDate, type DateOrder, type WrittenDate } from './dates';
 import type { DateCell } from './series';
-import type { SpellingQuestion } from './types';
-import { FileError } from '../files/fileError';
+import { FileError } from '../../files/fileError';
+import { NeedsAnswer } from '../types';
 
 export interface Calendar {
   today: Day;
@@ -23,7 +23,7 @@ export function readDates(
   answer: DateOrder | undefined,
   { today, taken }: Calendar,
   isOwnExport: boolean,
-): Map<DateCell, Day | null> | SpellingQuestion {
+): Map<DateCell, Day | null> {
   const written = new Map<DateCell, WrittenDate>();
   for (const cell of cells) {
     const date = writtenDate(cell.text);
@@ -33,12 +33,12 @@ export function readDates(
   const order = provenOrder([...written.values()]) ?? answer;
   if (!order) {
     const [cell, date] = [...written].find(([, each]) => each.swappable && each.month !== each.day) ?? [];
-    const reading = (as: DateOrder): Day | null => (date ? toDay(date, as, today) : null);
-    return {
+    const meaning = (as: DateOrder): Day | null => (date ? toDay(date, as, today) : null);
+    throw new NeedsAnswer({
       about: 'dateOrder',
       example: cell?.text ?? '',
-      readings: { dayFirst: reading('dayFirst'), monthFirst: reading('monthFirst') },
-    };
+      meanings: { dayFirst: meaning('dayFirst'), monthFirst: meaning('monthFirst') },
+    });
   }
   const latest = isOwnExport ? shiftDays(today, ZONE_DAYS) : today;
   const lastInMonth = new Map([...taken].reverse().map((day) => [day.slice(0, 7), day]));

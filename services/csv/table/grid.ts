@@ -1,10 +1,11 @@
 import { SAMPLE_LINES, type Line } from './cells';
 import { isTime } from './dates';
-import { DATE_LIMIT } from './limits';
+import { DATE_LIMIT, refuseIfTooLarge } from '../limits';
 import { isGap, isNumber } from './numbers';
-import { columnLetter, headingRole, type Cell, type DateCell } from './series';
-import { namesInstitution, untagged, type Role } from './words';
-import { FileError } from '../files/fileError';
+import { columnLetter, headingRole, type DateCell } from './series';
+import { FileError } from '../../files/fileError';
+import type { Cell, FormatAnswers } from '../types';
+import { namesInstitution, untagged, type Role } from '../words';
 
 /** A header and the lines under it. */
 export class Grid {
@@ -19,11 +20,10 @@ export class Grid {
   private readonly width: number;
   private readonly dateCells = new Map<string, DateCell>();
 
-  /** `amountColumn` is the user's answer to which column holds the balances. */
   constructor(
     lines: readonly Line[],
     headerIndex: number,
-    readonly amountColumn?: number,
+    readonly answers: FormatAnswers,
   ) {
     const { cells: header = [], row = 0, width = 0 } = lines[headerIndex] ?? {};
     [this.header, this.headerRow, this.width] = [header, row, width];
@@ -45,6 +45,8 @@ export class Grid {
       if (filled.length > 0)
         this.holding[isMostly(isNumber) ? 'numbers' : isMostly(isTime) ? 'times' : 'text'].push(index);
     }
+    // Each column of text is gone through to the end.
+    refuseIfTooLarge(0, (this.body.length * this.holding.text.length) / 10);
   }
 
   heading(index: number): string {

@@ -8,9 +8,9 @@ import {
   FILLED_CELL_LIMIT,
   FILLED_LINE_LIMIT,
   LINE_LENGTH_LIMIT,
-} from './limits';
+} from '../limits';
 import { isNumber } from './numbers';
-import { FileError } from '../files/fileError';
+import { FileError } from '../../files/fileError';
 
 /** A line of the file that holds something. */
 export interface Line {
@@ -105,5 +105,6 @@ export function toLines(fileText: string): Line[] {
     },
   } as Papa.ParseConfig<string[]>;
   Papa.parse(text, config);
+  if (lines.length === 0) throw new FileError('empty');
   return lines;
 }

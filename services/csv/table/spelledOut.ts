@@ -5,7 +5,7 @@ import { hasNumber, SAMPLE_LINES, type Line } from './cells';
 import { isDate, monthNamed, wholeYear } from './dates';
 import { isNumber } from './numbers';
 import { headingRole } from './series';
-import { namesYear } from './words';
+import { namesYear } from '../words';
 
 const YEAR = /^(?:19|20)\d\d$/;
 /** Days since the end of 1899, as spreadsheets keep dates: from 1954 on. */

@@ -1,16 +1,8 @@
 import { cleanName } from '@/domain/text';
 
 import { currencyInHeading } from './numbers';
-import type { Heading } from './types';
-import { roleOf, untagged, type Role } from './words';
-
-/** A cell with its place, so that an error can name it. */
-export interface Cell {
-  text: string;
-  row: number;
-  /** The heading of its column. */
-  column: string;
-}
+import type { Cell, Heading } from '../types';
+import { roleOf, untagged, type Role } from '../words';
 
 /** A date as written, and the time of day beside it, if any. */
 export interface DateCell extends Cell {
@@ -33,6 +25,7 @@ export interface Layout {
   /** The headings of what it passed over. */
   unread: string[];
   droppedNotes: string[];
+  undatedRows?: number[];
   isUndated?: boolean;
 }
 
@@ -52,7 +45,7 @@ export function newSeries(heading: string, currencies: Set<string>, details: Par
   const empty = { name, texts: [], dates: [], rows: [], ...details };
   if (tag) return { ...empty, tag };
   currencies.add(currencyInHeading(name).currency);
-  const role = headingRole(name);
+  const role = details.role ?? headingRole(name);
   // An account may well be called "Account" or "Balance".
   return { ...empty, role: role === 'name' || role === 'amount' ? undefined : role };
 }

@@ -2,7 +2,7 @@ import { canMean, CURRENCIES, findCurrency } from '@/domain/currency';
 import { divideRounded, tenTo, type Money } from '@/domain/money';
 import { bareNumber, splitDigits, type BareNumber } from '@/domain/numberText';
 
-import { PATTERN_LENGTH } from './limits';
+import { PATTERN_LENGTH } from '../limits';
 
 export type DecimalMark = '.' | ',';
 

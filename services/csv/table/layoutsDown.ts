@@ -1,4 +1,6 @@
 // The layouts with a date on each line.
+import { i18n } from '@/utils/i18n';
+
 import type { Line } from './cells';
 import type { Grid } from './grid';
 import {
@@ -10,10 +12,11 @@ import {
   typesOf,
   withDebtsBetweenTotals,
 } from './layoutParts';
-import { refuseIfTooLarge } from './limits';
-import { currencyInHeading } from './numbers';
+import { FileError } from '../../files/fileError';
+import { refuseIfTooLarge } from '../limits';
+import { currencyInHeading, isNumber } from './numbers';
 import { newSeries, type Layout, type Series } from './series';
-import { nameKey, namesGroup } from './words';
+import { nameKey, namesGroup } from '../words';
 
 /** Merged cells over the header, such as "Assets" and "Debts", reach as far as the next text. */
 function groupsOver({ above, header }: Grid): string[] {
@@ -31,11 +34,16 @@ export function datesDown(grid: Grid, lines: readonly Line[], dateColumn: number
     const date = grid.dateCell(line, dateColumn);
     for (let index = 0; index < line.cells.length; index += 1) {
       if (index === dateColumn || line.cells[index] === '' || grid.holding.times.includes(index)) continue;
-      series[index] ??= newSeries(grid.header[index] ?? '', currencies, {
-        column: grid.heading(index),
-        sections: [groups[index] ?? ''],
-      });
-      addCell(series[index] as Series, date, grid, line, index);
+      series[index] ??= newSeries(
+        grid.header[index] || i18n.t('csv.unnamedColumn', { letter: grid.heading(index) }),
+        currencies,
+        {
+          ...(!grid.header[index] && { role: 'derived' }),
+          column: grid.heading(index),
+          sections: [groups[index] ?? ''],
+        },
+      );
+      addCell(series[index] as Series, date, line, index);
     }
   }
   return { series: withDebtsBetweenTotals(series.filter(Boolean)), currencies, unread: [], droppedNotes: [] };
@@ -70,7 +78,9 @@ export function linePerBalance(
       refuseIfTooLarge(byName.size - 10, 0);
     }
     currencies.add(textIn(line, currencyColumns));
-    addCell(series, grid.dateCell(line, dateColumn), grid, line, amountColumn);
+    if (name) addCell(series, grid.dateCell(line, dateColumn), line, amountColumn);
+    else if (isNumber(line.cells[amountColumn] ?? ''))
+      throw new FileError('unnamed', { ...grid.cell(line, amountColumn) });
   }
   const unread = grid.holding.numbers.filter((index) => index !== dateColumn && index !== amountColumn);
   return {

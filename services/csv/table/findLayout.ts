@@ -3,10 +3,12 @@ import { isDate } from './dates';
 import { Grid } from './grid';
 import { datesAcross, undatedList } from './layoutsAcross';
 import { datesDown, linePerBalance } from './layoutsDown';
-import { isNumber, writtenNumber } from './numbers';
+import { isNumber } from './numbers';
 import { headingRole, type Layout } from './series';
 import { spellOutDates } from './spelledOut';
-import { FileError } from '../files/fileError';
+import { FileError } from '../../files/fileError';
+import { NeedsAnswer, type FormatAnswers } from '../types';
+import { isTotal, namesBalance, namesMovement, namesPayee } from '../words';
 
 const indexOfMax = (counts: number[]): number => counts.indexOf(Math.max(...counts));
 
@@ -21,43 +23,43 @@ function headerAbove(lines: readonly Line[], firstDataLine: number, dateColumn: 
   throw new FileError('noHeader');
 }
 
-/** A statement has an amount, and text that is new on most lines, where balances repeat their accounts' names. */
-function isStatement(grid: Grid, dateColumn: number): boolean {
-  const amounts = grid.columnsWith('amount');
-  const others = grid.holding.numbers.filter(
-    (index) => index !== dateColumn && grid.roles[index] !== 'derived',
+/** Goes by the headings. A balance beside an amount that moved is a running one, and says nothing. */
+function whatRowsAre({ header, roles, answers }: Grid): 'balances' | 'transactions' {
+  const hasMovement = header.some(namesMovement);
+  const saysBalances = header.some(
+    (heading, index) =>
+      (namesBalance(heading) && !(hasMovement && roles[index] === 'amount')) || isTotal(roles[index]),
   );
-  if (amounts.length === 0 || others.length > 4 || grid.distinctIn(dateColumn) < 2) return false;
-  const isDescription = (index: number): boolean =>
-    index !== dateColumn &&
-    !grid.roles[index] &&
-    grid.distinctIn(index) > Math.max(2, grid.body.length * 0.6);
-  const hasOutgoings = grid.body
-    .slice(0, SAMPLE_LINES)
-    .some(({ cells }) => amounts.some((index) => writtenNumber(cells[index] ?? '')?.negative));
-  return (hasOutgoings || others.length > 1) && grid.holding.text.some(isDescription);
+  if (saysBalances !== header.some(namesPayee)) return saysBalances ? 'balances' : 'transactions';
+  if (!answers.rows) throw new NeedsAnswer({ about: 'rows' });
+  return answers.rows;
 }
 
 function layoutDown(grid: Grid, dateColumn: number, endsInNewline: boolean): Layout {
-  if (isStatement(grid, dateColumn)) throw new FileError('transactions');
-  // Leaves out footers, and lines such as "Total" or "Average". Any other line of numbers needs a date.
-  const lines = grid.body.filter(({ cells }) => {
-    const text = cells[dateColumn] ?? '';
-    if (/\d/.test(text) && cells.length > dateColumn + 1 && hasNumber(cells)) return true;
-    return isDate(text) || (hasNumber(cells) && !headingRole(text || (cells.find(Boolean) ?? '')));
-  });
+  const [lines, undatedRows]: [Line[], number[]] = [[], []];
+  const dateTexts = new Set(
+    [...new Set(grid.body.map(({ cells }) => cells[dateColumn]))].filter((text) => isDate(text)),
+  );
+  for (const line of grid.body) {
+    if (dateTexts.has(line.cells[dateColumn])) lines.push(line);
+    else if (hasNumber(line.cells)) undatedRows.push(line.row);
+  }
   grid.refuseIfCutOff(lines, endsInNewline);
 
-  const texts = grid.holding.text.filter((index) => index !== dateColumn);
+  const texts = grid.holding.text.filter((index) => index !== dateColumn && grid.roles[index] !== 'currency');
   const hasAmounts = grid.columnsWith('amount').length > 0;
   const someDates = lines.slice(0, SAMPLE_LINES).map(({ cells }) => cells[dateColumn]);
   const repeatsDates = new Set(someDates).size < someDates.length;
   const varied = grid.nameColumn(texts);
   const role = grid.roles[varied ?? -1];
   const nameColumn =
-    (role === 'name' || (role && hasAmounts) ? varied : undefined) ??
+    (role === 'name' || (hasAmounts && (role || namesPayee(grid.header[varied ?? -1] ?? '')))
+      ? varied
+      : undefined) ??
     (hasAmounts ? grid.institutionColumns()[0] : undefined) ??
     (repeatsDates ? varied : undefined);
+  const mayBeTransactions = nameColumn !== undefined || (texts.length > 0 && grid.header.some(namesMovement));
+  if (mayBeTransactions && whatRowsAre(grid) === 'transactions') throw new FileError('transactions');
   // A list that has each account once, beside a day such as that on which it was opened.
   const isList =
     nameColumn !== undefined &&
@@ -68,14 +70,16 @@ function layoutDown(grid: Grid, dateColumn: number, endsInNewline: boolean): Lay
     grid.distinctIn(dateColumn) > 1 &&
     grid.distinctIn(nameColumn) >= lines.length;
   if (isList) return undatedList(grid, endsInNewline, dateColumn);
-  return nameColumn === undefined
-    ? datesDown(grid, lines, dateColumn)
-    : linePerBalance(grid, lines, dateColumn, nameColumn);
+  const layout =
+    nameColumn === undefined
+      ? datesDown(grid, lines, dateColumn)
+      : linePerBalance(grid, lines, dateColumn, nameColumn);
+  return { ...layout, undatedRows };
 }
 
 /** Finds the dates, and from where they lie, the layout. */
-export function layoutOf(lines: readonly Line[], endsInNewline: boolean, amountColumn?: number): Layout {
-  const gridAt = (header: number): Grid => new Grid(lines, header, amountColumn);
+export function layoutOf(lines: readonly Line[], endsInNewline: boolean, answers: FormatAnswers): Layout {
+  const gridAt = (header: number): Grid => new Grid(lines, header, answers);
   spellOutDates(lines);
   const sample = lines.slice(0, SAMPLE_LINES).map(({ cells }) => {
     const dates = cells.map((text) => isDate(text));
@@ -95,7 +99,13 @@ export function layoutOf(lines: readonly Line[], endsInNewline: boolean, amountC
   const roles = sample[header]?.cells.map(headingRole) ?? [];
   if (mostDown === 0 && perLine[header] === 0 && roles.includes('amount') && !roles.includes('date'))
     return undatedList(gridAt(header), endsInNewline);
-  if (width === 0) throw new FileError('noDates');
+  if (width === 0) {
+    const names =
+      sample[header]?.cells.filter((_, index) => isNumber(sample[header + 1]?.cells[index] ?? '')) ?? [];
+    throw new FileError(names.length > 1 ? 'undatedColumns' : 'noDates', {
+      names: names.slice(0, 5).join(', '),
+    });
+  }
 
   if (mostAcross > Math.max(mostDown, sample.filter((line) => line.dates[0]).length)) {
     // With a single date, an earlier one belongs to the title.

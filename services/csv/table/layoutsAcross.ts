@@ -1,4 +1,6 @@
 // The layouts with a line for each account.
+import { i18n } from '@/utils/i18n';
+
 import { hasNumber, type Line } from './cells';
 import { isDate } from './dates';
 import type { Grid } from './grid';
@@ -11,11 +13,11 @@ import {
   typesOf,
   withDebtsBetweenTotals,
 } from './layoutParts';
-import { refuseIfTooLarge } from './limits';
+import { FileError } from '../../files/fileError';
+import { refuseIfTooLarge } from '../limits';
 import { currencyInHeading } from './numbers';
 import { columnLetter, newSeries, type DateCell, type Layout, type Series } from './series';
-import { namesGroup } from './words';
-import { FileError } from '../files/fileError';
+import { namesGroup } from '../words';
 
 /**
  * Follows the headings down a list: "Liabilities", and within it "Loans". A total ends its section, and so does an
@@ -44,6 +46,8 @@ function linePerAccount(
   labels: number[],
   endsInNewline: boolean,
 ): Layout {
+  // There is room for a heading and a total beside each account.
+  refuseIfTooLarge(grid.body.length / 3, 0);
   grid.refuseIfCutOff(
     grid.body.filter(({ cells }) => hasNumber(cells)),
     endsInNewline,
@@ -61,18 +65,18 @@ function linePerAccount(
   const currencyColumns = grid.columnsWith('currency');
   const sectionsOf = sectionFollower(grid.body);
   const currencies = new Set<string>();
-  let filledCount = 0;
   const series = grid.body.map((line) => {
     const details = typeOf(line);
     // A heading or a total may stand in the column of its group.
-    const each = newSeries(nameOf(line) || textIn(line, others), currencies, details);
+    const name = nameOf(line) || textIn(line, others);
+    const each = name
+      ? newSeries(name, currencies, details)
+      : newSeries(i18n.t('csv.unnamedRow', { row: line.row }), currencies, { role: 'derived' });
     currencies.add(textIn(line, currencyColumns));
     for (let index = 0; index < line.cells.length; index += 1) {
       const date = dates.get(index);
-      if (date) addCell(each, date, grid, line, index);
+      if (date) addCell(each, date, line, index);
     }
-    // Some may turn out to be totals.
-    if (each.texts.length > 0) refuseIfTooLarge((filledCount += 1) - 100, 0);
     return { ...each, sections: [...(details.sections ?? []), ...sectionsOf(each, line)] };
   });
   const unread = grid.holding.numbers
@@ -86,7 +90,7 @@ export function datesAcross(grid: Grid, endsInNewline: boolean): Layout {
   const dates = new Map<number, DateCell>();
   const width = grid.body.reduce((most, { cells }) => Math.max(most, cells.length), 0);
   for (let index = first; index < width; index += 1) {
-    if (!grid.roles[index])
+    if (isDate(grid.header[index]))
       dates.set(index, {
         text: grid.header[index] ?? '',
         row: grid.headerRow,

@@ -3,10 +3,11 @@ import { sideOf } from '@/domain/kind';
 
 import type { Line } from './cells';
 import type { Grid } from './grid';
-import { isGap, isNumber } from './numbers';
+import { isGap } from './numbers';
 import type { DateCell, Series } from './series';
-import { kindIn, nameKey, type Role } from './words';
-import { FileError } from '../files/fileError';
+import { FileError } from '../../files/fileError';
+import { NeedsAnswer } from '../types';
+import { kindIn, nameKey, type Role } from '../words';
 
 export const textIn = ({ cells }: Line, columns: readonly number[]): string =>
   columns
@@ -14,13 +15,9 @@ export const textIn = ({ cells }: Line, columns: readonly number[]): string =>
     .join(' ')
     .trim();
 
-export function addCell(series: Series, date: DateCell, grid: Grid, line: Line, index: number): void {
+export function addCell(series: Series, date: DateCell, line: Line, index: number): void {
   const text = line.cells[index] ?? '';
   if (series.role === 'note' ? text === '' : isGap(text)) return;
-  if (series.name === '') {
-    if (isNumber(text)) throw new FileError('unnamed', { ...grid.cell(line, index) });
-    return;
-  }
   series.texts.push(text);
   series.dates.push(date);
   series.rows.push(line.row);
@@ -92,13 +89,6 @@ export function accountNames(
   };
 }
 
-/** Stops the reading until the user has said which of these columns holds the balances. */
-export class UnclearAmounts extends Error {
-  constructor(readonly columns: { index: number; name: string }[]) {
-    super('It is unclear which column holds the balances');
-  }
-}
-
 const MOST_CANDIDATES = 5;
 
 /** The one column of balances among a line's numbers. */
@@ -118,7 +108,7 @@ export function amountColumnOf(grid: Grid, dateColumn = -1): number {
         ? []
         : [...new Set([...all.filter((index) => !grid.roles[index]), ...grid.columnsWith('amount')])],
     ].find((columns) => columns.length === 1) ?? [];
-  const chosen = column ?? grid.amountColumn;
+  const chosen = column ?? grid.answers.amountColumn;
   if (chosen !== undefined) return chosen;
   const columns = all.map((index) => ({ index, name: grid.heading(index) }));
   // Without an amount's heading, or beside a debt, there may be several balances on a line, and no answer is right.
@@ -127,7 +117,7 @@ export function amountColumnOf(grid: Grid, dateColumn = -1): number {
     !all.some(isOwed) &&
     all.length <= MOST_CANDIDATES
   )
-    throw new UnclearAmounts(columns);
+    throw new NeedsAnswer({ about: 'amountColumn', columns });
   throw new FileError('noAmountColumn', {
     names: columns
       .slice(0, MOST_CANDIDATES)
