@@ -18,7 +18,7 @@ const zones = Object.entries(LAYERS).map(([layer, allowed]) => ({
   from: folders.filter((folder) => folder !== layer && !allowed.includes(folder)).map((name) => `./${name}`),
 }));
 
-const barrels = ['date-fns', 'zod', 'lucide-react-native', '@expo-google-fonts/dm-sans'].map((name) => ({
+const barrels = ['date-fns', 'zod', '@lucide/icons', '@expo-google-fonts/dm-sans'].map((name) => ({
   name,
   allowTypeImports: true,
   message: 'Import the single module: the index puts the whole package in the bundle.',

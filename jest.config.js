@@ -1,6 +1,7 @@
 const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
+  '@lucide/icons',
   '@react-navigation',
   '@shopify/flash-list',
   '@?expo',
@@ -27,7 +28,6 @@ const phone = (platform, folders) => ({
     // The stand-ins for native code lie behind these packages' export maps.
     '^(expo-file-system/mocks|expo-sqlite/build|expo-local-authentication/build)/(.*)$':
       '<rootDir>/node_modules/$1/$2',
-    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
 });
 

@@ -3,14 +3,14 @@ import { divideRounded, MAX_BALANCE, tenTo, toDecimal } from './money';
 import { bareNumber, inAsciiDigits, isWellGrouped, splitDigits } from './numberText';
 
 /** The device's separators. */
-export interface Marks {
+export interface NumberSeparators {
   decimal: string;
   group: string;
 }
 
 /** What a field's text is read against. */
 export interface AmountRules {
-  marks: Marks;
+  marks: NumberSeparators;
   currency: string;
   quantity: Quantity;
 }

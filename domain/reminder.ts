@@ -1,6 +1,6 @@
 // When a rule's reminders come.
 import { dayOf, shiftDays, weekdayOf, type Day } from './day';
-import { momentOfReading } from './zone';
+import { fromLocalDateTime } from './zone';
 
 export const FREQUENCIES = ['weekly', 'monthly', 'quarterly'] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
@@ -36,7 +36,7 @@ export const clockOf = (time: string): { hour: number; minute: number } => ({
   minute: Number(time.slice(3)),
 });
 
-export const momentOn = (day: Day, time: string): Date => momentOfReading(`${day}T${time}`);
+export const momentOn = (day: Day, time: string): Date => fromLocalDateTime(`${day}T${time}`);
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 

@@ -32,11 +32,11 @@ export function utcOffsetAt(time: number): number {
 }
 
 /** `YYYY-MM-DDTHH:mm` on the local clock. */
-export const localReading = (moment: Date): string =>
+export const toLocalDateTime = (moment: Date): string =>
   new Date(moment.getTime() + utcOffsetAt(moment.getTime())).toJSON().slice(0, 16);
 
 /** A time that a clock change repeats is its first, and one that it skips comes that much later. */
-export function momentOfReading(reading: string): Date {
+export function fromLocalDateTime(reading: string): Date {
   const asUtc = Date.parse(`${reading}:00Z`);
   const [before, after] = [utcOffsetAt(asUtc - DAY_MS), utcOffsetAt(asUtc + DAY_MS)];
   const fits = (offset: number): boolean => utcOffsetAt(asUtc - offset) === offset;

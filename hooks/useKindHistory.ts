@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import type { Day } from '@/domain/day';
 import type { KindTotals } from '@/domain/totals';
 
-import { useHeld } from './useHeld';
+import { useFrozenWhile } from './useFrozenWhile';
 import { useLoaded, type Loaded } from './useLoaded';
 import { useActions } from './useTracker';
 
@@ -15,5 +15,5 @@ export function useKindHistory(
   const loaded = useLoaded(
     useCallback(() => actions.loadKindHistory(snapshots.map(({ date }) => date)), [actions, snapshots]),
   );
-  return { ...loaded, value: useHeld(loaded.value, !loaded.value && !loaded.error) };
+  return { ...loaded, value: useFrozenWhile(loaded.value, !loaded.value && !loaded.error) };
 }

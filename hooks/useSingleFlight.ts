@@ -1,5 +1,8 @@
 import { useRef, useState } from 'react';
 
+/** A job that is over sooner never looks busy, which would only be a flicker. */
+const BUSY_AFTER_MS = 200;
+
 /** Ignores calls while the last one runs, so a double tap acts once. */
 export function useSingleFlight<Args extends unknown[]>(
   job: (...args: Args) => Promise<unknown>,
@@ -9,11 +12,12 @@ export function useSingleFlight<Args extends unknown[]>(
   async function run(...args: Args): Promise<void> {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
+    const timer = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
     try {
       await job(...args);
     } finally {
       running.current = false;
+      clearTimeout(timer);
       setBusy(false);
     }
   }

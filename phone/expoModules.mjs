@@ -37,6 +37,7 @@ function sqlite({ database, untimed }) {
           firstRowValues: this.result?.values[0] ?? [],
         };
       }
+      stepAsync = async () => this.result?.values.splice(1, 1)[0] ?? null;
       getColumnNamesAsync = async () => this.result?.columns ?? [];
       finalizeAsync = async () => undefined;
     },

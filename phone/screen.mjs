@@ -58,7 +58,8 @@ export function createScreen(device) {
     );
     for (const { node, left: x, top: y, width, height } of news)
       emit(node, 'topLayout', { layout: { x, y, width, height } });
-    for (const { node } of mounted.values()) if (node.props.autoFocus && !before.has(node.tag)) focus(node);
+    const wantsFocus = ({ node }) => node.props.autoFocus && !before.has(node.tag);
+    for (const { node } of device.untimed(() => [...mounted.values()].filter(wantsFocus))) focus(node);
   }
 
   const measuring = {

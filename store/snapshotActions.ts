@@ -1,4 +1,4 @@
-import type { Marks } from '@/domain/amountText';
+import type { NumberSeparators } from '@/domain/amountText';
 import { snapshotDateError } from '@/domain/day';
 import { omitting, type SnapshotDraft } from '@/domain/draft';
 import { followSnapshot } from '@/domain/liveBalance';
@@ -26,7 +26,7 @@ export interface SnapshotRequest {
   key: string;
   draft: SnapshotDraft;
   /** The separators that its amounts were typed with. */
-  marks: Marks;
+  marks: NumberSeparators;
   /** Without it, a date that has a snapshot is refused. */
   replace: boolean;
   /** Typed amounts go to the Dashboard even where that has newer ones, if this will be the newest snapshot. */

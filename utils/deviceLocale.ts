@@ -1,11 +1,11 @@
 import type { Calendar, Locale } from 'expo-localization';
 
-import type { Marks } from '@/domain/amountText';
+import type { NumberSeparators } from '@/domain/amountText';
 
 /** How this device writes numbers, dates and times. */
 export interface DeviceLocale {
   /** Printing and parsing both use these. On iOS they follow the Region, and may disagree with the language. */
-  marks: Marks;
+  marks: NumberSeparators;
   /** 12,34,567 rather than 1,234,567. */
   groupsInLakhs: boolean;
   /** The app's language with the device's region: English month names, in the local order. */
@@ -15,7 +15,7 @@ export interface DeviceLocale {
   firstWeekday: number;
 }
 
-function marksOf({ decimalSeparator, digitGroupingSeparator }: Locale): Marks {
+function marksOf({ decimalSeparator, digitGroupingSeparator }: Locale): NumberSeparators {
   const decimal = decimalSeparator === ',' ? ',' : '.';
   // DM Sans has no narrow no-break space. Amounts print in Latin digits, so Arabic marks give way too.
   const group = digitGroupingSeparator?.replace(/\s/, '\u00a0') ?? '';

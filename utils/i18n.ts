@@ -14,6 +14,7 @@ void i18n.init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
+  nsSeparator: false,
   // React escapes for itself; escaping here would turn "Sam's" into an entity.
   interpolation: { escapeValue: false },
 });

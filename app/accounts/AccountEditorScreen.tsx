@@ -2,8 +2,8 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
 import { KeypadFooter } from '@/components/keypad/KeypadFooter';
+import { KeypadResult } from '@/components/keypad/KeypadResult';
 import { usePad } from '@/components/keypad/pad';
-import { Reading } from '@/components/keypad/Reading';
 import { NoteField } from '@/components/NoteField';
 import { Button } from '@/components/ui/Button';
 import { usePageWidth } from '@/components/ui/Display';
@@ -13,7 +13,7 @@ import { Archive, Trash } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useWords } from '@/components/Words';
-import { useHeld } from '@/hooks/useHeld';
+import { useFrozenWhile } from '@/hooks/useFrozenWhile';
 import { useAppState } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
 
@@ -37,11 +37,9 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
 
   const live = useAppState(({ accounts }) => accounts.find(({ id }) => id === accountId));
   // Once deleted, it stays on screen until the editor has closed.
-  const account = useHeld(live, live === undefined);
+  const account = useFrozenWhile(live, live === undefined);
   const form = useAccountForm(account, kind, date);
   const [finish, busy] = useFormExit(form.dirty);
-  // Its own save would only redraw the history as the editor closes.
-  const shown = useHeld(account, busy);
   const isNewcomer = useAppState(({ position: { last, baseline } }) =>
     accountId ? baseline?.lines.every((line) => line.accountId !== accountId) : last !== undefined,
   );
@@ -58,8 +56,8 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
   const save = (): Promise<void> =>
     finish(async () => {
       if (!isValid()) return false;
-      const result = await form.submit();
-      setOutcome(result);
+      const result = await form.write();
+      if (result !== 'saved') setOutcome(result);
       if (result === 'locked') navigation.navigate('Paywall', { accountLimit: true });
       return result === 'saved';
     });
@@ -119,7 +117,7 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
             />
           </View>
         )}
-        {shown && <AccountHistory account={shown} />}
+        {account && <AccountHistory account={account} />}
       </FormScroll>
       <KeypadFooter
         pad={pad}
@@ -127,7 +125,7 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
         error={failureText(outcome)}
         save={{ onPress: save, busy, testID: 'account-save' }}
       >
-        <Reading pad={pad} room={usePageWidth()} />
+        <KeypadResult pad={pad} room={usePageWidth()} />
       </KeypadFooter>
     </Page>
   );

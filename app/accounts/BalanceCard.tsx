@@ -15,7 +15,7 @@ import type { Account } from '@/domain/account';
 import type { Day } from '@/domain/day';
 import { allowsUnits, type FactorMode, type Figure } from '@/domain/factor';
 import { sideOf } from '@/domain/kind';
-import { useHeld } from '@/hooks/useHeld';
+import { useFrozenWhile } from '@/hooks/useFrozenWhile';
 import { useAppState } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
 
@@ -57,7 +57,7 @@ function Figures(props: BalanceCardProps & { mode: FactorMode }): ReactElement {
   const resting = (figure: Figure): string => format.field(form.field(`${mode}.${figure}`));
   const fitsSideBySide = [A_THIRD, resting('value'), resting('price')].every((text) => fitsField(text, half));
   // No field moves while it is typed in.
-  const isStacked = useHeld(useIsCramped() || !fitsSideBySide, useFieldInUse(pad) !== undefined);
+  const isStacked = useFrozenWhile(useIsCramped() || !fitsSideBySide, useFieldInUse(pad) !== undefined);
   const width = isStacked ? room : half;
   const field = (figure: Figure): ReactElement => (
     <Field label={t(`factor.${mode}.${figure}`)}>

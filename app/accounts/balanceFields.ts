@@ -28,7 +28,7 @@ export function balanceField(
   return fieldText(typed[id], stored?.[figure], figureRules(rules, mode, figure));
 }
 
-export interface BalanceReading {
+export interface ParsedBalance {
   /** What to save. Without a `balance`, the stored one stays, and keeps its age. */
   edit: Partial<Pick<AccountFields, 'balance' | 'factor'>>;
   errors: Partial<Record<BalanceField, AmountError>>;
@@ -39,7 +39,7 @@ export function readBalance(
   typed: Typed,
   account: Account | undefined,
   rules: AmountRules,
-): BalanceReading {
+): ParsedBalance {
   const isTyped = fieldsOf(mode).some((id) => id in typed);
   if (account && !isTyped && mode === modeOf(account)) return { edit: {}, errors: {} };
   if (account && !isTyped && mode === 'amount') return { edit: { factor: null }, errors: {} };

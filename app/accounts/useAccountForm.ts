@@ -19,7 +19,7 @@ import {
   modeOf,
   readBalance,
   type BalanceField,
-  type BalanceReading,
+  type ParsedBalance,
   type Mode,
   type Typed,
 } from './balanceFields';
@@ -41,13 +41,12 @@ interface AccountValues {
 export interface AccountForm extends FormikProps<AccountValues> {
   /** The amount fields on show. */
   fields: ReturnType<typeof fieldsOf>;
-  balance: BalanceReading;
+  balance: ParsedBalance;
   field(id: string): FieldText;
   type(id: string, text: string): void;
   choose(choice: Partial<Pick<AccountValues, 'kind' | 'mode'>>): void;
   /** Shows every error, and gives the first field that has one. */
   check(): 'name' | 'note' | BalanceField | undefined;
-  submit(): Promise<Outcome>;
   /** Writes what was changed, along with `archived` if that is given. */
   write(archived?: boolean): Promise<Outcome>;
 }
@@ -111,7 +110,6 @@ export function useAccountForm(account: Account | undefined, firstKind: Kind, da
     fields,
     balance,
     write,
-    submit: form.submitForm,
     field,
     type: (id, text) =>
       void form.setValues((values) => ({

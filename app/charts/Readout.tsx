@@ -12,7 +12,7 @@ import { useWords } from '@/components/Words';
 import { KINDS_OF, type Side } from '@/domain/kind';
 import type { Snapshot } from '@/domain/snapshot';
 import { kindTotalsOf } from '@/domain/totals';
-import { useHeld } from '@/hooks/useHeld';
+import { useFrozenWhile } from '@/hooks/useFrozenWhile';
 import { useSnapshotPair } from '@/hooks/useSnapshotLines';
 
 export const SIDE_COLORS = { asset: 'green', liability: 'loss' } as const;
@@ -23,7 +23,7 @@ export function Readout({ snapshot }: { snapshot: Snapshot }): ReactElement {
   const format = useFormat();
   const palette = usePalette();
   const loaded = useSnapshotPair(snapshot);
-  const [shown] = useHeld(loaded.value, !loaded.value && !loaded.error) ?? [];
+  const [shown] = useFrozenWhile(loaded.value, !loaded.value && !loaded.error) ?? [];
   if (!shown) return <Pending {...loaded} />;
   const byKind = kindTotalsOf(shown.lines);
   const part = (side: Side, name: 'assets' | 'liabilities', total: Snapshot['netWorth']): ReactElement => (

@@ -4,8 +4,8 @@ import { AmountSentence } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { AmountField } from '@/components/keypad/AmountField';
 import { KeypadFooter } from '@/components/keypad/KeypadFooter';
+import { KeypadResult } from '@/components/keypad/KeypadResult';
 import { usePad } from '@/components/keypad/pad';
-import { Reading } from '@/components/keypad/Reading';
 import { Button } from '@/components/ui/Button';
 import { Segmented } from '@/components/ui/Choice';
 import { usePageWidth } from '@/components/ui/Display';
@@ -118,7 +118,7 @@ export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
         error={failureText(outcome)}
         save={{ onPress: save, busy, testID: 'goal-save' }}
       >
-        <Reading pad={pad} room={width} />
+        <KeypadResult pad={pad} room={width} />
       </KeypadFooter>
     </Page>
   );

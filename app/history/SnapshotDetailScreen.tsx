@@ -13,30 +13,48 @@ import { FileText, Info } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageList, PageScroll } from '@/components/ui/Page';
 import { useWords } from '@/components/Words';
-import { groupByKind } from '@/domain/kind';
+import { groupByKind, type Kind, type Side } from '@/domain/kind';
+import type { Money } from '@/domain/money';
 import { accountsInOne } from '@/domain/movement';
-import type { FullSnapshot, Snapshot } from '@/domain/snapshot';
+import type { FullSnapshot, Snapshot, SnapshotLine } from '@/domain/snapshot';
 import { findUnlocked } from '@/domain/timeline';
 import { kindTotalsOf } from '@/domain/totals';
 import { useAccountSpans, useSnapshotPair } from '@/hooks/useSnapshotLines';
 import { useTimeline } from '@/hooks/useTracker';
+import { cn } from '@/utils/cn';
 
 import { SnapshotActions } from './SnapshotActions';
 import { WhatMoved } from './WhatMoved';
 import type { ScreenProps } from '../navigation/routes';
 import { UnfinishedCorrection } from '../snapshot/Unfinished';
 
-function Analysis({ snapshot, before }: { snapshot: FullSnapshot; before?: FullSnapshot }): ReactElement {
-  const kinds = {
-    lines: snapshot.lines,
-    linesBefore: before?.lines,
-    testIDPrefix: 'detail-kind',
-  };
+/** A side stands for its breakdown, and a kind for its heading. */
+type Item =
+  | { type: 'side'; key: Side }
+  | { type: 'kind'; key: Kind; total: Money }
+  | { type: 'line'; key: string; line: SnapshotLine };
+
+function itemsOf({ lines, totalLiabilities }: FullSnapshot): Item[] {
+  const sides: Side[] = totalLiabilities > 0n ? ['asset', 'liability'] : ['asset'];
+  const byKind = kindTotalsOf(lines);
+  return [
+    ...sides.map((key): Item => ({ type: 'side', key })),
+    ...groupByKind(lines).flatMap(({ kind, items }): Item[] => [
+      { type: 'kind', key: kind, total: byKind[kind] ?? 0n },
+      ...items.map((line): Item => ({ type: 'line', key: `line ${line.accountId}`, line })),
+    ]),
+  ];
+}
+
+function Line({ kind, accountName, balance, factor }: SnapshotLine): ReactElement {
+  const format = useFormat();
   return (
-    <>
-      <Breakdown side="asset" {...kinds} />
-      {snapshot.totalLiabilities > 0n && <Breakdown side="liability" {...kinds} />}
-    </>
+    <View accessible className={cn(ROW_CARD, 'mb-2')} testID="snapshot-line">
+      <KindTile kind={kind} />
+      <RowBody title={accountName} subtitle={factor && format.factor(factor)}>
+        <Amount value={balance} />
+      </RowBody>
+    </View>
   );
 }
 
@@ -52,8 +70,8 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
     ),
   );
   const loaded = full ? spans : pair;
-  const lines = useMemo(() => groupByKind(full?.lines ?? []).flatMap((group) => group.items), [full]);
-  const byKind = kindTotalsOf(lines);
+  const isLoaded = loaded.value !== undefined;
+  const items = useMemo(() => (full && isLoaded ? itemsOf(full) : []), [full, isLoaded]);
   const since = (earlier: Snapshot): string =>
     t('dashboard.since', {
       change: format.change(earlier.netWorth, snapshot.netWorth),
@@ -79,25 +97,30 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
       {(loaded.value || loaded.error !== undefined) && (
         <SnapshotActions snapshot={snapshot} lines={full?.lines} />
       )}
-      {full && loaded.value && <Analysis snapshot={full} before={fullBefore} />}
     </View>
   );
+
+  function renderItem({ item }: { item: Item }): ReactElement {
+    if (item.type === 'line') return <Line {...item.line} />;
+    if (item.type === 'kind') return <KindHeading kind={item.key} total={item.total} />;
+    return (
+      <View className="pt-3">
+        <Breakdown
+          side={item.key}
+          lines={full?.lines ?? []}
+          linesBefore={fullBefore?.lines}
+          testIDPrefix="detail-kind"
+        />
+      </View>
+    );
+  }
   return (
     <PageList
-      data={lines}
-      keyExtractor={(line) => line.accountId}
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
       ListHeaderComponent={header}
-      renderItem={({ item: { kind, accountName, balance, factor }, index }) => (
-        <View className="pb-2">
-          {kind !== lines[index - 1]?.kind && <KindHeading kind={kind} total={byKind[kind] ?? 0n} />}
-          <View accessible className={ROW_CARD} testID="snapshot-line">
-            <KindTile kind={kind} />
-            <RowBody title={accountName} subtitle={factor && format.factor(factor)}>
-              <Amount value={balance} />
-            </RowBody>
-          </View>
-        </View>
-      )}
+      renderItem={renderItem}
     />
   );
 }

@@ -33,13 +33,15 @@ export function historyItems(timeline: Timeline): HistoryItem[] {
   const marksGaps = isMonthly(past);
   let index = 0;
   for (const { name, points, period } of visibleYears(timeline)) {
+    const heading: HistoryItem = { type: 'year', key: name, period };
     for (const snapshot of points) {
       const missed = marksGaps ? missedRows(snapshot, past[index - 1]) : [];
-      const ofLaterYear = missed.filter(({ months: [month = ''] }) => yearOf(month) > name);
-      items.push(...ofLaterYear);
-      if (snapshot === points[0]) items.push({ type: 'year', key: name, period });
+      if (snapshot === points[0]) {
+        const ofLaterYear = missed.filter(({ months: [month = ''] }) => yearOf(month) > name);
+        items.push(...ofLaterYear, heading, ...missed.slice(ofLaterYear.length));
+      } else items.push(...missed);
       const row = { snapshot, before: past[(index += 1)], isHighest: isHighestSoFar(timeline, snapshot) };
-      items.push(...missed.slice(ofLaterYear.length), { type: 'snapshot', key: snapshot.date, row });
+      items.push({ type: 'snapshot', key: snapshot.date, row });
     }
   }
   if (lockedCount > 0) items.push({ type: 'unlock', key: 'unlock', count: lockedCount });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
-import { PadCaption } from '@/components/keypad/Reading';
+import { PadCaption } from '@/components/keypad/KeypadResult';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { ErrorLine } from '@/components/ui/Field';

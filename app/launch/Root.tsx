@@ -13,7 +13,7 @@ import { ProgressProvider } from '@/components/ui/Progress';
 import { ShieldProvider } from '@/components/ui/Shield';
 import { SnackbarProvider } from '@/components/ui/Snackbar';
 import { WordsProvider } from '@/components/Words';
-import { useHeld } from '@/hooks/useHeld';
+import { useFrozenWhile } from '@/hooks/useFrozenWhile';
 import { useLifecycle } from '@/hooks/useLifecycle';
 import { TrackerContext, useActions, useAppState } from '@/hooks/useTracker';
 import type { App } from '@/store/createApp';
@@ -34,7 +34,7 @@ function Opened(): ReactNode {
   useLockLiftedNotice();
   const isOnboarded = useAppState((state) => state.settings.onboarded);
   const isUnlocked = useAppState((state) => state.lock === 'open');
-  const hasBeenUnlocked = useHeld(isUnlocked, !isUnlocked);
+  const hasBeenUnlocked = useFrozenWhile(isUnlocked, !isUnlocked);
   if (!hasBeenUnlocked) return null;
   return isOnboarded ? <Navigator /> : <OnboardingScreen />;
 }

@@ -12,7 +12,7 @@ import type { Day } from '@/domain/day';
 import { shownKinds, sideOf, type Kind } from '@/domain/kind';
 import type { SnapshotLine } from '@/domain/snapshot';
 import { kindTotalsOf, sharesOf, totalsOf } from '@/domain/totals';
-import { useHeld } from '@/hooks/useHeld';
+import { useFrozenWhile } from '@/hooks/useFrozenWhile';
 import type { Loaded } from '@/hooks/useLoaded';
 import { useLinesOn } from '@/hooks/useSnapshotLines';
 import { usePosition } from '@/hooks/useTracker';
@@ -39,7 +39,7 @@ export function MixColumns({ date, since, start }: MixColumnsProps): ReactElemen
     () => linesBefore && lines && { linesBefore, lines, since, date },
     [linesBefore, lines, since, date],
   );
-  const shown = useHeld(read, !read && !start.error && !chosen.error);
+  const shown = useFrozenWhile(read, !read && !start.error && !chosen.error);
   if (!shown) return <Pending {...(start.value ? chosen : start)} />;
 
   const [now, before] = [kindTotalsOf(shown.lines), kindTotalsOf(shown.linesBefore)];

@@ -7,6 +7,7 @@ import { useSingleFlight } from '@/hooks/useSingleFlight';
 import type { Outcome } from '@/store/core';
 
 import { useClose, useNavigator } from './routes';
+import { useScreenState } from './Scene';
 
 /** Resolves to whether the form is done. `go` goes on from there, in place of just closing. */
 type Finish = (job: () => Promise<boolean>, go?: () => void) => Promise<void>;
@@ -23,6 +24,7 @@ export function useFormExit(
   const navigator = useNavigator();
   const close = useClose();
   const confirm = useConfirm();
+  const screenState = useScreenState();
   const stage = useRef<'open' | 'finishing' | 'done'>('open');
 
   const mayDiscard = (): Promise<boolean> =>
@@ -43,10 +45,16 @@ export function useFormExit(
     // A screen stays tappable while it slides away.
     if (stage.current === 'done') return;
     stage.current = 'finishing';
-    const isDone = await job().finally(() => (stage.current = 'open'));
-    if (!isDone) return;
-    stage.current = 'done';
-    go();
+    // The form's own save must not look to it like news from elsewhere.
+    screenState?.pause();
+    let isDone = false;
+    try {
+      isDone = await job();
+    } finally {
+      stage.current = isDone ? 'done' : 'open';
+      if (isDone) go();
+      else screenState?.follow();
+    }
   });
 }
 

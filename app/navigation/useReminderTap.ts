@@ -2,7 +2,7 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
-import { isCalm, useTapGuard } from '@/components/ui/Shield';
+import { acceptsInterruption, useTapGuard } from '@/components/ui/Shield';
 import { useTracker, useAppState } from '@/hooks/useTracker';
 
 import type { Routes } from './routes';
@@ -19,7 +19,7 @@ export function useReminderTap(navigation: NavigationContainerRef<Routes> | null
   useEffect(() => {
     if (!navigation || !isTapped) return;
     function answer(): void {
-      if (!isCalm(guard) || !store.getState().reminderTapped) return;
+      if (!acceptsInterruption(guard) || !store.getState().reminderTapped) return;
       actions.acknowledgeTap();
       const screen = snapshotScreen(store.getState());
       if (navigation?.getRootState()?.routes.some((route) => route.name === screen)) return;

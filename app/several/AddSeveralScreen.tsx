@@ -3,8 +3,8 @@ import { Fragment, useCallback, useState, type ReactElement } from 'react';
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { KeypadFooter } from '@/components/keypad/KeypadFooter';
+import { PadCaption, KeypadResult } from '@/components/keypad/KeypadResult';
 import { usePad } from '@/components/keypad/pad';
-import { PadCaption, Reading } from '@/components/keypad/Reading';
 import { SectionLabel } from '@/components/Row';
 import { Button } from '@/components/ui/Button';
 import { usePageWidth, useTextScale } from '@/components/ui/Display';
@@ -16,7 +16,6 @@ import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { KINDS_OF, sideOf, type Kind } from '@/domain/kind';
 import { totalsOf } from '@/domain/totals';
-import { useHeld } from '@/hooks/useHeld';
 import { useActions, useAppState, usePosition } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
 import { cn } from '@/utils/cn';
@@ -40,7 +39,7 @@ export function AddSeveralScreen({ navigation }: ScreenProps<'AddSeveral'>): Rea
   const [outcome, setOutcome] = useState<Outcome>();
   const [finish, busy] = useFormExit(rows.some(({ text }) => text !== ''));
   // As the screen leaves, the accounts that it has saved must not count twice.
-  const { active, last } = useHeld(usePosition(), busy || outcome === 'saved');
+  const { active, last } = usePosition();
 
   const read = rows.map((row) => ({ ...row, ...readRow(row, rules) }));
   const added = read.flatMap(({ name, kind, amount: balance }) =>
@@ -128,7 +127,7 @@ export function AddSeveralScreen({ navigation }: ScreenProps<'AddSeveral'>): Rea
         save={{ onPress: save, busy, testID: 'several-save' }}
       >
         <View className="min-h-11 flex-row items-end justify-between gap-2 px-1">
-          <Reading pad={pad} room={pageWidth * 0.42} whenEmpty={t('several.none')} />
+          <KeypadResult pad={pad} room={pageWidth * 0.42} whenEmpty={t('several.none')} />
           <View className="ml-auto shrink items-end" testID="new-accounts-total">
             <PadCaption className={cn('text-right', count > limit && 'font-dm-bold text-caution')}>
               {t(count > limit ? 'several.pastLimit' : 'several.tally', { count, limit })}

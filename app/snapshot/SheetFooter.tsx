@@ -3,8 +3,8 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { Amount, WorthChange, toneOf, widthInEms } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { KeypadFooter } from '@/components/keypad/KeypadFooter';
-import { useFieldInUse, type Pad } from '@/components/keypad/pad';
-import { PadCaption, Reading } from '@/components/keypad/Reading';
+import { PadCaption, KeypadResult } from '@/components/keypad/KeypadResult';
+import { useFieldInUse, useIsKeypadOpen, type Pad } from '@/components/keypad/pad';
 import { Spread } from '@/components/ui/Card';
 import { useIsCramped, usePageWidth, useTextScale } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
@@ -39,8 +39,8 @@ const Sides = memo(function Sides({ reader }: { reader: SheetReader }): ReactEle
 
 /** Ends the list with the two totals while the footer has no room for them. */
 export function SideTotals({ pad, reader }: { pad: Pad; reader: SheetReader }): ReactNode {
-  const [isCramped, id] = [useIsCramped(), useFieldInUse(pad)];
-  return (isCramped || id !== undefined) && <Sides reader={reader} />;
+  const [isCramped, isKeypadOpen] = [useIsCramped(), useIsKeypadOpen(pad)];
+  return (isCramped || isKeypadOpen) && <Sides reader={reader} />;
 }
 
 /** The running net worth and a count of the rows. A tap on it goes to the next row that needs a look. */
@@ -105,7 +105,7 @@ const Summary = memo(function Summary({ pad, reader }: { pad: Pad; reader: Sheet
           </PadCaption>
         </View>
         <View className="flex-row items-center justify-between gap-2 px-1">
-          <Reading
+          <KeypadResult
             pad={pad}
             room={pageWidth * 0.45}
             whenEmpty={plan.isPast ? t('confirm.leftOut') : undefined}

@@ -29,6 +29,7 @@ import { useDraft, type DraftKeeper } from './useDraft';
 import { createReader, useSheetFigures, type SheetFigures } from './useSheetFigures';
 import { useResumedDraft, type SheetStart } from './useSheetRows';
 import { failureText } from '../feedback';
+import { BalanceRows } from './BalanceRows';
 
 interface SnapshotFormProps {
   start: SheetStart;
@@ -125,8 +126,9 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
       <FormScroll>
         {resumed.drops.length > 0 && <DroppedNotice drops={resumed.drops} plan={plan} />}
         <SheetDate {...{ reader, sendsHeldBack }} />
-        <View className="-mt-3">
-          {rows.flatMap(({ accountId, kind }, index) => [
+        <BalanceRows
+          {...{ rows, pad, addedId }}
+          renderRow={({ accountId, kind }, index) => [
             kind !== rows[index - 1]?.kind && <SheetHeading key={kind} kind={kind} reader={reader} />,
             <BalanceRow
               key={accountId}
@@ -143,8 +145,8 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
                 onChange={(sends) => setSentDate(sends ? plan.date : null)}
               />
             ),
-          ])}
-        </View>
+          ]}
+        />
         <View className="-mt-2 flex-row flex-wrap justify-center gap-2">
           <Button
             small

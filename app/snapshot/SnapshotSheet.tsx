@@ -35,7 +35,8 @@ export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetPro
   const keeper = useDraftKeeper(draftKey, firstDate);
   const [outcome, setOutcome] = useState<Outcome>();
   const today = useAppState((state) => state.today);
-  const now = useAppState((state) => state.now);
+  // To the minute, or each write of the draft would redraw the sheet.
+  const now = useAppState((state) => new Date(state.now).setUTCSeconds(0, 0));
   const { date, source, isBlank, asksFirst } = useDraft(keeper, (draft) => ({
     // The first keystroke gives the draft this date. That must not look like a change, which redraws every row.
     date: draft.date ?? firstDate ?? today,
@@ -74,7 +75,7 @@ export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetPro
       onSaved && (() => onSaved(date)),
     );
 
-  const start = useSheetStart(draftKey, { date, source }, busy);
+  const start = useSheetStart(draftKey, { date, source });
   if (!start.value) return <Pending {...start} />;
   if (asksFirst) return <DraftQuestion date={start.value.plan.date} keeper={keeper} />;
   return <SnapshotForm {...{ keeper, busy, outcome }} start={start.value} onSave={save} />;

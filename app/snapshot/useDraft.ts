@@ -19,7 +19,7 @@ export interface DraftKeeper {
   /** The draft with the rows that were passed, which a blank one does not hold. */
   whole(): SnapshotDraft;
   /** The milliseconds since the draft was last in use. */
-  idleFor(now: Date): number;
+  idleFor(now: number): number;
   /** Writes what is unwritten. False if that failed. */
   flush(): Promise<boolean>;
   /** The draft has been saved as a snapshot, and must not be written again. */
@@ -54,7 +54,7 @@ function createKeeper({ store, actions }: App, key: string, firstDate?: Day): Dr
     state,
     hasFixedDate: key !== NEW_SNAPSHOT,
     flush,
-    idleFor: (now) => now.getTime() - usedAt,
+    idleFor: (now) => now - usedAt,
     whole: () => ({ ...latest, passed }),
     pass(accountId) {
       if (passed.includes(accountId) || accountId in latest.rows) return;

@@ -5,7 +5,7 @@ import type { SnapshotDraft } from '@/domain/draft';
 import { resumeDraft, type ResumedDraft } from '@/domain/sheetDraft';
 import { planSheet, snapshotsBehind, type SheetPlan } from '@/domain/sheetPlan';
 import { startingRows, type SheetRow } from '@/domain/sheetRows';
-import { useHeld } from '@/hooks/useHeld';
+import { useFrozenWhile } from '@/hooks/useFrozenWhile';
 import type { Loaded } from '@/hooks/useLoaded';
 import { useSnapshotLines } from '@/hooks/useSnapshotLines';
 import { useAppState, useTimeline } from '@/hooks/useTracker';
@@ -19,12 +19,11 @@ export interface SheetStart {
 
 /**
  * Follows the date and the store. The last start stays while the next one's lines are read, so that the date
- * field keeps its focus, and during a save, which must not look like news from elsewhere.
+ * field keeps its focus.
  */
 export function useSheetStart(
   key: string,
   { date, source }: Pick<SnapshotDraft, 'date' | 'source'>,
-  isSaving: boolean,
 ): Loaded<SheetStart> {
   const { currency } = useFormat();
   const timeline = useTimeline();
@@ -39,7 +38,7 @@ export function useSheetStart(
     () => (plan && lines ? { plan, rows: startingRows(accounts, plan, lines, currency) } : undefined),
     [accounts, plan, lines, currency],
   );
-  return { value: useHeld(start, isSaving || (!start && !error)), error, retry };
+  return { value: useFrozenWhile(start, !start && !error), error, retry };
 }
 
 /** Lays the draft over the rows. What that drops from it is given for as long as the sheet is open. */

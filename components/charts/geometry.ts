@@ -1,4 +1,4 @@
-import { scaleLinear } from 'd3-scale';
+import { nice, ticks as ticksIn } from 'd3-array';
 
 import { dayNumber, daysBetween, type Day } from '@/domain/day';
 import type { Money } from '@/domain/money';
@@ -7,6 +7,7 @@ import type { Format } from '@/utils/format';
 import { widthInEms } from '../Amount';
 
 export const LABEL_SIZE = 12;
+const TICK_COUNT = 4;
 const MARGIN = { top: 12, right: 10, bottom: 26, gap: 8 };
 /** Over a longer span a day and month would be ambiguous, so labels give the month and year. */
 const LONGEST_SPAN_IN_DAYS = 300;
@@ -33,6 +34,13 @@ export interface Geometry {
   xTicks: { at: number; label: string }[];
   yTicks: { at: number; label: string; isZero: boolean }[];
 }
+
+type Interval = [from: number, to: number];
+
+const linearScale =
+  ([low, high]: Interval, [from, to]: Interval) =>
+  (value: number): number =>
+    from + (to - from) * (high === low ? 0.5 : (value - low) / (high - low));
 
 /** The short form is used only where it loses nothing, so that no two ticks read alike. */
 function amountLabels(ticks: readonly Money[], format: Format): string[] {
@@ -80,14 +88,14 @@ export function geometryOf(
   const values = amounts.map(Number);
   const [low, high] = [values.reduce((a, b) => Math.min(a, b)), values.reduce((a, b) => Math.max(a, b))];
   const padding = high - low < 400 ? Math.max(400, Math.abs(high) * 0.01) : 0;
-  function across(...range: number[]): Pick<Geometry, 'x' | 'xs'> {
-    const scale = scaleLinear([dates[0] ?? '', dates.at(-1) ?? ''].map(dayNumber), range);
+  function across(...range: Interval): Pick<Geometry, 'x' | 'xs'> {
+    const scale = linearScale([dayNumber(dates[0] ?? ''), dayNumber(dates.at(-1) ?? '')], range);
     const x = (date: Day): number => scale(dayNumber(date));
     return { x, xs: dates.map(x) };
   }
-  const y = scaleLinear().domain([low === 0 ? 0 : low - padding, high + padding]);
+  const extent: Interval = [low === 0 ? 0 : low - padding, high + padding];
   if (!hasAxes) {
-    y.range([height - BARE_MARGIN, BARE_MARGIN]);
+    const y = linearScale(extent, [height - BARE_MARGIN, BARE_MARGIN]);
     return {
       left: 0,
       right: width,
@@ -100,8 +108,9 @@ export function geometryOf(
   }
 
   const bottom = height - MARGIN.bottom;
-  y.range([bottom, MARGIN.top]).nice(4);
-  const ticks = y.ticks(4);
+  const rounded = nice(...extent, TICK_COUNT);
+  const y = linearScale(rounded, [bottom, MARGIN.top]);
+  const ticks = ticksIn(...rounded, TICK_COUNT);
   const labels = inPermille
     ? ticks.map((tick) => `${tick / 10}%`)
     : amountLabels(

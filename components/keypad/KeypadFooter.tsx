@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { Keys } from './Keys';
-import { useFieldInUse, type Pad } from './pad';
+import { useIsKeypadOpen, type Pad } from './pad';
 import { Button, IconButton, type ButtonProps } from '../ui/Button';
 import { useIsShortScreen } from '../ui/Display';
 import { ErrorLine } from '../ui/Field';
@@ -25,10 +26,9 @@ interface KeypadFooterProps {
 /** A form's Save button, which the keypad unfolds around while an amount field is in use. */
 export function KeypadFooter({ pad, fields, children, error, save }: KeypadFooterProps): ReactElement {
   const t = useWords();
-  const id = useFieldInUse(pad);
   const height = useIsShortScreen() ? 44 : 52;
-  const isOpen = id !== undefined;
-  const isLast = id === fields.at(-1);
+  const isOpen = useIsKeypadOpen(pad);
+  const isLast = useStore(pad.state, ({ inUse }) => inUse?.id === fields.at(-1));
   const steps = isOpen && fields.length > 1;
   // The keys open under the finger, and Save takes the place of the key that closes them.
   useShield('finger', null, isOpen);

@@ -141,6 +141,8 @@ function createPad(firstForm: PadForm): Pad {
 
 export const useFieldInUse = (pad: Pad): string | undefined => useStore(pad.state, ({ inUse }) => inUse?.id);
 
+export const useIsKeypadOpen = (pad: Pad): boolean => useStore(pad.state, ({ inUse }) => inUse !== null);
+
 /** A form's keypad. While it is open, Android's Back closes it. */
 export function usePad(form: PadForm): Pad {
   const [pad] = useState(() => createPad(form));

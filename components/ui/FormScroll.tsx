@@ -1,7 +1,8 @@
-import { createContext, use, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, type TextInput } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
-import { useSnackbarRoom } from './floor';
+import { useSnackbarRoom } from './bottomBars';
 import { View, type ViewHandle } from './host';
 import { hasFocus } from './platform';
 
@@ -14,12 +15,20 @@ const RevealContext = createContext<Reveal>(() => undefined);
 
 export const useReveal = (): Reveal => use(RevealContext);
 
+const DepthContext = createContext(createStore(() => 0));
+
+/** Follows the furthest that the form has been scrolled, in points. */
+export const useScrollDepth = <Value,>(valueAt: (depth: number) => Value): Value =>
+  useStore(use(DepthContext), valueAt);
+
 /** Scrolls a form, and keeps its focused field in view as focus moves and as the keyboard opens. */
 export function FormScroll({ children }: { children: ReactNode }): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<ViewHandle>(null);
   const focused = useRef<Field | null>(null);
   const window = useRef({ top: 0, height: 0 });
+
+  const [depth] = useState(() => createStore(() => 0));
 
   const reveal = useCallback<Reveal>((field) => {
     focused.current = field;
@@ -37,9 +46,13 @@ export function FormScroll({ children }: { children: ReactNode }): ReactElement 
       ref={scroll}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onScroll={(event) => (window.current.top = event.nativeEvent.contentOffset.y)}
+      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+        // In a browser, a screen beneath another measures zero, and its last scroll may be reported only then.
+        if (layoutMeasurement.height === 0) return;
+        window.current.top = contentOffset.y;
+        depth.setState((before) => Math.max(before, contentOffset.y));
+      }}
       onLayout={(event) => {
-        // In a browser, a screen beneath another measures zero.
         window.current.height = event.nativeEvent.layout.height || window.current.height;
         const field = focused.current;
         if (field && 'isFocused' in field && hasFocus(field)) reveal(field);
@@ -51,7 +64,9 @@ export function FormScroll({ children }: { children: ReactNode }): ReactElement 
         className="w-full max-w-page gap-4 self-center px-4 pt-1"
         style={{ paddingBottom: useSnackbarRoom() }}
       >
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <DepthContext value={depth}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </DepthContext>
       </View>
     </ScrollView>
   );

@@ -1,10 +1,11 @@
-import { createElement, memo, type ReactElement } from 'react';
-import { Circle, Line, Path, Rect, Svg } from 'react-native-svg';
+import { memo, type ReactElement } from 'react';
+import { Path, Svg } from 'react-native-svg';
 
 import { FIXED, type ColorName, type Hue } from '@/constants/theme';
 
 import { usePalette } from './Display';
 import { View } from './host';
+import { iconPath } from './iconPath';
 import type { Glyph } from './icons';
 
 export type IconColor = ColorName | keyof typeof FIXED;
@@ -15,8 +16,6 @@ interface IconProps {
   size?: number;
   strokeWidth?: number;
 }
-
-const SHAPES = { path: Path, circle: Circle, rect: Rect, line: Line };
 
 /** Decoration: the control around it carries the name. */
 export const Icon = memo(function Icon({
@@ -38,7 +37,7 @@ export const Icon = memo(function Icon({
       strokeLinecap="round"
       strokeLinejoin="round"
     >
-      {glyph.node.map(([name, attributes]) => createElement(SHAPES[name as 'path'], attributes as object))}
+      <Path d={iconPath(glyph)} />
     </Svg>
   );
 });

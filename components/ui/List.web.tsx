@@ -1,26 +1,21 @@
 import { measureElement, observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
 import {
-  createElement,
-  isValidElement,
   memo,
   useCallback,
   useImperativeHandle,
   useRef,
   useState,
-  type ComponentType,
   type ReactElement,
   type ReactNode,
 } from 'react';
 
 import { View } from './host';
 import type { ListProps } from './List';
+import { renderSlot } from './renderSlot';
 
 const ROW_ESTIMATE = 74;
 /** Rows kept beyond each edge. */
 const SPARE_ROWS = 24;
-
-const slot = (content: ComponentType | ReactElement | null | undefined): ReactNode =>
-  !content || isValidElement(content) ? content : createElement(content);
 
 const Row = memo(function Row(props: {
   item: unknown;
@@ -76,7 +71,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
     <div ref={scroll} style={{ flex: 1, minHeight: 0, overflow: 'hidden auto' }}>
       <View style={props.contentContainerStyle}>
         <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setHeaderHeight(layout.height)}>
-          {slot(props.ListHeaderComponent)}
+          {renderSlot(props.ListHeaderComponent)}
         </View>
         <div style={{ paddingTop, paddingBottom, overflowAnchor: 'none' }}>
           {rows.map(({ key, index }) => (
@@ -90,8 +85,8 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
             </div>
           ))}
         </div>
-        {data.length === 0 && slot(props.ListEmptyComponent)}
-        {slot(props.ListFooterComponent)}
+        {data.length === 0 && renderSlot(props.ListEmptyComponent)}
+        {renderSlot(props.ListFooterComponent)}
       </View>
     </div>
   );

@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS } from '@/constants/theme';
 import { cn } from '@/utils/cn';
 
+import { useRegisterBottomBar, useSnackbarRoom } from './bottomBars';
 import { IconButton } from './Button';
 import { usePageWidth, useWindowWidth } from './Display';
-import { useFloor, useSnackbarRoom } from './floor';
 import { ArrowLeft } from './icons';
 import { List, type ListProps } from './List';
 import { Text } from './Text';
@@ -23,7 +23,7 @@ export const TAB_BAR_HEIGHT = 72;
 /** A tab's screen. Its content scrolls under the tab bar. */
 export function TabPage({ children }: { children: ReactNode }): ReactElement {
   const clearance = useTabBarBottom() + TAB_BAR_HEIGHT;
-  useFloor(clearance);
+  useRegisterBottomBar(clearance);
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
       <ClearanceContext value={clearance}>{children}</ClearanceContext>
@@ -64,7 +64,7 @@ export function useInKeyboardsPlace(isOpen: boolean): void {
 export function Footer({ children, tight }: { children: ReactNode; tight?: boolean }): ReactElement {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, tight ? 6 : 12);
   const [height, setHeight] = useState(0);
-  useFloor(height);
+  useRegisterBottomBar(height);
   return (
     <View
       className="rounded-t-3xl border-t border-edge bg-card"

@@ -58,7 +58,7 @@ const GuardContext = createContext(createTapGuard());
 export const useTapGuard = (): TapGuard => use(GuardContext);
 
 /** Whether no question is open, no long job runs, and neither has only just ended. */
-export const isCalm = ({ state }: TapGuard): boolean =>
+export const acceptsInterruption = ({ state }: TapGuard): boolean =>
   state.getState().holds === 0 && state.getState().cover !== WHOLE;
 
 /** Raises the shield as the component appears and as it goes, in the same frame. */

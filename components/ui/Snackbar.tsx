@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_PAGE_WIDTH } from '@/constants/theme';
 
-import { reportSnackbarHeight, useFloorHeight } from './floor';
+import { reportSnackbarHeight, useBottomBarHeight } from './bottomBars';
 import { View } from './host';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,7 +27,7 @@ export const useNotify = (): Notify => use(NotifyContext);
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
   const t = useWords();
   const [message, setMessage] = useState<Message | null>(null);
-  const bottom = Math.max(useSafeAreaInsets().bottom, useFloorHeight()) + 8;
+  const bottom = Math.max(useSafeAreaInsets().bottom, useBottomBarHeight(message !== null)) + 8;
 
   useEffect(() => {
     if (!message) return;

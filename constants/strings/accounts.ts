@@ -69,6 +69,7 @@ export const accounts = {
   },
   kindScreen: {
     accounts: 'Accounts',
+    showAll: 'Show all {{accounts}}',
     reorder: 'Reorder',
     done: 'Done',
     moveUp: 'Move {{name}} up',

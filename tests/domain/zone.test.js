@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { followZone, localReading, momentOfReading } from '@/domain/zone';
+import { followZone, toLocalDateTime, fromLocalDateTime } from '@/domain/zone';
 
 afterEach(() => followZone(null));
 
@@ -30,11 +30,11 @@ test('a zone that the engine is not in reads as it would if the engine were', ()
       globalThis.setTimeZone(zone);
       followZone(null);
       const expected = new Date(reading);
-      const readsAs = localReading(expected);
-      expect(momentOfReading(reading)).toEqual(expected);
+      const readsAs = toLocalDateTime(expected);
+      expect(fromLocalDateTime(reading)).toEqual(expected);
       globalThis.setTimeZone('UTC');
       followZone(zone);
-      expect([momentOfReading(reading), localReading(expected)]).toEqual([expected, readsAs]);
+      expect([fromLocalDateTime(reading), toLocalDateTime(expected)]).toEqual([expected, readsAs]);
     }),
     { numRuns: 600 },
   );
@@ -42,5 +42,5 @@ test('a zone that the engine is not in reads as it would if the engine were', ()
 
 test('a name that is no zone leaves the engine’s own', () => {
   followZone('Nowhere/Special');
-  expect(localReading(new Date('2027-01-06T23:30Z'))).toBe('2027-01-06T23:30');
+  expect(toLocalDateTime(new Date('2027-01-06T23:30Z'))).toBe('2027-01-06T23:30');
 });

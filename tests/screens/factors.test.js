@@ -153,7 +153,14 @@ test('an imported balance stays exact where no price of eight decimals gives it'
   const factor = { mode: 'units', value: 900_000_000n * 100_000_000n, price: 1n };
   await launch({ accounts: [account('Coins', 'crypto', 9, { factor })] });
   device.chooses = 'Date,Coins\n2026-12-31,1000.01';
-  await taps('tab-settings', 'import-csv', 'import-confirm', 'tab-dashboard', 'account-row');
+  await taps(
+    'tab-settings',
+    'import-csv',
+    'answer-account',
+    'import-confirm',
+    'tab-dashboard',
+    'account-row',
+  );
   expect([figures(), textOf('account-product')]).toEqual([['900,000,000', '0.00000111'], '1,000.01']);
   await taps('account-save', 'save-snapshot', 'snapshot-save', 'tab-dashboard');
   expect(

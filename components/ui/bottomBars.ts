@@ -6,21 +6,23 @@ import { createStore } from 'zustand/vanilla';
 /** A snackbar of two lines, and its margin. */
 const USUAL_ROOM = 72;
 
-const state = createStore(() => ({ floors: new Map<number, number>(), snackbarHeight: 0 }));
-let lastTurn = 0;
+const state = createStore(() => ({ barHeights: new Map<number, number>(), snackbarHeight: 0 }));
+let mountCount = 0;
 
 /** Claims this much of the bottom of the screen. Of all claims, that of the component drawn last holds. */
-export function useFloor(height: number): void {
-  const [turn] = useState(() => (lastTurn += 1));
+export function useRegisterBottomBar(height: number): void {
+  const [order] = useState(() => (mountCount += 1));
   useLayoutEffect(() => {
-    state.setState(({ floors }) => ({ floors: new Map(floors).set(turn, height) }));
+    state.setState(({ barHeights }) => ({ barHeights: new Map(barHeights).set(order, height) }));
     return () =>
-      state.setState(({ floors }) => ({ floors: new Map([...floors].filter(([each]) => each !== turn)) }));
-  }, [turn, height]);
+      state.setState(({ barHeights }) => ({
+        barHeights: new Map([...barHeights].filter(([each]) => each !== order)),
+      }));
+  }, [order, height]);
 }
 
-export const useFloorHeight = (): number =>
-  useStore(state, ({ floors }) => floors.get(Math.max(...floors.keys())) ?? 0);
+export const useBottomBarHeight = (isNeeded: boolean): number =>
+  useStore(state, ({ barHeights }) => (isNeeded && barHeights.get(Math.max(...barHeights.keys()))) || 0);
 
 export const reportSnackbarHeight = (snackbarHeight: number): void => state.setState({ snackbarHeight });
 

@@ -26,7 +26,7 @@ export function PadCaption(props: TextProps): ReactElement {
   );
 }
 
-interface ReadingProps {
+interface KeypadResultProps {
   pad: Pad;
   room: number;
   /** What an empty field means, where that is no error. */
@@ -34,7 +34,7 @@ interface ReadingProps {
 }
 
 /** How the field in use reads, or why it does not. */
-export function Reading({ pad, room, whenEmpty }: ReadingProps): ReactNode {
+export function KeypadResult({ pad, room, whenEmpty }: KeypadResultProps): ReactNode {
   const t = useWords();
   const format = useFormat().revealed();
   const inUse = useStore(pad.state, (state) => state.inUse);
