@@ -5,6 +5,7 @@ import { withBalance } from './liveBalance';
 import { MAX_BALANCE } from './money';
 import type { SnapshotLine } from './snapshot';
 import { cleanName, cleanNote, nameError, noteTooLong, repairedName } from './text';
+import { type ZonedDate } from './zone';
 
 /** What the Account Editor edits. */
 export interface AccountFields extends Holding {
@@ -101,7 +102,7 @@ export const newAccount = (
   id: string,
   fields: AccountFields,
   sortOrder: number,
-  now: Date,
+  now: ZonedDate,
   day: Day = dayOf(now),
 ): Account => ({
   ...cleaned(fields),
@@ -116,7 +117,7 @@ export const newAccount = (
 });
 
 /** A balance that is typed is true for today, even if it is the same. */
-export function editedAccount(account: Account, edit: AccountEdit, now: Date): Account {
+export function editedAccount(account: Account, edit: AccountEdit, now: ZonedDate): Account {
   const fields = cleaned({ ...account, ...edit });
   return {
     ...(edit.balance === undefined ? account : withBalance(account, fields, dayOf(now))),

@@ -2,7 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { toLocalDateTime } from './zone';
+import { toLocalDateTime, type ZonedDate } from './zone';
 
 /** A local calendar day, `YYYY-MM-DD`, never an instant. Days compare as strings. */
 export type Day = string;
@@ -12,9 +12,9 @@ export type Instant = string;
 
 export const EARLIEST_DAY: Day = '1900-01-01';
 
-export const dayOf = (moment: Date): Day => toLocalDateTime(moment).slice(0, 10);
+export const dayOf = (moment: ZonedDate): Day => toLocalDateTime(moment).slice(0, 10);
 
-export const hourOf = (moment: Date): number => Number(toLocalDateTime(moment).slice(11, 13));
+export const hourOf = (moment: ZonedDate): number => Number(toLocalDateTime(moment).slice(11, 13));
 
 export function isDay(text: string): boolean {
   const [, year, month, date] = /^(\d{4})-(\d{2})-(\d{2})$/.exec(text) ?? [];

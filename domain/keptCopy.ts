@@ -2,6 +2,7 @@
 import type { Account } from './account';
 import { dayOf, isNewer, shiftDays, type Day, type Instant } from './day';
 import type { Snapshot } from './snapshot';
+import { inZone, type TimeZone } from './zone';
 
 export const KEPT_COPY_DAYS = 30;
 /** A new copy takes the folder that is free, so the old one stays whole until the change is committed. */
@@ -14,7 +15,8 @@ export interface KeptCopy {
   partCount: number;
 }
 
-export const lastDayOf = ({ madeAt }: KeptCopy): Day => shiftDays(dayOf(new Date(madeAt)), KEPT_COPY_DAYS);
+export const lastDayOf = ({ madeAt }: KeptCopy, zone: TimeZone): Day =>
+  shiftDays(dayOf(inZone(madeAt, zone)), KEPT_COPY_DAYS);
 
 interface Contents {
   accounts: readonly Account[];

@@ -5,6 +5,7 @@ import { datesInYear, momentOn, nextTimes, type ReminderRule } from './reminder'
 import { dueReminder, recordUpTo, reminderOn, snoozeEnd, withReminder } from './reminderRecord';
 import { ruleOf, type Settings } from './settings';
 import type { Snapshot } from './snapshot';
+import { type ZonedDate } from './zone';
 
 export const FOLLOW_UP_DAYS = 3;
 
@@ -21,7 +22,7 @@ export function planNotifications(
   settings: Settings,
   snapshots: readonly Snapshot[],
   entitlement: Entitlement,
-  now: Date,
+  now: ZonedDate,
 ): NotificationPlan {
   const rule = ruleOf(settings);
   const followsUp = settings.reminderFollowUp && rule.frequency !== 'weekly';
@@ -31,7 +32,7 @@ export function planNotifications(
   const dueNext = dueReminder(withReminder(record, reminderOn(rule, dayOf(nextTime), now)), snapshots, now);
 
   const followUp = (day: Day): Date[] =>
-    followsUp ? [momentOn(shiftDays(day, FOLLOW_UP_DAYS), rule.time)] : [];
+    followsUp ? [momentOn(shiftDays(day, FOLLOW_UP_DAYS), rule.time, now.zone)] : [];
   const forDue = due?.snoozedUntil ? (snoozeEnd(due, now) ?? []) : due ? followUp(due.day) : [];
   const extras = [
     ...[forDue].flat().filter((time) => time > now && time < nextTime),

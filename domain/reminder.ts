@@ -1,6 +1,6 @@
 // When a rule's reminders come.
 import { dayOf, shiftDays, weekdayOf, type Day } from './day';
-import { fromLocalDateTime } from './zone';
+import { fromLocalDateTime, type TimeZone, type ZonedDate } from './zone';
 
 export const FREQUENCIES = ['weekly', 'monthly', 'quarterly'] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
@@ -36,7 +36,8 @@ export const clockOf = (time: string): { hour: number; minute: number } => ({
   minute: Number(time.slice(3)),
 });
 
-export const momentOn = (day: Day, time: string): Date => fromLocalDateTime(`${day}T${time}`);
+export const momentOn = (day: Day, time: string, zone: TimeZone): ZonedDate =>
+  fromLocalDateTime(`${day}T${time}`, zone);
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
@@ -52,14 +53,14 @@ export function nearestDay(rule: ReminderRule, from: Day, step: 1 | -1): Day {
 }
 
 /** The day of the last reminder whose time has come. */
-export function latestDay(rule: ReminderRule, now: Date): Day {
+export function latestDay(rule: ReminderRule, now: ZonedDate): Day {
   const today = dayOf(now);
-  return nearestDay(rule, momentOn(today, rule.time) <= now ? today : shiftDays(today, -1), -1);
+  return nearestDay(rule, momentOn(today, rule.time, now.zone) <= now ? today : shiftDays(today, -1), -1);
 }
 
-export function nextTimes(rule: ReminderRule, now: Date, count: number): Date[] {
+export function nextTimes(rule: ReminderRule, now: ZonedDate, count: number): ZonedDate[] {
   let day = latestDay(rule, now);
   return Array.from({ length: count }, () =>
-    momentOn((day = nearestDay(rule, shiftDays(day, 1), 1)), rule.time),
+    momentOn((day = nearestDay(rule, shiftDays(day, 1), 1)), rule.time, now.zone),
   );
 }

@@ -3,6 +3,7 @@ import { dayOf, daysBetween, shiftDays, type Day, type Instant } from './day';
 import { latestDay, momentOn, nearestDay, type Frequency, type ReminderRule } from './reminder';
 import { ruleOf, type Settings } from './settings';
 import type { Snapshot } from './snapshot';
+import { inZone, type ZonedDate } from './zone';
 
 export interface Reminder {
   day: Day;
@@ -24,9 +25,9 @@ const LEAD_DAYS: Record<Frequency, number> = { weekly: 1, monthly: 7, quarterly:
 const LATE_SAVE_DAYS = 10;
 export const RECORD_LENGTH = 12;
 
-export const reminderOn = (rule: ReminderRule, day: Day, now: Date): Reminder => ({
+export const reminderOn = (rule: ReminderRule, day: Day, now: ZonedDate): Reminder => ({
   day,
-  cameAt: momentOn(day, rule.time).toISOString(),
+  cameAt: momentOn(day, rule.time, now.zone).toISOString(),
   keptFrom: shiftDays(day, -LEAD_DAYS[rule.frequency]),
   recordedAt: now.toISOString(),
 });
@@ -39,13 +40,13 @@ export const withReminder = (record: readonly Reminder[], next: Reminder): reado
  * The stored record, and what the schedule in force has brought since, oldest first. Reminders after `until` are
  * left out, unless they are stored already.
  */
-export function recordUpTo(settings: Settings, now: Date, until: Date = now): readonly Reminder[] {
+export function recordUpTo(settings: Settings, now: ZonedDate, until: Date = now): readonly Reminder[] {
   const stored = settings.reminderRecord.filter(({ recordedAt }) => recordedAt <= now.toISOString());
   const since = settings.reminderEnabledAt;
   if (!settings.reminderEnabled || since === null) return stored;
   const rule = ruleOf(settings);
   const come: Reminder[] = [];
-  let next = reminderOn(rule, latestDay(rule, until), now);
+  let next = reminderOn(rule, latestDay(rule, inZone(until, now.zone)), now);
   while (next.cameAt > since && next.day > (stored.at(-1)?.day ?? '') && come.length < RECORD_LENGTH) {
     come.unshift(next);
     next = reminderOn(rule, nearestDay(rule, shiftDays(next.day, -1), -1), now);
@@ -104,8 +105,8 @@ export function dueReminder(
 }
 
 /** When its snooze ends, if that is still to come. One that ends after tomorrow was set by a wrong clock. */
-export function snoozeEnd({ snoozedUntil }: Reminder, now: Date): Date | undefined {
-  const end = new Date(snoozedUntil ?? 0);
+export function snoozeEnd({ snoozedUntil }: Reminder, now: ZonedDate): ZonedDate | undefined {
+  const end = inZone(snoozedUntil ?? 0, now.zone);
   return end > now && daysBetween(dayOf(now), dayOf(end)) <= 1 ? end : undefined;
 }
 
@@ -113,12 +114,14 @@ export const withLastChanged = (record: readonly Reminder[], change: Partial<Rem
   record.map((reminder) => (reminder === record.at(-1) ? { ...reminder, ...change } : reminder));
 
 /** Records what the schedule in force has brought, and puts `next` in force from now. A snooze follows its time. */
-export function withSchedule(settings: Settings, now: Date, next: Partial<Settings>): Partial<Settings> {
+export function withSchedule(settings: Settings, now: ZonedDate, next: Partial<Settings>): Partial<Settings> {
   const record = recordUpTo(settings, now);
   const last = record.at(-1);
   const end = last && snoozeEnd(last, now);
   const moved =
-    end && next.reminderTime ? { snoozedUntil: momentOn(dayOf(end), next.reminderTime).toISOString() } : {};
+    end && next.reminderTime
+      ? { snoozedUntil: momentOn(dayOf(end), next.reminderTime, now.zone).toISOString() }
+      : {};
   return {
     ...next,
     reminderRecord: withLastChanged(record, moved),

@@ -8,7 +8,7 @@ const { serve } = require('../browser/serve');
 const { tour } = require('../browser/tour');
 
 /** The Dashboard is taken after the tour has revalued the flat, so that the sheet starts from its figure. */
-const SCREENS = ['dashboard-share', 'snapshot', 'detail', 'charts', 'reminders'];
+const SCREENS = ['dashboard-share', 'mix', 'snapshot', 'detail', 'charts', 'reminders'];
 
 (async () => {
   const server = await serve();

@@ -2,6 +2,7 @@ import { dayOf, shiftDays, type Day, type Instant } from '@/domain/day';
 import { momentOn } from '@/domain/reminder';
 import { recordUpTo, reminderOn, withLastChanged } from '@/domain/reminderRecord';
 import { DEFAULT_SETTINGS, ruleOf, type Settings } from '@/domain/settings';
+import { inZone, LAUNCH_ZONE } from '@/domain/zone';
 
 /** Settings as any version of the database or the backup holds them. The first two kept no record of reminders. */
 export interface StoredSettings extends Partial<Settings> {
@@ -19,13 +20,13 @@ export function upgradeSettings({
   // Nobody who has reminders already gets a follow-up that they did not ask for.
   const settings = { ...DEFAULT_SETTINGS, reminderFollowUp: !stored.reminderEnabled, ...stored };
   if (before) {
-    const dayBegan = momentOn(before.day, '00:00');
+    const dayBegan = momentOn(before.day, '00:00', LAUNCH_ZONE);
     const reminder = { ...reminderOn(ruleOf(settings), before.day, dayBegan), keptFrom: before.answeredFrom };
     const earlier = recordUpTo(settings, dayBegan).filter(({ day }) => day < before.day);
     settings.reminderRecord = [...earlier, { ...reminder, isSkipped: before.isSkipped }];
   }
   if (snoozedUntil) {
-    const dayEnded = momentOn(shiftDays(dayOf(new Date(snoozedUntil)), -1), '23:59');
+    const dayEnded = momentOn(shiftDays(dayOf(inZone(snoozedUntil, LAUNCH_ZONE)), -1), '23:59', LAUNCH_ZONE);
     const record = recordUpTo(settings, dayEnded).map((reminder) => ({
       ...reminder,
       recordedAt: reminder.cameAt,

@@ -6,6 +6,7 @@ import { isMet, standingOf } from '@/domain/goal';
 import type { Settings } from '@/domain/settings';
 import type { SnapshotLine } from '@/domain/snapshot';
 import { countAfter } from '@/domain/timeline';
+import { inZone, LAUNCH_ZONE, type TimeZone, type ZonedDate } from '@/domain/zone';
 import type { Billing } from '@/services/billing/types';
 import type { Files } from '@/services/files/types';
 import type { DeviceLock, LockAnswer } from '@/services/lock/types';
@@ -37,6 +38,7 @@ export interface Services {
 export type ReminderStatus = 'off' | 'active' | 'blocked' | 'failed';
 
 export interface AppState extends Stored, Derived {
+  zone: TimeZone;
   status: 'opening' | 'ready' | OpenFailure;
   /** What can still be read, once the status is `damaged`. */
   salvage: Salvage | null;
@@ -108,7 +110,8 @@ export function createCore(services: Services): Core {
   const queue = createQueue();
   const store = createStore<AppState>(() => ({
     ...NOTHING_STORED,
-    ...derive(NOTHING_STORED, services.clock()),
+    ...derive(NOTHING_STORED, inZone(services.clock(), LAUNCH_ZONE)),
+    zone: LAUNCH_ZONE,
     status: 'opening',
     salvage: null,
     reminderStatus: null,
@@ -119,11 +122,13 @@ export function createCore(services: Services): Core {
     lockAnswer: null,
   }));
 
+  const now = (zone = store.getState().zone): ZonedDate => inZone(services.clock(), zone);
+
   const update: Core['update'] = (patch = {}) =>
-    store.setState((state) => ({ ...patch, ...derive({ ...state, ...patch }, services.clock(), state) }));
+    store.setState((state) => ({ ...patch, ...derive({ ...state, ...patch }, now(patch.zone), state) }));
 
   const readRecentLines: Core['readRecentLines'] = async ({ snapshots, recentLines: atHand }) => {
-    const first = countAfter(snapshots, dayOf(services.clock()));
+    const first = countAfter(snapshots, dayOf(now()));
     const ids = snapshots.slice(first, first + 2).map(({ id }) => id);
     if (ids.length === atHand.size && ids.every((id) => atHand.has(id))) return atHand;
     const recentLines = new Map<string, readonly SnapshotLine[]>();

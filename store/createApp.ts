@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Day } from '@/domain/day';
 import type { AccountSpans } from '@/domain/movement';
-import { followZone } from '@/domain/zone';
+import { LAUNCH_ZONE, zoneNamed } from '@/domain/zone';
 import type { Billing } from '@/services/billing/types';
 import type { Files } from '@/services/files/types';
 import { OpenError, type Repository } from '@/services/repository/types';
@@ -77,19 +77,17 @@ export function createApp(services: Services): App {
   const privacy = privacyActions(core);
   const undo = createUndo(core);
 
-  let firstZone: string | null = null;
-  let zone: string | null = null;
-  followZone(null);
+  let launchZoneName: string | null = null;
+  let lastZoneName: string | null = null;
 
   /** Gives whether the device has changed zone. */
   function catchUpWithClock(): boolean {
-    const current = services.timeZone();
-    const last = zone ?? current;
-    zone = current;
-    firstZone ??= current;
-    if (zone !== last) followZone(zone === firstZone ? null : zone);
-    update();
-    return zone !== last;
+    const name = services.timeZone();
+    const hasMoved = name !== (lastZoneName ?? name);
+    lastZoneName = name;
+    launchZoneName ??= name;
+    update(hasMoved ? { zone: name && name !== launchZoneName ? zoneNamed(name) : LAUNCH_ZONE } : {});
+    return hasMoved;
   }
 
   /** Whatever changed, and however, the system is brought into step with it. */

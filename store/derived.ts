@@ -4,11 +4,12 @@ import { hasFullAccess } from '@/domain/entitlement';
 import { positionOf, type Position } from '@/domain/position';
 import { recordUpTo, type Reminder } from '@/domain/reminderRecord';
 import { countAfter, timelineOf, type Timeline } from '@/domain/timeline';
+import { type ZonedDate } from '@/domain/zone';
 import type { Stored } from '@/services/repository/types';
 
 /** What follows from the stored data and the time. */
 export interface Derived {
-  now: Date;
+  now: ZonedDate;
   today: Day;
   access: Access;
   timeline: Timeline;
@@ -18,7 +19,7 @@ export interface Derived {
 }
 
 /** The timeline and the position keep their identity until their inputs change, so that a passing minute redraws no list. */
-export function derive(stored: Stored, now: Date, before?: Stored & Derived): Derived {
+export function derive(stored: Stored, now: ZonedDate, before?: Stored & Derived): Derived {
   const { accounts, snapshots, recentLines, entitlement } = stored;
   const today = dayOf(now);
   const access = accessFor(hasFullAccess(entitlement, now));

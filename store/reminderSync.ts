@@ -60,7 +60,7 @@ export function createReminderSync(core: Core): () => Promise<ReminderStatus> {
     for (const other of await scheduler.scheduledIds()) if (other !== id) await scheduler.cancel(other);
     const arm = async (): Promise<unknown> => {
       await scheduler.setExtras(wanted ? extras : []);
-      return wanted && scheduler.schedule(rule, silentDay);
+      return wanted && scheduler.schedule(rule, silentDay, store.getState().zone);
     };
     // Armed on every run, because Android drops its alarms on a force-stop or a new time zone without saying so.
     // A blocked rule is armed too where the system takes it, so reminders return with the permission even if

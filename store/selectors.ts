@@ -53,8 +53,8 @@ export const notificationPlan = ({ settings, timeline, entitlement, now }: AppSt
   planNotifications(settings, timeline.past, entitlement, now);
 
 /** When a snooze from now would end. Null if the plan ends first, so that no reminder would come. */
-export function snoozeTime({ settings, entitlement, today }: AppState): Date | null {
-  const time = momentOn(shiftDays(today, 1), settings.reminderTime);
+export function snoozeTime({ settings, entitlement, today, zone }: AppState): Date | null {
+  const time = momentOn(shiftDays(today, 1), settings.reminderTime, zone);
   return hasFullAccess(entitlement, time) ? time : null;
 }
 
@@ -74,5 +74,5 @@ export function unbackedCount({ settings, snapshots, now }: AppState): number {
 }
 
 /** The copy that Settings can go back to. */
-export const keptCopyOf = ({ settings: { keptCopy }, today }: AppState): KeptCopy | null =>
-  keptCopy && today <= lastDayOf(keptCopy) ? keptCopy : null;
+export const keptCopyOf = ({ settings: { keptCopy }, today, zone }: AppState): KeptCopy | null =>
+  keptCopy && today <= lastDayOf(keptCopy, zone) ? keptCopy : null;

@@ -1,6 +1,7 @@
 import type { Calendar, Locale } from 'expo-localization';
 
 import type { NumberSeparators } from '@/domain/amountText';
+import { type TimeZone } from '@/domain/zone';
 
 /** How this device writes numbers, dates and times. */
 export interface DeviceLocale {
@@ -13,6 +14,7 @@ export interface DeviceLocale {
   uses24Hours: boolean;
   /** ISO: 1 is Monday. */
   firstWeekday: number;
+  zone: TimeZone;
 }
 
 function marksOf({ decimalSeparator, digitGroupingSeparator }: Locale): NumberSeparators {
@@ -23,10 +25,11 @@ function marksOf({ decimalSeparator, digitGroupingSeparator }: Locale): NumberSe
   return { decimal, group: isUsable ? group : decimal === ',' ? '.' : ',' };
 }
 
-export function describeLocale(locale: Locale, calendar: Calendar): DeviceLocale {
+export function describeLocale(locale: Locale, calendar: Calendar, zone: TimeZone): DeviceLocale {
   const region = locale.regionCode ?? '';
   return {
     marks: marksOf(locale),
+    zone,
     groupsInLakhs: region === 'IN',
     dateTag: /^[A-Z]{2}$/.test(region) ? `en-${region}` : 'en',
     uses24Hours: calendar.uses24hourClock ?? true,

@@ -22,7 +22,19 @@ export interface AmountFormat {
 
 const MINUS = '−';
 const PERMILLE_CAP = 99_990n;
-const COMPACT_UNITS = ['thousand', 'million', 'billion', 'trillion'] as const;
+const THOUSAND = { name: 'thousand', zeros: 3 } as const;
+const WESTERN_UNITS = [
+  { name: 'trillion', zeros: 12 },
+  { name: 'billion', zeros: 9 },
+  { name: 'million', zeros: 6 },
+  THOUSAND,
+] as const;
+const INDIAN_UNITS = [
+  { name: 'lakhCrore', zeros: 12 },
+  { name: 'crore', zeros: 7 },
+  { name: 'lakh', zeros: 5 },
+  THOUSAND,
+] as const;
 
 export const withPlus = (value: bigint, text: string): string => (value > 0n ? `+${text}` : text);
 
@@ -60,9 +72,11 @@ export function amountFormat({ marks, groupsInLakhs }: DeviceLocale, hasMinorUni
       if (abs(value) < 1000n) return decimal(value, 2, value % 100n === 0n ? 0 : 2);
       const step = tenTo(Math.max(2, String(abs(value)).length - 3));
       const rounded = divideRounded(value, step) * step;
-      const thousands = Math.min(Math.floor((String(abs(rounded)).length - 3) / 3), COMPACT_UNITS.length);
-      const [text, unit] = [decimal(rounded, 2 + 3 * thousands), COMPACT_UNITS[thousands - 1]];
-      return unit ? i18n.t(`compact.${unit}`, { value: text }) : text;
+      const unit = (groupsInLakhs ? INDIAN_UNITS : WESTERN_UNITS).find(
+        ({ zeros }) => abs(rounded) >= tenTo(2 + zeros),
+      );
+      const text = decimal(rounded, 2 + (unit?.zeros ?? 0));
+      return unit ? i18n.t(`compact.${unit.name}`, { value: text }) : text;
     },
 
     percent(permille) {

@@ -1,5 +1,6 @@
-import { daysBetween, type Day } from '@/domain/day';
+import { dayOf, daysBetween, type Day, type Instant } from '@/domain/day';
 import { clockOf } from '@/domain/reminder';
+import { inZone } from '@/domain/zone';
 
 import type { DeviceLocale } from './deviceLocale';
 import { i18n } from './i18n';
@@ -20,6 +21,7 @@ const STYLES = {
 
 export interface DateFormat {
   day(day: Day, style?: keyof typeof STYLES): string;
+  dayOfInstant(instant: Instant, style?: keyof typeof STYLES): string;
   /** Without the year while that leaves no doubt. */
   recentDay(day: Day, today: Day): string;
   /** `today`, `3 days ago`, `7 months ago`. */
@@ -31,7 +33,7 @@ export interface DateFormat {
 
 const DAYS_IN_MONTH = 30;
 
-export function dateFormat({ dateTag, uses24Hours }: DeviceLocale): DateFormat {
+export function dateFormat({ dateTag, uses24Hours, zone }: DeviceLocale): DateFormat {
   const formatters = new Map<string, Intl.DateTimeFormat>();
 
   // A day is printed in UTC, so that no change of time zone can move it.
@@ -44,6 +46,7 @@ export function dateFormat({ dateTag, uses24Hours }: DeviceLocale): DateFormat {
 
   return {
     day,
+    dayOfInstant: (instant, style) => day(dayOf(inZone(instant, zone)), style),
     recentDay: (value, today) => day(value, Math.abs(daysBetween(value, today)) < 300 ? 'short' : 'full'),
 
     age(value, today) {

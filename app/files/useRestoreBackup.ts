@@ -4,7 +4,6 @@ import { Upload } from '@/components/ui/icons';
 import { useProgress } from '@/components/ui/Progress';
 import { useWords } from '@/components/Words';
 import { activeAccounts } from '@/domain/account';
-import { dayOf } from '@/domain/day';
 import { countNewerThan, KEPT_COPY_DAYS } from '@/domain/keptCopy';
 import { totalsOf } from '@/domain/totals';
 import { useTracker } from '@/hooks/useTracker';
@@ -18,7 +17,7 @@ export const describeBackup = (
   backup: Backup,
   format: Format,
 ): Record<'date' | 'contents' | 'netWorth', string> => ({
-  date: format.day(dayOf(new Date(backup.createdAt))),
+  date: format.dayOfInstant(backup.createdAt),
   contents: format.contents(backup),
   netWorth: format
     .inCurrency(backup.settings.baseCurrency)

@@ -27,7 +27,7 @@ interface BulkAnswersProps {
 export function BulkAnswers({ plan: { file, choices }, proposed, onChange }: BulkAnswersProps): ReactElement {
   const t = useWords();
   return (
-    <View className="flex-row flex-wrap">
+    <View className="flex-row flex-wrap gap-x-2">
       {ANSWERS.map(({ name, fits, answer }) => {
         function takes(choice: Choice, index: number): boolean {
           const column = file.columns[index] as Column;
@@ -42,7 +42,8 @@ export function BulkAnswers({ plan: { file, choices }, proposed, onChange }: Bul
             <Button
               key={name}
               small
-              look="link"
+              look="soft"
+              className="mt-2"
               label={t(`csv.rest.${name}`)}
               onPress={answerAll}
               testID={`import-rest-${name}`}

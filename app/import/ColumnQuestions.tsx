@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { Button } from '@/components/ui/Button';
 import { Pills, Radios, type Option } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
@@ -12,8 +13,7 @@ import { cn } from '@/utils/cn';
 
 import type { ColumnProps } from './ColumnRow';
 
-/** The line's own sheet offers the rest. */
-const MOST_OFFERED = 5;
+const FIRST_OFFERED = 10;
 
 interface Answer extends Option<string> {
   hint?: string;
@@ -31,12 +31,13 @@ function UseQuestion({
 }: ColumnProps & { accounts: readonly Account[] }): ReactElement {
   const t = useWords();
   const format = useFormat();
+  const [offeredCount, setOfferedCount] = useState(FIRST_OFFERED);
   const answers: Answer[] = [];
   const offer = (testID: string, label: string, answer: Partial<Choice>, hint?: string): number =>
     answers.push({ value: keyOf(answer), testID, label, answer, hint });
 
   const offered =
-    column.last < 0 ? [] : likeliestAccounts(column, choice.kind, accounts).slice(0, MOST_OFFERED);
+    column.last < 0 ? [] : likeliestAccounts(column, choice.kind, accounts).slice(0, offeredCount);
   for (const { account, likeness } of offered) {
     const why = likeness === 'none' ? undefined : t(`csv.likeness.${likeness}`);
     offer('answer-account', account.name, asAccount(account), account.factor ? t('csv.itsValue') : why);
@@ -89,6 +90,9 @@ function UseQuestion({
           };
         }}
       />
+      {offered.length > 0 && offered.length < accounts.length && (
+        <Button small look="link" label={t('csv.moreAccounts')} onPress={() => setOfferedCount(Infinity)} />
+      )}
     </>
   );
 }

@@ -44,13 +44,13 @@ function FormatPrompt({
         const day = asked.meanings[dateOrder];
         return {
           answer: { dateOrder },
-          label: t(`csv.${dateOrder}`, { reading: day ? format.day(day) : asked.example }),
+          label: t(`csv.${dateOrder}`, { meaning: day ? format.day(day) : asked.example }),
         };
       });
     return (['.', ','] as const).map((decimalMark) => ({
       answer: { decimalMark },
       label: t(decimalMark === '.' ? 'csv.point' : 'csv.comma', {
-        reading: format.amount(asked.meanings[decimalMark]),
+        meaning: format.amount(asked.meanings[decimalMark]),
       }),
     }));
   }

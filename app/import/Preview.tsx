@@ -84,6 +84,7 @@ export function Preview({ file, children }: { file: ImportFile; children: ReactN
         <ColumnRow {...props} checksSums={totals.includes(column)} onPress={() => setOpenedIndex(index)} />
         {isQuestion && (
           <ColumnQuestions
+            key={index}
             {...props}
             asked={asked}
             accounts={accounts.filter(

@@ -63,7 +63,8 @@ function Gate(): ReactNode {
 function Surfaces({ children }: { children: ReactNode }): ReactElement {
   const [locale] = useLocales();
   const [calendar] = useCalendars();
-  const deviceLocale = useMemo(() => describeLocale(locale, calendar), [locale, calendar]);
+  const zone = useAppState((state) => state.zone);
+  const deviceLocale = useMemo(() => describeLocale(locale, calendar, zone), [locale, calendar, zone]);
   const currency = useAppState((state) => state.settings.baseCurrency);
   const isHidden = useAppState((state) => state.settings.amountsHidden);
   return (

@@ -4,6 +4,7 @@ import { useFormat } from '@/components/Format';
 import { useWords } from '@/components/Words';
 import { FREE } from '@/domain/access';
 import { dayOf } from '@/domain/day';
+import { inZone } from '@/domain/zone';
 import { useTracker, useAppState } from '@/hooks/useTracker';
 
 interface Plan {
@@ -38,7 +39,7 @@ export function usePlan(): Plan {
   if (productId === null || expiresAt === null) {
     return { isFull, isSubscription: false, status: t('plan.lifetime'), manage };
   }
-  const end = dayOf(new Date(expiresAt));
+  const end = dayOf(inZone(expiresAt, format.locale.zone));
   const wording = `plan.${willRenew ? 'renews' : 'expires'}${expiryIsEstimate ? 'About' : ''}` as const;
   return {
     isFull,

@@ -5,7 +5,6 @@ import { useConfirm } from '@/components/ui/Confirm';
 import { History } from '@/components/ui/icons';
 import { useProgress } from '@/components/ui/Progress';
 import { useWords } from '@/components/Words';
-import { dayOf } from '@/domain/day';
 import { KEPT_COPY_DAYS, lastDayOf, missingFrom, type KeptCopy } from '@/domain/keptCopy';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTracker } from '@/hooks/useTracker';
@@ -22,7 +21,7 @@ export function GoBackRow({ copy }: { copy: KeptCopy }): ReactElement {
   const report = useReport();
   const withProgress = useProgress();
   const title = t(`goBack.before.${copy.before}`, {
-    date: format.day(dayOf(new Date(copy.madeAt)), 'dayAndLongMonth'),
+    date: format.dayOfInstant(copy.madeAt, 'dayAndLongMonth'),
   });
 
   const [goBack] = useSingleFlight(async () => {
@@ -52,7 +51,7 @@ export function GoBackRow({ copy }: { copy: KeptCopy }): ReactElement {
       glyph={History}
       hue="amber"
       title={title}
-      subtitle={t('goBack.until', { date: format.day(lastDayOf(copy)) })}
+      subtitle={t('goBack.until', { date: format.day(lastDayOf(copy, format.locale.zone)) })}
       onPress={goBack}
       testID="go-back"
     />

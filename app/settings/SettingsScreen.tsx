@@ -20,7 +20,6 @@ import { useNotify } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/components/Words';
 import { findCurrency } from '@/domain/currency';
-import { dayOf } from '@/domain/day';
 import { useTracker, useAppState, useTimeline } from '@/hooks/useTracker';
 import { keptCopyOf } from '@/store/selectors';
 
@@ -45,7 +44,7 @@ function DataGroup(): ReactElement {
   const { lockedCount } = useTimeline();
   const exportCsv = useExport('exportCsv');
   const lastBackup = lastBackupAt
-    ? t('backup.last', { date: format.day(dayOf(new Date(lastBackupAt))) })
+    ? t('backup.last', { date: format.dayOfInstant(lastBackupAt) })
     : t('backup.never');
   return (
     <Group title={t('settings.data')}>

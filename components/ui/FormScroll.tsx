@@ -8,6 +8,8 @@ import { hasFocus } from './platform';
 
 /** Room kept around the focused field, for its label above and its error or the next row below. */
 const MARGIN = 72;
+/** From there, no field counts as in view already. */
+const UNKNOWN_TOP = Infinity;
 
 type Field = TextInput | ViewHandle;
 type Reveal = (field: Field | null) => void;
@@ -48,8 +50,7 @@ export function FormScroll({ children }: { children: ReactNode }): ReactElement 
       scrollEventThrottle={16}
       onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
         // In a browser, a screen beneath another measures zero, and its last scroll may be reported only then.
-        if (layoutMeasurement.height === 0) return;
-        window.current.top = contentOffset.y;
+        window.current.top = layoutMeasurement.height === 0 ? UNKNOWN_TOP : contentOffset.y;
         depth.setState((before) => Math.max(before, contentOffset.y));
       }}
       onLayout={(event) => {

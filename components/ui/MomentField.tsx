@@ -13,9 +13,11 @@ import { Calendar, Clock } from './icons';
 import { pickerProps, type MomentFieldProps } from './moment';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useFormat } from '../Format';
 
 /** A date or a time. Android opens its dialog; iOS unfolds its wheels beneath the field. */
 export function MomentField(props: MomentFieldProps): ReactElement {
+  const { zone } = useFormat().locale;
   const { mode, display, label, uses24Hours, disabled, pill, testID } = props;
   const [unfolded, setUnfolded] = useState(false);
   const { ink } = usePalette();
@@ -23,7 +25,7 @@ export function MomentField(props: MomentFieldProps): ReactElement {
   function open(): void {
     Keyboard.dismiss();
     if (Platform.OS === 'android')
-      DateTimePickerAndroid.open({ ...pickerProps(props), is24Hour: uses24Hours });
+      DateTimePickerAndroid.open({ ...pickerProps(props, zone), is24Hour: uses24Hours });
     else setUnfolded(!unfolded);
   }
 
@@ -50,7 +52,12 @@ export function MomentField(props: MomentFieldProps): ReactElement {
       </Touchable>
       {unfolded && (
         <View className="w-full items-center">
-          <DateTimePicker {...pickerProps(props)} display="spinner" textColor={ink} testID="moment-picker" />
+          <DateTimePicker
+            {...pickerProps(props, zone)}
+            display="spinner"
+            textColor={ink}
+            testID="moment-picker"
+          />
         </View>
       )}
     </>

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { EARLIEST_DAY, type Day } from '@/domain/day';
-import { utcOffsetAt } from '@/domain/zone';
+import { utcOffsetAt, type TimeZone } from '@/domain/zone';
 
 export interface MomentFieldProps {
   mode: 'date' | 'time';
@@ -39,8 +39,11 @@ const fixedZoneName = (offset: number): string =>
  * the local time of a past date wherever a zone's offset has changed since. Android's calendar reads its latest day
  * in the device's zone, so there the offset is the device's present one.
  */
-export function pickerProps({ mode, value, latest, onChange }: MomentFieldProps): PickerProps {
-  const offset = Platform.OS === 'android' ? utcOffsetAt(Date.now()) : 0;
+export function pickerProps(
+  { mode, value, latest, onChange }: MomentFieldProps,
+  zone: TimeZone,
+): PickerProps {
+  const offset = Platform.OS === 'android' ? utcOffsetAt(Date.now(), zone) : 0;
   const at = (day: Day, time: string): Date => new Date(Date.parse(`${day}T${time}:00Z`) - offset);
   const clockAt = (date: Date): string => new Date(date.getTime() + offset).toJSON();
   const both = { mode, timeZoneName: fixedZoneName(offset) };

@@ -53,7 +53,15 @@ export const common = {
     credit_card: 'Credit cards',
     other_debt: 'Other debts',
   },
-  compact: { thousand: '{{value}}K', million: '{{value}}M', billion: '{{value}}B', trillion: '{{value}}T' },
+  compact: {
+    thousand: '{{value}}K',
+    million: '{{value}}M',
+    billion: '{{value}}B',
+    trillion: '{{value}}T',
+    lakh: '{{value}}L',
+    crore: '{{value}}Cr',
+    lakhCrore: '{{value}}LCr',
+  },
   clock: { am: '{{time}} AM', pm: '{{time}} PM' },
   age: {
     future: 'on {{date}}',

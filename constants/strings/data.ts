@@ -92,11 +92,11 @@ export const data = {
     refused: 'This file cannot be imported',
     chooseAnother: 'Choose another file',
     dateOrder: 'Does the day or the month come first in {{example}}?',
-    dayFirst: 'Day first: {{reading}}',
-    monthFirst: 'Month first: {{reading}}',
+    dayFirst: 'Day first: {{meaning}}',
+    monthFirst: 'Month first: {{meaning}}',
     decimalMark: 'Which is the decimal mark in this file? It has amounts like {{example}}.',
-    point: 'Point: {{reading}}',
-    comma: 'Comma: {{reading}}',
+    point: 'Point: {{meaning}}',
+    comma: 'Comma: {{meaning}}',
     amountColumn: 'Which column holds the balances?',
     amountColumnBody:
       'The others are left out. If a balance is one column times another, add a column for it to the file.',
@@ -114,6 +114,7 @@ export const data = {
     questionsLeft_one: '1 question left',
     questionsLeft_other: '{{count}} questions left',
     whatIsIt: 'What is this?',
+    moreAccounts: 'More of your accounts',
     whichAccount: 'One of your accounts, or a new one?',
     besideFactor:
       'Your {{name}} is kept as {{factor}}. If these numbers are units or prices, leave them out.',

@@ -5,6 +5,7 @@ import { byPosition, newAccount, nextSortOrder, withSoundOrder, type Account } f
 import { isDay, type Day } from '@/domain/day';
 import { momentOn } from '@/domain/reminder';
 import { makeSnapshot, newestFirst, type FullSnapshot, type SnapshotLine } from '@/domain/snapshot';
+import { inZone, LAUNCH_ZONE } from '@/domain/zone';
 
 import { NOTHING_STORED } from './applyChange';
 import { versionOf } from './connection';
@@ -92,7 +93,7 @@ async function salvageSnapshots(
         await restorable(() => ({
           snapshots: [
             makeSnapshot(
-              { id, date, currency, note: '', createdAt: momentOn(date, '12:00').toISOString() },
+              { id, date, currency, note: '', createdAt: momentOn(date, '12:00', LAUNCH_ZONE).toISOString() },
               lines(),
             ),
           ],
@@ -134,7 +135,7 @@ function accountFromHistory(
     const line = lines.find(({ accountId }) => accountId === id);
     if (!line) continue;
     const fields = { factor: null, ...line, name: line.accountName, note: '' };
-    return { ...newAccount(id, fields, sortOrder, new Date(createdAt), date), archived: age > 0 };
+    return { ...newAccount(id, fields, sortOrder, inZone(createdAt, LAUNCH_ZONE), date), archived: age > 0 };
   }
   return undefined;
 }

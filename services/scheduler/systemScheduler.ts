@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { Day } from '@/domain/day';
 import { clockOf, datesInYear, momentOn, nextTimes, ruleId, type ReminderRule } from '@/domain/reminder';
+import { LAUNCH_ZONE } from '@/domain/zone';
 import { withSystemPrompt } from '@/modules/device-privacy';
 
 import type { ReminderText, Scheduler } from './types';
@@ -26,11 +27,11 @@ const once = (date: Date): Trigger => ({
  * The triggers that both systems repeat unaided. To them Sunday is weekday 1 and January is month 0. None of them
  * can pass over a day, so the one that would fire on `silentDay` gives way to single dates for a year.
  */
-function triggersOf(rule: ReminderRule, silentDay?: Day | null): Trigger[] {
+function triggersOf(rule: ReminderRule, silentDay?: Day | null, zone = LAUNCH_ZONE): Trigger[] {
   const { WEEKLY, MONTHLY, YEARLY } = Notifications.SchedulableTriggerInputTypes;
   const at = { channelId, ...clockOf(rule.time) };
   const after = (count: number): Date[] =>
-    silentDay ? nextTimes(rule, momentOn(silentDay, rule.time), count) : [];
+    silentDay ? nextTimes(rule, momentOn(silentDay, rule.time, zone), count) : [];
   if (rule.frequency === 'weekly')
     return silentDay
       ? after(WEEKS_IN_A_YEAR).map(once)
@@ -98,9 +99,13 @@ export function createSystemScheduler({ title, channelName }: ReminderText): Sch
 
     onPermissionChange: () => () => undefined,
 
-    async schedule(rule, silentDay) {
+    async schedule(rule, silentDay, zone) {
       const id = ruleId(rule);
-      await replace(ruleGroup(id), triggersOf(rule, silentDay), (identifier) => ruleIdIn(identifier) === id);
+      await replace(
+        ruleGroup(id),
+        triggersOf(rule, silentDay, zone),
+        (identifier) => ruleIdIn(identifier) === id,
+      );
       return id;
     },
 

@@ -1,5 +1,6 @@
 import { dayOf } from '@/domain/day';
 import { nextTimes, ruleId } from '@/domain/reminder';
+import { inZone, LAUNCH_ZONE } from '@/domain/zone';
 
 import type { ReminderText, Scheduler } from './types';
 
@@ -55,9 +56,9 @@ export function createSystemScheduler({ title }: ReminderText): Scheduler {
       return () => listen(null);
     },
 
-    async schedule(rule, silentDay) {
+    async schedule(rule, silentDay, zone = LAUNCH_ZONE) {
       const id = ruleId(rule);
-      arm(id, () => nextTimes(rule, new Date(), 2).find((time) => dayOf(time) !== silentDay));
+      arm(id, () => nextTimes(rule, inZone(Date.now(), zone), 2).find((time) => dayOf(time) !== silentDay));
       return id;
     },
 

@@ -1,5 +1,6 @@
 import type { Day } from '@/domain/day';
 import type { ReminderRule } from '@/domain/reminder';
+import { type TimeZone } from '@/domain/zone';
 
 export interface Scheduler {
   /** What can stop reminders here: nothing, Android's pausing of unused apps, or closing the page. */
@@ -13,7 +14,7 @@ export interface Scheduler {
    * Arms the rule, again if it was armed, and returns its id: one, however many triggers it takes. It then does not
    * fire on `silentDay`, but on all its other days for at least a year.
    */
-  schedule(rule: ReminderRule, silentDay?: Day | null): Promise<string>;
+  schedule(rule: ReminderRule, silentDay?: Day | null, zone?: TimeZone): Promise<string>;
   cancel(id: string): Promise<void>;
   /** The rules that the system holds, whoever remembers them. */
   scheduledIds(): Promise<string[]>;

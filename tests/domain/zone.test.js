@@ -1,8 +1,6 @@
 import * as fc from 'fast-check';
 
-import { followZone, toLocalDateTime, fromLocalDateTime } from '@/domain/zone';
-
-afterEach(() => followZone(null));
+import { inZone, LAUNCH_ZONE, zoneNamed, toLocalDateTime, fromLocalDateTime } from '@/domain/zone';
 
 const ZONES = [
   'America/Los_Angeles',
@@ -26,21 +24,21 @@ const NIGHTS = [
 test('a zone that the engine is not in reads as it would if the engine were', () => {
   fc.assert(
     fc.property(fc.constantFrom(...ZONES), fc.constantFrom(...NIGHTS), fc.nat(15), (zone, day, quarters) => {
-      const reading = `${day}T0${Math.floor(quarters / 4)}:${['00', '15', '30', '45'][quarters % 4]}`;
+      const dateTime = `${day}T0${Math.floor(quarters / 4)}:${['00', '15', '30', '45'][quarters % 4]}`;
       globalThis.setTimeZone(zone);
-      followZone(null);
-      const expected = new Date(reading);
-      const readsAs = toLocalDateTime(expected);
-      expect(fromLocalDateTime(reading)).toEqual(expected);
+      const expected = new Date(dateTime);
+      const readsAs = toLocalDateTime(inZone(expected, LAUNCH_ZONE));
+      expect(fromLocalDateTime(dateTime, LAUNCH_ZONE)).toEqual(expected);
       globalThis.setTimeZone('UTC');
-      followZone(zone);
-      expect([fromLocalDateTime(reading), toLocalDateTime(expected)]).toEqual([expected, readsAs]);
+      expect([
+        fromLocalDateTime(dateTime, zoneNamed(zone)),
+        toLocalDateTime(inZone(expected, zoneNamed(zone))),
+      ]).toEqual([expected, readsAs]);
     }),
     { numRuns: 600 },
   );
 });
 
 test('a name that is no zone leaves the engine’s own', () => {
-  followZone('Nowhere/Special');
-  expect(toLocalDateTime(new Date('2027-01-06T23:30Z'))).toBe('2027-01-06T23:30');
+  expect(toLocalDateTime(inZone('2027-01-06T23:30Z', zoneNamed('Nowhere/Special')))).toBe('2027-01-06T23:30');
 });

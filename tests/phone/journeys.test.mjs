@@ -24,6 +24,20 @@ for (const platform of ['ios', 'android']) {
 
     afterEach(() => assert.deepEqual(device.errors, []));
 
+    test('a sheet of 250 accounts draws few rows, and keeps ahead of Next and of a scroll to its end', async () => {
+      await launch({}, toBackup(household({ accounts: 250, snapshots: 1 })));
+      await taps('save-snapshot');
+      const drawn = app.all('snapshot-row').length;
+      assert.ok(drawn < 30);
+      await app.tap('snapshot-balance', 15);
+      for (let row = 15; row < 45; row += 1) await taps('key-7', 'key-next');
+      const texts = app.all('snapshot-balance').map(({ node }) => node.props.text);
+      assert.deepEqual(texts.slice(15, 45), Array(30).fill('7.00'));
+      await taps('key-hide');
+      await app.scrollThrough(() => undefined);
+      assert.equal(app.all('snapshot-row').length, 250);
+    });
+
     test('a new user adds accounts and saves a snapshot, and finds both after a restart', async () => {
       await launch();
       await taps('onboarding-next', 'onboarding-done');

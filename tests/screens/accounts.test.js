@@ -144,3 +144,13 @@ test('past the free limit every account stays editable, and un-archiving opens t
   expect(within(one('paywall')).getByText(/holds 5 active accounts/)).toBeVisible();
   expect(screen.queryByText('A7 is back')).toBeNull();
 });
+
+test('a kind shows its first ten accounts, and all of them on request or to reorder', async () => {
+  await launch({ accounts: Array.from({ length: 12 }, (_, index) => account(`Pot ${index}`, 'cash', 1)) });
+  const counts = [];
+  for (const target of ['kind-column-cash', 'Reorder', 'Done', 'Show all 12 accounts']) {
+    await tap(target);
+    counts.push(all('kind-account').length);
+  }
+  expect(counts).toEqual([10, 12, 10, 12]);
+});

@@ -148,3 +148,12 @@ test('an account that a file left with units and a kind that has none can still 
   await setBalance('Coins', '7');
   expect(textOf('net-worth')).toBe('−7.00 EUR');
 });
+
+test('a question offers ten accounts, and the rest on request', async () => {
+  await launch({ accounts: [...'ABCDEFGHIJKL'].map((letter) => account(letter, 'cash', 1)) });
+  await choose('Date,Tin\n2026-11-30,100\n2026-12-31,120');
+  expect(all('answer-account')).toHaveLength(10);
+  await tap('More of your accounts');
+  await tap(all('answer-account')[11]);
+  expect(textOf('import-account')).toBe('Tin Your L 120.00');
+});

@@ -20,13 +20,28 @@ import {
   valuesOf,
   wait,
 } from '../support/app';
-import { FIVE_MONTHS, HOUSEHOLD, NOW } from '../support/data';
+import { account, FIVE_MONTHS, HOUSEHOLD, NOW, units } from '../support/data';
 import { device } from '../support/native/device';
 import { notifications } from '../support/native/notifications';
 
 const DATA = { accounts: HOUSEHOLD, snapshots: FIVE_MONTHS, plan: 'lifetime' };
 
 describe('hidden amounts', () => {
+  test('cover short figures, the goal and units', async () => {
+    const goal = { type: 'netWorth', start: '0.00', target: '777.00', wasAnnounced: false };
+    await launch({
+      accounts: [account('Coins', 'crypto', 666, { factor: units(333, 2) })],
+      settings: { goal },
+    });
+    const figures = () => new Set(pageText().match(/333|666|777/g));
+    expect(figures()).toEqual(new Set(['666', '777']));
+    await tap('hide-amounts');
+    for (const target of ['tab-settings', 'tab-dashboard', 'kind-column-crypto', 'back', 'save-snapshot']) {
+      await tap(target);
+      expect(figures()).toEqual(new Set());
+    }
+  });
+
   test('are remembered, and spare percentages, the field in use and files', async () => {
     await launch(DATA);
     await tap('hide-amounts');

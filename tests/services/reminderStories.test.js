@@ -142,6 +142,7 @@ test('for someone upgrading, the record starts where their schedule did, with th
   });
   notifications.scheduled.set('snooze', {
     identifier: 'snooze',
+    content: {},
     trigger: { timestamp: Date.parse('2027-02-02T09:00Z') },
   });
   await on('02-01');

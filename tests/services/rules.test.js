@@ -74,3 +74,14 @@ test('the free tier can neither read nor correct a locked snapshot', async () =>
   const request = { key: '2026-09-01', draft: BLANK_DRAFT, marks: MARKS, replace: true };
   expect(await app.actions.saveSnapshot(request)).toBe('stale');
 });
+
+test('on the free tier, a kind’s and an account’s history hold only the visible snapshots', async () => {
+  const { actions } = await install({ snapshots: FIVE_MONTHS, full: false });
+  const histories = [
+    await actions.loadKindHistory(FIVE_MONTHS.map(({ date }) => date)),
+    await actions.loadAccountHistory('Cash'),
+  ];
+  expect(histories.map((points) => points.map(({ date }) => date))).toEqual(
+    Array(2).fill(['2026-12-01', '2026-11-01', '2026-10-01']),
+  );
+});

@@ -50,3 +50,19 @@ export const FOUR_ACCOUNTS = [
   account('Vanguard Brokerage', 'investment', 61_000),
   account('Sapphire Visa', 'credit_card', 900),
 ];
+
+export const RULES = { marks: { decimal: '.', group: ',' }, currency: 'EUR', quantity: 'money' };
+
+const withEightDecimals = (number) => BigInt(Math.round(number * 1e8));
+
+export const units = (count, price) => ({
+  mode: 'units',
+  value: withEightDecimals(count),
+  price: withEightDecimals(price),
+});
+
+export const share = (percent, whole) => ({
+  mode: 'share',
+  value: withEightDecimals(percent),
+  price: cents(whole),
+});

@@ -5,6 +5,7 @@ import { confirmedOn, hasNewerBalance } from '@/domain/liveBalance';
 import { abs, type Money } from '@/domain/money';
 import { makeSnapshot, type FullSnapshot, type SnapshotLine } from '@/domain/snapshot';
 import { NAME_LIMIT, NOTE_LIMIT, shortened } from '@/domain/text';
+import { type ZonedDate } from '@/domain/zone';
 import { inChunks } from '@/utils/chunks';
 import { i18n } from '@/utils/i18n';
 
@@ -13,7 +14,7 @@ import { countedColumns, hasValueOn, type CountedColumn } from './sums';
 import type { Change, Stored } from '../../repository/types';
 import type { Choice, Column, ImportFile, ImportPlan } from '../types';
 
-export type Household = Stored & { now: Date };
+export type Household = Stored & { now: ZonedDate };
 
 /** No balance is negative, so a value against its account's side goes to a companion on the other. */
 const COMPANION_KINDS: Record<Side, Kind> = { asset: 'other_debt', liability: 'cash' };
