@@ -8,6 +8,7 @@ import {
   snoozeEnd,
   stateOf,
   withReminder,
+  withSavesNoted,
   withSchedule,
 } from '@/domain/reminderRecord';
 
@@ -68,6 +69,15 @@ test('a skipped reminder is not missed', () =>
     stateOf({ ...reminderOn(MONTHLY, '2026-12-01', NOW), isSkipped: true }, { day: '2027-01-01' }, [], NOW),
   ).toBe('skipped'));
 
+test('a late save keeps a reminder even after a correction, but not once it was skipped', () => {
+  const record = ['2026-12-01', '2027-01-01'].map((day) => reminderOn(MONTHLY, day, NOW));
+  const late = snapshot('2026-11-21', [], { createdAt: '2026-12-03T12:00:00.000Z' });
+  expect(stateOf(...withSavesNoted(record, [late], NOW), [{ ...late, createdAt: NOW.toJSON() }], NOW)).toBe(
+    'kept',
+  );
+  expect(stateOf({ ...record[0], isSkipped: true }, record[1], [late], NOW)).toBe('skipped');
+});
+
 test('the record holds what came while reminders were on, and a later schedule does not rewrite it', () => {
   const recorded = (stored) => recordUpTo(stored, NOW).map(({ day }) => day);
   const moved = { ...monthly(), ...withSchedule(monthly(), NOW, { reminderDay: 20 }) };
@@ -97,6 +107,14 @@ describe('the notifications', () => {
       '2027-01-10',
       null,
     ]));
+
+  test('come at the end of a snooze, in place of its follow-up', () => {
+    const snoozed = { ...reminderOn(MONTHLY, '2027-01-05', NOW), snoozedUntil: '2027-01-07T09:00:00.000Z' };
+    expect(daysOf(plan({ reminderFollowUp: true, reminderRecord: [snoozed] }).extras).slice(0, 2)).toEqual([
+      '2027-01-07',
+      '2027-02-08',
+    ]);
+  });
 
   test('follow up after three days, but not once kept, weekly, unasked or after the plan ends', () => {
     const followUps = (details, dates) =>

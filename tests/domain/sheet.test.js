@@ -114,6 +114,9 @@ test('units that changed after the date give way to the last snapshot’s, at th
     [20],
     [30],
   ]);
+  expect(sheet('2026-12-31', { accounts, snapshots, text: '11', sendsHeldBack: true }).updates).toMatchObject(
+    [{ factor: units(3, 11), balance: 3300n }],
+  );
 });
 
 test('a cleared field leaves its account out of a past date, and is an error today', () => {
@@ -126,6 +129,31 @@ test('an account added from the sheet is in it, whatever the rows start from', (
   const kept = withAdded(BLANK_DRAFT, sheet('2026-10-15').plan, added, RULES);
   expect(sheet('2026-10-15', { accounts: [cash(50), added], kept }).balances).toEqual([10, 4]);
 });
+
+test('a snapshot dated after today is not the newest', () =>
+  expect(sheet('2027-01-07').plan.isNewest).toBe(false));
+
+test.each([
+  ['has changed side', { kind: 'loan' }],
+  ['is archived', { archived: true }],
+])('no corrected amount is sent to an account that %s', (_, change) =>
+  expect(
+    sheet('2026-12-01', { accounts: [{ ...cash(50), ...change }], text: '7', sendsHeldBack: true }).updates,
+  ).toEqual([]),
+);
+
+test('a correction keeps its frozen names, and a new snapshot takes today’s', () => {
+  const accounts = [{ ...cash(50), name: 'Purse' }];
+  expect(['2026-11-01', '2026-11-15'].map((date) => sheet(date, { accounts }).rows[0].accountName)).toEqual([
+    'Cash',
+    'Purse',
+  ]);
+});
+
+test('confirming a balance brings back the dates that a wrong clock gave it', () =>
+  expect(sheet(TODAY, { accounts: [cash(50, '2030-01-01')] }).updates).toMatchObject([
+    { balanceAsOf: TODAY, valuedOn: TODAY, factorSince: TODAY },
+  ]));
 
 describe('a draft', () => {
   const { draft: kept, plan } = sheet('2026-12-31', { text: '7' });
@@ -141,6 +169,15 @@ describe('a draft', () => {
       balances: [60],
       droppedRows: [{ typed: { text: '7' } }],
     }));
+
+  test('drops its note once the snapshot has another', () => {
+    const noted = withNote(BLANK_DRAFT, sheet('2026-12-01').plan, 'Bonus');
+    const snapshots = [{ ...SNAPSHOTS[0], note: 'Gift' }];
+    expect(sheet('2026-12-01', { kept: noted, snapshots })).toMatchObject({
+      droppedNote: 'Bonus',
+      draft: { note: null },
+    });
+  });
 
   test('from another day is asked about, unless it was in use within four hours', () => {
     const asks = (day, hours) => needsAsking({ ...kept, day }, TODAY, hours * 3_600_000);

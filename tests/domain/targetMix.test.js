@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { KINDS } from '@/domain/kind';
 import { isLiquidByDefault, liquidWorthOf } from '@/domain/liquid';
 import { abs, sum } from '@/domain/money';
-import { driftOf } from '@/domain/targetMix';
+import { driftOf, parsePercentage, targetMixError } from '@/domain/targetMix';
 
 test('the amounts over and under add up to zero, and each is within a cent of its exact value', () => {
   const amount = fc.bigInt(0n, 10n ** 15n);
@@ -47,3 +47,14 @@ test('cash, investments, crypto and every debt but mortgages are liquid, unless 
     ),
   ).toEqual([0n, -100n, -100n, 100n]);
 });
+
+test.each([
+  [{ cash: 40, crypto: 60 }, null],
+  [{ cash: 100 }, 'tooFew'],
+  [{ cash: 40, crypto: 59 }, 'not100'],
+  [{ cash: 40.5, crypto: 59.5 }, 'notWhole'],
+  [{ cash: 40, loan: 60 }, 'notWhole'],
+])('the error in %j is %s', (mix, error) => expect(targetMixError(mix)).toBe(error));
+
+test('a percentage may have its sign, and an empty field leaves its kind out', () =>
+  expect(['40 %', ' ', '4.5', '101'].map(parsePercentage)).toEqual([40, undefined, NaN, NaN]));

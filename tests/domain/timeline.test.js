@@ -1,7 +1,7 @@
 import { accessFor } from '@/domain/access';
 import { countNewerThan, lastDayOf, missingFrom } from '@/domain/keptCopy';
 import { isMonthly, thinnedTo } from '@/domain/period';
-import { positionOf } from '@/domain/position';
+import { holdSame, positionOf } from '@/domain/position';
 import { findUnlocked, isHighestSoFar, timelineOf, visibleYears } from '@/domain/timeline';
 
 import { account, FIVE_MONTHS, NOW, snapshot } from '../support/data';
@@ -66,3 +66,13 @@ test('a restore counts what it would lose, and which of that is newer than the b
 
 test('a copy is kept for 30 days', () =>
   expect(lastDayOf({ madeAt: NOW.toJSON() }, null)).toBe('2027-02-05'));
+
+test('a change of kind alone is a difference from the last snapshot', () => {
+  const { lines } = SNAPSHOTS[0];
+  expect(holdSame(lines, [{ ...lines[0], kind: 'crypto' }])).toBe(false);
+});
+
+test('equalling the highest net worth is no record', () => {
+  const level = { ...SNAPSHOTS[0], date: TODAY };
+  expect(isHighestSoFar(timelineOf([level, ...SNAPSHOTS], TODAY, accessFor(true)), level)).toBe(false);
+});

@@ -14,4 +14,9 @@ module.exports = class PhoneEnvironment extends TestEnvironment {
     };
     process.env.TZ = 'UTC';
   }
+
+  /** A worker reports in JSON, so a failure that held its `bigint`s would lose its message. */
+  handleTestEvent({ name, error }) {
+    if (name === 'test_fn_failure' && error) delete error.matcherResult;
+  }
 };
