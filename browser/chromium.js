@@ -9,4 +9,6 @@ const executablePath = process.env.CHROMIUM ?? onPath.find(existsSync);
 if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM to its path.');
 
 /** Playwright's launch options for the system's Chromium. */
-module.exports = { launchOptions: { executablePath, args: ['--disable-quic'] } };
+const launchOptions = { executablePath, args: ['--disable-quic'] };
+
+module.exports = { launchOptions };

@@ -7,7 +7,7 @@ import type { Day } from '@/domain/day';
 import type { Money } from '@/domain/money';
 
 import { useFormat } from '../Format';
-import { geometryOf, LABEL_SIZE, nearestIndex, type Geometry, type PlotSize } from './geometry';
+import { geometryOf, LABEL_SIZE, nearestIndex, outlineOf, type Geometry, type PlotSize } from './geometry';
 import { usePalette } from '../ui/Display';
 import { View } from '../ui/host';
 
@@ -83,7 +83,9 @@ export function Plot({
     const amounts = [...heights.flat(), ...(fromZero || stacked ? [0n] : [])];
     const scales = geometryOf(dates, amounts, { width, height, hasAxes }, format, stacked === 'shares');
     const pathOf = (values: readonly Money[]): string =>
-      `M${values.map((value, index) => `${tenths(scales.xs[index] ?? 0)},${tenths(scales.y(value))}`).join('L')}`;
+      `M${outlineOf(scales.xs, values)
+        .map((index) => `${tenths(scales.xs[index] ?? 0)},${tenths(scales.y(values[index] ?? 0n))}`)
+        .join('L')}`;
     return { geometry: scales, paths: heights.map(pathOf) };
   }, [dates, lines, fromZero, stacked, width, height, hasAxes, format]);
   const { xs, x, y, bottom } = geometry;

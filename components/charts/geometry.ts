@@ -132,3 +132,20 @@ export function geometryOf(
     yTicks: ticks.map((tick, index) => ({ at: y(tick), label: labels[index] ?? '', isZero: tick === 0 })),
   };
 }
+
+const COLUMN_WIDTH = 3;
+
+/** The indexes of the points worth drawing: both ends, and the lowest and the highest in each narrow column. */
+export function outlineOf(xs: readonly number[], values: readonly Money[]): number[] {
+  const kept = new Set([0]);
+  for (let index = 0; index < xs.length;) {
+    const end = (xs[index] as number) + COLUMN_WIDTH;
+    let [low, high] = [index, index];
+    for (index += 1; index < xs.length && (xs[index] as number) < end; index += 1) {
+      if ((values[index] as Money) < (values[low] as Money)) low = index;
+      if ((values[index] as Money) > (values[high] as Money)) high = index;
+    }
+    kept.add(Math.min(low, high)).add(Math.max(low, high));
+  }
+  return [...kept.add(xs.length - 1)];
+}

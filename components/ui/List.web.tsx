@@ -2,6 +2,7 @@ import { measureElement, observeElementRect, useVirtualizer } from '@tanstack/re
 import {
   memo,
   useCallback,
+  useDeferredValue,
   useImperativeHandle,
   useRef,
   useState,
@@ -14,7 +15,7 @@ import type { ListProps } from './List';
 import { renderSlot } from './renderSlot';
 
 const ROW_ESTIMATE = 74;
-/** Rows kept beyond each edge. */
+/** Rows kept beyond each edge. As in FlashList, they follow the first frame. */
 const SPARE_ROWS = 24;
 
 const Row = memo(function Row(props: {
@@ -45,7 +46,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
     estimateSize: () => ROW_ESTIMATE,
     initialRect: { width: innerWidth, height: innerHeight },
     initialOffset: initialScrollIndex ? headerEstimate + initialScrollIndex * ROW_ESTIMATE : 0,
-    overscan: SPARE_ROWS,
+    overscan: useDeferredValue(SPARE_ROWS, 0),
     scrollMargin: headerHeight,
     // A screen beneath another is not displayed, and everything in it measures zero.
     observeElementRect: (instance, report) =>

@@ -84,8 +84,12 @@ const markAsBeingMade = (): Promise<void> => databaseFolder.write(BEING_MADE, BE
 
 export async function openConnection(): Promise<SQLiteDatabase> {
   await databaseFolder.claim();
-  if (!(await databaseFolder.hasDatabase())) await markAsBeingMade();
-  const isBeingMade = await databaseFolder.has(BEING_MADE, BEING_MADE);
+  const [exists, isMarked] = await Promise.all([
+    databaseFolder.hasDatabase(),
+    databaseFolder.has(BEING_MADE, BEING_MADE),
+  ]);
+  if (!exists) await markAsBeingMade();
+  const isBeingMade = isMarked || !exists;
   const db = await databaseFolder.openDatabase();
   try {
     await db.execAsync(PRAGMAS);
