@@ -1,10 +1,10 @@
+import { useTranslate } from '@/components/Translation';
 import { useNotify } from '@/components/ui/Snackbar';
-import { useWords } from '@/components/Words';
 import { useActions } from '@/hooks/useTracker';
 
 /** What a message's Undo does: it takes the last change back, and says how that ended. */
 export function useUndo(): (undone: string) => Promise<void> {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const notify = useNotify();
   return async function undo(undone) {

@@ -10,6 +10,7 @@ import { useFormat } from './Format';
 import { KindColumns, type KindCell } from './KindColumns';
 import { KindMoves } from './KindMoves';
 import { KIND_LOOKS } from './kinds';
+import { useTranslate } from './Translation';
 import { Card, SPREAD } from './ui/Card';
 import { useIsShortScreen, usePalette, useTextScale } from './ui/Display';
 import { View } from './ui/host';
@@ -17,7 +18,6 @@ import { Icon } from './ui/Icon';
 import { ChevronRight } from './ui/icons';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
-import { useWords } from './Words';
 
 const FLATTEST_BAR = 4;
 
@@ -45,7 +45,7 @@ export function Breakdown({
   onOpen,
   testIDPrefix,
 }: BreakdownProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const palette = usePalette();
   const scale = useTextScale();

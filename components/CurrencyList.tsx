@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { searchCurrencies } from '@/domain/currency';
 import { cn } from '@/utils/cn';
 
+import { useTranslate } from './Translation';
 import { Input } from './ui/Field';
 import { View } from './ui/host';
 import { Icon } from './ui/Icon';
@@ -11,7 +12,6 @@ import { PageList } from './ui/Page';
 import { NO_TAB_STOP } from './ui/platform';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
-import { useWords } from './Words';
 
 /** Listed first, after the current one, since most people need one of them. */
 const WIDELY_USED = ['USD', 'EUR', 'GBP', 'JPY'];
@@ -23,7 +23,7 @@ export function CurrencyList({
   value: string;
   onChange(code: string): void;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const [query, setQuery] = useState('');
   const [first] = useState([value, ...WIDELY_USED]);
   const found = useMemo(() => {

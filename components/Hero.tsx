@@ -5,13 +5,13 @@ import type { Totals } from '@/domain/totals';
 import { cn } from '@/utils/cn';
 
 import { Amount, AmountSentence } from './Amount';
+import { useTranslate } from './Translation';
 import { Card, GradientCard } from './ui/Card';
 import { usePageWidth } from './ui/Display';
 import { View } from './ui/host';
 import { Icon, type IconColor } from './ui/Icon';
 import { TrendingDown, TrendingUp } from './ui/icons';
 import { Text } from './ui/Text';
-import { useWords } from './Words';
 
 interface HeroNote {
   text: string;
@@ -65,7 +65,7 @@ interface HeroProps {
 
 /** The net worth. A negative one is red, which coral would swallow, so it gets a plain card. */
 export function Hero({ totals, pill, caption, testIDPrefix = '' }: HeroProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const room = usePageWidth() - 2 * PADDING;
   const onGradient = totals.netWorth >= 0n;
   const ink = onGradient ? 'text-white' : 'text-ink';

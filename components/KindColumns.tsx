@@ -3,12 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { sideOf, type Kind } from '@/domain/kind';
 
 import { KindTile } from './kinds';
+import { useTranslate } from './Translation';
 import { Spread } from './ui/Card';
 import { usePageWidth, useTextScale } from './ui/Display';
 import { View } from './ui/host';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
-import { useWords } from './Words';
 
 /** The card around the columns has this much padding at each side. */
 const CARD_PADDING = 6;
@@ -43,7 +43,7 @@ const isOther = ({ kind }: KindCell): boolean => kind === 'other_asset' || kind 
 
 /** One side's kinds in equal columns, with "other" in a line beneath. Where the columns would be too narrow, all of them stack. */
 export function KindColumns({ cells, onPress, testIDPrefix }: KindColumnsProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const scale = useTextScale();
   const main = cells.filter((cell) => !isOther(cell));
   const width = (usePageWidth() - 2 * CARD_PADDING) / main.length;

@@ -4,7 +4,7 @@ import type { KindMove } from '@/domain/comparison';
 
 import { AmountSentence } from './Amount';
 import { useFormat } from './Format';
-import { useWords } from './Words';
+import { useTranslate } from './Translation';
 
 /** Says why one kind fell and another rose, where an account changed from the one to the other. */
 export function KindMoves({
@@ -14,7 +14,7 @@ export function KindMoves({
   moves: readonly KindMove[];
   className?: string;
 }): ReactNode {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   return moves.map(({ accountId, name, from, to, balance }) => (
     <AmountSentence key={accountId} variant="caption" className={className} testID="kind-move">

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { useTranslate } from './Translation';
 import { Button } from './ui/Button';
 import { Card } from './ui/Card';
 import { EmptyState } from './ui/EmptyState';
 import { Crown, Lock } from './ui/icons';
 import { Notice } from './ui/Notice';
-import { useWords } from './Words';
 
 interface LockedProps {
   onUnlock(): void;
@@ -15,7 +15,7 @@ export function LockedFeature({
   feature,
   onUnlock,
 }: LockedProps & { feature: 'charts' | 'compare' | 'reminders' }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <Card className="rounded-3xl py-0">
       <EmptyState glyph={Lock} title={t(`locked.${feature}.title`)} body={t(`locked.${feature}.body`)}>
@@ -26,7 +26,7 @@ export function LockedFeature({
 }
 
 export function LockedHistory({ count, onUnlock }: LockedProps & { count: number }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <Notice glyph={Lock} title={t('history.lockedTitle', { count })} body={t('history.lockedBody')}>
       <Button small label={t('locked.unlock')} onPress={onUnlock} testID="unlock" />

@@ -3,8 +3,8 @@ import type { TextInput } from 'react-native';
 
 import { NOTE_LIMIT, noteTooLong } from '@/domain/text';
 
+import { useTranslate } from './Translation';
 import { Field, Input } from './ui/Field';
-import { useWords } from './Words';
 
 interface NoteFieldProps {
   ref?: Ref<TextInput>;
@@ -14,7 +14,7 @@ interface NoteFieldProps {
 }
 
 export function NoteField({ ref, value, testID, onChange }: NoteFieldProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const error = noteTooLong(value) ? t('fields.noteTooLong', { limit: NOTE_LIMIT }) : null;
   return (
     <Field label={t('fields.note')} error={error} errorTestID={`${testID}-error`}>

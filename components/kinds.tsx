@@ -6,6 +6,7 @@ import type { Money } from '@/domain/money';
 import { cn } from '@/utils/cn';
 
 import { Amount } from './Amount';
+import { useTranslate } from './Translation';
 import { Spread } from './ui/Card';
 import { Radios, Segmented } from './ui/Choice';
 import { Field } from './ui/Field';
@@ -25,7 +26,6 @@ import {
   type Glyph,
 } from './ui/icons';
 import { Text } from './ui/Text';
-import { useWords } from './Words';
 
 export const KIND_LOOKS: Record<Kind, { glyph: Glyph; hue: Hue }> = {
   cash: { glyph: Banknote, hue: 'green' },
@@ -59,7 +59,7 @@ export const KindHeading = memo(function KindHeading({
   kind: Kind;
   total: Money;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <Spread className="pb-2 pt-3">
       <Text variant="label" level={2} className="text-sm">
@@ -72,7 +72,7 @@ export const KindHeading = memo(function KindHeading({
 
 /** The side, then the kinds of that side. Going back to a side gives the kind that it was left at. */
 export function KindPicker({ value, onChange }: { value: Kind; onChange(kind: Kind): void }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const side = sideOf(value);
   const [leftAt, setLeftAt] = useState<Kind>();
   function changeSide(chosen: Side): void {

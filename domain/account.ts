@@ -61,7 +61,7 @@ export const currentFactor = ({ factor, kind, balance }: Account): Factor | null
   factor && suitsKind(factor, kind) ? factorAt(factor, balance) : null;
 
 /** Differs once there is newer word on the account's balance. */
-export const stampOf = ({ kind, balance, balanceAsOf, archived, factor }: Account): string =>
+export const balanceVersionOf = ({ kind, balance, balanceAsOf, archived, factor }: Account): string =>
   [sideOf(kind), balance, balanceAsOf, Number(archived), ...(factor ? [factor.mode, factor.value] : [])].join(
     ' ',
   );

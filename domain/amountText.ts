@@ -10,7 +10,7 @@ export interface NumberSeparators {
 
 /** What a field's text is read against. */
 export interface AmountRules {
-  marks: NumberSeparators;
+  separators: NumberSeparators;
   currency: string;
   quantity: Quantity;
 }
@@ -56,11 +56,11 @@ export const isSum = (text: string): boolean => partsOf(text).length > 1;
  * The last mark is the decimal mark, unless it repeats or is the region's grouping mark: that one groups
  * before three digits, and always in a currency without minor units.
  */
-function decimalMarkOf(body: string, { marks, currency }: AmountRules): string | null {
+function decimalMarkOf(body: string, { separators, currency }: AmountRules): string | null {
   const [, mark, tail] = /([.,٫])(\d*)$/.exec(body) ?? [];
   if (mark === undefined || body.indexOf(mark) !== body.lastIndexOf(mark)) return null;
   const groups = !hasMinorUnits(currency) || (tail?.length === 3 && isWellGrouped(body));
-  return mark === marks.group && groups ? null : mark;
+  return mark === separators.group && groups ? null : mark;
 }
 
 /** An exact value. The denominator is positive. */
@@ -86,7 +86,7 @@ function readTerm(text: string, rules: AmountRules, places: number): Fraction | 
   if (!bare.labels.every((label) => canMean(label, rules.currency))) return 'otherCurrency';
   if (digits.fraction.length > places) return places === TERM_PLACES ? 'termTooFine' : 'tooManyDecimals';
   // `1,234` where the comma is neither of the region's marks could be a thousand or just over one.
-  if (mark !== null && mark !== rules.marks.decimal && isWellGrouped(bare.body)) return 'notANumber';
+  if (mark !== null && mark !== rules.separators.decimal && isWellGrouped(bare.body)) return 'notANumber';
   const numerator = BigInt(digits.whole + digits.fraction);
   return bare.negative && numerator > 0n ? 'negative' : [numerator, tenTo(digits.fraction.length)];
 }
@@ -132,8 +132,8 @@ export function parseAmount(text: string, rules: AmountRules): ParsedAmount {
 }
 
 /** A value as a field holds it while it is edited: no grouping marks, and no zero fraction. */
-export function plainText(value: bigint, { marks, quantity }: AmountRules): string {
+export function plainText(value: bigint, { separators, quantity }: AmountRules): string {
   return toDecimal(value, PLACES[quantity])
     .replace(quantity === 'money' ? /\.00$/ : /\.?0+$/, '')
-    .replace('.', marks.decimal);
+    .replace('.', separators.decimal);
 }

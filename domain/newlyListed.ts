@@ -4,14 +4,14 @@ import type { AccountSpans } from './movement';
 import type { SnapshotLine } from './snapshot';
 
 /** After `from`, and up to `to` or, without that, up to the live balances. */
-export interface Stretch {
+export interface DateRange {
   from: Day;
   to?: Day;
 }
 
-/** The first balances that fall in the stretch. Until a snapshot holds an account, its live balance is its first. */
+/** The first balances that fall in the range. Until a snapshot holds an account, its live balance is its first. */
 export const newlyListedIn = (
-  { from, to }: Stretch,
+  { from, to }: DateRange,
   alreadyHad: readonly string[],
   spans: AccountSpans,
   liveLines: readonly SnapshotLine[],

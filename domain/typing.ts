@@ -30,11 +30,12 @@ export function beginTyping(held: string, rules: AmountRules): Typing {
   return { text, isUntouched: true, selection: { start: 0, end: text.length } };
 }
 
-const ungrouped = (text: string, { marks }: AmountRules): string => text.split(marks.group).join('');
+const ungrouped = (text: string, { separators }: AmountRules): string =>
+  text.split(separators.group).join('');
 
 /** Whether the region's grouping mark is in the text, and only groups. */
 function isGrouped(text: string, rules: AmountRules): boolean {
-  if (!text.includes(rules.marks.group)) return false;
+  if (!text.includes(rules.separators.group)) return false;
   const { amount } = parseAmount(text, rules);
   return amount !== undefined && amount === parseAmount(ungrouped(text, rules), rules).amount;
 }
@@ -54,7 +55,7 @@ export function pressKey(typing: Typing, key: Key, rules: AmountRules, selected?
 
   if (/\d/.test(key)) return withCaret(before + key, after);
   if (key === 'decimal') {
-    const { decimal } = rules.marks;
+    const { decimal } = rules.separators;
     const term = `${before.split(OPERATOR).at(-1)}${after.split(OPERATOR)[0]}`;
     if (term.includes(decimal)) return withCaret(before, after);
     return withCaret(before + (/\d$/.test(before) ? '' : '0') + decimal, after);

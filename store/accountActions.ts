@@ -6,7 +6,7 @@ import {
   moveWithinKind,
   newAccount,
   nextSortOrder,
-  stampOf,
+  balanceVersionOf,
   type Account,
   type AccountEdit,
   type AccountFields,
@@ -49,7 +49,8 @@ function withTraits(settings: Settings, id: string, { isLiquid, wasAlreadyHad }:
 
 function editChange(state: AppState, seen: Account, edit: AccountEdit): Change | Refusal {
   const account = state.accounts.find(({ id }) => id === seen.id);
-  if (!account || (edit.balance !== undefined && stampOf(account) !== stampOf(seen))) return 'stale';
+  if (!account || (edit.balance !== undefined && balanceVersionOf(account) !== balanceVersionOf(seen)))
+    return 'stale';
   if (!isValidEdit(edit)) return 'invalid';
   if (account.archived && edit.archived === false && !hasRoomFor(state, 1)) return 'locked';
   return {

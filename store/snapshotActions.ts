@@ -26,7 +26,7 @@ export interface SnapshotRequest {
   key: string;
   draft: SnapshotDraft;
   /** The separators that its amounts were typed with. */
-  marks: NumberSeparators;
+  separators: NumberSeparators;
   /** Without it, a date that has a snapshot is refused. */
   replace: boolean;
   /** Typed amounts go to the Dashboard even where that has newer ones, if this will be the newest snapshot. */
@@ -49,7 +49,7 @@ export interface SnapshotActions {
 
 function snapshotChange(
   { accounts, snapshots, settings, drafts, now }: AppState,
-  { key, draft: sent, marks, replace, sendsHeldBack = false }: SnapshotRequest,
+  { key, draft: sent, separators, replace, sendsHeldBack = false }: SnapshotRequest,
   plan: SheetPlan,
   sourceLines: LinesBySnapshot,
   newId: () => string,
@@ -60,7 +60,7 @@ function snapshotChange(
   const { rows, draft, droppedRows, droppedNote } = resumeDraft(sent, plan, starting);
   if (droppedRows.length > 0 || droppedNote !== null) return 'stale';
 
-  const rules = { marks, currency, quantity: 'money' } as const;
+  const rules = { separators, currency, quantity: 'money' } as const;
   const entries = allowedRows(rows, plan).map((row) =>
     readEntry(row, draft.rows[row.accountId], rules, plan),
   );

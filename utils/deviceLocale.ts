@@ -6,7 +6,7 @@ import { type TimeZone } from '@/domain/zone';
 /** How this device writes numbers, dates and times. */
 export interface DeviceLocale {
   /** Printing and parsing both use these. On iOS they follow the Region, and may disagree with the language. */
-  marks: NumberSeparators;
+  separators: NumberSeparators;
   /** 12,34,567 rather than 1,234,567. */
   groupsInLakhs: boolean;
   /** The app's language with the device's region: English month names, in the local order. */
@@ -17,7 +17,7 @@ export interface DeviceLocale {
   zone: TimeZone;
 }
 
-function marksOf({ decimalSeparator, digitGroupingSeparator }: Locale): NumberSeparators {
+function separatorsOf({ decimalSeparator, digitGroupingSeparator }: Locale): NumberSeparators {
   const decimal = decimalSeparator === ',' ? ',' : '.';
   // DM Sans has no narrow no-break space. Amounts print in Latin digits, so Arabic marks give way too.
   const group = digitGroupingSeparator?.replace(/\s/, '\u00a0') ?? '';
@@ -28,7 +28,7 @@ function marksOf({ decimalSeparator, digitGroupingSeparator }: Locale): NumberSe
 export function describeLocale(locale: Locale, calendar: Calendar, zone: TimeZone): DeviceLocale {
   const region = locale.regionCode ?? '';
   return {
-    marks: marksOf(locale),
+    separators: separatorsOf(locale),
     zone,
     groupsInLakhs: region === 'IN',
     dateTag: /^[A-Z]{2}$/.test(region) ? `en-${region}` : 'en',

@@ -52,7 +52,7 @@ export function createFormat(locale: DeviceLocale, currency: string, isHidden = 
     ...dateFormat(locale),
     locale,
     currency,
-    rules: { marks: locale.marks, currency, quantity: 'money' },
+    rules: { separators: locale.separators, currency, quantity: 'money' },
     revealed: () => (isHidden ? createFormat(locale, currency) : format),
     inCurrency: (code) => createFormat(locale, code, isHidden),
     signed,

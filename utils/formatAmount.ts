@@ -47,9 +47,12 @@ export function masked(format: AmountFormat): AmountFormat {
   return { ...format, amount: mask, round: mask, fine: mask, compact: mask };
 }
 
-export function amountFormat({ marks, groupsInLakhs }: DeviceLocale, hasMinorUnits: boolean): AmountFormat {
+export function amountFormat(
+  { separators, groupsInLakhs }: DeviceLocale,
+  hasMinorUnits: boolean,
+): AmountFormat {
   const boundary = groupsInLakhs ? /\B(?=(?:\d\d)*\d{3}$)/g : /\B(?=(?:\d{3})+$)/g;
-  const grouped = (whole: string | number): string => String(whole).replace(boundary, marks.group);
+  const grouped = (whole: string | number): string => String(whole).replace(boundary, separators.group);
 
   /** Prints `scaled / 10^places`, with its trailing zeros dropped down to `kept` decimals. */
   function decimal(scaled: bigint, places: number, kept = 0): string {
@@ -57,7 +60,9 @@ export function amountFormat({ marks, groupsInLakhs }: DeviceLocale, hasMinorUni
     const point = digits.length - places;
     const fraction = digits.slice(point).replace(/0+$/, '').padEnd(kept, '0');
     return (
-      (scaled < 0n ? MINUS : '') + grouped(digits.slice(0, point)) + (fraction && marks.decimal + fraction)
+      (scaled < 0n ? MINUS : '') +
+      grouped(digits.slice(0, point)) +
+      (fraction && separators.decimal + fraction)
     );
   }
 

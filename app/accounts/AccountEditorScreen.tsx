@@ -3,8 +3,9 @@ import type { TextInput } from 'react-native';
 
 import { KeypadFooter } from '@/components/keypad/KeypadFooter';
 import { KeypadResult } from '@/components/keypad/KeypadResult';
-import { usePad } from '@/components/keypad/pad';
+import { useKeypad } from '@/components/keypad/useKeypad';
 import { NoteField } from '@/components/NoteField';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { usePageWidth } from '@/components/ui/Display';
 import { FormScroll } from '@/components/ui/FormScroll';
@@ -12,7 +13,6 @@ import { View } from '@/components/ui/host';
 import { Archive, Trash } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { useWords } from '@/components/Words';
 import { useFrozenWhile } from '@/hooks/useFrozenWhile';
 import { useAppState } from '@/hooks/useTracker';
 import type { Outcome } from '@/store/core';
@@ -28,7 +28,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { useFormExit } from '../navigation/useFormExit';
 
 export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountEditor'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const removal = useAccountRemoval();
   const { accountId, kind = 'cash', date } = route.params ?? {};
   const [outcome, setOutcome] = useState<Outcome>();
@@ -43,13 +43,13 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
   const isNewcomer = useAppState(({ position: { last, baseline } }) =>
     accountId ? baseline?.lines.every((line) => line.accountId !== accountId) : last !== undefined,
   );
-  const pad = usePad({ fields: form.fields, read: form.field, write: form.type });
+  const keypad = useKeypad({ fields: form.fields, read: form.field, write: form.type });
 
   function isValid(): boolean {
     const invalid = form.check();
     if (invalid === 'name' || invalid === 'note')
       (invalid === 'name' ? nameInput : noteInput).current?.focus();
-    else if (invalid) pad.enter(invalid);
+    else if (invalid) keypad.enter(invalid);
     return !invalid;
   }
 
@@ -71,12 +71,12 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
           form={form}
           isNew={!account}
           onKind={(chosen) => {
-            pad.leave();
+            keypad.leave();
             form.choose({ kind: chosen });
           }}
-          onNext={() => pad.enter(form.fields[0])}
+          onNext={() => keypad.enter(form.fields[0])}
         />
-        <BalanceCard account={account} date={date} form={form} pad={pad} onSubmit={save} />
+        <BalanceCard account={account} date={date} form={form} keypad={keypad} onSubmit={save} />
         {(isNewcomer || form.initialValues.wasAlreadyHad) && (
           <AlreadyHadSwitch
             on={form.values.wasAlreadyHad}
@@ -120,12 +120,12 @@ export function AccountEditorScreen({ navigation, route }: ScreenProps<'AccountE
         {account && <AccountHistory account={account} />}
       </FormScroll>
       <KeypadFooter
-        pad={pad}
+        keypad={keypad}
         fields={form.fields}
         error={failureText(outcome)}
         save={{ onPress: save, busy, testID: 'account-save' }}
       >
-        <KeypadResult pad={pad} room={usePageWidth()} />
+        <KeypadResult keypad={keypad} room={usePageWidth()} />
       </KeypadFooter>
     </Page>
   );

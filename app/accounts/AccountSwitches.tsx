@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { useTranslate } from '@/components/Translation';
 import { SwitchLabel, SwitchRow } from '@/components/ui/Choice';
-import { useWords } from '@/components/Words';
 import { sideOf } from '@/domain/kind';
 import { isLiquidByDefault } from '@/domain/liquid';
 
 import type { AccountForm } from './useAccountForm';
 
 export function LiquidSwitch({ form }: { form: AccountForm }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { kind, isLiquid } = form.values;
   const usual = isLiquidByDefault(kind);
   const isOn = isLiquid ?? usual;
@@ -32,7 +32,7 @@ export function AlreadyHadSwitch({
   count?: number;
   onChange(on: boolean): void;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <SwitchRow on={on} onPress={() => onChange(!on)} testID="account-already-had">
       <SwitchLabel title={t('account.alreadyHad', { count })} hint={t('account.alreadyHadHint')} />

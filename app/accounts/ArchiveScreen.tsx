@@ -3,20 +3,20 @@ import type { ReactElement } from 'react';
 import { Amount } from '@/components/Amount';
 import { KindTile } from '@/components/kinds';
 import { RowBody } from '@/components/Row';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { Archive } from '@/components/ui/icons';
 import { Page, PageList } from '@/components/ui/Page';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/components/Words';
 import { useAppState } from '@/hooks/useTracker';
 
 import { useAccountRemoval } from './useAccountRemoval';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ArchiveScreen({ navigation }: ScreenProps<'Archive'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { bringBack } = useAccountRemoval();
   const archived = useAppState((state) => state.accounts).filter((account) => account.archived);
   return (

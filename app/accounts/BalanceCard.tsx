@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { Amount, AmountSentence, toneOf } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { AmountField, fitsField } from '@/components/keypad/AmountField';
-import { useFieldInUse, type Pad } from '@/components/keypad/pad';
+import { useFieldInUse, type Keypad } from '@/components/keypad/useKeypad';
+import { useTranslate } from '@/components/Translation';
 import { Card } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Choice';
-import { useIsCramped, usePageWidth, useTextScale } from '@/components/ui/Display';
+import { useShouldStack, usePageWidth, useTextScale } from '@/components/ui/Display';
 import { ErrorLine, Field } from '@/components/ui/Field';
 import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import type { Day } from '@/domain/day';
 import { allowsUnits, type FactorMode, type Figure } from '@/domain/factor';
@@ -32,14 +32,14 @@ interface BalanceCardProps {
   account?: Account;
   date?: Day;
   form: AccountForm;
-  pad: Pad;
+  keypad: Keypad;
   onSubmit(): void;
 }
 
 /** An error shows at once, but for those that every entry passes through: an empty field, and a share of 0. */
-function useError({ form, pad }: BalanceCardProps): (id: BalanceField) => string | undefined {
+function useError({ form, keypad }: BalanceCardProps): (id: BalanceField) => string | undefined {
   const format = useFormat();
-  const inUse = useFieldInUse(pad);
+  const inUse = useFieldInUse(keypad);
   return (id) => {
     const error = form.balance.errors[id];
     const mayPass = error === 'empty' || (error === 'notAShare' && id === inUse);
@@ -48,8 +48,8 @@ function useError({ form, pad }: BalanceCardProps): (id: BalanceField) => string
 }
 
 function Figures(props: BalanceCardProps & { mode: FactorMode }): ReactElement {
-  const { mode, form, pad, onSubmit } = props;
-  const t = useWords();
+  const { mode, form, keypad, onSubmit } = props;
+  const t = useTranslate();
   const format = useFormat();
   const errorOf = useError(props);
   const room = usePageWidth() - 2 * CARD_PADDING;
@@ -57,12 +57,12 @@ function Figures(props: BalanceCardProps & { mode: FactorMode }): ReactElement {
   const resting = (figure: Figure): string => format.field(form.field(`${mode}.${figure}`));
   const fitsSideBySide = [A_THIRD, resting('value'), resting('price')].every((text) => fitsField(text, half));
   // No field moves while it is typed in.
-  const isStacked = useFrozenWhile(useIsCramped() || !fitsSideBySide, useFieldInUse(pad) !== undefined);
+  const isStacked = useFrozenWhile(useShouldStack() || !fitsSideBySide, useFieldInUse(keypad) !== undefined);
   const width = isStacked ? room : half;
   const field = (figure: Figure): ReactElement => (
     <Field label={t(`factor.${mode}.${figure}`)}>
       <AmountField
-        pad={pad}
+        keypad={keypad}
         id={`${mode}.${figure}`}
         label={t(`factor.${mode}.${figure}`)}
         resting={resting(figure)}
@@ -90,8 +90,8 @@ function Figures(props: BalanceCardProps & { mode: FactorMode }): ReactElement {
 
 /** The editor's large amount: typed as it is, or the product of two figures. */
 export function BalanceCard(props: BalanceCardProps): ReactElement {
-  const { account, date, form, pad, onSubmit } = props;
-  const t = useWords();
+  const { account, date, form, keypad, onSubmit } = props;
+  const t = useTranslate();
   const format = useFormat();
   const error = useError(props)('amount');
   const room = usePageWidth() - 2 * CARD_PADDING;
@@ -116,7 +116,7 @@ export function BalanceCard(props: BalanceCardProps): ReactElement {
       </Text>
       {mode === 'amount' ? (
         <AmountField
-          pad={pad}
+          keypad={keypad}
           id={mode}
           label={label}
           resting={format.field(form.field(mode))}
@@ -163,7 +163,7 @@ export function BalanceCard(props: BalanceCardProps): ReactElement {
         }))}
         value={mode}
         onChange={(chosen) => {
-          pad.leave();
+          keypad.leave();
           form.choose({ mode: chosen });
         }}
       />

@@ -4,11 +4,11 @@ import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { LockedHistory } from '@/components/Locked';
 import { FigureLine, SectionLabel } from '@/components/Row';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Pending } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
-import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import { pairOf } from '@/domain/comparison';
 import { onSameSide, worthOf } from '@/domain/kind';
@@ -45,7 +45,7 @@ function runsOf(points: readonly Point[], shown: number): Run[] {
 }
 
 const Line = memo(function Line({ newest, oldest, before }: Run): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const { a, b, side } = pairOf(before, oldest);
   const to = format.day(newest.date);
@@ -68,7 +68,7 @@ interface BalanceHistoryProps extends ReturnType<typeof usePaging> {
 
 /** A balance at each snapshot that the tier may see, newest first. */
 export function BalanceHistory({ title, loaded, shown, onMore }: BalanceHistoryProps): ReactNode {
-  const t = useWords();
+  const t = useTranslate();
   const navigator = useNavigator();
   const { visible, lockedCount } = useTimeline();
   const points = loaded.value;
@@ -93,7 +93,7 @@ export function BalanceHistory({ title, loaded, shown, onMore }: BalanceHistoryP
 }
 
 export const AccountHistory = memo(function AccountHistory({ account }: { account: Account }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const history = useAccountHistory(account.id);
   const onItsSide = useMemo(
     () => history.value?.filter((point) => onSameSide(point, account)),

@@ -4,13 +4,13 @@ import { AccessibilityInfo } from 'react-native';
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { ROW_CARD, RowBody, SectionLabel } from '@/components/Row';
+import { useTranslate } from '@/components/Translation';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Spread } from '@/components/ui/Card';
 import { View } from '@/components/ui/host';
 import { ChevronDown, ChevronUp } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import { factorAt } from '@/domain/factor';
 import type { Kind } from '@/domain/kind';
@@ -33,7 +33,7 @@ function ReorderRow({
   index: number;
   total: number;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const report = useReport();
   const { id, name } = account;
@@ -67,7 +67,7 @@ function ReorderRow({
 }
 
 export const KindAccounts = memo(function KindAccounts({ kind }: { kind: Kind }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const navigator = useNavigator();
   const [isReordering, setReordering] = useState(false);

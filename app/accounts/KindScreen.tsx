@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { useTranslate } from '@/components/Translation';
 import { Page, PageScroll } from '@/components/ui/Page';
-import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { monthsUpTo } from '@/domain/position';
 import { useKindHistory } from '@/hooks/useKindHistory';
@@ -13,7 +13,7 @@ import { Equity, KindSummary } from './KindSummary';
 import type { ScreenProps } from '../navigation/routes';
 
 export function KindScreen({ navigation, route }: ScreenProps<'Kind'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { kind } = route.params;
   const paging = usePaging();
   const { visible } = useTimeline();

@@ -5,12 +5,12 @@ import { useFormat } from '@/components/Format';
 import { KindMoves } from '@/components/KindMoves';
 import { KindTile } from '@/components/kinds';
 import { FigureLine } from '@/components/Row';
+import { useTranslate } from '@/components/Translation';
 import { Bar } from '@/components/ui/Bar';
 import { Card } from '@/components/ui/Card';
 import { usePageWidth } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { kindMoves } from '@/domain/comparison';
 import type { Day } from '@/domain/day';
 import { sideOf, type Kind } from '@/domain/kind';
@@ -40,7 +40,7 @@ function MovedSince({ kind, date }: { kind: Kind; date: Day }): ReactElement {
 
 /** A kind's total, its share of its side now and then, and its last twelve months. */
 export function KindSummary({ kind, history }: { kind: Kind; history?: readonly KindPoint[] }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const today = useAppState((state) => state.today);
   const { byKind } = usePosition();
@@ -82,7 +82,7 @@ export function KindSummary({ kind, history }: { kind: Kind; history?: readonly 
 
 /** What is left of the real estate after the mortgages. */
 export function Equity(): ReactNode {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const { real_estate: value = 0n, mortgage = 0n } = usePosition().byKind;
   if (mortgage === 0n) return null;

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import { KindPicker, KindTile } from '@/components/kinds';
+import { useTranslate } from '@/components/Translation';
 import { pillBox } from '@/components/ui/Choice';
 import { ErrorLine, Field, Input } from '@/components/ui/Field';
 import { View } from '@/components/ui/host';
@@ -9,7 +10,6 @@ import { Icon } from '@/components/ui/Icon';
 import { ChevronDown, ChevronUp } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/components/Words';
 import type { Kind } from '@/domain/kind';
 import { cn } from '@/utils/cn';
 
@@ -25,7 +25,7 @@ interface NameAndKindProps {
 
 /** A new account shows side and kind up front. An existing one folds them away, to leave room for its balance. */
 export function NameAndKind({ ref, form, isNew, onKind, onNext }: NameAndKindProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const [isUnfolded, setUnfolded] = useState(false);
   const { name, kind } = form.values;
   const error = form.touched.name ? form.errors.name : undefined;

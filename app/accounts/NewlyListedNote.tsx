@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 
 import { AmountSentence } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
-import { useWords } from '@/components/Words';
+import { useTranslate } from '@/components/Translation';
 import type { Money } from '@/domain/money';
-import type { Stretch } from '@/domain/newlyListed';
+import type { DateRange } from '@/domain/newlyListed';
 import type { SnapshotLine } from '@/domain/snapshot';
 import { totalsOf } from '@/domain/totals';
 import { useNewlyListed } from '@/hooks/useNewlyListed';
 
-interface NewlyListedNoteProps extends Stretch {
+interface NewlyListedNoteProps extends DateRange {
   /** The figure whose change it explains, if that is not net worth. */
   figureOf?(lines: readonly SnapshotLine[]): Money;
   className?: string;
@@ -18,7 +18,7 @@ interface NewlyListedNoteProps extends Stretch {
 
 /** Stands under a change, and names the part of it that the user already had. */
 export function NewlyListedNote({ from, to, figureOf, ...props }: NewlyListedNoteProps): ReactNode {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const lines = useNewlyListed({ from, to }) ?? [];
   const amount = figureOf ? figureOf(lines) : totalsOf(lines).netWorth;

@@ -3,9 +3,9 @@ import { memo, type ReactNode } from 'react';
 import { AmountSentence, toneOf } from '@/components/Amount';
 import { Trend } from '@/components/charts/Trend';
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { usePageWidth } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
-import { useWords } from '@/components/Words';
 import { sideOf } from '@/domain/kind';
 import { useAppState } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
@@ -22,7 +22,7 @@ export const PeriodTrend = memo(function PeriodTrend({
   title: string;
   period: readonly Point[];
 }): ReactNode {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const width = usePageWidth() - 2 * CARD_PADDING;
   const hasCharts = useAppState((state) => state.access.charts);

@@ -1,8 +1,8 @@
 import { useFormik, type FormikErrors, type FormikProps } from 'formik';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { useConfirm } from '@/components/ui/Confirm';
-import { useWords } from '@/components/Words';
 import type { Account, AccountEdit } from '@/domain/account';
 import { plainText } from '@/domain/amountText';
 import type { Day } from '@/domain/day';
@@ -53,7 +53,7 @@ export interface AccountForm extends FormikProps<AccountValues> {
 
 /** `date` is the day that a new account's balance is for, if that is not today. */
 export function useAccountForm(account: Account | undefined, firstKind: Kind, date?: Day): AccountForm {
-  const t = useWords();
+  const t = useTranslate();
   const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();

@@ -1,7 +1,7 @@
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { useConfirm } from '@/components/ui/Confirm';
 import { Archive, Trash } from '@/components/ui/icons';
-import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import { worthOf } from '@/domain/kind';
 import { abs } from '@/domain/money';
@@ -23,7 +23,7 @@ interface AccountRemoval {
 }
 
 export function useAccountRemoval(): AccountRemoval {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const format = useFormat();
   const confirm = useConfirm();

@@ -5,11 +5,11 @@ import { Amount, AmountSentence, toneOf } from '@/components/Amount';
 import { Plot, type Series } from '@/components/charts/Plot';
 import { PointStepper } from '@/components/charts/PointStepper';
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Card } from '@/components/ui/Card';
 import { usePageWidth } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import type { Snapshot } from '@/domain/snapshot';
 
@@ -20,7 +20,7 @@ const CARD_PADDING = 16;
 
 /** Takes at least two snapshots, oldest first. Both charts mark the same one. */
 export function ChartCards({ snapshots }: { snapshots: readonly Snapshot[] }): ReactNode {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const width = usePageWidth() - 2 * CARD_PADDING;
   const [chosenDate, setChosenDate] = useState<Day>();

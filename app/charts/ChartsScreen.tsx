@@ -3,13 +3,13 @@ import { Path, Svg } from 'react-native-svg';
 
 import { RangeChoice } from '@/components/charts/RangeChoice';
 import { LockedFeature } from '@/components/Locked';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { usePalette } from '@/components/ui/Display';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { ArrowLeftRight, Camera, ChartLine, ChartPie } from '@/components/ui/icons';
 import { PageScroll, TabPage, TabTitle } from '@/components/ui/Page';
-import { useWords } from '@/components/Words';
 import { lastMonths } from '@/domain/period';
 import { useAppState, useTimeline } from '@/hooks/useTracker';
 
@@ -36,7 +36,7 @@ function LockedPreview(): ReactElement {
 }
 
 function Charts(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const navigator = useNavigator();
   const startSnapshot = useStartSnapshot();
   const all = useTimeline().visible;
@@ -73,7 +73,7 @@ function Charts(): ReactElement {
 }
 
 export function ChartsScreen(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const isUnlocked = useAppState((state) => state.access.charts);
   return (
     <TabPage>

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { FigureLine } from '@/components/Row';
+import { useTranslate } from '@/components/Translation';
 import { Spread } from '@/components/ui/Card';
 import { usePalette } from '@/components/ui/Display';
 import { Pending } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { KINDS_OF, type Side } from '@/domain/kind';
 import type { Snapshot } from '@/domain/snapshot';
 import { kindTotalsOf } from '@/domain/totals';
@@ -19,7 +19,7 @@ export const SIDE_COLORS = { asset: 'green', liability: 'loss' } as const;
 
 /** The marked snapshot's two totals, each with its kinds. It changes all at once, when the kinds are there. */
 export function Readout({ snapshot }: { snapshot: Snapshot }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const palette = usePalette();
   const loaded = useSnapshotPair(snapshot);

@@ -2,12 +2,12 @@ import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { LockedFeature } from '@/components/Locked';
+import { useTranslate } from '@/components/Translation';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState, Pending } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { ArrowLeftRight } from '@/components/ui/icons';
 import { Page, PageList, PageScroll } from '@/components/ui/Page';
-import { useWords } from '@/components/Words';
 import { compareAccounts, compareKinds } from '@/domain/comparison';
 import type { FullSnapshot, Snapshot } from '@/domain/snapshot';
 import { unlockedSnapshots } from '@/domain/timeline';
@@ -35,7 +35,7 @@ const itemsOf = (a: FullSnapshot, b: FullSnapshot, t: TFunction): Item[] => [
 ];
 
 function Table({ start }: { start: [Snapshot, Snapshot] }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const [[a, b], setPair] = useState(start);
   const loaded = useSnapshotPair(a, b);
   const [fullA, fullB] = loaded.value ?? [];
@@ -77,7 +77,7 @@ function Table({ start }: { start: [Snapshot, Snapshot] }): ReactElement {
 }
 
 export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const isUnlocked = useAppState((state) => state.access.compare);
   const timeline = useTimeline();
   const snapshots = unlockedSnapshots(timeline);

@@ -4,10 +4,10 @@ import { Amount, AmountSentence } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { KindColumns, type KindCell } from '@/components/KindColumns';
 import { KindMoves } from '@/components/KindMoves';
+import { useTranslate } from '@/components/Translation';
 import { Card } from '@/components/ui/Card';
 import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { kindMoves } from '@/domain/comparison';
 import { shownKinds, type Kind } from '@/domain/kind';
 import { permilleChange } from '@/domain/money';
@@ -17,7 +17,7 @@ import { kindTotalsOf, totalsOf } from '@/domain/totals';
 import { NewlyListedNote } from '../accounts/NewlyListedNote';
 
 function Kinds({ a, b }: { a: FullSnapshot; b: FullSnapshot }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const [inA, inB] = [kindTotalsOf(a.lines), kindTotalsOf(b.lines)];
   function cellOf(kind: Kind): KindCell {
@@ -63,7 +63,7 @@ export function CompareSummary({
   b: Snapshot;
   full?: (FullSnapshot | undefined)[];
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const permille = permilleChange(a.netWorth, b.netWorth);
   return (

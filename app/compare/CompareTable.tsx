@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { Amount, AmountSentence, toneOf, widthInEms } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { KIND_LOOKS } from '@/components/kinds';
+import { useTranslate } from '@/components/Translation';
 import { Spread } from '@/components/ui/Card';
 import { usePageWidth, usePalette, useTextScale } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import type { Pair } from '@/domain/comparison';
 import type { Kind } from '@/domain/kind';
 import { abs, permilleChange, type Money } from '@/domain/money';
@@ -56,7 +56,7 @@ export function TableHeading({
   columns: Columns;
   isFirst: boolean;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const label = (name: 'a' | 'b' | 'change', width?: number): ReactElement => (
     <Text variant="label" aria-hidden className="text-right" style={{ width }}>
       {t(`compare.${name}`)}
@@ -76,7 +76,7 @@ export function TableHeading({
 
 export function CompareRow({ row, columns }: { row: TableRow; columns: Columns }): ReactElement {
   const { name, kind, accountId, a, b, side, changedSide } = row;
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const palette = usePalette();
   const permille = permilleChange(a, b);

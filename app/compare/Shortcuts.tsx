@@ -1,8 +1,8 @@
 import { type ReactElement } from 'react';
 
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { View } from '@/components/ui/host';
-import { useWords } from '@/components/Words';
 import { aYearEarlier, yearsOf } from '@/domain/period';
 import type { Snapshot } from '@/domain/snapshot';
 import { useTimeline } from '@/hooks/useTracker';
@@ -15,7 +15,7 @@ interface ShortcutsProps {
 
 /** Each keeps the later snapshot, and measures from where its period does. */
 export function Shortcuts({ a, b, onPair }: ShortcutsProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const later = a.date > b.date ? a : b;
   const { visible } = useTimeline();
   const starts = {

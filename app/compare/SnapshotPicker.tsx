@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { ROW_CARD, RowBody } from '@/components/Row';
+import { useTranslate } from '@/components/Translation';
 import { View } from '@/components/ui/host';
 import { Sheet, SheetHeader, SheetList } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/components/Words';
 import type { Snapshot } from '@/domain/snapshot';
 import { unlockedSnapshots } from '@/domain/timeline';
 import { useTimeline } from '@/hooks/useTracker';
@@ -23,7 +23,7 @@ interface SnapshotPickerProps {
 const ROWS_ABOVE = 2;
 
 export function SnapshotPicker({ letter, value, onChange }: SnapshotPickerProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const snapshots = unlockedSnapshots(useTimeline());
   const [isOpen, setOpen] = useState(false);

@@ -4,6 +4,7 @@ import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { KindTile } from '@/components/kinds';
 import { ROW_CARD, RowBody } from '@/components/Row';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
@@ -11,7 +12,6 @@ import { Archive, ClockAlert, Trash } from '@/components/ui/icons';
 import { SwipeRow, type RowAction } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import { isStale } from '@/domain/age';
 import { hasEnded, isPaidOff, type Side } from '@/domain/kind';
@@ -23,7 +23,7 @@ import { useAccountRemoval } from '../accounts/useAccountRemoval';
 import { useNavigator } from '../navigation/routes';
 
 function Age({ account }: { account: Account }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const today = useAppState((state) => state.today);
   const stale = isStale(account, account.valuedOn, today);
@@ -56,7 +56,7 @@ export const AccountRow = memo(function AccountRow({
   side,
   showsAge,
 }: AccountRowProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const navigator = useNavigator();
   const removal = useAccountRemoval();
   const archive = (): void => void removal.archive(account);

@@ -2,12 +2,12 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 
 import { KindHeading } from '@/components/kinds';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { View } from '@/components/ui/host';
 import { Archive } from '@/components/ui/icons';
 import type { ListRef } from '@/components/ui/List';
 import { PageList, TabPage } from '@/components/ui/Page';
-import { useWords } from '@/components/Words';
 import { activeAccounts, type Account } from '@/domain/account';
 import { isAgeWorthKnowing, lastTypedOn } from '@/domain/age';
 import { pairOf } from '@/domain/comparison';
@@ -74,7 +74,7 @@ function renderItem({ item }: { item: Item }): ReactElement {
 const keyOf = (item: Item): string => item.key;
 
 function ArchiveLink(): ReactElement | null {
-  const t = useWords();
+  const t = useTranslate();
   const navigator = useNavigator();
   const total = useAppState(({ accounts }) => accounts.length - activeAccounts(accounts).length);
   if (total === 0) return null;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Spread } from '@/components/ui/Card';
 import { usePageWidth } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
 import { Eye, EyeOff } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { hourOf } from '@/domain/day';
 import { useActions, useAppState } from '@/hooks/useTracker';
 
@@ -15,7 +15,7 @@ import { useReport } from '../feedback';
 import { useNavigator } from '../navigation/routes';
 
 function HideAmounts(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const report = useReport();
   const isHidden = useAppState((state) => state.settings.amountsHidden);
@@ -34,7 +34,7 @@ function HideAmounts(): ReactElement {
 const ROOM_FOR_HEADLINE = 335;
 
 export function Greeting(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const navigator = useNavigator();
   const hour = useAppState((state) => hourOf(state.now));
   const today = useAppState((state) => state.today);

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
 import { Hero } from '@/components/Hero';
+import { useTranslate } from '@/components/Translation';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { holdSame } from '@/domain/position';
 import { useAppState, usePosition } from '@/hooks/useTracker';
 
@@ -11,7 +11,7 @@ import { NewlyListedNote } from '../accounts/NewlyListedNote';
 
 /** The change since the last snapshot or, while nothing differs from it, the change that led up to it. */
 export function LiveHero(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const today = useAppState((state) => state.today);
   const { totals, lines, last, isAtRest, baseline } = usePosition();

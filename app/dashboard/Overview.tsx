@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Breakdown } from '@/components/Breakdown';
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { Camera, ListPlus, Plus, Wallet } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { monthEnd, shiftDays } from '@/domain/day';
 import type { Side } from '@/domain/kind';
 import { useAppState, usePosition } from '@/hooks/useTracker';
@@ -32,7 +32,7 @@ import { UnfinishedCorrection, UnfinishedSnapshot } from '../snapshot/Unfinished
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 
 export function LiveBreakdown({ side }: { side: Side }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const navigator = useNavigator();
   const today = useAppState((state) => state.today);
@@ -65,7 +65,7 @@ export function LiveBreakdown({ side }: { side: Side }): ReactElement {
 }
 
 function FirstAccount(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const navigator = useNavigator();
   return (
     <Card className="rounded-3xl py-0">
@@ -102,7 +102,7 @@ function cardOf(
 
 /** All that stands above the accounts. */
 export function Overview(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const startSnapshot = useStartSnapshot();
   const hasAccounts = useAppState(({ position }) => position.active.length > 0);
   const hasSnapshots = useAppState(({ snapshots }) => snapshots.length > 0);

@@ -1,7 +1,7 @@
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { useConfirm } from '@/components/ui/Confirm';
 import { Trash } from '@/components/ui/icons';
-import { useWords } from '@/components/Words';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTracker } from '@/hooks/useTracker';
 
@@ -9,7 +9,7 @@ import { useReport } from '../feedback';
 
 /** Asks twice, then erases all data. */
 export function useErase(): () => Promise<void> {
-  const t = useWords();
+  const t = useTranslate();
   const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();

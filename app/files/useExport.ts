@@ -1,11 +1,11 @@
 import { Platform } from 'react-native';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { useChoice } from '@/components/ui/Confirm';
 import { Download } from '@/components/ui/icons';
 import { useProgress } from '@/components/ui/Progress';
 import { useNotify } from '@/components/ui/Snackbar';
-import { useWords } from '@/components/Words';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTracker } from '@/hooks/useTracker';
 import { FileError } from '@/services/files/fileError';
@@ -22,7 +22,7 @@ const DESTINATIONS = { other: 'save', yes: 'share', no: null } as const;
 
 /** Makes a backup or a CSV file, and puts it where the user says. */
 export function useExport(action: 'exportBackup' | 'exportCsv'): () => Promise<void> {
-  const t = useWords();
+  const t = useTranslate();
   const { store, actions, platform } = useTracker();
   const format = useFormat();
   const choose = useChoice();

@@ -1,8 +1,8 @@
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { useConfirm } from '@/components/ui/Confirm';
 import { Upload } from '@/components/ui/icons';
 import { useProgress } from '@/components/ui/Progress';
-import { useWords } from '@/components/Words';
 import { activeAccounts } from '@/domain/account';
 import { countNewerThan, KEPT_COPY_DAYS } from '@/domain/keptCopy';
 import { totalsOf } from '@/domain/totals';
@@ -26,7 +26,7 @@ export const describeBackup = (
 
 /** Picks a file, checks it, shows what it holds and what it replaces, then restores all of it or none. */
 export function useRestoreBackup(): () => Promise<void> {
-  const t = useWords();
+  const t = useTranslate();
   const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { AmountSentence } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Bar } from '@/components/ui/Bar';
 import { Button } from '@/components/ui/Button';
 import { Spread } from '@/components/ui/Card';
@@ -9,7 +10,6 @@ import { Target } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/components/Words';
 import { SHADOWS } from '@/constants/theme';
 import type { Day } from '@/domain/day';
 import { forecastOf, progressOf, standingOf, type Goal } from '@/domain/goal';
@@ -27,7 +27,7 @@ import { useNavigator } from '../navigation/routes';
 
 /** `500,000`, or `debt-free`. */
 export function useGoalName(): string | undefined {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const goal = useAppState((state) => state.settings.goal);
   if (!goal) return undefined;
@@ -35,7 +35,7 @@ export function useGoalName(): string | undefined {
 }
 
 function Outlook({ goal, standing }: { goal: Goal; standing: Money }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const today = useAppState((state) => state.today);
   const overrides = useAppState((state) => state.settings.liquidOverrides);
@@ -71,7 +71,7 @@ function Outlook({ goal, standing }: { goal: Goal; standing: Money }): ReactElem
 
 /** The goal's progress or, without a goal, one small link. */
 export function GoalCard(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const navigator = useNavigator();
   const goal = useAppState((state) => state.settings.goal);
@@ -117,7 +117,7 @@ export function GoalCard(): ReactElement {
 
 /** Stays until it is dismissed. */
 export function GoalReached(): ReactNode {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const actions = useActions();
   const goal = useAppState((state) => state.settings.goal);

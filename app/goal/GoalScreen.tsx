@@ -5,14 +5,14 @@ import { useFormat } from '@/components/Format';
 import { AmountField } from '@/components/keypad/AmountField';
 import { KeypadFooter } from '@/components/keypad/KeypadFooter';
 import { KeypadResult } from '@/components/keypad/KeypadResult';
-import { usePad } from '@/components/keypad/pad';
+import { useKeypad } from '@/components/keypad/useKeypad';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { Segmented } from '@/components/ui/Choice';
 import { usePageWidth } from '@/components/ui/Display';
 import { ErrorLine, Field } from '@/components/ui/Field';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { Page } from '@/components/ui/Page';
-import { useWords } from '@/components/Words';
 import { parseAmount } from '@/domain/amountText';
 import { fieldText } from '@/domain/figures';
 import { GOAL_TYPES } from '@/domain/goal';
@@ -27,7 +27,7 @@ import { useFormWrite } from '../navigation/useFormExit';
 const FIELDS = ['target'];
 
 export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const format = useFormat();
   const width = usePageWidth();
@@ -45,7 +45,7 @@ export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
     rules,
   );
   const { amount, error } = type !== 'debtFree' ? parseAmount(text, rules) : { amount: 0n, error: undefined };
-  const pad = usePad({
+  const keypad = useKeypad({
     fields: FIELDS,
     read: () => ({ text, rules }),
     write(_id, next) {
@@ -75,7 +75,7 @@ export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
           }))}
           value={type}
           onChange={(chosen) => {
-            pad.leave();
+            keypad.leave();
             setType(chosen);
             forgetOutcome();
           }}
@@ -83,7 +83,7 @@ export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
         {type !== 'debtFree' && (
           <Field label={label}>
             <AmountField
-              pad={pad}
+              keypad={keypad}
               id="target"
               label={label}
               resting={format.field({ text, rules })}
@@ -113,12 +113,12 @@ export function GoalScreen({ navigation }: ScreenProps<'Goal'>): ReactElement {
         )}
       </FormScroll>
       <KeypadFooter
-        pad={pad}
+        keypad={keypad}
         fields={FIELDS}
         error={failureText(outcome)}
         save={{ onPress: save, busy, testID: 'goal-save' }}
       >
-        <KeypadResult pad={pad} room={width} />
+        <KeypadResult keypad={keypad} room={width} />
       </KeypadFooter>
     </Page>
   );

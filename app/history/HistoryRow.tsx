@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Amount, WorthChange } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { ROW_CARD, RowBody } from '@/components/Row';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { View } from '@/components/ui/host';
@@ -12,7 +13,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Calendar, Lock } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
 import type { Snapshot } from '@/domain/snapshot';
@@ -31,7 +31,7 @@ export const HistoryRow = memo(function HistoryRow(
   props: HistoryRowProps & { isJustSaved: boolean },
 ): ReactElement {
   const { snapshot, before, isHighest, isJustSaved } = props;
-  const t = useWords();
+  const t = useTranslate();
   const navigator = useNavigator();
   const remarks = (
     <>
@@ -71,7 +71,7 @@ export function FutureRow({
 }: {
   snapshot: Snapshot;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const navigator = useNavigator();
   const today = useAppState((state) => state.today);
@@ -110,7 +110,7 @@ export function FutureRow({
 
 /** Takes the last days of the months, newest first, and opens the sheet on the first of them. */
 export function MissedRow({ months }: { months: readonly Day[] }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();
@@ -153,7 +153,7 @@ export function MissedRow({ months }: { months: readonly Day[] }): ReactElement 
 
 /** Holds only grey bars: on Android the blur is a tint, and a screen reader sees through any blur. */
 export function LockedRow({ onPress }: { onPress(): void }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <Touchable
       aria-label={t('history.lockedRow')}

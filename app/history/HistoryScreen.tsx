@@ -2,6 +2,7 @@ import { useRoute, useScrollToTop, type RouteProp } from '@react-navigation/nati
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 
 import { LockedHistory } from '@/components/Locked';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
@@ -9,7 +10,6 @@ import { Camera, Download, History } from '@/components/ui/icons';
 import type { ListRef } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { PageList, TabPage, TabTitle } from '@/components/ui/Page';
-import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { useActions, useAppState, useTimeline } from '@/hooks/useTracker';
 import { offersReminders, unbackedCount } from '@/store/selectors';
@@ -24,7 +24,7 @@ import { ReminderOffer } from '../reminders/ReminderOffer';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 
 function BackupHint({ count }: { count: number }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const report = useReport();
   return (
@@ -54,7 +54,7 @@ function BackupHint({ count }: { count: number }): ReactElement {
 }
 
 function Header(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const offers = useAppState(offersReminders);
   const unbacked = useAppState(unbackedCount);
   return (
@@ -67,7 +67,7 @@ function Header(): ReactElement {
 }
 
 function Empty(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <EmptyState glyph={History} title={t('history.emptyTitle')} body={t('history.emptyBody')}>
       <Button label={t('dashboard.saveSnapshot')} glyph={Camera} onPress={useStartSnapshot()} />

@@ -1,12 +1,12 @@
 import { type ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { View } from '@/components/ui/host';
 import { Trash } from '@/components/ui/icons';
 import { useNotify } from '@/components/ui/Snackbar';
-import { useWords } from '@/components/Words';
 import type { Snapshot, SnapshotLine } from '@/domain/snapshot';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useAppState, useTracker } from '@/hooks/useTracker';
@@ -23,7 +23,7 @@ export function SnapshotActions({
   snapshot: Snapshot;
   lines?: readonly SnapshotLine[];
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { actions, platform } = useTracker();
   const notify = useNotify();
   const navigator = useNavigator();

@@ -7,12 +7,12 @@ import { Hero } from '@/components/Hero';
 import { KindHeading, KindTile } from '@/components/kinds';
 import { LockedHistory } from '@/components/Locked';
 import { ROW_CARD, RowBody } from '@/components/Row';
+import { useTranslate } from '@/components/Translation';
 import { Pending } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { FileText, Info } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageList, PageScroll } from '@/components/ui/Page';
-import { useWords } from '@/components/Words';
 import { groupByKind, type Kind, type Side } from '@/domain/kind';
 import type { Money } from '@/domain/money';
 import { accountsInOne } from '@/domain/movement';
@@ -59,7 +59,7 @@ function Line({ kind, accountName, balance, factor }: SnapshotLine): ReactElemen
 }
 
 function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const pair = useSnapshotPair(snapshot, before);
   const [full, fullBefore] = pair.value ?? [];
@@ -126,7 +126,7 @@ function Detail({ snapshot, before }: { snapshot: Snapshot; before?: Snapshot })
 }
 
 export function SnapshotDetailScreen({ navigation, route }: ScreenProps<'SnapshotDetail'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const timeline = useTimeline();
   const { visible, lockedCount } = timeline;

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
 import { NoteField } from '@/components/NoteField';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { ErrorLine, Field } from '@/components/ui/Field';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { Lock } from '@/components/ui/icons';
 import { Footer, Page } from '@/components/ui/Page';
-import { useWords } from '@/components/Words';
 import { FREE } from '@/domain/access';
 import { snapshotDateError } from '@/domain/day';
 import { noteTooLong } from '@/domain/text';
@@ -24,7 +24,7 @@ import { SnapshotDateField } from '../snapshot/SnapshotDateField';
 
 /** Edits a snapshot's date and note. Its lines stay frozen. */
 export function SnapshotEditorScreen({ navigation, route }: ScreenProps<'SnapshotEditor'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();

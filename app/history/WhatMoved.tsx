@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { FigureLine } from '@/components/Row';
+import { useTranslate } from '@/components/Translation';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import type { Money } from '@/domain/money';
 import { movementBetween, type AccountSpans, type Mover, type Movers } from '@/domain/movement';
 import type { FullSnapshot } from '@/domain/snapshot';
@@ -40,7 +40,7 @@ const bySign = <Label extends string>(effect: Money, up: Label, down: Label, sam
 };
 
 function Group({ name, movers }: { name: 'kept' | (typeof APART)[number]; movers: Movers }): ReactNode {
-  const t = useWords();
+  const t = useTranslate();
   const { named, otherCount, otherEffect } = movers;
   const isApart = name !== 'kept';
   const labelOf = (mover: Mover): string =>
@@ -71,7 +71,7 @@ interface WhatMovedProps {
 
 /** Splits the change in net worth twice, in sum and by account. Each figure is an effect, so each split adds up. */
 export function WhatMoved({ before, after, spans }: WhatMovedProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const accounts = useAppState((state) => state.accounts);
   const alreadyHad = useAppState((state) => state.settings.alreadyHad);
   const movement = movementBetween(before, after, accounts, spans, alreadyHad);

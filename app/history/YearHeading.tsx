@@ -4,13 +4,13 @@ import { Amount } from '@/components/Amount';
 import { Trend } from '@/components/charts/Trend';
 import { useFormat } from '@/components/Format';
 import { SectionLabel } from '@/components/Row';
-import { useIsCramped, usePageWidth } from '@/components/ui/Display';
+import { useTranslate } from '@/components/Translation';
+import { useShouldStack, usePageWidth } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { ChevronRight } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/components/Words';
 import { permilleChange } from '@/domain/money';
 import type { Snapshot } from '@/domain/snapshot';
 import { useAppState } from '@/hooks/useTracker';
@@ -29,16 +29,16 @@ interface YearHeadingProps {
 
 /** A year's result, which leads to Compare on its two dates. Without two snapshots it is a plain heading. */
 export const YearHeading = memo(function YearHeading({ year, period }: YearHeadingProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const navigator = useNavigator();
   const access = useAppState((state) => state.access);
-  const isCramped = useIsCramped();
+  const shouldStack = useShouldStack();
   const pageWidth = usePageWidth();
   const [first, last] = [period[0], period.at(-1)];
   if (!first || !last || first === last) return <SectionLabel>{year}</SectionLabel>;
 
-  const trendWidth = access.charts && !isCramped ? Math.round(pageWidth * 0.3) : 0;
+  const trendWidth = access.charts && !shouldStack ? Math.round(pageWidth * 0.3) : 0;
   const permille = permilleChange(first.netWorth, last.netWorth);
   const since = { change: permille === null ? '' : format.percent(permille), date: format.day(first.date) };
   return (

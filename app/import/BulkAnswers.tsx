@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { View } from '@/components/ui/host';
-import { useWords } from '@/components/Words';
 import { sideOf } from '@/domain/kind';
 import { isSumOrFlow, questionsOf, type Choice, type Column, type ImportPlan } from '@/services/csv';
 
@@ -25,7 +25,7 @@ interface BulkAnswersProps {
 
 /** Answers many questions of one sort at once, but never one about a flow or a total. */
 export function BulkAnswers({ plan: { file, choices }, proposed, onChange }: BulkAnswersProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <View className="flex-row flex-wrap gap-x-2">
       {ANSWERS.map(({ name, fits, answer }) => {

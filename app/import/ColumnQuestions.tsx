@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { Pills, Radios, type Option } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import { sideOf } from '@/domain/kind';
 import { NAME_LIMIT, shortened } from '@/domain/text';
@@ -29,7 +29,7 @@ function UseQuestion({
   accounts,
   onAnswer,
 }: ColumnProps & { accounts: readonly Account[] }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const [offeredCount, setOfferedCount] = useState(FIRST_OFFERED);
   const answers: Answer[] = [];
@@ -102,7 +102,7 @@ export function ColumnQuestions({
   asked,
   ...props
 }: ColumnProps & { asked: ReturnType<typeof questionsOf>; accounts: readonly Account[] }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const {
     file,

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Amount } from '@/components/Amount';
 import { KindTile } from '@/components/kinds';
 import { RowBody } from '@/components/Row';
+import { useTranslate } from '@/components/Translation';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { ChevronRight, CircleAlert, Minus } from '@/components/ui/icons';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/components/Words';
 import { NAME_LIMIT, shortened } from '@/domain/text';
 import { useAppState } from '@/hooks/useTracker';
 import { arrivesArchived, type Choice, type Column, type ImportFile } from '@/services/csv';
@@ -26,7 +26,7 @@ export function ColumnRow({
   checksSums,
   onPress,
 }: ColumnProps & { checksSums: boolean; onPress(): void }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { use, kind, accountId } = choice;
   const name = useAppState(({ accounts }) => accounts.find(({ id }) => id === accountId)?.name);
   const isArchived = useAppState((state) => arrivesArchived(file, column, choice, state));

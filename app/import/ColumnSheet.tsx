@@ -3,11 +3,11 @@ import { ScrollView } from 'react-native';
 
 import { useFormat } from '@/components/Format';
 import { KindPicker } from '@/components/kinds';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { Pills, Segmented, SwitchRow } from '@/components/ui/Choice';
 import { Sheet, SheetHeader } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import type { Account } from '@/domain/account';
 import { NAME_LIMIT, shortened } from '@/domain/text';
 import { useAppState } from '@/hooks/useTracker';
@@ -25,7 +25,7 @@ export function ColumnSheet({
   onAnswer,
   onClose,
 }: ColumnProps & { onClose(): void }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const accounts = useAppState((state) => state.accounts);
   const isArchived = useAppState((state) => arrivesArchived(file, column, choice, state));

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { FigureLine, SectionLabel } from '@/components/Row';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/Choice';
 import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import type { ImportOutcome } from '@/services/csv';
 
@@ -24,7 +24,7 @@ interface DatesProps {
 
 /** The snapshots that the file gives, newest first. */
 export function Dates({ netWorths, taken, replace, onReplace }: DatesProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const [shown, setShown] = useState(FIRST_DATES);
   const clashCount = netWorths.filter(({ date }) => taken.has(date)).length;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import type { Question } from '@/components/ui/Confirm';
 import { View } from '@/components/ui/host';
 import { Info, TriangleAlert } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
-import { useWords } from '@/components/Words';
 import { activeAccounts } from '@/domain/account';
 import type { Day } from '@/domain/day';
 import { abs } from '@/domain/money';
@@ -25,7 +25,7 @@ const MOST_TO_CHECK = 3;
 export function useWarning(
   outcome?: ImportOutcome,
 ): (Pick<Question, 'title' | 'body'> & { testID: string }) | undefined {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const { amount, day } = format;
   const toCheck = (outcome?.toCheck ?? []).slice(0, MOST_TO_CHECK).map(({ name, date, value, beside }) =>
@@ -67,7 +67,7 @@ const entriesOf = <Key extends string, Value>(record: Record<Key, Value>): [Key,
 
 /** What the user should know about this file before it is written. */
 export function Findings({ plan: { file, choices, replace }, outcome, taken }: FindingsProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const state = useAppState((all) => all);
   const warning = useWarning(outcome);

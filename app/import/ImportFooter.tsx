@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
-import { PadCaption } from '@/components/keypad/KeypadResult';
+import { KeypadCaption } from '@/components/keypad/KeypadResult';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { ErrorLine } from '@/components/ui/Field';
@@ -9,7 +10,6 @@ import { View } from '@/components/ui/host';
 import { Footer } from '@/components/ui/Page';
 import { useProgress } from '@/components/ui/Progress';
 import { useNotify } from '@/components/ui/Snackbar';
-import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useActions, useAppState } from '@/hooks/useTracker';
@@ -30,7 +30,7 @@ interface ImportFooterProps {
 
 /** What the Dashboard will read, and the button, which waits for every answer. */
 export function ImportFooter({ plan, outcome, openCount, taken }: ImportFooterProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const format = useFormat();
   const navigator = useNavigator();
@@ -71,12 +71,12 @@ export function ImportFooter({ plan, outcome, openCount, taken }: ImportFooterPr
   return (
     <Footer>
       <View>
-        <PadCaption className="text-body" testID="import-dashboard">
+        <KeypadCaption className="text-body" testID="import-dashboard">
           {dashboard}
-        </PadCaption>
-        <PadCaption className={warning ? 'text-caution' : 'text-body'}>
+        </KeypadCaption>
+        <KeypadCaption className={warning ? 'text-caution' : 'text-body'}>
           {warning ? t('csv.seeBelow', { warning: warning.title }) : t('csv.canGoBack')}
-        </PadCaption>
+        </KeypadCaption>
       </View>
       <ErrorLine message={obstacle || failureText(result)} />
       <Button

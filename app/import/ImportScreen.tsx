@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, Pending } from '@/components/ui/EmptyState';
 import { FileSpreadsheet, TriangleAlert } from '@/components/ui/icons';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { useProgress } from '@/components/ui/Progress';
-import { useWords } from '@/components/Words';
 import { NAME_LIMIT, shortened } from '@/domain/text';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useActions } from '@/hooks/useTracker';
@@ -25,7 +25,7 @@ function FormatPrompt({
   question: FormatQuestion;
   onAnswer(answer: FormatAnswers): void;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   // Hidden, the two readings would look alike.
   const format = useFormat().revealed();
   function answersTo(asked: FormatQuestion): { answer: FormatAnswers; label: string }[] {
@@ -71,7 +71,7 @@ function FormatPrompt({
 }
 
 function ChosenFile(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const format = useFormat();
   const withProgress = useProgress();
@@ -110,7 +110,7 @@ function ChosenFile(): ReactElement {
 }
 
 export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const { pick } = route.params;
   useEffect(() => () => actions.dropCsv(pick), [actions, pick]);

@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { View } from '@/components/ui/host';
 import { PageList } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { useTracker, useAppState } from '@/hooks/useTracker';
 import {
   isAnswered,
@@ -29,7 +29,7 @@ import { ImportFooter } from './ImportFooter';
 
 /** One list of the file's columns, and all that importing them would write. */
 export function Preview({ file, children }: { file: ImportFile; children: ReactNode }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const { store } = useTracker();
   const accounts = useAppState((state) => state.accounts);

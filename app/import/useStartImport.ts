@@ -1,6 +1,6 @@
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { useConfirm } from '@/components/ui/Confirm';
-import { useWords } from '@/components/Words';
 import { useActions } from '@/hooks/useTracker';
 
 import { fileMessage } from '../files/fileMessage';
@@ -8,7 +8,7 @@ import { useNavigator } from '../navigation/routes';
 
 /** Picks a CSV file and opens its preview. */
 export function useStartImport(): () => Promise<void> {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const navigator = useNavigator();
   const confirm = useConfirm();

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { TriangleAlert } from '@/components/ui/icons';
-import { useWords } from '@/components/Words';
 import { useTracker } from '@/hooks/useTracker';
 
 function Crash({ resetErrorBoundary, onBack }: FallbackProps & { onBack?(): void }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <View className="flex-1 justify-center bg-page px-4">
       <EmptyState glyph={TriangleAlert} hue="loss" level={1} title={t('crash.title')} body={t('crash.body')}>

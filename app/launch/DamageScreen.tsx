@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,7 +9,6 @@ import { TriangleAlert } from '@/components/ui/icons';
 import { PageScroll, TabPage } from '@/components/ui/Page';
 import { useProgress } from '@/components/ui/Progress';
 import { useShield } from '@/components/ui/Shield';
-import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useActions } from '@/hooks/useTracker';
@@ -19,7 +19,7 @@ import { useExport } from '../files/useExport';
 import { useRestoreBackup } from '../files/useRestoreBackup';
 
 function useFindings(salvage: Salvage): string {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const { lost, toCheck } = salvage;
   const listed = (dates: Day[]): { count: number; dates: string } => ({
@@ -42,7 +42,7 @@ function useFindings(salvage: Salvage): string {
 }
 
 export function DamageScreen({ salvage }: { salvage: Salvage }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const confirm = useConfirm();
   const report = useReport();

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,11 +10,10 @@ import { Lock } from '@/components/ui/icons';
 import { Cover, Coverable } from '@/components/ui/Layers';
 import { PageScroll } from '@/components/ui/Page';
 import { useShield, useTapGuard } from '@/components/ui/Shield';
-import { useWords } from '@/components/Words';
 import { useActions, useAppState } from '@/hooks/useTracker';
 
 function LockScreen(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const answer = useAppState((state) => state.lockAnswer);
   const isTrouble = answer === 'unconfirmed' || answer === 'lockedOut';
@@ -55,7 +55,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
 
 /** Says so when the lock has gone with the phone's passcode. */
 export function useLockLiftedNotice(): void {
-  const t = useWords();
+  const t = useTranslate();
   const confirm = useConfirm();
   const isLifted = useAppState((state) => state.lockAnswer === 'noPasscode');
   useEffect(() => {

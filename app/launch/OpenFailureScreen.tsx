@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TriangleAlert } from '@/components/ui/icons';
 import { PageScroll, TabPage } from '@/components/ui/Page';
-import { useWords } from '@/components/Words';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useActions } from '@/hooks/useTracker';
 import type { OpenFailure } from '@/services/repository/types';
 
 export function OpenFailureScreen({ reason }: { reason: Exclude<OpenFailure, 'damaged'> }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const [retry, isRetrying] = useSingleFlight(actions.open);
   const [treatAsDamaged] = useSingleFlight(() => actions.lookForDamage(true));

@@ -6,13 +6,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FormatProvider } from '@/components/Format';
+import { TranslationProvider } from '@/components/Translation';
 import { ConfirmProvider } from '@/components/ui/Confirm';
 import { DisplayProvider } from '@/components/ui/Display';
 import { LayersProvider } from '@/components/ui/Layers';
 import { ProgressProvider } from '@/components/ui/Progress';
 import { ShieldProvider } from '@/components/ui/Shield';
 import { SnackbarProvider } from '@/components/ui/Snackbar';
-import { WordsProvider } from '@/components/Words';
 import { useFrozenWhile } from '@/hooks/useFrozenWhile';
 import { useLifecycle } from '@/hooks/useLifecycle';
 import { TrackerContext, useActions, useAppState } from '@/hooks/useTracker';
@@ -90,7 +90,7 @@ export function Root({ app, fonts }: { app: App; fonts: Promise<unknown> }): Rea
   if (!hasFonts) return null;
   return (
     <TrackerContext value={app}>
-      <WordsProvider>
+      <TranslationProvider>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar style="auto" />
@@ -101,7 +101,7 @@ export function Root({ app, fonts }: { app: App; fonts: Promise<unknown> }): Rea
             </DisplayProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
-      </WordsProvider>
+      </TranslationProvider>
     </TrackerContext>
   );
 }

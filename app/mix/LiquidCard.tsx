@@ -4,12 +4,12 @@ import { Amount, AmountSentence, toneOf } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { KindTile } from '@/components/kinds';
 import { ROW_CARD, RowBody, SectionLabel } from '@/components/Row';
+import { useTranslate } from '@/components/Translation';
 import { Icon } from '@/components/ui/Icon';
 import { ChevronRight } from '@/components/ui/icons';
 import { Sheet, SheetHeader, SheetList } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { groupByKind, worthOf } from '@/domain/kind';
 import { isLiquid, liquidWorthOf } from '@/domain/liquid';
@@ -20,7 +20,7 @@ import { NewlyListedNote } from '../accounts/NewlyListedNote';
 import { useNavigator } from '../navigation/routes';
 
 function WhichCount({ onOpen, onClose }: { onOpen(accountId: string): void; onClose(): void }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const overrides = useAppState((state) => state.settings.liquidOverrides);
   const lines = groupByKind(usePosition().lines).flatMap((group) => group.items);
   const items = [true, false].flatMap((counts) => {
@@ -63,7 +63,7 @@ export function LiquidCard({
   since: Day;
   linesThen?: readonly SnapshotLine[];
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const navigator = useNavigator();
   const { lines } = usePosition();

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Plot } from '@/components/charts/Plot';
 import { useFormat } from '@/components/Format';
 import { KIND_LOOKS } from '@/components/kinds';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { Pills } from '@/components/ui/Choice';
 import { usePageWidth } from '@/components/ui/Display';
@@ -10,7 +11,6 @@ import { Pending } from '@/components/ui/EmptyState';
 import { View } from '@/components/ui/host';
 import { Lock } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
-import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { KINDS_OF } from '@/domain/kind';
 import { apportion } from '@/domain/money';
@@ -33,7 +33,7 @@ interface MixChartProps {
 }
 
 function Chart({ period, date, onChoose }: MixChartProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const position = usePosition();
   const width = usePageWidth() - 2 * CARD_PADDING;
@@ -90,7 +90,7 @@ function Chart({ period, date, onChoose }: MixChartProps): ReactElement {
 }
 
 export function MixChart(props: MixChartProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const navigator = useNavigator();
   if (useAppState((state) => state.access.charts)) return <Chart {...props} />;
   return (

@@ -4,9 +4,9 @@ import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { KindColumns, type KindCell } from '@/components/KindColumns';
 import { KindMoves } from '@/components/KindMoves';
+import { useTranslate } from '@/components/Translation';
 import { Pending } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { kindMoves } from '@/domain/comparison';
 import type { Day } from '@/domain/day';
 import { shownKinds, sideOf, type Kind } from '@/domain/kind';
@@ -29,7 +29,7 @@ interface MixColumnsProps {
 
 /** Each kind on the chosen date. The figures change all at once, when that date's lines are there. */
 export function MixColumns({ date, since, start }: MixColumnsProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const navigator = useNavigator();
   const liveDate = usePosition().date;

@@ -3,11 +3,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { PointStepper } from '@/components/charts/PointStepper';
 import { RangeChoice } from '@/components/charts/RangeChoice';
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Card } from '@/components/ui/Card';
 import { View } from '@/components/ui/host';
 import { Page, PageScroll } from '@/components/ui/Page';
-import { Text, useSpoken } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
+import { Text, useScreenReaderAnnouncement } from '@/components/ui/Text';
 import type { Day } from '@/domain/day';
 import { monthsUpTo } from '@/domain/position';
 import { useLinesOn } from '@/hooks/useSnapshotLines';
@@ -20,7 +20,7 @@ import { TargetCard } from './TargetCard';
 import type { ScreenProps } from '../navigation/routes';
 
 export function MixScreen({ navigation }: ScreenProps<'Mix'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const { visible } = useTimeline();
   const { date: lastDate } = usePosition();
@@ -34,7 +34,7 @@ export function MixScreen({ navigation }: ScreenProps<'Mix'>): ReactElement {
   const index = found < 0 ? period.length - 1 : found;
   const [since = lastDate, date = lastDate] = [period[0]?.date, period[index]?.date];
   const start = useLinesOn(since);
-  useSpoken(chosenDate && format.day(date));
+  useScreenReaderAnnouncement(chosenDate && format.day(date));
   return (
     <Page title={t('breakdown.asset')} onBack={navigation.goBack}>
       <PageScroll>

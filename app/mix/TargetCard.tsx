@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { AmountSentence } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { KIND_LOOKS } from '@/components/kinds';
+import { useTranslate } from '@/components/Translation';
 import { Bar } from '@/components/ui/Bar';
 import { Button } from '@/components/ui/Button';
 import { Card, Spread } from '@/components/ui/Card';
 import { View } from '@/components/ui/host';
 import { Target } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { abs } from '@/domain/money';
 import { driftOf, type Drift } from '@/domain/targetMix';
 import { useAppState, usePosition } from '@/hooks/useTracker';
@@ -17,7 +17,7 @@ import { useAppState, usePosition } from '@/hooks/useTracker';
 import { useNavigator } from '../navigation/routes';
 
 function DriftRow({ kind, total, share, aim, over }: Drift): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   return (
     <View accessible className="gap-1.5 pb-2" testID={`mix-drift-${kind}`}>
@@ -42,7 +42,7 @@ function DriftRow({ kind, total, share, aim, over }: Drift): ReactElement {
 
 /** How far each kind is from its aim or, without a target, one small link. It gives no advice. */
 export function TargetCard(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { currency } = useFormat();
   const navigator = useNavigator();
   const mix = useAppState((state) => state.settings.targetMix);

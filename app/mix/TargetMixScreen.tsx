@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { KindTile } from '@/components/kinds';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { Spread } from '@/components/ui/Card';
 import { ErrorLine, Input } from '@/components/ui/Field';
@@ -8,7 +9,6 @@ import { FormScroll } from '@/components/ui/FormScroll';
 import { View } from '@/components/ui/host';
 import { Footer, Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { KINDS_OF, type Kind } from '@/domain/kind';
 import { parsePercentage, percentageSum, targetMixError, type TargetMix } from '@/domain/targetMix';
 import { useActions, useAppState } from '@/hooks/useTracker';
@@ -18,7 +18,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { useFormWrite } from '../navigation/useFormExit';
 
 export function TargetMixScreen({ navigation }: ScreenProps<'TargetMix'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const [saved] = useState(useAppState((state) => state.settings.targetMix));
   const [typed, setTyped] = useState<Partial<Record<Kind, string>>>({});

@@ -1,5 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 
+import { useTranslate } from '@/components/Translation';
 import { IconButton } from '@/components/ui/Button';
 import { View } from '@/components/ui/host';
 import { IconTile } from '@/components/ui/Icon';
@@ -7,14 +8,13 @@ import { Camera, ListPlus, Plus, Wallet, type Glyph } from '@/components/ui/icon
 import { Sheet, SheetHeader } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/components/Words';
 import { SHADOWS, type Hue } from '@/constants/theme';
 
 import { useNavigator } from './routes';
 import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 
 function AddSheet({ onClose }: { onClose(): void }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const navigator = useNavigator();
   const startSnapshot = useStartSnapshot();
   const choice = (label: string, glyph: Glyph, hue: Hue, go: () => void): ReactElement => (
@@ -44,7 +44,7 @@ function AddSheet({ onClose }: { onClose(): void }): ReactElement {
 }
 
 export const AddButton = memo(function AddButton(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const [isAdding, setAdding] = useState(false);
   return (
     <>

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement } from 'react';
 
+import { useTranslate } from '@/components/Translation';
 import { usePalette } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
@@ -9,7 +10,6 @@ import { ChartPie, History, LayoutDashboard, Settings, type Glyph } from '@/comp
 import { useTabBarBottom } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/components/Words';
 import { SHADOWS } from '@/constants/theme';
 import { cn } from '@/utils/cn';
 
@@ -31,7 +31,7 @@ interface TabProps {
 }
 
 const Tab = memo(function Tab({ name, routeKey, isSelected, navigation }: TabProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   function press(): void {
     navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     navigation.navigate(name);

@@ -1,8 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
+import { useTranslate } from '@/components/Translation';
 import { useConfirm } from '@/components/ui/Confirm';
-import { useWords } from '@/components/Words';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import type { Outcome } from '@/store/core';
 
@@ -20,7 +20,7 @@ export function useFormExit(
   isDirty: boolean,
   mayLeave?: () => Promise<boolean>,
 ): [finish: Finish, busy: boolean] {
-  const t = useWords();
+  const t = useTranslate();
   const navigator = useNavigator();
   const close = useClose();
   const confirm = useConfirm();

@@ -2,16 +2,16 @@ import { getLocales } from 'expo-localization';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { CurrencyList } from '@/components/CurrencyList';
+import { useTranslate } from '@/components/Translation';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/Field';
 import { View } from '@/components/ui/host';
 import { IconTile } from '@/components/ui/Icon';
 import { ArrowLeft, Camera, Pencil, ShieldCheck, TrendingUp } from '@/components/ui/icons';
 import { AboveKeyboard, Footer, PageScroll, TabPage } from '@/components/ui/Page';
-import { takeBack } from '@/components/ui/platform';
+import { interceptBack } from '@/components/ui/platform';
 import { useShield } from '@/components/ui/Shield';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { findCurrency } from '@/domain/currency';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
@@ -32,7 +32,7 @@ const POINTS = [
 ] as const;
 
 function Welcome({ onNext }: { onNext(): void }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const restore = useRestoreBackup();
   return (
     <>
@@ -62,12 +62,12 @@ function Welcome({ onNext }: { onNext(): void }): ReactElement {
 }
 
 function ChooseCurrency({ onBack }: { onBack(): void }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const [code, setCode] = useState(deviceCurrency);
   const [outcome, setOutcome] = useState<Outcome>();
   const [finish, busy] = useSingleFlight(async () => setOutcome(await actions.finishOnboarding(code)));
-  useEffect(() => takeBack(onBack), [onBack]);
+  useEffect(() => interceptBack(onBack), [onBack]);
   return (
     <>
       <View className="w-full max-w-page gap-1 self-center px-4 pb-3 pt-2">

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { expo } from '@/app.json';
+import { useTranslate } from '@/components/Translation';
 import { Card } from '@/components/ui/Card';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 
 import type { ScreenProps } from '../navigation/routes';
 
 export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { page } = route.params;
   const contact = expo.extra.contact && t('legal.contact', expo.extra);
   const sections = [

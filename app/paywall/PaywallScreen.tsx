@@ -4,6 +4,7 @@ import { Fragment, useEffect, useEffectEvent, useState, type ReactElement } from
 import { ActivityIndicator } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslate } from '@/components/Translation';
 import { Button, IconButton } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { FormScroll } from '@/components/ui/FormScroll';
@@ -12,7 +13,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Check, Crown, X } from '@/components/ui/icons';
 import { useNotify } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { FIXED } from '@/constants/theme';
 import { FREE } from '@/domain/access';
 import type { ProductId } from '@/domain/entitlement';
@@ -28,7 +28,7 @@ import type { ScreenProps } from '../navigation/routes';
 const FEATURES = ['accounts', 'snapshots', 'charts', 'reminders'] as const;
 
 function Pitch({ subtitle }: { subtitle: string }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <View className="items-center gap-2 pb-2">
       <Icon glyph={Crown} color="gold" size={44} />
@@ -51,7 +51,7 @@ function Pitch({ subtitle }: { subtitle: string }): ReactElement {
 }
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { actions, platform } = useTracker();
   const plan = usePlan();
   const confirm = useConfirm();

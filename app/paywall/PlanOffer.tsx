@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { Spread } from '@/components/ui/Card';
 import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import type { Product } from '@/services/billing/types';
 import { cn } from '@/utils/cn';
 
@@ -17,7 +17,7 @@ export function PlanOffer({
   busy: boolean;
   onBuy(): void;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const isFeatured = id === 'yearly';
   const ink = isFeatured ? 'text-navy' : 'text-white';
   const [plan, period] = [t(`paywall.products.${id}`), t(`paywall.periods.${id}`)];

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 
 import { useFormat } from '@/components/Format';
-import { useWords } from '@/components/Words';
+import { useTranslate } from '@/components/Translation';
 import { FREE } from '@/domain/access';
 import { dayOf } from '@/domain/day';
 import { inZone } from '@/domain/zone';
@@ -17,7 +17,7 @@ interface Plan {
 }
 
 export function usePlan(): Plan {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const { manageUrl } = useTracker().platform.billing;
   const isFull = useAppState((state) => state.access.full);

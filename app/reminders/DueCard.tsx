@@ -1,10 +1,10 @@
 import { type ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { BellRing } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
-import { useWords } from '@/components/Words';
 import { dayOf, type Day } from '@/domain/day';
 import { nextTimes } from '@/domain/reminder';
 import { useAppState, useTracker } from '@/hooks/useTracker';
@@ -15,7 +15,7 @@ import { useStartSnapshot } from '../snapshot/useStartSnapshot';
 
 /** Stays on the Dashboard while a snapshot is due, so that a missed notification is not a missed month. */
 export function DueCard({ due }: { due: Day }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { store, actions } = useTracker();
   const format = useFormat();
   const report = useReport();

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Card } from '@/components/ui/Card';
 import { usePageWidth } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
 import { Icon, type IconColor } from '@/components/ui/Icon';
 import { Check, Minus, X, type Glyph } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { RECORD_LENGTH, stateOf, type ReminderState } from '@/domain/reminderRecord';
 import { useAppState, useTimeline } from '@/hooks/useTracker';
 import { cn } from '@/utils/cn';
@@ -22,7 +22,7 @@ const CARD_PADDING = 16;
 
 /** What became of the last twelve reminders. */
 export function Record(): ReactNode {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const now = useAppState((state) => state.now);
   const record = useAppState((state) => state.reminders);

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { BellOff } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
-import { useWords } from '@/components/Words';
 import { useActions, useTracker, useAppState } from '@/hooks/useTracker';
 import { remindersWanted } from '@/store/selectors';
 
@@ -13,7 +13,7 @@ import { useNavigator } from '../navigation/routes';
 
 /** A page cannot open its browser's settings, so there the button only checks again. */
 export function PermissionNotice({ title, onAllowed }: { title: string; onAllowed?(): void }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { actions, platform } = useTracker();
   const inBrowser = platform.scheduler.limit === 'pageOpen';
   const [wasChecked, setChecked] = useState(false);
@@ -45,7 +45,7 @@ export function PermissionNotice({ title, onAllowed }: { title: string; onAllowe
 
 /** Says so when reminders that the user wants cannot come. */
 export function ReminderTrouble(): ReactElement | null {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const status = useAppState((state) => (remindersWanted(state) ? state.reminderStatus : null));
   if (status === 'blocked') return <PermissionNotice title={t('reminders.blockedTitle')} />;
@@ -65,7 +65,7 @@ export function ReminderTrouble(): ReactElement | null {
 
 /** Says that a lapse has stopped reminders, until that is dismissed. */
 export function RemindersStopped(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const navigator = useNavigator();
   const report = useReport();

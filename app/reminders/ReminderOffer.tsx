@@ -1,10 +1,10 @@
 import { type ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { Bell } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
-import { useWords } from '@/components/Words';
 import { habitOf } from '@/domain/habit';
 import { ruleOf } from '@/domain/settings';
 import { useActions, useAppState } from '@/hooks/useTracker';
@@ -14,7 +14,7 @@ import { useNavigator } from '../navigation/routes';
 
 /** Suggests the day on which the user has been saving. */
 export function ReminderOffer(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const format = useFormat();
   const navigator = useNavigator();

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { useFormat } from '@/components/Format';
 import { LockedFeature } from '@/components/Locked';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { Card, Spread } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/Choice';
@@ -12,7 +13,6 @@ import { Bell, BellOff, Info } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { dayOf, daysBetween } from '@/domain/day';
 import { nextTimes, type ReminderRule } from '@/domain/reminder';
 import { ruleOf } from '@/domain/settings';
@@ -30,7 +30,7 @@ import { useReport } from '../feedback';
 import type { ScreenProps } from '../navigation/routes';
 
 function ComingUp({ rule, isOn }: { rule: ReminderRule; isOn: boolean }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const now = useAppState((state) => state.now);
   const days = nextTimes(rule, now, 3).map(dayOf);
@@ -60,7 +60,7 @@ function ComingUp({ rule, isOn }: { rule: ReminderRule; isOn: boolean }): ReactE
 }
 
 function PlatformLimit({ rule }: { rule: ReminderRule }): ReactElement | null {
-  const t = useWords();
+  const t = useTranslate();
   const { limit } = useTracker().platform.scheduler;
   if (limit === 'pageOpen')
     return (
@@ -90,7 +90,7 @@ function PlatformLimit({ rule }: { rule: ReminderRule }): ReactElement | null {
 }
 
 export function RemindersScreen({ navigation, route }: ScreenProps<'Reminders'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { actions } = useTracker();
   const tell = useReport();
   const settings = useAppState((state) => state.settings);

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Card } from '@/components/ui/Card';
 import { Radios, Segmented, SwitchLabel, SwitchRow, type ChoiceProps } from '@/components/ui/Choice';
 import { usePageWidth, useTextScale } from '@/components/ui/Display';
 import { Field } from '@/components/ui/Field';
 import { MomentField } from '@/components/ui/MomentField';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { FOLLOW_UP_DAYS } from '@/domain/notificationPlan';
 import { FREQUENCIES, LATEST_FIXED_DAY, quarterMonths, type DayOfMonth } from '@/domain/reminder';
 import type { ReminderSchedule } from '@/domain/settings';
@@ -52,7 +52,7 @@ interface ScheduleCardProps {
 }
 
 export function ScheduleCard({ schedule, onChange }: ScheduleCardProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const { firstWeekday, uses24Hours } = format.locale;
   const { reminderFrequency: frequency, reminderTime: time } = schedule;

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { useFormat } from '@/components/Format';
-import { useWords } from '@/components/Words';
+import { useTranslate } from '@/components/Translation';
 import { quarterMonths, type ReminderRule } from '@/domain/reminder';
 import { ruleOf } from '@/domain/settings';
 import { useAppState } from '@/hooks/useTracker';
@@ -35,7 +35,7 @@ export function sentenceOf(rule: ReminderRule, format: Format, t: TFunction): st
 
 /** The schedule as one sentence, or why no reminder will come. */
 export function useReminderSummary(): string {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const settings = useAppState((state) => state.settings);
   const isUnlocked = useAppState((state) => state.access.reminders);

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { CurrencyList } from '@/components/CurrencyList';
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { useConfirm } from '@/components/ui/Confirm';
 import { View } from '@/components/ui/host';
 import { Coins, Info } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { useWords } from '@/components/Words';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useActions } from '@/hooks/useTracker';
 
@@ -17,7 +17,7 @@ import { useClose, type ScreenProps } from '../navigation/routes';
 const EXAMPLE = 100_000n;
 
 export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const format = useFormat().revealed();
   const confirm = useConfirm();

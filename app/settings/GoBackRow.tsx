@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { useConfirm } from '@/components/ui/Confirm';
 import { History } from '@/components/ui/icons';
 import { useProgress } from '@/components/ui/Progress';
-import { useWords } from '@/components/Words';
 import { KEPT_COPY_DAYS, lastDayOf, missingFrom, type KeptCopy } from '@/domain/keptCopy';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTracker } from '@/hooks/useTracker';
@@ -14,7 +14,7 @@ import { useReport } from '../feedback';
 import { describeBackup } from '../files/useRestoreBackup';
 
 export function GoBackRow({ copy }: { copy: KeptCopy }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { GradientCard } from '@/components/ui/Card';
 import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Crown } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { useTracker } from '@/hooks/useTracker';
 
 import { useNavigator } from '../navigation/routes';
@@ -15,7 +15,7 @@ import { usePlan } from '../paywall/usePlan';
 import { useStoreReply } from '../paywall/useStoreReply';
 
 export function PlanCard(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { actions, platform } = useTracker();
   const plan = usePlan();
   const navigator = useNavigator();

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { expo } from '@/app.json';
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import {
   Archive,
   Bell,
@@ -18,7 +19,6 @@ import {
 import { PageScroll, TabPage, TabTitle } from '@/components/ui/Page';
 import { useNotify } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { findCurrency } from '@/domain/currency';
 import { useTracker, useAppState, useTimeline } from '@/hooks/useTracker';
 import { keptCopyOf } from '@/store/selectors';
@@ -35,7 +35,7 @@ import { useNavigator } from '../navigation/routes';
 import { useReminderSummary } from '../reminders/useReminderSummary';
 
 function DataGroup(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const notify = useNotify();
   const lastBackupAt = useAppState((state) => state.settings.lastBackupAt);
@@ -86,7 +86,7 @@ function DataGroup(): ReactElement {
 }
 
 export function SettingsScreen(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { navigate } = useNavigator();
   const { currency } = useFormat();
   const currencyName = [currency, findCurrency(currency)?.name].filter(Boolean).join(' · ');

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useTranslate } from '@/components/Translation';
 import { Card } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/Choice';
-import { useIsCramped } from '@/components/ui/Display';
+import { useShouldStack } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { ChevronRight, Lock, type Glyph } from '@/components/ui/icons';
 import { useNotify } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/components/Words';
 import type { Hue } from '@/constants/theme';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useActions, useAppState } from '@/hooks/useTracker';
@@ -27,10 +27,10 @@ interface LabelProps {
 }
 
 function Label({ glyph, hue, title, subtitle }: LabelProps): ReactElement {
-  const isCramped = useIsCramped();
+  const shouldStack = useShouldStack();
   return (
     <>
-      {!isCramped && <IconTile glyph={glyph} hue={hue} />}
+      {!shouldStack && <IconTile glyph={glyph} hue={hue} />}
       <View className="flex-1">
         <Text variant="item" className={cn(hue === 'loss' && 'text-loss')}>
           {title}
@@ -55,7 +55,7 @@ export function Row({
 }
 
 export function LockRow(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const notify = useNotify();
   const report = useReport();

@@ -3,9 +3,10 @@ import { Fragment, useCallback, useState, type ReactElement } from 'react';
 import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { KeypadFooter } from '@/components/keypad/KeypadFooter';
-import { PadCaption, KeypadResult } from '@/components/keypad/KeypadResult';
-import { usePad } from '@/components/keypad/pad';
+import { KeypadCaption, KeypadResult } from '@/components/keypad/KeypadResult';
+import { useKeypad } from '@/components/keypad/useKeypad';
 import { SectionLabel } from '@/components/Row';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { usePageWidth, useTextScale } from '@/components/ui/Display';
 import { FormScroll } from '@/components/ui/FormScroll';
@@ -13,7 +14,6 @@ import { View } from '@/components/ui/host';
 import { Page } from '@/components/ui/Page';
 import { useTapGuard } from '@/components/ui/Shield';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { KINDS_OF, sideOf, type Kind } from '@/domain/kind';
 import { totalsOf } from '@/domain/totals';
 import { useActions, useAppState, usePosition } from '@/hooks/useTracker';
@@ -28,7 +28,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { useFormExit } from '../navigation/useFormExit';
 
 export function AddSeveralScreen({ navigation }: ScreenProps<'AddSeveral'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const actions = useActions();
   const { rules } = useFormat();
   const guard = useTapGuard();
@@ -55,7 +55,7 @@ export function AddSeveralScreen({ navigation }: ScreenProps<'AddSeveral'>): Rea
     [],
   );
   const fields = rows.map(({ id }) => id);
-  const pad = usePad({
+  const keypad = useKeypad({
     fields,
     read: (id) => ({ rules, text: rows.find((row) => row.id === id)?.text ?? '' }),
     write: (id, text) => change(id, { text }),
@@ -64,14 +64,14 @@ export function AddSeveralScreen({ navigation }: ScreenProps<'AddSeveral'>): Rea
   function addRow(kind: Kind): void {
     const row = anotherRow(rows, kind, t);
     setRows([...rows, row].sort(byKind));
-    pad.enter(row.id);
+    keypad.enter(row.id);
     guard.raise('finger');
   }
 
   const save = (): Promise<void> =>
     finish(
       async () => {
-        if (faulty) pad.enter(faulty.id);
+        if (faulty) keypad.enter(faulty.id);
         const result = refusal ? 'invalid' : await actions.addAccounts(added);
         setOutcome(result);
         if (result === 'locked') navigation.navigate('Paywall', { accountLimit: true });
@@ -98,7 +98,7 @@ export function AddSeveralScreen({ navigation }: ScreenProps<'AddSeveral'>): Rea
                   <NewAccountRow
                     key={row.id}
                     row={row}
-                    pad={pad}
+                    keypad={keypad}
                     wasSaveTried={outcome !== undefined}
                     onChange={change}
                   />
@@ -121,17 +121,17 @@ export function AddSeveralScreen({ navigation }: ScreenProps<'AddSeveral'>): Rea
         </View>
       </FormScroll>
       <KeypadFooter
-        pad={pad}
+        keypad={keypad}
         fields={fields}
         error={(outcome && refusal) || failureText(outcome)}
         save={{ onPress: save, busy, testID: 'several-save' }}
       >
         <View className="min-h-11 flex-row items-end justify-between gap-2 px-1">
-          <KeypadResult pad={pad} room={pageWidth * 0.42} whenEmpty={t('several.none')} />
+          <KeypadResult keypad={keypad} room={pageWidth * 0.42} whenEmpty={t('several.none')} />
           <View className="ml-auto shrink items-end" testID="new-accounts-total">
-            <PadCaption className={cn('text-right', count > limit && 'font-dm-bold text-caution')}>
+            <KeypadCaption className={cn('text-right', count > limit && 'font-dm-bold text-caution')}>
               {t(count > limit ? 'several.pastLimit' : 'several.tally', { count, limit })}
-            </PadCaption>
+            </KeypadCaption>
             <Amount
               value={totalsOf([...active, ...added]).netWorth}
               withCode

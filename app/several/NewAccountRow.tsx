@@ -4,14 +4,14 @@ import { useStore } from 'zustand';
 import { useFormat } from '@/components/Format';
 import { AmountField } from '@/components/keypad/AmountField';
 import { AmountRow, useRowLayout } from '@/components/keypad/AmountRow';
-import type { Pad } from '@/components/keypad/pad';
+import type { Keypad } from '@/components/keypad/useKeypad';
 import { KindTile } from '@/components/kinds';
+import { useTranslate } from '@/components/Translation';
 import { ErrorLine, Input } from '@/components/ui/Field';
 import { View } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Pencil } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { NAME_LIMIT } from '@/domain/text';
 import { useAppState } from '@/hooks/useTracker';
 
@@ -22,7 +22,7 @@ const NARROWEST_NAME = 180;
 
 interface NewAccountRowProps {
   row: SeveralRow;
-  pad: Pad;
+  keypad: Keypad;
   /** Until Save is tried, an error waits for the field to be left. */
   wasSaveTried: boolean;
   onChange(id: string, change: Partial<SeveralRow>): void;
@@ -30,14 +30,14 @@ interface NewAccountRowProps {
 
 export const NewAccountRow = memo(function NewAccountRow({
   row,
-  pad,
+  keypad,
   wasSaveTried,
   onChange,
 }: NewAccountRowProps): ReactElement {
   const { id, kind, name, text } = row;
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
-  const isInUse = useStore(pad.state, ({ inUse }) => inUse?.id === id);
+  const isInUse = useStore(keypad.state, ({ inUse }) => inUse?.id === id);
   const hasNamesake = useAppState(({ position }) => position.active.some((account) => account.name === name));
   const { error, nameFault } = readRow(row, format.rules);
   const shown = format.field({ text, rules: format.rules });
@@ -56,7 +56,7 @@ export const NewAccountRow = memo(function NewAccountRow({
             returnKeyType="next"
             submitBehavior="submit"
             onChangeText={(typed) => onChange(id, { name: typed })}
-            onSubmitEditing={() => pad.enter(id)}
+            onSubmitEditing={() => keypad.enter(id)}
             isBare
             className="min-w-0 flex-1 pl-1.5 pr-5"
             testID={`new-account-name-${id}`}
@@ -68,7 +68,7 @@ export const NewAccountRow = memo(function NewAccountRow({
       }
       field={
         <AmountField
-          pad={pad}
+          keypad={keypad}
           id={id}
           label={t('confirm.balanceOf', { name })}
           resting={shown}

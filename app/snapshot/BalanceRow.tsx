@@ -5,15 +5,15 @@ import { Amount } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { AmountField } from '@/components/keypad/AmountField';
 import { AmountRow, useRowLayout } from '@/components/keypad/AmountRow';
-import type { Pad } from '@/components/keypad/pad';
+import type { Keypad } from '@/components/keypad/useKeypad';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { usePageWidth } from '@/components/ui/Display';
 import { ErrorLine } from '@/components/ui/Field';
-import { useReveal } from '@/components/ui/FormScroll';
+import { useScrollIntoView } from '@/components/ui/FormScroll';
 import { View, type ViewHandle } from '@/components/ui/host';
 import { Pencil } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { accountOfField, factorField } from '@/domain/draft';
 import { rowField } from '@/domain/sheetEntries';
 import { cn } from '@/utils/cn';
@@ -24,7 +24,7 @@ import { useSheetFigures, type CheckedEntry, type SheetReader } from './useSheet
 interface BalanceRowProps {
   reader: SheetReader;
   index: number;
-  pad: Pad;
+  keypad: Keypad;
   /** Asks for a field for the units or the share. Absent once there is one. */
   onUnfold?(id: string): void;
   /** Until Save is tried, an error waits for the field to be left. */
@@ -35,10 +35,10 @@ interface BalanceRowProps {
 /** Scrolls its row into view. */
 function InView(): ReactElement {
   const view = useRef<ViewHandle>(null);
-  const reveal = useReveal();
+  const scrollIntoView = useScrollIntoView();
   const [isDone, setDone] = useState(false);
   function onLayout(): void {
-    reveal(view.current);
+    scrollIntoView(view.current);
     setDone(true);
   }
   return (
@@ -67,21 +67,21 @@ function Named({ name, children }: { name: string; children: ReactNode }): React
 }
 
 export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): ReactElement {
-  const { reader, index, pad, wasSaveTried, onUnfold } = props;
+  const { reader, index, keypad, wasSaveTried, onUnfold } = props;
   const entry = useSheetFigures(reader, ({ entries }) => entries[index] as CheckedEntry);
   const { row, amount, error, isFactorError, typed } = entry;
   const { accountId, accountName: name, factor } = row;
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const pageWidth = usePageWidth();
-  const isInUse = useStore(pad.state, ({ inUse }) => accountOfField(inUse?.id ?? '') === accountId);
+  const isInUse = useStore(keypad.state, ({ inUse }) => accountOfField(inUse?.id ?? '') === accountId);
   const resting = (id: string): string => format.field(rowField(row, id, typed, format.rules));
   const shown = resting(accountId);
   const { isStacked, fieldWidth } = useRowLayout(error ? '' : shown, isInUse);
   const message = error && (wasSaveTried || !isInUse) ? format.amountError(error) : null;
   const field = (
     <AmountField
-      pad={pad}
+      keypad={keypad}
       id={accountId}
       label={factor ? t(`factor.${factor.mode}.priceOf`, { name }) : t('confirm.balanceOf', { name })}
       resting={shown}
@@ -128,7 +128,7 @@ export const BalanceRow = memo(function BalanceRow(props: BalanceRowProps): Reac
           ) : (
             <Named name={t(`factor.${factor.mode}.value`)}>
               <AmountField
-                pad={pad}
+                keypad={keypad}
                 id={factorField(accountId)}
                 label={t(`factor.${factor.mode}.valueOf`, { name })}
                 resting={resting(factorField(accountId))}

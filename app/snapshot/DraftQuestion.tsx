@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pencil } from '@/components/ui/icons';
 import { PageScroll } from '@/components/ui/Page';
 import { useShield } from '@/components/ui/Shield';
-import { useWords } from '@/components/Words';
 import { isDay } from '@/domain/day';
 import { BLANK_DRAFT } from '@/domain/draft';
 
@@ -20,7 +20,7 @@ interface DraftQuestionProps {
 
 /** Stands in for the form while its draft is from an earlier day. */
 export function DraftQuestion({ date, keeper }: DraftQuestionProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   useShield('whole', 'whole');
   const day = useDraft(keeper, (draft) => draft.day);

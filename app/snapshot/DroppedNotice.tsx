@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Info } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
-import { useWords } from '@/components/Words';
 import type { ResumedDraft } from '@/domain/sheetDraft';
 import { readEntry } from '@/domain/sheetEntries';
 import type { SheetPlan } from '@/domain/sheetPlan';
@@ -16,7 +16,7 @@ export function DroppedNotice({
   drops: readonly ResumedDraft[];
   plan: SheetPlan;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const items = drops.flatMap(({ droppedRows, droppedNote }) => [
     ...droppedRows.map(({ row, typed }) => {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { toneOf } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { isStale } from '@/domain/age';
 import { sideOf } from '@/domain/kind';
 import { startsLater } from '@/domain/sheetEntries';
@@ -20,7 +20,7 @@ const NOTE_SHOWN = 60;
 
 /** What a row started from and how far it has moved, once it has, and what else helps to fill it in. */
 export function RowCaption({ row, amount, error, typed, plan, needsCheck }: RowCaptionProps): ReactNode {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const { start, kind, account } = row;
   const isLater = startsLater(row, plan);

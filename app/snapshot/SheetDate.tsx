@@ -1,11 +1,11 @@
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Pills, type Option } from '@/components/ui/Choice';
 import { ErrorLine, Field } from '@/components/ui/Field';
 import { View } from '@/components/ui/host';
 import { Alert, Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { recentMonthEnd, snapshotDateError } from '@/domain/day';
 import { withDate, type RowSource, type SnapshotDraft } from '@/domain/draft';
 import { startsLater } from '@/domain/sheetEntries';
@@ -29,7 +29,7 @@ function choose(keeper: DraftKeeper, change: (draft: SnapshotDraft) => SnapshotD
 }
 
 function Taken({ plan: { date, saved, source } }: { plan: SheetPlan }): ReactNode {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   if (!useAppState((state) => snapshotOn(state.snapshots, date))) return null;
   const figures = { date: format.day(date), amount: saved ? format.money(saved.netWorth) : '' };
@@ -42,7 +42,7 @@ function Taken({ plan: { date, saved, source } }: { plan: SheetPlan }): ReactNod
 }
 
 function StartFrom({ reader: { plan, keeper } }: { reader: SheetReader }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const snapshots = (['earlier', 'saved'] as const).flatMap((value): Option<RowSource>[] => {
     const date = plan[value] && format.recentDay(plan[value].date, plan.today);
@@ -68,7 +68,7 @@ function StartFrom({ reader: { plan, keeper } }: { reader: SheetReader }): React
 
 /** What the rows start from and where their amounts go. On a past date, another start is offered. */
 function Source(props: SheetDateProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const { plan, keeper, read } = props.reader;
   const { date, today, source } = plan;
@@ -101,7 +101,7 @@ function Source(props: SheetDateProps): ReactElement {
 
 /** The date, and all that follows from it. */
 export const SheetDate = memo(function SheetDate(props: SheetDateProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const { plan, keeper } = props.reader;
   const { today } = plan;

@@ -3,14 +3,14 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { Amount, WorthChange, toneOf, widthInEms } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
 import { KeypadFooter } from '@/components/keypad/KeypadFooter';
-import { PadCaption, KeypadResult } from '@/components/keypad/KeypadResult';
-import { useFieldInUse, useIsKeypadOpen, type Pad } from '@/components/keypad/pad';
+import { KeypadCaption, KeypadResult } from '@/components/keypad/KeypadResult';
+import { useFieldInUse, useIsKeypadOpen, type Keypad } from '@/components/keypad/useKeypad';
+import { useTranslate } from '@/components/Translation';
 import { Spread } from '@/components/ui/Card';
-import { useIsCramped, usePageWidth, useTextScale } from '@/components/ui/Display';
+import { useShouldStack, usePageWidth, useTextScale } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/components/Words';
 import { accountOfField } from '@/domain/draft';
 import type { Money } from '@/domain/money';
 import { fieldToFix, isChanged, startsLater } from '@/domain/sheetEntries';
@@ -21,7 +21,7 @@ import { cn } from '@/utils/cn';
 import { useSheetFigures, type SheetReader } from './useSheetFigures';
 
 const Sides = memo(function Sides({ reader }: { reader: SheetReader }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const totals = useSheetFigures(reader, (figures) => figures.totals);
   const side = (name: 'assets' | 'liabilities', value: Money): ReactElement => (
     <Text variant="caption">
@@ -38,19 +38,25 @@ const Sides = memo(function Sides({ reader }: { reader: SheetReader }): ReactEle
 });
 
 /** Ends the list with the two totals while the footer has no room for them. */
-export function SideTotals({ pad, reader }: { pad: Pad; reader: SheetReader }): ReactNode {
-  const [isCramped, isKeypadOpen] = [useIsCramped(), useIsKeypadOpen(pad)];
-  return (isCramped || isKeypadOpen) && <Sides reader={reader} />;
+export function SideTotals({ keypad, reader }: { keypad: Keypad; reader: SheetReader }): ReactNode {
+  const [shouldStack, isKeypadOpen] = [useShouldStack(), useIsKeypadOpen(keypad)];
+  return (shouldStack || isKeypadOpen) && <Sides reader={reader} />;
 }
 
 /** The running net worth and a count of the rows. A tap on it goes to the next row that needs a look. */
-const Summary = memo(function Summary({ pad, reader }: { pad: Pad; reader: SheetReader }): ReactElement {
+const Summary = memo(function Summary({
+  keypad,
+  reader,
+}: {
+  keypad: Keypad;
+  reader: SheetReader;
+}): ReactElement {
   const { plan } = reader;
   const { entries, toCheck, totals } = useSheetFigures(reader, (figures) => figures);
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
-  const id = useFieldInUse(pad);
-  const isCramped = useIsCramped();
+  const id = useFieldInUse(keypad);
+  const shouldStack = useShouldStack();
   const scale = useTextScale();
   const pageWidth = usePageWidth();
   const before = snapshotBefore(useTimeline().visible, plan.date);
@@ -76,37 +82,37 @@ const Summary = memo(function Summary({ pad, reader }: { pad: Pad; reader: Sheet
 
   const change = before ? totals.netWorth - before.netWorth : 0n;
   const hasRoomForChange =
-    !isCramped &&
+    !shouldStack &&
     (widthInEms(format.money(totals.netWorth)) * 16 + widthInEms(format.signed(change)) * 12) * 0.85 <
       pageWidth * 0.58;
   const summary =
     id === undefined ? (
       <>
         <Spread>
-          {!isCramped && <PadCaption>{t('netWorth')}</PadCaption>}
-          <PadCaption {...tally}>{counts.join(' · ')}</PadCaption>
+          {!shouldStack && <KeypadCaption>{t('netWorth')}</KeypadCaption>}
+          <KeypadCaption {...tally}>{counts.join(' · ')}</KeypadCaption>
         </Spread>
         <Spread>
           <View className="max-w-full">
             <Amount value={totals.netWorth} withCode size={22} testID="snapshot-net-worth" />
-            {!isCramped && before && <WorthChange from={before.netWorth} to={totals.netWorth} />}
+            {!shouldStack && before && <WorthChange from={before.netWorth} to={totals.netWorth} />}
           </View>
-          {!isCramped && <Sides reader={reader} />}
+          {!shouldStack && <Sides reader={reader} />}
         </Spread>
       </>
     ) : (
       <>
         <View className="flex-row justify-between gap-3 px-1">
-          <PadCaption numberOfLines={1} className="flex-1" testID="keypad-account">
+          <KeypadCaption numberOfLines={1} className="flex-1" testID="keypad-account">
             {entries[inUse]?.row.accountName}
-          </PadCaption>
-          <PadCaption {...tally} className={cn(tally.className, 'max-w-[75%]')}>
+          </KeypadCaption>
+          <KeypadCaption {...tally} className={cn(tally.className, 'max-w-[75%]')}>
             {briefCounts.join(' · ')}
-          </PadCaption>
+          </KeypadCaption>
         </View>
         <View className="flex-row items-center justify-between gap-2 px-1">
           <KeypadResult
-            pad={pad}
+            keypad={keypad}
             room={pageWidth * 0.45}
             whenEmpty={plan.isPast ? t('confirm.leftOut') : undefined}
           />
@@ -119,7 +125,7 @@ const Summary = memo(function Summary({ pad, reader }: { pad: Pad; reader: Sheet
               testID="snapshot-net-worth"
             />
             {change !== 0n && hasRoomForChange && (
-              <PadCaption className={toneOf(change)}>{format.signed(change)}</PadCaption>
+              <KeypadCaption className={toneOf(change)}>{format.signed(change)}</KeypadCaption>
             )}
           </View>
         </View>
@@ -127,14 +133,14 @@ const Summary = memo(function Summary({ pad, reader }: { pad: Pad; reader: Sheet
     );
 
   return target ? (
-    <Touchable onPress={() => pad.enter(fieldToFix(target))}>{summary}</Touchable>
+    <Touchable onPress={() => keypad.enter(fieldToFix(target))}>{summary}</Touchable>
   ) : (
     <View className="min-h-11">{summary}</View>
   );
 });
 
 interface SheetFooterProps {
-  pad: Pad;
+  keypad: Keypad;
   fields: readonly string[];
   reader: SheetReader;
   error: string | null;
@@ -142,15 +148,15 @@ interface SheetFooterProps {
   onSave(): void;
 }
 
-export function SheetFooter({ pad, fields, reader, error, busy, onSave }: SheetFooterProps): ReactElement {
+export function SheetFooter({ keypad, fields, reader, error, busy, onSave }: SheetFooterProps): ReactElement {
   return (
     <KeypadFooter
-      pad={pad}
+      keypad={keypad}
       fields={fields}
       error={error}
       save={{ onPress: onSave, busy, testID: 'snapshot-save' }}
     >
-      <Summary pad={pad} reader={reader} />
+      <Summary keypad={keypad} reader={reader} />
     </KeypadFooter>
   );
 }

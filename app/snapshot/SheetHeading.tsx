@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 
 import { Amount } from '@/components/Amount';
-import { useIsCramped, usePageWidth, useTextScale } from '@/components/ui/Display';
+import { useTranslate } from '@/components/Translation';
+import { useShouldStack, usePageWidth, useTextScale } from '@/components/ui/Display';
 import { View } from '@/components/ui/host';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import type { Kind } from '@/domain/kind';
 import { cn } from '@/utils/cn';
 
@@ -18,12 +18,12 @@ export const SheetHeading = memo(function SheetHeading({
   kind: Kind;
   reader: SheetReader;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const total = useSheetFigures(reader, ({ byKind }) => byKind[kind] ?? 0n);
-  const isCramped = useIsCramped();
+  const shouldStack = useShouldStack();
   const pageWidth = usePageWidth();
   return (
-    <View className={cn('pb-2 pt-3', !isCramped && 'flex-row items-center justify-between')}>
+    <View className={cn('pb-2 pt-3', !shouldStack && 'flex-row items-center justify-between')}>
       <Text variant="label" level={2}>
         {t(`kinds.${kind}`)}
       </Text>
@@ -31,7 +31,7 @@ export const SheetHeading = memo(function SheetHeading({
         <Amount
           value={total}
           variant="control"
-          room={pageWidth * (isCramped ? 1 : 0.55)}
+          room={pageWidth * (shouldStack ? 1 : 0.55)}
           testID={`subtotal-${kind}`}
         />
       </View>

@@ -2,9 +2,9 @@
 import type { ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { SwitchLabel, SwitchRow } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/components/Words';
 import { isHeldBack, reachesAccount } from '@/domain/sheetReach';
 
 import { useSheetFigures, type SheetReader } from './useSheetFigures';
@@ -15,7 +15,7 @@ interface ReachProps {
 }
 
 export function ReachSentence({ reader, sendsHeldBack }: ReachProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const [total, count] = useSheetFigures(reader, ({ entries }) => {
     const live = entries.filter(({ row }) => row.account && !row.account.archived);
     return [live.length, live.filter((entry) => !reachesAccount(entry, reader.plan, sendsHeldBack)).length];
@@ -33,7 +33,7 @@ export function SendToDashboard({
   sendsHeldBack,
   onChange,
 }: ReachProps & { onChange(sends: boolean): void }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const names = useSheetFigures(reader, ({ entries }) =>
     entries.filter((entry) => isHeldBack(entry, reader.plan)).map(({ row }) => row.accountName),

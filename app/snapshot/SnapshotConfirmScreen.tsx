@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslate } from '@/components/Translation';
 import { View } from '@/components/ui/host';
 import { AboveKeyboard } from '@/components/ui/Page';
 import { SheetHandle, SheetHeader } from '@/components/ui/Sheet';
-import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { NEW_SNAPSHOT } from '@/domain/draft';
 
@@ -37,7 +37,7 @@ const FORMS: (keyof Routes)[] = [
 ];
 
 export function SnapshotConfirmScreen({ navigation, route }: ScreenProps<'SnapshotConfirm'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   function onSaved(date: Day): void {
     if (navigation.getState().routes.some((route) => FORMS.includes(route.name))) navigation.goBack();
     else navigation.popTo('Tabs', { screen: 'History', params: { saved: { date } } });
@@ -51,7 +51,7 @@ export function SnapshotConfirmScreen({ navigation, route }: ScreenProps<'Snapsh
 
 /** The same sheet, on a saved snapshot's own lines, date and note. */
 export function CorrectSnapshotScreen({ route }: ScreenProps<'CorrectSnapshot'>): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <SheetFrame title={t('confirm.correctTitle')}>
       <SnapshotSheet draftKey={route.params.snapshotId} />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { MomentField } from '@/components/ui/MomentField';
-import { useWords } from '@/components/Words';
 import { isDay } from '@/domain/day';
 import { useAppState } from '@/hooks/useTracker';
 
@@ -14,7 +14,7 @@ interface SnapshotDateFieldProps {
 }
 
 export function SnapshotDateField(props: SnapshotDateFieldProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const today = useAppState((state) => state.today);
   const date = isDay(props.value) ? format.day(props.value) : '';

@@ -2,13 +2,13 @@ import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react
 import type { TextInput } from 'react-native';
 
 import { useFormat } from '@/components/Format';
-import { usePad } from '@/components/keypad/pad';
+import { useKeypad } from '@/components/keypad/useKeypad';
 import { NoteField } from '@/components/NoteField';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { View } from '@/components/ui/host';
 import { useTapGuard } from '@/components/ui/Shield';
-import { useWords } from '@/components/Words';
 import { snapshotDateError } from '@/domain/day';
 import { accountOfField, factorField } from '@/domain/draft';
 import { noteOf, withNote, withTyped } from '@/domain/sheetDraft';
@@ -42,7 +42,7 @@ interface SnapshotFormProps {
 export function SnapshotForm(props: SnapshotFormProps): ReactElement {
   const { keeper, start } = props;
   const { plan } = start;
-  const t = useWords();
+  const t = useTranslate();
   const { rules } = useFormat();
   const guard = useTapGuard();
   const resumed = useResumedDraft(keeper, start);
@@ -77,7 +77,7 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
 
   const rowOf = (id: string): SheetRow | undefined =>
     rows.find((row) => row.accountId === accountOfField(id));
-  const pad = usePad({
+  const keypad = useKeypad({
     fields,
     read(id) {
       const row = rowOf(id);
@@ -96,11 +96,11 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
   const unfold = useCallback(
     (id: string) => {
       setUnfolded((ids) => [...ids, id]);
-      pad.enter(id);
+      keypad.enter(id);
       // A second tap would put a caret in the new field.
       guard.raise('finger');
     },
-    [pad, guard],
+    [keypad, guard],
   );
 
   function refusalOf({ entries, isEmpty }: SheetFigures): string | null {
@@ -116,7 +116,7 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
     const invalid = figures.entries.find(({ error }) => error);
     const isRefused = refusalOf(figures) !== null;
     setRefused(isRefused);
-    if (invalid) pad.enter(fieldToFix(invalid));
+    if (invalid) keypad.enter(fieldToFix(invalid));
     else if (noteTooLong(note)) noteInput.current?.focus();
     else if (!isRefused) props.onSave(sendsHeldBack);
   }
@@ -127,12 +127,12 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
         {resumed.drops.length > 0 && <DroppedNotice drops={resumed.drops} plan={plan} />}
         <SheetDate {...{ reader, sendsHeldBack }} />
         <BalanceRows
-          {...{ rows, pad, addedId }}
+          {...{ rows, keypad, addedId }}
           renderRow={({ accountId, kind }, index) => [
             kind !== rows[index - 1]?.kind && <SheetHeading key={kind} kind={kind} reader={reader} />,
             <BalanceRow
               key={accountId}
-              {...{ reader, index, pad }}
+              {...{ reader, index, keypad }}
               onUnfold={unfolded.includes(factorField(accountId)) ? undefined : unfold}
               wasSaveTried={wasRefused}
               isJustAdded={accountId === addedId}
@@ -153,7 +153,7 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
             look="soft"
             label={t('dashboard.addAccount')}
             onPress={() => {
-              pad.leave();
+              keypad.leave();
               addAccount();
             }}
             testID="snapshot-add-account"
@@ -173,10 +173,10 @@ export function SnapshotForm(props: SnapshotFormProps): ReactElement {
           onChange={(text) => keeper.edit((kept) => withNote(kept, plan, text))}
           testID="snapshot-note"
         />
-        <SideTotals pad={pad} reader={reader} />
+        <SideTotals keypad={keypad} reader={reader} />
       </FormScroll>
       <SheetFooter
-        {...{ pad, fields, reader }}
+        {...{ keypad, fields, reader }}
         error={refusal || failureText(props.outcome)}
         busy={props.busy}
         onSave={save}

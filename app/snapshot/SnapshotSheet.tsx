@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
+import { useTranslate } from '@/components/Translation';
 import { useChoice } from '@/components/ui/Confirm';
 import { Pending } from '@/components/ui/EmptyState';
 import { Pencil } from '@/components/ui/icons';
-import { useWords } from '@/components/Words';
 import type { Day } from '@/domain/day';
 import { BLANK_DRAFT, needsAsking } from '@/domain/draft';
 import { useAppState } from '@/hooks/useTracker';
@@ -28,7 +28,7 @@ interface SnapshotSheetProps {
 
 /** A draft's life: continued or started again, then saved, kept for later or discarded. */
 export function SnapshotSheet({ draftKey, firstDate, onSaved }: SnapshotSheetProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const choose = useChoice();
   const report = useReport();
   const saveSnapshot = useSaveSnapshot(draftKey);

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { Button } from '@/components/ui/Button';
 import { Pencil } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
-import { useWords } from '@/components/Words';
 import { NEW_SNAPSHOT } from '@/domain/draft';
 import { newestFirst } from '@/domain/snapshot';
 import { findUnlocked } from '@/domain/timeline';
@@ -14,7 +14,7 @@ import { useStartSnapshot } from './useStartSnapshot';
 import { useNavigator } from '../navigation/routes';
 
 export function UnfinishedSnapshot(): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <Notice glyph={Pencil} title={t('draft.newTitle')} body={t('draft.body')} testID="snapshot-draft">
       <Button
@@ -30,7 +30,7 @@ export function UnfinishedSnapshot(): ReactElement {
 
 /** Of the snapshot given, or else of the newest that has one. */
 export function UnfinishedCorrection({ of }: { of?: string }): ReactNode {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const navigator = useNavigator();
   const snapshot = useAppState(

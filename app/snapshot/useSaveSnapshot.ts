@@ -1,8 +1,8 @@
 import { useFormat } from '@/components/Format';
+import { useTranslate } from '@/components/Translation';
 import { useConfirm } from '@/components/ui/Confirm';
 import { Camera } from '@/components/ui/icons';
 import { useNotify } from '@/components/ui/Snackbar';
-import { useWords } from '@/components/Words';
 import { lineChanges } from '@/domain/comparison';
 import type { Day } from '@/domain/day';
 import type { SnapshotDraft } from '@/domain/draft';
@@ -22,7 +22,7 @@ type Save = (
 
 /** Saves, asking first if the date already has a snapshot. */
 export function useSaveSnapshot(key: string): Save {
-  const t = useWords();
+  const t = useTranslate();
   const { store, actions } = useTracker();
   const format = useFormat();
   const confirm = useConfirm();
@@ -52,7 +52,7 @@ export function useSaveSnapshot(key: string): Save {
 
   return async (draft, sendsHeldBack) => {
     const before = store.getState();
-    const request = { key, draft, sendsHeldBack, marks: format.locale.marks };
+    const request = { key, draft, sendsHeldBack, separators: format.locale.separators };
     const first = await actions.saveSnapshot({ ...request, replace: false });
     const outcome =
       first === 'dateTaken'

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useTranslate } from '../Translation';
 import { IconButton } from '../ui/Button';
 import { View } from '../ui/host';
 import { ChevronLeft, ChevronRight } from '../ui/icons';
-import { useWords } from '../Words';
 
 interface PointStepperProps {
   index: number;
@@ -14,7 +14,7 @@ interface PointStepperProps {
 }
 
 export function PointStepper({ index, count, onMove, children }: PointStepperProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <View className="flex-row items-center">
       <IconButton

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useTranslate } from '../Translation';
 import { Segmented } from '../ui/Choice';
-import { useWords } from '../Words';
 
 const MONTHS = { '3M': 3, '1Y': 12, All: Infinity };
 
@@ -12,7 +12,7 @@ export function RangeChoice({
   months: number;
   onChange(months: number): void;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <Segmented
       label={t('charts.range')}

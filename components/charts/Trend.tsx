@@ -5,7 +5,7 @@ import type { Money } from '@/domain/money';
 
 import { useFormat } from '../Format';
 import { Plot } from './Plot';
-import { useWords } from '../Words';
+import { useTranslate } from '../Translation';
 
 export interface TrendPoint {
   date: Day;
@@ -22,7 +22,7 @@ interface TrendProps {
 
 /** A small line without axes, beside the figures that it illustrates. */
 export function Trend({ title, points, width, height }: TrendProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const format = useFormat();
   const dates = points.map(({ date }) => date);
   const [from, to] = [format.day(dates[0] ?? ''), format.day(dates.at(-1) ?? '')];

@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 import { cn } from '@/utils/cn';
 
 import { widthInEms } from '../Amount';
-import type { Pad } from './pad';
+import type { Keypad } from './useKeypad';
 import { useTextScale } from '../ui/Display';
 import { FIELD_BOX, useInputProps } from '../ui/Field';
-import { useReveal } from '../ui/FormScroll';
+import { useScrollIntoView } from '../ui/FormScroll';
 import { TextInput, View } from '../ui/host';
 import { FIELDS_CATCH_DRAGS, focusWithoutKeyboard, hasFocus, onRetyped, select } from '../ui/platform';
 import { useTapGuard } from '../ui/Shield';
@@ -23,7 +23,7 @@ const sizeToFit = (text: string, width: number): number =>
 export const fitsField = (text: string, width: number): boolean => sizeToFit(text, width) >= SMALLEST_TEXT;
 
 interface AmountFieldProps {
-  pad: Pad;
+  keypad: Keypad;
   id: string;
   label: string;
   /** What it shows while it is not in use. */
@@ -43,30 +43,42 @@ interface AmountFieldProps {
 
 /** A real text field, for paste, hardware keyboards and screen readers, that the keypad types into. */
 export function AmountField(props: AmountFieldProps): ReactElement {
-  const { pad, id, label, resting, width, size = 16, isEdited, invalid, className, testID, onSubmit } = props;
+  const {
+    keypad,
+    id,
+    label,
+    resting,
+    width,
+    size = 16,
+    isEdited,
+    invalid,
+    className,
+    testID,
+    onSubmit,
+  } = props;
   const input = useRef<TextInputHandle>(null);
-  const typing = useStore(pad.state, ({ inUse }) => (inUse?.id === id ? inUse.typing : null));
-  const reveal = useReveal();
+  const typing = useStore(keypad.state, ({ inUse }) => (inUse?.id === id ? inUse.typing : null));
+  const scrollIntoView = useScrollIntoView();
   const guard = useTapGuard();
 
   useLayoutEffect(() => {
     const field = input.current;
     if (!field || !typing) return;
     if (typing.isUntouched) {
-      if (!hasFocus(field)) pad.willFocus(id);
+      if (!hasFocus(field)) keypad.willFocus(id);
       focusWithoutKeyboard(field);
     }
     if (typing.selection) select(field, typing.selection);
-    reveal(field);
-    return onRetyped(field, typing.text, () => pad.retype(id, typing.text));
-  }, [typing, pad, id, reveal]);
+    scrollIntoView(field);
+    return onRetyped(field, typing.text, () => keypad.retype(id, typing.text));
+  }, [typing, keypad, id, scrollIntoView]);
 
   const isInUse = typing !== null;
   useLayoutEffect(() => {
     const field = input.current;
     // When another field takes over, the focus moves by itself. Not in a clean-up: React would put the focus back.
-    if (field && !isInUse && !pad.state.getState().inUse && hasFocus(field)) field.blur();
-  }, [isInUse, pad]);
+    if (field && !isInUse && !keypad.state.getState().inUse && hasFocus(field)) field.blur();
+  }, [isInUse, keypad]);
 
   const text = typing?.text ?? resting;
   const points = size * Math.min(useTextScale(), 48 / size);
@@ -81,13 +93,13 @@ export function AmountField(props: AmountFieldProps): ReactElement {
       autoCorrect={false}
       submitBehavior="submit"
       blurOnSubmit={false}
-      onChangeText={(next) => pad.retype(id, next)}
-      onSubmitEditing={onSubmit ?? (() => pad.step(1))}
-      onPressIn={pad.didTouch}
-      onSelectionChange={({ nativeEvent }) => pad.didSelect(id, nativeEvent.selection)}
+      onChangeText={(next) => keypad.retype(id, next)}
+      onSubmitEditing={onSubmit ?? (() => keypad.step(1))}
+      onPressIn={keypad.didTouch}
+      onSelectionChange={({ nativeEvent }) => keypad.didSelect(id, nativeEvent.selection)}
       // The list may scroll under the finger.
-      onFocus={() => pad.didFocus(id) && guard.raise('finger')}
-      onBlur={() => pad.didBlur(id, () => input.current !== null && hasFocus(input.current))}
+      onFocus={() => keypad.didFocus(id) && guard.raise('finger')}
+      onBlur={() => keypad.didBlur(id, () => input.current !== null && hasFocus(input.current))}
       className={cn(
         FIELD_BOX,
         'py-0 text-right font-dm-medium text-ink',
@@ -108,7 +120,7 @@ export function AmountField(props: AmountFieldProps): ReactElement {
       pointerEvents={isInUse ? 'auto' : 'box-only'}
       onStartShouldSetResponder={() => !isInUse}
       onResponderRelease={() => {
-        pad.enter(id);
+        keypad.enter(id);
         guard.raise('finger');
       }}
     >

@@ -6,15 +6,15 @@ import { cn } from '@/utils/cn';
 
 import { widthInEms } from '../Amount';
 import { useFormat } from '../Format';
-import type { Pad } from './pad';
+import type { Keypad } from './useKeypad';
+import { useTranslate } from '../Translation';
 import { useTextScale } from '../ui/Display';
 import { Alert, Text, type TextProps } from '../ui/Text';
-import { useWords } from '../Words';
 
 /** Above the keys, text grows only this much, so that the field in use keeps some room on a small screen. */
 const LARGEST_SCALE = 1.2;
 
-export function PadCaption(props: TextProps): ReactElement {
+export function KeypadCaption(props: TextProps): ReactElement {
   const fontSize = 12 * Math.min(useTextScale(), LARGEST_SCALE);
   return (
     <Text
@@ -27,17 +27,17 @@ export function PadCaption(props: TextProps): ReactElement {
 }
 
 interface KeypadResultProps {
-  pad: Pad;
+  keypad: Keypad;
   room: number;
   /** What an empty field means, where that is no error. */
   whenEmpty?: string;
 }
 
 /** How the field in use reads, or why it does not. */
-export function KeypadResult({ pad, room, whenEmpty }: KeypadResultProps): ReactNode {
-  const t = useWords();
+export function KeypadResult({ keypad, room, whenEmpty }: KeypadResultProps): ReactNode {
+  const t = useTranslate();
   const format = useFormat().revealed();
-  const inUse = useStore(pad.state, (state) => state.inUse);
+  const inUse = useStore(keypad.state, (state) => state.inUse);
   if (!inUse) return null;
   const { error } = parseAmount(inUse.typing.text, inUse.rules);
   const problem = error && ((error === 'empty' && whenEmpty) || t(`keypad.problems.${error}`));

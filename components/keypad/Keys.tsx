@@ -4,14 +4,14 @@ import type { Key } from '@/domain/typing';
 import { cn } from '@/utils/cn';
 
 import { useFormat } from '../Format';
-import type { Pad } from './pad';
+import type { Keypad } from './useKeypad';
+import { useTranslate } from '../Translation';
 import { View } from '../ui/host';
 import { Icon } from '../ui/Icon';
 import { Delete } from '../ui/icons';
 import { NO_TAB_STOP } from '../ui/platform';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { useWords } from '../Words';
 
 const ROWS: readonly (readonly Key[])[] = [
   ['7', '8', '9', '÷'],
@@ -28,9 +28,9 @@ const OPERATORS: Partial<Record<Key, 'plus' | 'minus' | 'times' | 'divide'>> = {
 };
 
 /** Digits and operators in a calculator's order. As on the systems' keyboards, the keys keep their size. */
-export const Keys = memo(function Keys({ pad, height }: { pad: Pad; height: number }): ReactElement {
-  const t = useWords();
-  const { decimal } = useFormat().locale.marks;
+export const Keys = memo(function Keys({ keypad, height }: { keypad: Keypad; height: number }): ReactElement {
+  const t = useTranslate();
+  const { decimal } = useFormat().locale.separators;
 
   function face(key: Key): ReactNode {
     if (key === 'backspace') return <Icon glyph={Delete} size={24} />;
@@ -52,8 +52,8 @@ export const Keys = memo(function Keys({ pad, height }: { pad: Pad; height: numb
         key={key}
         aria-label={name ? t(`keypad.${name}`) : key}
         {...NO_TAB_STOP}
-        onPress={() => pad.press(key)}
-        onLongPress={key === 'backspace' ? () => pad.press('clear') : undefined}
+        onPress={() => keypad.press(key)}
+        onLongPress={key === 'backspace' ? () => keypad.press('clear') : undefined}
         className={cn(
           'flex-1 items-center justify-center rounded-xl',
           key in OPERATORS ? 'bg-accent-wash' : 'bg-field',

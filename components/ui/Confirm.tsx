@@ -7,7 +7,7 @@ import { TriangleAlert, type Glyph } from './icons';
 import { Sheet } from './Sheet';
 import { FocusedTitle, Text } from './Text';
 import { AmountSentence } from '../Amount';
-import { useWords } from '../Words';
+import { useTranslate } from '../Translation';
 import { View } from './host';
 
 export interface Question {
@@ -45,7 +45,7 @@ function QuestionSheet({
   question: Question;
   onAnswer(answer: Answer): void;
 }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { title, body, yes, no, glyph = TriangleAlert, deletes, permanent, other, discards } = question;
   const besideOther = discards ? 'dangerLink' : 'link';
   return (

@@ -65,4 +65,4 @@ export const useWindowWidth = (): number => use(DisplayContext).windowWidth;
 export const usePageWidth = (): number => Math.min(useWindowWidth(), MAX_PAGE_WIDTH) - 2 * GUTTER;
 
 /** Whether text has grown so large for this screen that things side by side must stack. */
-export const useIsCramped = (): boolean => usePageWidth() / useTextScale() < 280;
+export const useShouldStack = (): boolean => usePageWidth() / useTextScale() < 280;

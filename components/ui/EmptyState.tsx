@@ -9,7 +9,7 @@ import { IconTile } from './Icon';
 import { TriangleAlert, type Glyph } from './icons';
 import { Notice } from './Notice';
 import { FocusedTitle, Text } from './Text';
-import { useWords } from '../Words';
+import { useTranslate } from '../Translation';
 import { View } from './host';
 
 interface EmptyStateProps {
@@ -46,7 +46,7 @@ export function EmptyState({
 
 /** Stands where loaded content will be: a spinner, or the failure with a retry. */
 export function Pending({ error, retry }: { error?: unknown; retry(): void }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const { accent } = usePalette();
   if (!error)
     return <ActivityIndicator aria-label={t('loading')} color={accent} style={{ paddingVertical: 24 }} />;

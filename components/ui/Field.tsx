@@ -4,7 +4,7 @@ import type { TextInput as TextInputHandle, TextInputProps } from 'react-native'
 import { cn } from '@/utils/cn';
 
 import { usePalette } from './Display';
-import { useReveal } from './FormScroll';
+import { useScrollIntoView } from './FormScroll';
 import { TextInput, View } from './host';
 import { Icon } from './Icon';
 import { CircleAlert } from './icons';
@@ -40,14 +40,14 @@ export function Input({ label, invalid, isBare, ref, className, ...props }: Inpu
   const input = useRef<TextInputHandle>(null);
   useImperativeHandle(ref, () => input.current as TextInputHandle, []);
   const [focused, setFocused] = useState(false);
-  const reveal = useReveal();
+  const scrollIntoView = useScrollIntoView();
   return (
     <TextInput
       ref={input}
       {...useInputProps(label, invalid)}
       onFocus={() => {
         setFocused(true);
-        reveal(input.current);
+        scrollIntoView(input.current);
       }}
       onBlur={() => setFocused(false)}
       // No line height: iOS would push the text off centre.

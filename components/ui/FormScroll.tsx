@@ -12,10 +12,10 @@ const MARGIN = 72;
 const UNKNOWN_TOP = Infinity;
 
 type Field = TextInput | ViewHandle;
-type Reveal = (field: Field | null) => void;
-const RevealContext = createContext<Reveal>(() => undefined);
+type ScrollIntoView = (field: Field | null) => void;
+const ScrollIntoViewContext = createContext<ScrollIntoView>(() => undefined);
 
-export const useReveal = (): Reveal => use(RevealContext);
+export const useScrollIntoView = (): ScrollIntoView => use(ScrollIntoViewContext);
 
 const DepthContext = createContext(createStore(() => 0));
 
@@ -32,7 +32,7 @@ export function FormScroll({ children }: { children: ReactNode }): ReactElement 
 
   const [depth] = useState(() => createStore(() => 0));
 
-  const reveal = useCallback<Reveal>((field) => {
+  const scrollIntoView = useCallback<ScrollIntoView>((field) => {
     focused.current = field;
     if (!content.current || window.current.height === 0) return;
     field?.measureLayout(content.current, (_x, top, _width, fieldHeight) => {
@@ -56,7 +56,7 @@ export function FormScroll({ children }: { children: ReactNode }): ReactElement 
       onLayout={(event) => {
         window.current.height = event.nativeEvent.layout.height || window.current.height;
         const field = focused.current;
-        if (field && 'isFocused' in field && hasFocus(field)) reveal(field);
+        if (field && 'isFocused' in field && hasFocus(field)) scrollIntoView(field);
       }}
     >
       <View
@@ -66,7 +66,7 @@ export function FormScroll({ children }: { children: ReactNode }): ReactElement 
         style={{ paddingBottom: useSnackbarRoom() }}
       >
         <DepthContext value={depth}>
-          <RevealContext value={reveal}>{children}</RevealContext>
+          <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
         </DepthContext>
       </View>
     </ScrollView>

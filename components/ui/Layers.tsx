@@ -13,12 +13,12 @@ import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { View, type ViewHandle } from './host';
-import { beneathCover, markFocus, takeBack, focusKeyboard } from './platform';
+import { beneathCover, saveFocus, interceptBack, focusKeyboard } from './platform';
 import { useTapGuard } from './Shield';
 
 /** When the component goes, the focus returns to what opened it. */
 export function useFocusReturn(): void {
-  const [putBack] = useState(markFocus);
+  const [putBack] = useState(saveFocus);
   useLayoutEffect(() => putBack, [putBack]);
 }
 
@@ -36,7 +36,7 @@ export function Cover({ label, onBack, children }: CoverProps): ReactElement {
   const back = useRef(onBack);
   useLayoutEffect(() => void (back.current = onBack));
   useLayoutEffect(() => guard.hold(), [guard]);
-  useLayoutEffect(() => takeBack(() => back.current()), []);
+  useLayoutEffect(() => interceptBack(() => back.current()), []);
   useLayoutEffect(() => void (view.current && focusKeyboard(view.current)), [label]);
   useFocusReturn();
   return (

@@ -6,7 +6,7 @@ import { View } from './host';
 import { Icon } from './Icon';
 import type { Glyph } from './icons';
 import { useShield } from './Shield';
-import { Text, useSpoken } from './Text';
+import { Text, useScreenReaderAnnouncement } from './Text';
 
 const FILLS = {
   accent: 'bg-accent-wash',
@@ -29,7 +29,7 @@ interface NoticeProps {
 export function Notice({ glyph, tone = 'accent', title, body, testID, children }: NoticeProps): ReactElement {
   // When a button dismisses it, what was below moves up.
   useShield(null, children ? 'finger' : null);
-  useSpoken(tone === 'loss' && [title, body].filter(Boolean).join('. '));
+  useScreenReaderAnnouncement(tone === 'loss' && [title, body].filter(Boolean).join('. '));
   return (
     <View testID={testID} className={cn('gap-3 rounded-2xl p-4', FILLS[tone])}>
       <View className="flex-row items-center gap-3">

@@ -11,7 +11,7 @@ import { usePageWidth, useWindowWidth } from './Display';
 import { ArrowLeft } from './icons';
 import { List, type ListProps } from './List';
 import { Text } from './Text';
-import { useWords } from '../Words';
+import { useTranslate } from '../Translation';
 import { View } from './host';
 
 const ClearanceContext = createContext<number | null>(null);
@@ -52,7 +52,7 @@ export function AboveKeyboard({ children }: { children: ReactNode }): ReactEleme
 }
 
 /** The keypad opens at the foot of the screen, where a keyboard that is still leaving uncovers it. */
-export function useInKeyboardsPlace(isOpen: boolean): void {
+export function useSuspendKeyboardAvoidance(isOpen: boolean): void {
   const setKeypadOpen = use(KeypadOpenContext);
   useLayoutEffect(() => {
     setKeypadOpen(isOpen);
@@ -86,7 +86,7 @@ interface PageProps {
 
 /** A pushed screen. */
 export function Page({ title, onBack, children }: PageProps): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <AboveKeyboard>
       <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>

@@ -6,21 +6,21 @@ import { MAX_PAGE_WIDTH } from '@/constants/theme';
 import { cn } from '@/utils/cn';
 
 import { IconButton } from './Button';
+import { View } from './host';
 import { X } from './icons';
 import { Cover, Layer } from './Layers';
 import { List, type ListProps } from './List';
-import { Rise } from './Rise';
 import { useShield } from './Shield';
+import { SlideUp } from './SlideUp';
 import { FocusedTitle } from './Text';
-import { useWords } from '../Words';
-import { View } from './host';
+import { useTranslate } from '../Translation';
 
 export function SheetHandle(): ReactElement {
   return <View className="mt-2 h-1 w-9 self-center rounded-full bg-line" />;
 }
 
 export function SheetHeader({ title, onClose }: { title: string; onClose(): void }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <View className="w-full max-w-page flex-row items-center gap-3 self-center px-4 py-2">
       <FocusedTitle variant="title" className="flex-1">
@@ -48,7 +48,7 @@ export function Sheet({ label, tall, onClose, children }: SheetProps): ReactElem
       <Cover label={label} onBack={onClose}>
         <View className="flex-1 items-center justify-end bg-black/45" style={{ paddingTop: top + 24 }}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <Rise
+          <SlideUp
             style={{
               width: '100%',
               maxWidth: MAX_PAGE_WIDTH,
@@ -63,7 +63,7 @@ export function Sheet({ label, tall, onClose, children }: SheetProps): ReactElem
               <SheetHandle />
               {children}
             </View>
-          </Rise>
+          </SlideUp>
         </View>
       </Cover>
     </Layer>

@@ -8,7 +8,7 @@ import { reportSnackbarHeight, useBottomBarHeight } from './bottomBars';
 import { View } from './host';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useWords } from '../Words';
+import { useTranslate } from '../Translation';
 
 export interface Message {
   text: string;
@@ -25,7 +25,7 @@ const NotifyContext = createContext<Notify>(() => undefined);
 export const useNotify = (): Notify => use(NotifyContext);
 
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
-  const t = useWords();
+  const t = useTranslate();
   const [message, setMessage] = useState<Message | null>(null);
   const bottom = Math.max(useSafeAreaInsets().bottom, useBottomBarHeight(message !== null)) + 8;
 

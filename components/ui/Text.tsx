@@ -52,7 +52,7 @@ export function Text({
 }
 
 /** Has a phone's screen reader say this as it appears or changes. Only a browser does that for `role="alert"`. */
-export function useSpoken(text?: string | null | false): void {
+export function useScreenReaderAnnouncement(text?: string | null | false): void {
   useEffect(() => {
     if (text) AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
@@ -60,7 +60,7 @@ export function useSpoken(text?: string | null | false): void {
 
 /** A message that must not go unnoticed. */
 export function Alert(props: TextProps & { children: string }): ReactElement {
-  useSpoken(props.children);
+  useScreenReaderAnnouncement(props.children);
   return <Text role="alert" {...props} />;
 }
 

@@ -33,7 +33,7 @@ export function focusWithoutKeyboard(input: TextInput): void {
 export const KEEPS_FOCUS: ViewProps = {};
 
 /** Takes Android's Back for itself until the returned function is called. */
-export function takeBack(handler: () => void): () => void {
+export function interceptBack(handler: () => void): () => void {
   const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
     handler();
     return true;
@@ -50,7 +50,7 @@ export const focusScreenReader = (text: Text): void =>
 export const focusKeyboard = (_view: View): void => undefined;
 
 /** Gives the way to put the focus back where it is now. A phone does that by itself. */
-export const markFocus = (): (() => void) => () => undefined;
+export const saveFocus = (): (() => void) => () => undefined;
 
 /** On Android, a view that cannot take focus would also lose its click action. */
 export const NO_TAB_STOP: Pick<PressableProps, 'tabIndex'> = {};

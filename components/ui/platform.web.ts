@@ -30,7 +30,7 @@ export const KEEPS_FOCUS = { onMouseDown: (event: MouseEvent): void => event.pre
 const backHandlers: (() => void)[] = [];
 addEventListener('keyup', ({ key }) => key === 'Escape' && backHandlers.at(-1)?.());
 
-export function takeBack(handler: () => void): () => void {
+export function interceptBack(handler: () => void): () => void {
   backHandlers.push(handler);
   return () => void backHandlers.splice(backHandlers.indexOf(handler), 1);
 }
@@ -47,7 +47,7 @@ export function focusKeyboard(view: View): void {
   element.focus({ preventScroll: true });
 }
 
-export function markFocus(): () => void {
+export function saveFocus(): () => void {
   const before = document.activeElement;
   // Once it shows again. A text field would only bring its keyboard back.
   return () =>

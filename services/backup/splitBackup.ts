@@ -8,14 +8,14 @@ const SPARE_BRACKETS = 1000;
  * Null for JSON with more brackets than any backup has, which would take many times its size to parse.
  */
 export function splitBackup(text: string): { head: string; snapshots: string[] } | null {
-  const marks = /\\.|["[\]{}]/g;
+  const separators = /\\.|["[\]{}]/g;
   const [head, snapshots]: [string[], string[]] = [[], []];
   let bracketsLeft = text.length / CHARACTERS_PER_BRACKET + SPARE_BRACKETS;
   let [depth, cut] = [0, 0];
   let [isInString, isInSnapshots] = [false, false];
   const cutAt = (index: number, into: string[]): void => void into.push(text.slice(cut, (cut = index)));
 
-  for (let mark = marks.exec(text); mark; mark = marks.exec(text)) {
+  for (let mark = separators.exec(text); mark; mark = separators.exec(text)) {
     const { 0: sign, index } = mark;
     if (sign === '"') {
       isInString = !isInString;

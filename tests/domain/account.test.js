@@ -5,7 +5,7 @@ import {
   isValidEdit,
   moveWithinKind,
   nextSortOrder,
-  stampOf,
+  balanceVersionOf,
   withSoundOrder,
 } from '@/domain/account';
 import { hasEnded, isPaidOff, shownKinds } from '@/domain/kind';
@@ -46,7 +46,10 @@ test('a typed balance is true for today even if it is the same, and renaming mov
     factorSince: '2026-12-01',
   });
   expect(renamed).toMatchObject({ name: 'Purse', balanceAsOf: '2026-12-01', valuedOn: '2026-12-01' });
-  expect([retyped, renamed].map((each) => stampOf(each) === stampOf(cash))).toEqual([false, true]);
+  expect([retyped, renamed].map((each) => balanceVersionOf(each) === balanceVersionOf(cash))).toEqual([
+    false,
+    true,
+  ]);
 });
 
 test('new units get a date of their own, and a new price does not', () => {

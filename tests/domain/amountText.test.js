@@ -7,7 +7,7 @@ import { beginTyping, pressKey, retype } from '@/domain/typing';
 import cases from '../fixtures/amounts.json';
 import sums from '../fixtures/sums.json';
 
-const MARKS = {
+const SEPARATORS = {
   'en-US': { decimal: '.', group: ',' },
   'en-IN': { decimal: '.', group: ',' },
   'ja-JP': { decimal: '.', group: ',' },
@@ -30,7 +30,7 @@ const CAUSES = {
 };
 
 const rulesOf = ({ locale = 'en-US', currency = CURRENCIES[locale] ?? 'USD' } = {}) => ({
-  marks: MARKS[locale],
+  separators: SEPARATORS[locale],
   currency,
   quantity: 'money',
 });

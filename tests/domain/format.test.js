@@ -2,7 +2,7 @@ import { createFormat } from '@/utils/format';
 
 import { cents, RULES, share, units } from '../support/data';
 
-const locale = { marks: RULES.marks };
+const locale = { separators: RULES.separators };
 
 test.each([
   [99_900, '99.9K'],

@@ -44,7 +44,7 @@ test('whatever is printed parses back, in any locale, with or without minor unit
   fc.assert(
     fc.property(anyLocale, fc.boolean(), fc.oneof(anyBalance, anyRoundBalance), (device, minor, amount) => {
       const text = amountFormat(device, minor).amount(amount);
-      const rules = { marks: device.marks, currency: minor ? 'EUR' : 'JPY', quantity: 'money' };
+      const rules = { separators: device.separators, currency: minor ? 'EUR' : 'JPY', quantity: 'money' };
       for (const each of [text, `${text} ${rules.currency}`, plainText(amount, rules)])
         expect(parseAmount(each, rules)).toEqual({ amount });
     }),

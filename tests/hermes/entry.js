@@ -26,22 +26,22 @@ const plain = (_key, value) =>
 const escaped = (text) => text.replace(/[^ -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16)}`);
 const say = (...values) => print(escaped(JSON.stringify(values, plain)));
 
-const MARKS = [
+const SEPARATORS = [
   { decimal: '.', group: ',' },
   { decimal: ',', group: '.' },
   { decimal: ',', group: '\u00a0' },
 ];
 
 function typing() {
-  for (const marks of MARKS) {
+  for (const separators of SEPARATORS) {
     for (const { keys, was = '', typed, pasted, currency = 'USD' } of [...sums, ...amounts]) {
-      const rules = { marks, currency, quantity: 'money' };
+      const rules = { separators, currency, quantity: 'money' };
       const pressed = (keys?.split(' ') ?? []).map(
         (key) => ({ '.': 'decimal', '⌫': 'backspace' })[key] ?? key,
       );
       const { text } = pressed.reduce((now, key) => pressKey(now, key, rules), beginTyping(was, rules));
       const reading = parseAmount(typed ?? pasted ?? text, rules);
-      const format = createFormat({ marks, groupsInLakhs: currency === 'INR' }, currency);
+      const format = createFormat({ separators, groupsInLakhs: currency === 'INR' }, currency);
       const { amount = 0n } = reading;
       say('typing', text, reading, format.compact(amount), format.change(-12_345n, amount * 100n));
     }
@@ -81,7 +81,7 @@ async function years() {
     () => now,
     () => zone,
   );
-  const [marks] = MARKS;
+  const [separators] = SEPARATORS;
   for (const [name, kind] of [
     ['Giro 👨‍👩‍👧', 'cash'],
     ['=Pension', 'investment'],
@@ -114,7 +114,7 @@ async function years() {
     else if (step % 3 === 0) {
       const sheet = await openSheet({ actions, state }, { date: shiftDays(state().today, -(step % 4)) });
       const draft = sheet.type({ [sheet.rows[0].accountName]: `${step + 1} × 9999999999.99 ÷ 3` });
-      say('save', await actions.saveSnapshot({ key: NEW_SNAPSHOT, draft, marks, replace: false }));
+      say('save', await actions.saveSnapshot({ key: NEW_SNAPSHOT, draft, separators, replace: false }));
     }
     const { settings, snapshots, reminders, today } = state();
     const { rule, silentDay } = notificationPlan(state());

@@ -10,7 +10,7 @@ import { lastMonths } from '@/domain/period';
 import { withTyped } from '@/domain/sheetDraft';
 import { reachesAccount } from '@/domain/sheetReach';
 
-import { install, launch, MARKS } from '../support/headless';
+import { install, launch, SEPARATORS } from '../support/headless';
 import { anyBalance, anyKind, anyName } from '../support/households';
 import { sqlite } from '../support/native/sqlite';
 import { createLife, worth } from '../support/referenceLife';
@@ -47,7 +47,13 @@ async function submit(app, life, { index, fields, isInterrupted, sends, beforeWr
 
   beforeWrite();
   return [
-    app.actions.saveSnapshot({ key, draft: sheet.draft, marks: MARKS, replace: true, sendsHeldBack: sends }),
+    app.actions.saveSnapshot({
+      key,
+      draft: sheet.draft,
+      separators: SEPARATORS,
+      replace: true,
+      sendsHeldBack: sends,
+    }),
     () => {
       life.save({
         date,

@@ -5,7 +5,7 @@ import { BACKUP_VERSION } from '@/services/backup/format';
 import { MIGRATIONS } from '@/services/repository/migrations';
 
 import { account, snapshot } from '../support/data';
-import { install, launch, MARKS, putDatabase } from '../support/headless';
+import { install, launch, SEPARATORS, putDatabase } from '../support/headless';
 import { sqlite } from '../support/native/sqlite';
 
 const FOLDER = `${__dirname}/../fixtures/released`;
@@ -150,7 +150,7 @@ async function openWithDrafts(release, drafts) {
   putDatabase(old.export());
   const app = await launch();
   const finish = async (key) => {
-    const request = { key, draft: app.state().drafts[key], marks: MARKS, replace: true };
+    const request = { key, draft: app.state().drafts[key], separators: SEPARATORS, replace: true };
     const { note, lines } = await app.actions.previewSnapshot(request);
     await app.actions.saveSnapshot(request);
     return { note, ...Object.fromEntries(lines.map(({ accountName, balance }) => [accountName, balance])) };

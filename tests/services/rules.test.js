@@ -3,7 +3,7 @@ import { BLANK_DRAFT } from '@/domain/draft';
 import { MAX_BALANCE } from '@/domain/money';
 
 import { account, FIVE_MONTHS, HOUSEHOLD } from '../support/data';
-import { install, MARKS } from '../support/headless';
+import { install, SEPARATORS } from '../support/headless';
 import { openSheet } from '../support/sheet';
 
 const cash = (name) => ({ name, kind: 'cash', balance: 1n, note: '' });
@@ -51,7 +51,9 @@ test('an amount typed over a balance that has since changed for the same day is 
   const draft = (await openSheet(app)).type({ Cash: '5' });
   await app.actions.editAccount(seen, { balance: 900n });
   expect(await app.actions.editAccount(seen, { balance: 5n })).toBe('stale');
-  expect(await app.actions.saveSnapshot({ key: 'new', draft, marks: MARKS, replace: true })).toBe('stale');
+  expect(await app.actions.saveSnapshot({ key: 'new', draft, separators: SEPARATORS, replace: true })).toBe(
+    'stale',
+  );
   expect(await app.actions.editAccount(seen, { name: 'Giro' })).toBe('saved');
   expect(app.named('Giro').balance).toBe(900n);
 });
@@ -71,7 +73,7 @@ test('after a lapse an archive can be undone past the limit, but not otherwise r
 test('the free tier can neither read nor correct a locked snapshot', async () => {
   const app = await install({ full: false, accounts: HOUSEHOLD, snapshots: FIVE_MONTHS });
   expect([...(await app.actions.loadLines(FIVE_MONTHS.slice(1, 3))).keys()]).toEqual(['2026-10-01']);
-  const request = { key: '2026-09-01', draft: BLANK_DRAFT, marks: MARKS, replace: true };
+  const request = { key: '2026-09-01', draft: BLANK_DRAFT, separators: SEPARATORS, replace: true };
   expect(await app.actions.saveSnapshot(request)).toBe('stale');
 });
 

@@ -51,7 +51,7 @@ export const FOUR_ACCOUNTS = [
   account('Sapphire Visa', 'credit_card', 900),
 ];
 
-export const RULES = { marks: { decimal: '.', group: ',' }, currency: 'EUR', quantity: 'money' };
+export const RULES = { separators: { decimal: '.', group: ',' }, currency: 'EUR', quantity: 'money' };
 
 const withEightDecimals = (number) => BigInt(Math.round(number * 1e8));
 

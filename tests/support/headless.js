@@ -14,7 +14,7 @@ import { createMemoryScheduler } from './memory/scheduler';
 import { sqlite } from './native/sqlite';
 import { openSheet } from './sheet';
 
-export const MARKS = { decimal: '.', group: ',' };
+export const SEPARATORS = { decimal: '.', group: ',' };
 
 let lastId = 0;
 
@@ -109,7 +109,7 @@ export async function launch({ files = createMemoryFiles(), clock = () => NOW, .
     } = {}) {
       const sheet = await openSheet({ actions, state: store.getState }, { key, date }).catch(() => null);
       if (!sheet) return 'failed';
-      return actions.saveSnapshot({ key, draft: sheet.type(typed, note), marks: MARKS, replace });
+      return actions.saveSnapshot({ key, draft: sheet.type(typed, note), separators: SEPARATORS, replace });
     },
     importCsv: async (text, options) => actions.importHistory(await preview(text, options)),
     async backUp() {

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { i18n } from '@/utils/i18n';
 
-const WordsContext = createContext(i18n.t);
+const TranslationContext = createContext(i18n.t);
 
-export const useWords = (): TFunction => use(WordsContext);
+export const useTranslate = (): TFunction => use(TranslationContext);
 
 /** Listens for the language once, in place of every row, and looks each fixed string up once. */
-export function WordsProvider({ children }: { children: ReactNode }): ReactElement {
+export function TranslationProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation(undefined, { i18n });
   const remembering = useMemo(() => {
     const known = new Map<string, unknown>();
@@ -17,5 +17,5 @@ export function WordsProvider({ children }: { children: ReactNode }): ReactEleme
     return ((key: string, values?: object) =>
       values ? lookUp(key, values) : (known.get(key) ?? known.set(key, lookUp(key)).get(key))) as TFunction;
   }, [t]);
-  return <WordsContext value={remembering}>{children}</WordsContext>;
+  return <TranslationContext value={remembering}>{children}</TranslationContext>;
 }

@@ -6,10 +6,10 @@ import type { AmountRules } from '@/domain/amountText';
 import type { FieldText } from '@/domain/figures';
 import { beginTyping, pressKey, retype, type Key, type Selection, type Typing } from '@/domain/typing';
 
-import { SELECTION_LAGS, takeBack } from '../ui/platform';
+import { SELECTION_LAGS, interceptBack } from '../ui/platform';
 
 /** What the keypad needs of the form that it serves. */
-export interface PadForm {
+export interface KeypadForm {
   /** The ids of its amount fields, in the order that Next takes. */
   fields: readonly string[];
   read(id: string): FieldText;
@@ -29,9 +29,9 @@ export interface InUse {
  * Holds which field is in use, and its text. Keys go by this rather than by the system's focus, which on a
  * phone follows later, so a quick digit never lands in the field just left.
  */
-export interface Pad {
+export interface Keypad {
   state: StoreApi<{ inUse: InUse | null }>;
-  serve(form: PadForm): void;
+  serve(form: KeypadForm): void;
   enter(id: string): void;
   leave(): void;
   /** Goes to the next or previous field. Past the last, it leaves. */
@@ -53,8 +53,8 @@ export interface Pad {
 /** Long enough for the focus to reach another amount, and for a click to end before the keypad goes. */
 const BLUR_GRACE_MS = 150;
 
-function createPad(firstForm: PadForm): Pad {
-  const state: Pad['state'] = createStore(() => ({ inUse: null as InUse | null }));
+function createKeypad(firstForm: KeypadForm): Keypad {
+  const state: Keypad['state'] = createStore(() => ({ inUse: null as InUse | null }));
   const current = (): InUse | null => state.getState().inUse;
   let form = firstForm;
   let awaitedFocus: string | null = null;
@@ -78,7 +78,7 @@ function createPad(firstForm: PadForm): Pad {
     form.write(inUse.id, typing.text);
   }
 
-  const pad: Pad = {
+  const keypad: Keypad = {
     state,
     serve: (latest) => void (form = latest),
 
@@ -96,14 +96,14 @@ function createPad(firstForm: PadForm): Pad {
       const from = current()?.id;
       if (from && by === 1) form.onNext?.(from);
       const id = form.fields[form.fields.indexOf(from ?? '') + by];
-      if (id !== undefined) pad.enter(id);
-      else if (by === 1) pad.leave();
+      if (id !== undefined) keypad.enter(id);
+      else if (by === 1) keypad.leave();
     },
 
     press: (key) => change(({ typing, rules }) => pressKey(typing, key, rules, selected)),
 
     retype(id, text) {
-      if (current()?.id !== id) pad.enter(id);
+      if (current()?.id !== id) keypad.enter(id);
       change(({ typing, rules }) => retype(typing, text, rules));
     },
 
@@ -114,14 +114,14 @@ function createPad(firstForm: PadForm): Pad {
       if (awaitedFocus !== null && awaitedFocus !== id) return false;
       awaitedFocus = null;
       if (current()?.id === id) return false;
-      pad.enter(id);
+      keypad.enter(id);
       return true;
     },
 
     didBlur(id, isBack) {
       if (current()?.id !== id) return;
       clearTimeout(leaving);
-      leaving = setTimeout(() => isBack() || pad.leave(), BLUR_GRACE_MS);
+      leaving = setTimeout(() => isBack() || keypad.leave(), BLUR_GRACE_MS);
     },
 
     stay: () => clearTimeout(leaving),
@@ -136,21 +136,23 @@ function createPad(firstForm: PadForm): Pad {
         selected = selection;
     },
   };
-  return pad;
+  return keypad;
 }
 
-export const useFieldInUse = (pad: Pad): string | undefined => useStore(pad.state, ({ inUse }) => inUse?.id);
+export const useFieldInUse = (keypad: Keypad): string | undefined =>
+  useStore(keypad.state, ({ inUse }) => inUse?.id);
 
-export const useIsKeypadOpen = (pad: Pad): boolean => useStore(pad.state, ({ inUse }) => inUse !== null);
+export const useIsKeypadOpen = (keypad: Keypad): boolean =>
+  useStore(keypad.state, ({ inUse }) => inUse !== null);
 
 /** A form's keypad. While it is open, Android's Back closes it. */
-export function usePad(form: PadForm): Pad {
-  const [pad] = useState(() => createPad(form));
-  useLayoutEffect(() => pad.serve(form));
+export function useKeypad(form: KeypadForm): Keypad {
+  const [keypad] = useState(() => createKeypad(form));
+  useLayoutEffect(() => keypad.serve(form));
   useEffect(() => {
     let giveBack: (() => void) | undefined;
-    const stop = pad.state.subscribe(({ inUse }) => {
-      if (inUse) return void (giveBack ??= takeBack(pad.leave));
+    const stop = keypad.state.subscribe(({ inUse }) => {
+      if (inUse) return void (giveBack ??= interceptBack(keypad.leave));
       giveBack?.();
       giveBack = undefined;
     });
@@ -158,6 +160,6 @@ export function usePad(form: PadForm): Pad {
       stop();
       giveBack?.();
     };
-  }, [pad]);
-  return pad;
+  }, [keypad]);
+  return keypad;
 }
