@@ -38,7 +38,7 @@ export interface ListProps<Item> extends Pick<
 }
 
 const HEADER = 'list-header';
-/** A list this short is drawn whole, so that no fling outruns it. A longer one keeps little ready until it is touched. */
+/** A list this short is drawn whole, so that no fling outruns it. A longer one keeps little ready until it is scrolled. */
 const MOST_DRAWN_WHOLE = 20;
 const DRAW_DISTANCES = { whole: 2000, atRest: 50, scrolling: 250 };
 /** FlashList draws this many rows between two layouts of its first frame. */
@@ -88,7 +88,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
       initialScrollIndex={initialScrollIndex ? initialScrollIndex + firstRow : undefined}
       ListFooterComponent={data.length === 0 && ListEmptyComponent ? ListEmptyComponent : ListFooterComponent}
       drawDistance={DRAW_DISTANCES[data.length <= MOST_DRAWN_WHOLE ? 'whole' : reach]}
-      onScroll={hasScrolled ? undefined : () => setScrolled(true)}
+      onScroll={hasScrolled ? undefined : ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
       overrideProps={FIRST_FRAME}
       keyboardShouldPersistTaps="handled"
       // Holding the position would hide a new top row.
