@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 
 import { Plot } from '@/components/charts/Plot';
 import { useFormat } from '@/components/Format';
@@ -89,7 +89,7 @@ function Chart({ period, date, onChoose }: MixChartProps): ReactElement {
   );
 }
 
-export function MixChart(props: MixChartProps): ReactElement {
+export const MixChart = memo(function MixChart(props: MixChartProps): ReactElement {
   const t = useTranslate();
   const navigator = useNavigator();
   if (useAppState((state) => state.access.charts)) return <Chart {...props} />;
@@ -103,4 +103,4 @@ export function MixChart(props: MixChartProps): ReactElement {
       />
     </Notice>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AmountSentence } from '@/components/Amount';
 import { useFormat } from '@/components/Format';
@@ -41,7 +41,7 @@ function DriftRow({ kind, total, share, aim, over }: Drift): ReactElement {
 }
 
 /** How far each kind is from its aim or, without a target, one small link. It gives no advice. */
-export function TargetCard(): ReactElement {
+export const TargetCard = memo(function TargetCard(): ReactElement {
   const t = useTranslate();
   const { currency } = useFormat();
   const navigator = useNavigator();
@@ -67,4 +67,4 @@ export function TargetCard(): ReactElement {
       ))}
     </Card>
   );
-}
+});

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useTranslate } from '../Translation';
 import { Segmented } from '../ui/Choice';
 
 const MONTHS = { '3M': 3, '1Y': 12, All: Infinity };
 
-export function RangeChoice({
+export const RangeChoice = memo(function RangeChoice({
   months,
   onChange,
 }: {
@@ -25,4 +25,4 @@ export function RangeChoice({
       onChange={onChange}
     />
   );
-}
+});
