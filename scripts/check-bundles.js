@@ -3,7 +3,7 @@ const { readFileSync, statSync } = require('node:fs');
 const { join } = require('node:path');
 
 const FOLDER = '.expo/native';
-const BUDGETS = { bytecode: 5_200_000, assets: 500_000 };
+const BUDGETS = { bytecode: 4_400_000, assets: 500_000 };
 
 const { fileMetadata } = JSON.parse(readFileSync(join(FOLDER, 'metadata.json'), 'utf8'));
 for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
