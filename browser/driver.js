@@ -105,7 +105,8 @@ function drive(page) {
     async restore(backup) {
       await choose('restore-backup', backup);
       await tap('confirm-yes');
-      await id('net-worth').waitFor();
+      // The Dashboard shows beneath the progress bar before the restore is over.
+      await text('Backup restored').waitFor();
     },
 
     async download(testID) {
