@@ -133,19 +133,23 @@ export function geometryOf(
   };
 }
 
-const COLUMN_WIDTH = 3;
+const COLUMN_WIDTH = 4;
 
-/** The indexes of the points worth drawing: both ends, and the lowest and the highest in each narrow column. */
+/** The indexes of the points worth drawing: the first, lowest, highest and last in each narrow column. */
 export function outlineOf(xs: readonly number[], values: readonly Money[]): number[] {
-  const kept = new Set([0]);
+  const kept = new Set<number>();
   for (let index = 0; index < xs.length;) {
     const end = (xs[index] as number) + COLUMN_WIDTH;
+    kept.add(index);
     let [low, high] = [index, index];
     for (index += 1; index < xs.length && (xs[index] as number) < end; index += 1) {
       if ((values[index] as Money) < (values[low] as Money)) low = index;
       if ((values[index] as Money) > (values[high] as Money)) high = index;
     }
-    kept.add(Math.min(low, high)).add(Math.max(low, high));
+    kept
+      .add(Math.min(low, high))
+      .add(Math.max(low, high))
+      .add(index - 1);
   }
-  return [...kept.add(xs.length - 1)];
+  return [...kept];
 }
