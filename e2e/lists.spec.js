@@ -29,7 +29,12 @@ test('a snapshot saved twenty years back is scrolled into view, and stays there 
   const row = app.id('history-row').filter({ hasText: `15 Mar ${year}` });
   await expect(row).toBeInViewport({ ratio: 1 });
   await expect(row).toHaveCSS('border-color', 'rgb(176, 78, 53)');
+  const list = await row.evaluateHandle((element) => element.closest('[style*="overflow: hidden auto"]'));
   await row.click();
+  // A browser sometimes reports the last scroll only once the list is hidden.
+  await list.waitForElementState('hidden');
+  await list.dispatchEvent('scroll');
+  await app.page.waitForTimeout(300);
   await app.tap('back');
   await expect(row).toBeInViewport({ ratio: 1 });
   await scrollToEnd(app.page, app.text('First snapshot'));

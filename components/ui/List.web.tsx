@@ -1,4 +1,9 @@
-import { measureElement, observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
+import {
+  measureElement,
+  observeElementOffset,
+  observeElementRect,
+  useVirtualizer,
+} from '@tanstack/react-virtual';
 import {
   memo,
   useCallback,
@@ -51,6 +56,10 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
     // A screen beneath another is not displayed, and everything in it measures zero.
     observeElementRect: (instance, report) =>
       observeElementRect(instance, (rect) => rect.height > 0 && report(rect)),
+    observeElementOffset: (instance, report) =>
+      observeElementOffset(instance, (offset, isScrolling) =>
+        report(instance.scrollElement?.offsetHeight ? offset : (instance.scrollOffset ?? 0), isScrolling),
+      ),
     measureElement: (element, entry, instance) =>
       (entry && measureElement(element, entry, instance)) ||
       (instance.measurementsCache[instance.indexFromElement(element)]?.size ?? ROW_ESTIMATE),
